@@ -1,0 +1,21 @@
+/** Maximum text lengths, in Unicode code points after trimming. */
+export const MAX_LENGTH = {
+  userName: 80,
+  email: 254,
+  password: 128,
+  forumName: 80,
+  forumDescription: 500,
+  courseCode: 20,
+  title: 200,
+  postBody: 5_000,
+  commentBody: 2_000,
+  answerText: 20_000,
+  feedback: 5_000,
+  fileName: 255,
+  searchQuery: 200,
+} as const;
+
+export const MIN_LENGTH = { password: 8, forumName: 3 } as const;
+
+export const MAX_ATTACHMENT_COUNT = 10;
+export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;

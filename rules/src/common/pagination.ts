@@ -1,0 +1,24 @@
+import type { InferType } from 'yup';
+import { createMessage, createObjectSchema, createStringSchema, createTextSchema } from './schemas';
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+const MAX_CURSOR_LENGTH = 1_000;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Query parameters of every list. A `limit` above MAX_PAGE_SIZE is clamped. */
+export const pageQueryFields = {
+  cursor: createTextSchema(0, MAX_CURSOR_LENGTH).optional(),
+  limit: createStringSchema()
+    .matches(/^[1-9]\d{0,8}$/, {
+      message: createMessage('integerOutOfRange', { min: 1, max: MAX_PAGE_SIZE }),
+    })
+    .optional(),
+};
+
+export const pageQuerySchema = createObjectSchema(pageQueryFields);
+export type PageQuery = InferType<typeof pageQuerySchema>;

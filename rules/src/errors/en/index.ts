@@ -1,0 +1,15 @@
+import { accountErrors } from './accounts';
+import { assignmentErrors } from './assignments';
+import { commonErrors } from './common';
+import { fileErrors } from './files';
+import { forumErrors } from './forums';
+import { postErrors } from './posts';
+
+export const englishErrors = {
+  ...commonErrors,
+  ...accountErrors,
+  ...assignmentErrors,
+  ...fileErrors,
+  ...forumErrors,
+  ...postErrors,
+};
