@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose between _one and _other.
+import 'intl-pluralrules';
+import { DEFAULT_LANGUAGE, type Language } from '@quadside/rules/common/languages';
+import { createInstance, type i18n as I18n } from 'i18next';
+import { englishNamespaces } from './translations/en';
+
+type Namespaces = typeof englishNamespaces;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: Namespaces;
+  }
+}
+
+const resources: Record<Language, Namespaces> = { en: englishNamespaces };
+
+export function createI18n(): I18n {
+  const i18n = createInstance({
+    resources,
+    lng: DEFAULT_LANGUAGE,
+    fallbackLng: DEFAULT_LANGUAGE,
+    defaultNS: 'common',
+    initAsync: false,
+    // React renders strings as text, so HTML escaping would show up as entities.
+    interpolation: { escapeValue: false },
+  });
+  void i18n.init();
+  return i18n;
+}

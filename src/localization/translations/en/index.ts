@@ -1,0 +1,19 @@
+import { errorCatalogues } from '@quadside/rules/errors/catalogues';
+import accounts from './accounts.json';
+import assignments from './assignments.json';
+import common from './common.json';
+import files from './files.json';
+import forums from './forums.json';
+import posts from './posts.json';
+import ui from './ui.json';
+
+export const englishNamespaces = {
+  common,
+  ui,
+  accounts,
+  forums,
+  posts,
+  files,
+  assignments,
+  errors: errorCatalogues.en,
+};

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+// React Native libraries ship their browser implementations as .web.* files.
+const SOURCE_EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx'];
+const extensions = [
+  ...SOURCE_EXTENSIONS.map((extension) => `.web${extension}`),
+  ...SOURCE_EXTENSIONS,
+  '.json',
+];
+
+// They also publish JSX in .js files, and import names that react-native-web does not export.
+const libraryOptions = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: resolvePath('.'),
+  base: '/app/',
+  publicDir: resolvePath('public'),
+  cacheDir: resolvePath('../.cache/vite'),
+  plugins: [react()],
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode === 'development'),
+    'process.env.EXPO_OS': JSON.stringify('web'),
+  },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { ...libraryOptions, resolve: { extensions } } },
+  build: { outDir: resolvePath('../dist/web'), emptyOutDir: true, rolldownOptions: libraryOptions },
+}));
