@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { PlatformServices } from '../platformServices';
+import { createDeviceConnectivity } from './deviceConnectivity';
+import { DeviceDateTimeInput } from './DeviceDateTimeInput';
+import { deviceDownloads } from './deviceDownloads';
+import { deviceImages } from './deviceImages';
+import { deviceLocalFiles } from './deviceLocalFiles';
+import { keychainTokenVault } from './keychainTokenVault';
+import { pickFiles } from './pickFiles';
+import { pickPhotos } from './pickPhotos';
+
+export function createDeviceServices(): PlatformServices {
+  return {
+    tokenVault: keychainTokenVault,
+    storage: AsyncStorage,
+    connectivity: createDeviceConnectivity(),
+    createUuid: randomUUID,
+    pickers: { pickFiles, pickPhotos },
+    localFiles: deviceLocalFiles,
+    downloads: deviceDownloads,
+    images: deviceImages,
+    DateTimeInput: DeviceDateTimeInput,
+  };
+}

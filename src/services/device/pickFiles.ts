@@ -1,0 +1,28 @@
+import { pick, type DocumentPickerResponse } from '@react-native-documents/picker';
+import { DEFAULT_MIME_TYPE } from '../fileFormats';
+import { importFiles, type SelectedFile } from '../importFiles';
+import type { PickOptions, PickResult } from '../pickers';
+import { copyToLocalFile, deviceLocalFiles } from './deviceLocalFiles';
+import { isCancellation } from './documentPickerErrors';
+
+const DEFAULT_FILE_NAME = 'file';
+
+export async function pickFiles({ maxCount }: PickOptions): Promise<PickResult> {
+  try {
+    const documents = await pick({ allowMultiSelection: maxCount > 1 });
+    return await importFiles(documents.map(describeDocument), maxCount, deviceLocalFiles);
+  } catch (error) {
+    if (isCancellation(error)) return { status: 'cancelled' };
+    throw error;
+  }
+}
+
+/** An Android content provider may omit any of `name`, `type` and `size`. */
+function describeDocument({ uri, name, type, size }: DocumentPickerResponse): SelectedFile {
+  const fileName = name ?? DEFAULT_FILE_NAME;
+  return {
+    fileName,
+    expectedBytes: size ?? null,
+    createCopy: () => copyToLocalFile(uri, { fileName, mimeType: type ?? DEFAULT_MIME_TYPE }),
+  };
+}

@@ -1,0 +1,25 @@
+import { v4 as createUuid } from 'uuid';
+import type { PlatformServices } from '../../src/services/platformServices';
+import { browserConnectivity } from './browserConnectivity';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserDownloads } from './browserDownloads';
+import { BrowserImage } from './BrowserImage';
+import { browserLocalFiles } from './browserLocalFiles';
+import { browserPickers } from './browserPickers';
+import { browserStorage } from './browserStorage';
+import { browserTokenVault } from './browserTokenVault';
+import { clearImageCache } from './imageCache';
+
+export function createBrowserServices(): PlatformServices {
+  return {
+    tokenVault: browserTokenVault,
+    storage: browserStorage,
+    connectivity: browserConnectivity,
+    createUuid,
+    pickers: browserPickers,
+    localFiles: browserLocalFiles,
+    downloads: browserDownloads,
+    images: { Image: BrowserImage, clearCache: clearImageCache },
+    DateTimeInput: BrowserDateTimeInput,
+  };
+}
