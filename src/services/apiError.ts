@@ -1,0 +1,21 @@
+import type { ErrorBody } from '@quadside/rules/errors/types';
+
+/** The server refused the request. */
+export interface ServerError extends ErrorBody {
+  kind: 'server';
+  status: number;
+}
+
+/** No API response arrived. `unexpected` means that something else, such as a proxy, responded. */
+interface TransportError {
+  kind: 'offline' | 'timeout' | 'cancelled' | 'unexpected';
+}
+
+export type ApiError = ServerError | TransportError;
+
+/** Narrows a caught value, or the `error` of an RTK Query hook, to an ApiError. */
+export function toApiError(error: unknown): ApiError {
+  if (typeof error !== 'object' || error === null) return { kind: 'unexpected' };
+  if ('kind' in error) return error as ApiError;
+  return { kind: 'name' in error && error.name === 'AbortError' ? 'cancelled' : 'unexpected' };
+}

@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import type { Connectivity } from './connectivity';
+import type { DateTimeInput } from './dateTimeInput';
+import type { Downloads } from './downloads';
+import type { HttpClient } from './httpClient';
+import type { Images } from './images';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LocalFiles } from './localFiles';
+import type { Pickers } from './pickers';
+import type { TokenVault } from './tokenVault';
+import type { CreateUuid } from './uuid';
+
+/** The services that have one implementation for phones and another for browsers. */
+export interface PlatformServices {
+  tokenVault: TokenVault;
+  storage: KeyValueStorage;
+  connectivity: Connectivity;
+  createUuid: CreateUuid;
+  pickers: Pickers;
+  localFiles: LocalFiles;
+  downloads: Downloads;
+  images: Images;
+  DateTimeInput: DateTimeInput;
+}
+
+export interface SignInFooterProps {
+  onSignIn: (credentials: { email: string; password: string }) => void;
+}
+
+/** Everything that an entry point hands to <App>. */
+export interface AppServices extends PlatformServices {
+  httpClient: HttpClient;
+  /** The server's URL without a trailing slash, or null if the user has to enter one. */
+  defaultServerUrl: string | null;
+  canChangeServer: boolean;
+  appVersion: string;
+  /** Extra content for the foot of the sign-in screen. */
+  SignInFooter?: ComponentType<SignInFooterProps>;
+}

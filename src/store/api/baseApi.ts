@@ -1,0 +1,17 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { ApiError } from '../../services/apiError';
+import type { HttpRequest } from '../../services/httpClient';
+import { sendRequest } from './sendRequest';
+
+const baseQuery: BaseQueryFn<HttpRequest, unknown, ApiError> = (request, { dispatch, signal }) =>
+  dispatch(sendRequest({ signal, ...request }));
+
+/** Each resource adds its tag types with `enhanceEndpoints` and its routes with `injectEndpoints`. */
+export const baseApi = createApi({
+  baseQuery,
+  // A screen paints its cached copy at once and revalidates it in the background.
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  keepUnusedDataFor: 10 * 60,
+  endpoints: () => ({}),
+});

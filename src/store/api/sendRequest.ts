@@ -1,0 +1,37 @@
+import type { ApiResult, HttpRequest } from '../../services/httpClient';
+import type { AppThunk } from '../appThunk';
+import { connectionLost, serverResponded } from '../connectionSlice';
+import { selectServerUrl } from '../preferencesSlice';
+import { selectToken, sessionExpired } from '../sessionSlice';
+
+const HEALTH_PATH = '/health';
+
+/** Sends a request as the current user, and updates the connection and session from its result. */
+export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiResult<Data>>> {
+  return async (dispatch, getState, { services, i18n }) => {
+    const serverUrl = selectServerUrl(getState(), services.defaultServerUrl);
+    if (serverUrl === null) return { error: { kind: 'offline' } };
+    const token = selectToken(getState());
+    const context = { serverUrl, token, language: i18n.language };
+    const { result, clockOffsetMs } = await services.httpClient.send<Data>(request, context);
+
+    // A response to an earlier session must neither reach nor sign out the current one.
+    if (selectToken(getState()) !== token) return { error: { kind: 'cancelled' } };
+
+    const { error } = result;
+    if (error === undefined || error.kind === 'server') {
+      dispatch(serverResponded({ clockOffsetMs }));
+      if (error?.status === 401 && token !== null) dispatch(sessionExpired());
+    } else if (error.kind === 'offline' || request.url === HEALTH_PATH) {
+      dispatch(connectionLost());
+    } else if (error.kind !== 'cancelled') {
+      // One slow or garbled response does not prove that the server is unreachable.
+      void dispatch(checkConnection());
+    }
+    return result;
+  };
+}
+
+export function checkConnection(): AppThunk<Promise<unknown>> {
+  return sendRequest({ url: HEALTH_PATH });
+}

@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Smaller differences are noise from latency and the Date header's one-second resolution. */
+const CLOCK_TOLERANCE_MS = 2_000;
+
+export interface ConnectionState {
+  /** True while the server is unreachable, whatever the state of the network. */
+  isOffline: boolean;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+}
+
+const initialState: ConnectionState = { isOffline: false, clockOffsetMs: 0 };
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    serverResponded: (state, { payload }: PayloadAction<{ clockOffsetMs: number | null }>) => {
+      state.isOffline = false;
+      const clockOffsetMs = payload.clockOffsetMs ?? state.clockOffsetMs;
+      if (Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+        state.clockOffsetMs = clockOffsetMs;
+      }
+    },
+    connectionLost: (state) => {
+      state.isOffline = true;
+    },
+  },
+  selectors: {
+    selectIsOffline: (state) => state.isOffline,
+    selectClockOffsetMs: (state) => state.clockOffsetMs,
+  },
+});
+
+export const { serverResponded, connectionLost } = connectionSlice.actions;
+export const { selectIsOffline, selectClockOffsetMs } = connectionSlice.selectors;

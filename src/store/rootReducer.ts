@@ -1,0 +1,39 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import type { KeyValueStorage } from '../services/keyValueStorage';
+import { baseApi } from './api/baseApi';
+import { connectionSlice } from './connectionSlice';
+import { draftsSlice } from './draftsSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+const PERSISTED_STATE_VERSION = 1;
+
+const reducers = {
+  api: baseApi.reducer,
+  connection: connectionSlice.reducer,
+  drafts: draftsSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  session: sessionSlice.reducer,
+};
+
+export type StoreState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
+
+export function createRootReducer(storage: KeyValueStorage): Reducer<StoreState> {
+  /** Persists a slice under its own storage key: the `whitelist` fields, or all of them. */
+  function persistSlice<State>(
+    key: string,
+    reducer: Reducer<State>,
+    whitelist?: (keyof State & string)[],
+  ): Reducer<State> {
+    // With a timeout, a slow read would be replaced by the initial state and then overwritten.
+    const config = { key, storage, whitelist, version: PERSISTED_STATE_VERSION, timeout: 0 };
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
+  return combineReducers({
+    ...reducers,
+    preferences: persistSlice('preferences', reducers.preferences),
+    session: persistSlice('session', reducers.session, ['user']),
+  });
+}

@@ -1,0 +1,59 @@
+import type { User } from '@quadside/rules/accounts/types';
+import { baseApi } from './api/baseApi';
+import { sendRequest } from './api/sendRequest';
+import type { AppThunk } from './appThunk';
+import { loadDrafts } from './draftThunks';
+import { selectUser, sessionEnded, sessionStarted } from './sessionSlice';
+
+interface SessionCredentials {
+  token: string;
+  user: User;
+}
+
+function activateSession(credentials: SessionCredentials): AppThunk {
+  return async (dispatch) => {
+    // Forms read their draft when they mount, so drafts load before the signed-in screens appear.
+    await dispatch(loadDrafts(credentials.user.id));
+    dispatch(sessionStarted(credentials));
+  };
+}
+
+/** Signs in with the response of `/auth/signin` or `/auth/verify`. */
+export function startSession(credentials: SessionCredentials): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await services.tokenVault.saveToken(credentials.token);
+    await dispatch(activateSession(credentials));
+  };
+}
+
+/** Resumes the session at launch, if both the persisted user and the token are readable. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const user = selectUser(getState());
+    if (user === null) return;
+    try {
+      const token = await services.tokenVault.readToken();
+      if (token === null) dispatch(sessionEnded());
+      else await dispatch(activateSession({ token, user }));
+    } catch {
+      dispatch(sessionEnded());
+    }
+  };
+}
+
+/** Runs whenever a session ends. Resetting the API state also aborts its pending requests. */
+export function clearSessionData(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(baseApi.util.resetApiState());
+    await Promise.all([services.tokenVault.deleteToken(), services.images.clearCache()]);
+  };
+}
+
+/** Signs out at once, without waiting for the server, and deletes drafts and their files. */
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, { services, draftStorage }) => {
+    void dispatch(sendRequest({ url: '/auth/signout', method: 'POST' }));
+    dispatch(sessionEnded());
+    await Promise.all([draftStorage.deleteAllDrafts(), services.localFiles.deleteAllFiles()]);
+  };
+}

@@ -1,0 +1,76 @@
+import type { Language } from '@quadside/rules/common/languages';
+import type { Locale } from 'date-fns';
+// Metro does not tree-shake, so each function is imported from its own module.
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { enGB } from 'date-fns/locale/en-GB';
+import type { TFunction } from 'i18next';
+
+const DATE_LOCALES: Record<Language, Locale> = { en: enGB };
+
+/** A Date or an ISO 8601 timestamp. */
+type DateInput = Date | string;
+
+/** Times are in the device's time zone. The year appears only when it is not the current one. */
+export interface DateFormatters {
+  /** "now", "5m", "2h", "6d", then "15 Jan". */
+  formatAge(date: DateInput): string;
+  /** "Fri 15 Jan, 23:59". */
+  formatDayAndTime(date: DateInput): string;
+  /** "Fri 15 Jan, 23:58:02". */
+  formatExactTime(date: DateInput): string;
+  /** "Wed 13 Jan, 17:00–19:00", with both days if they differ. */
+  formatTimeRange(start: DateInput, end: DateInput): string;
+  /** "in 2 days" or "3 hours ago". */
+  formatRelativeTime(date: DateInput): string;
+}
+
+export function createDateFormatters(t: TFunction, language: Language, now: Date): DateFormatters {
+  const locale = DATE_LOCALES[language];
+
+  function formatWithDay(date: DateInput, timePattern: string): string {
+    const dayPattern = t(
+      isSameYear(date, now) ? 'dates.patterns.day' : 'dates.patterns.dayWithYear',
+    );
+    return t('dates.dayAndTime', {
+      day: format(date, dayPattern, { locale }),
+      time: format(date, timePattern, { locale }),
+    });
+  }
+
+  function formatDayAndTime(date: DateInput): string {
+    return formatWithDay(date, 'p');
+  }
+
+  function formatAge(date: DateInput): string {
+    const minutes = differenceInMinutes(now, date);
+    const hours = Math.floor(minutes / 60);
+    const days = Math.floor(hours / 24);
+    if (minutes < 1) return t('dates.age.now');
+    if (hours < 1) return t('dates.age.minutes', { minutes });
+    if (days < 1) return t('dates.age.hours', { hours });
+    if (days < 7) return t('dates.age.days', { days });
+    const pattern = t(
+      isSameYear(date, now) ? 'dates.patterns.date' : 'dates.patterns.dateWithYear',
+    );
+    return format(date, pattern, { locale });
+  }
+
+  function formatTimeRange(start: DateInput, end: DateInput): string {
+    const startText = formatDayAndTime(start);
+    return isSameDay(start, end)
+      ? t('dates.sameDayRange', { start: startText, end: format(end, 'p', { locale }) })
+      : t('dates.multiDayRange', { start: startText, end: formatDayAndTime(end) });
+  }
+
+  return {
+    formatAge,
+    formatDayAndTime,
+    formatExactTime: (date) => formatWithDay(date, 'pp'),
+    formatTimeRange,
+    formatRelativeTime: (date) => formatDistanceStrict(date, now, { addSuffix: true, locale }),
+  };
+}
