@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{rules,server,dev,bench}/**/*.test.ts', 'test/server/**/*.test.ts'],
     globalSetup: 'test/support/templateDatabase.ts',
+    // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

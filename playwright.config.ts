@@ -1,0 +1,23 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: ['./test/support/templateDatabase.ts', './test/e2e/support/buildWebApp.ts'],
+  fullyParallel: true,
+  // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
+  workers: Math.min(availableParallelism(), 4),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+});

@@ -1,0 +1,33 @@
+import { addDuration, DAY_MS, HOUR_MS } from '@quadside/rules/common/durations';
+import type { Context, UserContext, Viewer } from '../context';
+import { defineStatement } from '../db/statements';
+import { RequestError } from '../errors';
+import { hashToken } from '../services/tokens';
+
+export const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
+
+// Updating last_used_at at most this often keeps reads free of writes.
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+const selectViewerStatement = defineStatement<Viewer & { lastUsedAt: Date }>(`
+  SELECT users.id, users.name, users.role, users.avatar_id AS "avatarId",
+         sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
+  FROM sessions JOIN users ON users.id = sessions.user_id
+  WHERE sessions.token_hash = $1 AND users.deletion_requested_at IS NULL`);
+
+/** Resolves a bearer token to its user, or throws a 401. */
+export async function authenticateToken(
+  context: Context,
+  token: string | undefined,
+): Promise<UserContext> {
+  const { db, now } = context;
+  const [row] = token ? await db.runStatement(selectViewerStatement, [hashToken(token)]) : [];
+  if (!row || addDuration(row.lastUsedAt, SESSION_IDLE_TIMEOUT_MS) <= now) {
+    throw new RequestError(401, 'unauthenticated');
+  }
+  const { lastUsedAt, ...viewer } = row;
+  if (addDuration(lastUsedAt, LAST_USED_RESOLUTION_MS) <= now) {
+    await db.models.Session.update({ lastUsedAt: now }, { where: { id: viewer.sessionId } });
+  }
+  return { ...context, viewer };
+}

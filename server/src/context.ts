@@ -1,0 +1,42 @@
+import type { UserRole } from '@quadside/rules/accounts/types';
+import type { Language } from '@quadside/rules/common/languages';
+import type { Logger } from 'pino';
+import type { Database } from './db/database';
+import type { Clock } from './services/clock';
+import type { FileStore } from './services/fileStore';
+import type { Mailer } from './services/mailer';
+import type { Settings } from './settings';
+
+/** The dependencies that an entry point passes to createServer. */
+export interface ServerServices {
+  settings: Settings;
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  fileStore: FileStore;
+}
+
+/** The first argument of every action and query: one request, socket event or job. */
+export interface Context extends ServerServices {
+  /** Read once, so that every decision in a request uses the same time. */
+  now: Date;
+  language: Language;
+}
+
+/** The signed-in user on whose behalf a request runs. */
+export interface Viewer {
+  id: string;
+  name: string;
+  role: UserRole;
+  avatarId: string | null;
+  sessionId: string;
+}
+
+export interface UserContext extends Context {
+  viewer: Viewer;
+}
+
+export function createContext(services: ServerServices, language: Language): Context {
+  return { ...services, now: services.clock.getCurrentTime(), language };
+}

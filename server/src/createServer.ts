@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import type { ServerServices } from './context';
+import { migrateDatabase } from './db/migrate';
+import { createApp } from './http/createApp';
+import { startJobWorker } from './jobs/worker';
+import { allRoutes } from './routes';
+
+export interface RunningServer {
+  port: number;
+  /** Stops the listener and the job worker, then closes the database pool. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, starts the job worker, and serves the API and `webApp`. */
+export async function createServer(
+  services: ServerServices,
+  webApp: RequestHandler,
+): Promise<RunningServer> {
+  const { settings, db } = services;
+  await migrateDatabase(db, settings.DATABASE_URL);
+  const jobWorker = await startJobWorker(services);
+
+  // Node's default requestTimeout would abort a slow upload that is still making progress.
+  const httpServer = createHttpServer(
+    { requestTimeout: 0 },
+    createApp(services, allRoutes, webApp),
+  );
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    async stop() {
+      httpServer.close();
+      httpServer.closeAllConnections();
+      await jobWorker.stop();
+      await db.sequelize.close();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+export const accountsMigration = {
+  name: '001-accounts',
+  sql: `
+    CREATE TABLE users (
+      id uuid PRIMARY KEY,
+      name text NOT NULL,
+      email text NOT NULL UNIQUE,
+      password_hash text NOT NULL,
+      role text NOT NULL CHECK (role IN ('student', 'lecturer')),
+      avatar_id uuid,
+      language text NOT NULL DEFAULT 'en',
+      created_at timestamptz(3) NOT NULL,
+      deletion_requested_at timestamptz(3)
+    );
+
+    CREATE TABLE sessions (
+      id uuid PRIMARY KEY,
+      token_hash text NOT NULL UNIQUE,
+      user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+      last_used_at timestamptz(3) NOT NULL
+    );
+    CREATE INDEX ON sessions (user_id);
+  `,
+};

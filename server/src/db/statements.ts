@@ -1,0 +1,34 @@
+import { hash } from 'node:crypto';
+import type { Client } from 'pg';
+import type { Sequelize } from 'sequelize';
+import { getCurrentTransaction } from './transactions';
+
+/** SQL that PostgreSQL parses and plans once per connection. */
+export interface Statement<Row> {
+  name: string;
+  text: string;
+  /** Never set; carries the row type. */
+  row?: Row;
+}
+
+/** Call at module level, with `$1`-style parameters for every value. */
+export function defineStatement<Row extends object = never>(text: string): Statement<Row> {
+  return { name: hash('sha1', text), text };
+}
+
+export async function runStatement<Row extends object>(
+  { connectionManager }: Sequelize,
+  { name, text }: Statement<Row>,
+  values: unknown[],
+): Promise<Row[]> {
+  const transaction = getCurrentTransaction() as { connection: Client } | undefined;
+  const connection =
+    transaction?.connection ??
+    ((await connectionManager.getConnection({ type: 'write' })) as Client);
+  try {
+    const { rows } = await connection.query<Row>({ name, text, values });
+    return rows;
+  } finally {
+    if (!transaction) connectionManager.releaseConnection(connection);
+  }
+}

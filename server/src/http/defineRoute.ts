@@ -1,0 +1,86 @@
+import type { Request, Response } from 'express';
+import type { Schema } from 'yup';
+import { authenticateToken } from '../access/sessions';
+import type { Context, UserContext } from '../context';
+import { parseInput } from '../parseInput';
+import { getBearerToken } from './requestHeaders';
+
+interface RouteDescription<Params, Query, Body> {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  path: string;
+  /** One line for the API reference. */
+  summary: string;
+  params?: Schema<Params>;
+  query?: Schema<Query>;
+  body?: Schema<Body>;
+  /** The success status. Defaults to 200, or 204 when the handler returns nothing. */
+  status?: number;
+  /** Set when the handler writes a non-JSON response itself. */
+  responseMediaType?: string;
+}
+
+interface RouteInput<Params, Query, Body> {
+  params: Params;
+  query: Query;
+  body: Body;
+  request: Request;
+  response: Response;
+}
+
+interface RouteDefinition<RouteContext, Params, Query, Body> extends RouteDescription<
+  Params,
+  Query,
+  Body
+> {
+  handle(context: RouteContext, input: RouteInput<Params, Query, Body>): Promise<unknown>;
+}
+
+export interface Route extends RouteDescription<unknown, unknown, unknown> {
+  isPublic: boolean;
+  handleRequest(context: Context, request: Request, response: Response): Promise<void>;
+}
+
+async function runHandler<RouteContext, Params, Query, Body>(
+  definition: RouteDefinition<RouteContext, Params, Query, Body>,
+  context: RouteContext,
+  request: Request,
+  response: Response,
+): Promise<void> {
+  const { params, query, body } = definition;
+  const result = await definition.handle(context, {
+    params: (params && parseInput(params, request.params)) as Params,
+    query: (query && parseInput(query, request.query)) as Query,
+    body: (body && parseInput(body, request.body ?? {})) as Body,
+    request,
+    response,
+  });
+  if (definition.responseMediaType) return;
+  if (result === undefined) response.status(204).end();
+  else response.status(definition.status ?? 200).json(result);
+}
+
+/** Defines a route that requires a bearer token. */
+export function defineRoute<Params, Query, Body>(
+  definition: RouteDefinition<UserContext, Params, Query, Body>,
+): Route {
+  return {
+    ...definition,
+    isPublic: false,
+    async handleRequest(context, request, response) {
+      const userContext = await authenticateToken(context, getBearerToken(request));
+      await runHandler(definition, userContext, request, response);
+    },
+  };
+}
+
+/** Defines a route that needs no bearer token. */
+export function definePublicRoute<Params, Query, Body>(
+  definition: RouteDefinition<Context, Params, Query, Body>,
+): Route {
+  return {
+    ...definition,
+    isPublic: true,
+    handleRequest: (context, request, response) =>
+      runHandler(definition, context, request, response),
+  };
+}

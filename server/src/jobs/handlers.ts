@@ -1,0 +1,15 @@
+import { deleteExpiredSessions } from '../actions/accounts/sessions';
+import type { Context } from '../context';
+import type { JobName, JobPayloads } from '../db/jobQueue';
+
+export type JobHandler<Payload> = (context: Context, payload: Payload) => Promise<void>;
+
+/** A job may run more than once, so every handler must be idempotent. */
+export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } = {
+  deleteExpiredSessions,
+};
+
+/** Cron expressions in UTC. */
+export const jobSchedules: Partial<Record<JobName, string>> = {
+  deleteExpiredSessions: '17 3 * * *',
+};

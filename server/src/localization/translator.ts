@@ -1,0 +1,34 @@
+import { DEFAULT_LANGUAGE, type Language } from '@quadside/rules/common/languages';
+import { errorCatalogues } from '@quadside/rules/errors/catalogues';
+import type { ErrorDetail } from '@quadside/rules/errors/types';
+import { createInstance, type TFunction } from 'i18next';
+import { englishTexts } from './en';
+
+const resources = {
+  en: { texts: englishTexts, errors: errorCatalogues.en },
+} satisfies Record<Language, object>;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'texts';
+    resources: (typeof resources)['en'];
+  }
+}
+
+const i18n = createInstance();
+void i18n.init({
+  resources,
+  defaultNS: 'texts',
+  fallbackLng: DEFAULT_LANGUAGE,
+  initAsync: false,
+  // The output is JSON or plain-text mail, never HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function getTranslator(language: Language): TFunction<'texts'> {
+  return i18n.getFixedT(language, 'texts');
+}
+
+export function translateError(language: Language, { code, values }: ErrorDetail): string {
+  return i18n.t(code, { lng: language, ns: 'errors', replace: values });
+}

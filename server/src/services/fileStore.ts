@@ -1,0 +1,16 @@
+import type { Readable } from 'node:stream';
+
+/** Inclusive byte offsets. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Streaming storage for uploaded files, addressed by server-generated keys. */
+export interface FileStore {
+  /** Resolves once the content is durable. A failed write leaves nothing under `key`. */
+  writeFile(key: string, content: Readable): Promise<void>;
+  readFile(key: string, range?: ByteRange): Promise<Readable>;
+  /** Succeeds if `key` does not exist. */
+  deleteFile(key: string): Promise<void>;
+}

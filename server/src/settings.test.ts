@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { parseSettings } from './settings';
+
+const validEnvironment = {
+  DATABASE_URL: 'postgres://quadside:secret@db.uni.example/quadside',
+  SMTP_URL: 'smtps://mail.uni.example',
+  MAIL_FROM: 'Quadside <quadside@uni.example>',
+  PUBLIC_URL: 'https://quadside.uni.example/',
+  APP_SECRET: 'a'.repeat(32),
+  FILES_DIR: '/var/lib/quadside',
+};
+
+test.each(Object.keys(validEnvironment))('a missing %s is named', (name) => {
+  expect(() => parseSettings({ ...validEnvironment, [name]: '' })).toThrow(name);
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://db.uni.example/quadside'],
+  ['PUBLIC_URL', 'quadside.uni.example'],
+  ['APP_SECRET', 'short'],
+  ['PORT', 'eighty'],
+])('an invalid %s is named', (name, value) => {
+  expect(() => parseSettings({ ...validEnvironment, [name]: value })).toThrow(name);
+});
+
+test('PUBLIC_URL loses its trailing slash', () => {
+  expect(parseSettings(validEnvironment).PUBLIC_URL).toBe('https://quadside.uni.example');
+});
+
+test('the server listens on loopback by default', () => {
+  expect(parseSettings(validEnvironment).HOST).toBe('127.0.0.1');
+});

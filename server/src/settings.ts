@@ -1,0 +1,66 @@
+import { existsSync } from 'node:fs';
+import * as yup from 'yup';
+
+const ENV_FILE = '.env';
+
+export class SettingsError extends Error {}
+
+function createUrlSetting(...protocols: string[]): yup.StringSchema<string | undefined> {
+  return yup
+    .string()
+    .test(
+      'url',
+      `\${path} must be a URL that starts with ${protocols.join(':// or ')}://`,
+      (url) =>
+        url === undefined ||
+        (URL.canParse(url) && protocols.some((protocol) => url.startsWith(`${protocol}://`))),
+    );
+}
+
+function createIntegerSetting(min: number, max: number): yup.NumberSchema<number | undefined> {
+  const message = `\${path} must be an integer from ${min} to ${max}`;
+  return yup.number().typeError(message).integer(message).min(min, message).max(max, message);
+}
+
+const NOT_SET = '${path} is not set';
+
+const settingsSchema = yup.object({
+  DATABASE_URL: createUrlSetting('postgres', 'postgresql').required(NOT_SET),
+  DATABASE_POOL_SIZE: createIntegerSetting(2, 200).default(10),
+  SMTP_URL: createUrlSetting('smtp', 'smtps').required(NOT_SET),
+  MAIL_FROM: yup
+    .string()
+    .required(NOT_SET)
+    .matches(/\S@\S/, '${path} must contain an e-mail address'),
+  PUBLIC_URL: createUrlSetting('https', 'http')
+    .required(NOT_SET)
+    .transform((url: string) => url.replace(/\/+$/, '')),
+  APP_SECRET: yup.string().required(NOT_SET).min(32, '${path} must have at least 32 characters'),
+  FILES_DIR: yup.string().required(NOT_SET),
+  HOST: yup.string().default('127.0.0.1'),
+  PORT: createIntegerSetting(0, 65_535).default(3000),
+  LOG_LEVEL: yup.string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Settings = yup.InferType<typeof settingsSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Returns the process environment, extended by `.env` in the working directory. */
+export function loadEnvironment(): Environment {
+  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  return process.env;
+}
+
+/** Throws a SettingsError whose one-line message names every missing or invalid variable. */
+export function parseSettings(environment: Environment): Settings {
+  const names = Object.keys(settingsSchema.fields);
+  const values = Object.fromEntries(
+    names.map((name) => [name, environment[name]?.trim() || undefined]),
+  );
+  try {
+    return settingsSchema.validateSync(values, { abortEarly: false });
+  } catch (error) {
+    if (!yup.ValidationError.isError(error)) throw error;
+    throw new SettingsError(error.errors.join('; '));
+  }
+}

@@ -1,0 +1,48 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { startTestServer, type TestServer } from '../../support/testServer';
+import type { TestUser } from '../../support/users';
+import { buildSignedInState } from './signedInState';
+
+/** Opens `/app{path}` in a new browser profile, signed in as `user` unless it is null. */
+type OpenApp = (
+  user: TestUser | null,
+  path?: string,
+  options?: BrowserContextOptions,
+) => Promise<Page>;
+
+export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
+    async ({}, provideFixture) => {
+      const server = await startTestServer();
+      await provideFixture(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  openApp: async ({ browser, server }, provideFixture) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: string[] = [];
+    await provideFixture(async (user, path = '/', options = {}) => {
+      const storageState = user ? buildSignedInState(server.url, user) : undefined;
+      const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+      const page = await context.newPage();
+      await page.goto(`/app${path}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    server.clock.reset();
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

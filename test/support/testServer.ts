@@ -1,0 +1,82 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { findFreePort } from '../../dev/freePort';
+import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
+import { createContext, type ServerServices } from '../../server/src/context';
+import { createServer } from '../../server/src/createServer';
+import { createServices } from '../../server/src/createServices';
+import type { JobName } from '../../server/src/db/jobQueue';
+import { createWebAppHandler } from '../../server/src/http/webApp';
+import { jobHandlers } from '../../server/src/jobs/handlers';
+import { parseSettings, type Environment } from '../../server/src/settings';
+import { createAdjustableClock } from '../fakes/adjustableClock';
+import { createApiClient } from './apiClient';
+import { createStatementRecorder } from './statementRecorder';
+import { cloneTemplateDatabase } from './templateDatabase';
+import { waitUntil } from './waitUntil';
+
+export const TEST_WEB_DIRECTORY = path.resolve('.cache/test-web');
+
+interface TestServerOptions {
+  environment?: Environment;
+  services?: Partial<ServerServices>;
+}
+
+/** Starts the real server with its own database, files directory and SMTP mailbox. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const database = await cloneTemplateDatabase();
+  const mailbox = await startSmtpMailbox();
+  const filesDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-test-'));
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const settings = parseSettings({
+    DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: '5',
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'Quadside <quadside@uni.example>',
+    PUBLIC_URL: url,
+    PORT: String(port),
+    APP_SECRET: 'test-secret-that-is-long-enough-to-be-valid',
+    FILES_DIR: filesDirectory,
+    LOG_LEVEL: 'error',
+    ...options.environment,
+  });
+  const clock = createAdjustableClock();
+  const services = { ...createServices(settings), clock, ...options.services };
+  const recordStatements = createStatementRecorder(services.db);
+  const server = await createServer(services, createWebAppHandler(TEST_WEB_DIRECTORY));
+
+  async function selectRows(sql: string, bind?: unknown[]) {
+    const [rows] = await services.db.sequelize.query(sql, { bind });
+    return rows;
+  }
+
+  return {
+    url,
+    services,
+    db: services.db,
+    clock,
+    mailbox,
+    filesDirectory,
+    /** A client with no token. */
+    signedOut: createApiClient(url),
+    selectRows,
+    recordStatements,
+    createContext: () => createContext(services, 'en'),
+    /** Runs a job handler immediately, at the adjustable clock's time. */
+    runJob: (name: JobName, payload = {}) =>
+      jobHandlers[name](createContext(services, 'en'), payload as never),
+    waitForJobs: () =>
+      waitUntil('no job is due', async () => {
+        const dueJobs = await selectRows('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
+        return dueJobs.length === 0;
+      }),
+    async stop() {
+      await server.stop();
+      await Promise.all([mailbox.stop(), database.drop(), rm(filesDirectory, { recursive: true })]);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
