@@ -1,10 +1,10 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiError } from '../../services/apiError';
-import type { HttpRequest } from '../../services/httpClient';
+import type { ApiResult, HttpRequest } from '../../services/httpClient';
 import { sendRequest } from './sendRequest';
 
 const baseQuery: BaseQueryFn<HttpRequest, unknown, ApiError> = (request, { dispatch, signal }) =>
-  dispatch(sendRequest({ signal, ...request }));
+  dispatch<Promise<ApiResult<unknown>>>(sendRequest({ signal, ...request }));
 
 /** Each resource adds its tag types with `enhanceEndpoints` and its routes with `injectEndpoints`. */
 export const baseApi = createApi({
