@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { PlatformServices } from '../../src/services/platformServices';
+import type { PlatformServices } from '../../src/services/appServices';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserDownloads } from './browserDownloads';

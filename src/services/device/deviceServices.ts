@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import type { PlatformServices } from '../platformServices';
+import type { PlatformServices } from '../appServices';
 import { createDeviceConnectivity } from './deviceConnectivity';
 import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { deviceDownloads } from './deviceDownloads';

@@ -1,0 +1,4 @@
+<resources>
+  <color name="page">#000000</color>
+  <color name="accent">#1DA1F2</color>
+</resources>
