@@ -1,0 +1,57 @@
+import type { UserRole } from '../accounts/types';
+import type { AnswersRefusal, HandInRefusal } from './types';
+
+/** The facts about one assignment and one active member that decide what the member may do. */
+export interface Participation {
+  dueAt: Date;
+  closedAt: Date | null;
+  allowLate: boolean;
+  isRemoved: boolean;
+  isAuthor: boolean;
+  teaches: boolean;
+  hasAnswered: boolean;
+}
+
+export function canCreateAssignment(userRole: UserRole, forumType: string): boolean {
+  return userRole === 'lecturer' && forumType === 'class';
+}
+
+/** Anyone can sign up as a lecturer, so that role alone never opens another's assignment. */
+export function isGrader({ teaches, isAuthor }: Participation): boolean {
+  return teaches || isAuthor;
+}
+
+export function getStudentDeadline({ dueAt, closedAt }: Participation): Date {
+  return closedAt ?? dueAt;
+}
+
+export function hasDeadlinePassed(participation: Participation, now: Date): boolean {
+  // A request that waited for the lock of "End now" has a `now` earlier than closedAt.
+  return participation.closedAt !== null || now >= getStudentDeadline(participation);
+}
+
+/** Returns null if the member may hand in at `now`. */
+export function getHandInRefusal(participation: Participation, now: Date): HandInRefusal | null {
+  if (isGrader(participation)) return 'gradersDoNotHandIn';
+  if (participation.isRemoved) return 'assignmentRemoved';
+  if (!hasDeadlinePassed(participation, now)) return null;
+  return participation.allowLate && !participation.hasAnswered ? null : 'assignmentEnded';
+}
+
+/** Returns null if the member may read others' answers. Nobody who can still hand in may. */
+export function getAnswersRefusal(participation: Participation, now: Date): AnswersRefusal | null {
+  if (isGrader(participation)) return null;
+  if (participation.isRemoved) return 'assignmentRemoved';
+  const canHandIn = getHandInRefusal(participation, now) === null;
+  return canHandIn ? 'availableAfterDeadline' : null;
+}
+
+/** Whether the member may see an answer's time, lateness and earlier versions. */
+export function canSeeAnswerDetails(participation: Participation, isOwnAnswer: boolean): boolean {
+  return isOwnAnswer || isGrader(participation);
+}
+
+/** Whether the member may see an answer's score, feedback and grader. */
+export function canSeeGrade(participation: Participation, isOwnAnswer: boolean): boolean {
+  return canSeeAnswerDetails(participation, isOwnAnswer);
+}
