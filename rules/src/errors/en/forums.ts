@@ -1,1 +1,16 @@
-export const forumErrors = {};
+export const forumErrors = {
+  classRequiresLecturer: 'Only lecturers can create a class',
+  courseCodeRequiresClass: 'Only a class has a course code',
+  publicClassRequiresTeacher: 'Only an owner who teaches this class can make it public',
+  joinCodeLength: 'A join code has {{length}} letters and digits',
+  joinCodeCharacters: 'A join code has only letters and digits, and never 0, O, 1, I or L',
+  joinCodeUnknown: 'No class or forum has this code. Check it, or ask for the current one',
+  joinTargetRequired: 'Give either a join code or a forum',
+  membershipRequired: 'Only members can see this',
+  requestPending: 'Request pending',
+  membershipEnded: 'This person has left or withdrawn their request',
+  approvalRequired: 'Approve this person’s request first',
+  requestAlreadyApproved: 'This request has already been approved',
+  teacherRequiresLecturer: 'Only a lecturer can be a co-lecturer',
+  successorUnavailable: 'That person is no longer a member. Choose another owner',
+};

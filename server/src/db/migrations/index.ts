@@ -1,4 +1,5 @@
 import { accountsMigration } from './001-accounts';
+import { forumsMigration } from './003-forums';
 
 /** Applied in this order. */
-export const migrations: { name: string; sql: string }[] = [accountsMigration];
+export const migrations: { name: string; sql: string }[] = [accountsMigration, forumsMigration];
