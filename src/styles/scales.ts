@@ -8,6 +8,7 @@ export const sizes = {
   border: 1,
   touchTarget: 44,
   avatar: 42,
+  avatarGap: 10,
   topHeader: 60,
   innerHeader: 52,
   tabBar: 60,
@@ -18,3 +19,5 @@ export const sizes = {
 
 /** Minimum window widths. */
 export const breakpoints = { medium: 768, wide: 1100 } as const;
+
+export const DISABLED_OPACITY = 0.45;

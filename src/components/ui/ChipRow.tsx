@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildBottomBorder, buildRoundedBorder } from '../../styles/borders';
+import { radius, sizes, spacing } from '../../styles/scales';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 32;
+const CHIP_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2 + sizes.border;
+
+interface ChipRowProps<Value> {
+  /** The accessible name of the group, such as "Filter posts". */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A full-width scrolling row of pills, of which one is chosen. */
+export function ChipRow<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipRowProps<Value>): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {options.map((option) => {
+          const isChecked = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChecked}
+              hitSlop={CHIP_HIT_SLOP}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, isChecked && styles.checkedChip]}
+            >
+              <Text variant="captionBold" tone={isChecked ? 'accent' : 'muted'}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  group: buildBottomBorder(palette),
+  chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
+  chip: {
+    ...buildRoundedBorder(palette, radius.pill),
+    minHeight: CHIP_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  checkedChip: { borderColor: palette.accent, backgroundColor: palette.accentTint },
+}));

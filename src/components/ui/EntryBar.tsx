@@ -1,0 +1,97 @@
+import { countCharacters } from '@quadside/rules/common/text';
+import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { spacing } from '../../styles/scales';
+import type { ButtonAction } from './Button';
+import { FieldMessages } from './FieldMessages';
+import type { GlyphName } from './Icon';
+import { IconButton } from './IconButton';
+import { InputBox } from './InputBox';
+import { PageFooter } from './PageFooter';
+
+interface EntryBarProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  sendLabel?: string;
+  sending?: boolean;
+  /** Disables sending. The text stays editable. */
+  disabled?: boolean;
+  /** Allows sending without text, as when files are attached. */
+  allowEmpty?: boolean;
+  maxCharacters?: number;
+  error?: string;
+  leadingAction?: ButtonAction & { icon: GlyphName };
+  ref?: Ref<TextInput>;
+  /** Content above the input, such as attached files. */
+  children?: ReactNode;
+}
+
+/** The comment and message input, for the `footer` of a page. */
+export function EntryBar({
+  label,
+  value,
+  onChangeText,
+  onSend,
+  sendLabel,
+  sending = false,
+  disabled = false,
+  allowEmpty = false,
+  maxCharacters = Infinity,
+  error,
+  leadingAction,
+  ref,
+  children,
+}: EntryBarProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const messagesId = useId();
+  const characterCount = countCharacters(value);
+  const isSendable = (allowEmpty || characterCount > 0) && characterCount <= maxCharacters;
+
+  return (
+    <PageFooter style={styles.bar}>
+      {children}
+      <View style={styles.row}>
+        {leadingAction && (
+          <IconButton {...leadingAction} tone="accent" style={styles.leadingAction} />
+        )}
+        <InputBox
+          ref={ref}
+          multiline
+          aria-label={label}
+          aria-describedby={messagesId}
+          placeholder={label}
+          value={value}
+          onChangeText={onChangeText}
+          invalid={Boolean(error)}
+          boxStyle={styles.box}
+          style={styles.input}
+        />
+        <IconButton
+          filled
+          icon="send"
+          iconSize={20}
+          label={sendLabel ?? t('send')}
+          loading={sending}
+          disabled={disabled || !isSendable}
+          onPress={() => onSend()}
+          style={styles.send}
+        />
+      </View>
+      <FieldMessages id={messagesId} value={value} error={error} maxCharacters={maxCharacters} />
+    </PageFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  leadingAction: { marginHorizontal: -spacing.sm },
+  box: { flex: 1 },
+  input: { maxHeight: 124 },
+  send: { marginBottom: 2 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildRoundedBorder } from '../../styles/borders';
+import { radius, spacing } from '../../styles/scales';
+import { Text } from './Text';
+
+interface FactTileProps {
+  label: string;
+  value: string;
+}
+
+export function FactTile({ label, value }: FactTileProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View accessible style={styles.tile}>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text variant="bodyBold">{value}</Text>
+    </View>
+  );
+}
+
+interface FactTileRowProps {
+  children: ReactNode;
+}
+
+/** Lays out fact tiles side by side, at equal widths. */
+export function FactTileRow({ children }: FactTileRowProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  return <View style={styles.row}>{children}</View>;
+}
+
+const buildStyles = defineStyles((palette) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    ...buildRoundedBorder(palette, radius.md),
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    backgroundColor: palette.panel,
+  },
+}));

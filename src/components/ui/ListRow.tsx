@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildBottomBorder } from '../../styles/borders';
+import { sizes, spacing } from '../../styles/scales';
+import { PressableArea } from './PressableArea';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  /** Follows the title, such as a status pill. */
+  titleAccessory?: ReactNode;
+  /** A string, or text with nested `Text` elements. */
+  subtitle?: ReactNode;
+  /** Usually an avatar. */
+  leading?: ReactNode;
+  /** Content at the end of the pressable area, such as a badge. Never a control. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area, such as a menu. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  'aria-label'?: string;
+  selected?: boolean;
+  /** Content or controls under the row, aligned with its text. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  'aria-label': label,
+  selected,
+  children,
+}: ListRowProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <View style={[styles.container, selected && styles.selected]}>
+      <View style={styles.row}>
+        <PressableArea
+          onPress={onPress}
+          label={label}
+          current={selected}
+          style={[styles.row, styles.main, Boolean(actions) && styles.mainBeforeActions]}
+        >
+          {leading}
+          <View style={styles.texts}>
+            <View style={[styles.row, styles.titleLine]}>
+              <Text variant="bodyBold" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {titleAccessory}
+            </View>
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        </PressableArea>
+        {actions ? <View style={[styles.row, styles.actions]}>{actions}</View> : null}
+      </View>
+      {children ? (
+        <View style={[styles.below, Boolean(leading) && styles.indented]}>{children}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  container: buildBottomBorder(palette),
+  selected: { backgroundColor: palette.accentTint },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    gap: sizes.avatarGap,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.md,
+  },
+  mainBeforeActions: { paddingRight: spacing.sm },
+  texts: { flex: 1, gap: 2 },
+  titleLine: { flexWrap: 'wrap', columnGap: 6 },
+  title: { flexShrink: 1 },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  actions: { gap: spacing.xs, paddingRight: spacing.md },
+  below: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+  indented: { marginLeft: sizes.avatar + sizes.avatarGap },
+}));

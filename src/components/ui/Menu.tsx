@@ -1,0 +1,71 @@
+import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LayoutRectangle, View } from 'react-native';
+
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { ActionMenu, type MenuItem } from './ActionMenu';
+import { IconButton } from './IconButton';
+
+type TriggerProps = Pick<
+  ComponentProps<typeof IconButton>,
+  'label' | 'icon' | 'iconSize' | 'tone' | 'style'
+>;
+
+interface MenuProps extends Partial<TriggerProps> {
+  /** The heading of the sheet on a phone. Defaults to the button's label. */
+  title?: string;
+  items: readonly MenuItem[];
+}
+
+/** An overflow button and its menu. Draws nothing when there are no items. */
+export function Menu({
+  title,
+  items,
+  label,
+  icon = 'dots-horizontal',
+  ...triggerProps
+}: MenuProps): ReactElement | null {
+  const { t } = useTranslation('ui');
+  const isCompact = useBreakpoint() === 'compact';
+  const triggerRef = useRef<View>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [anchor, setAnchor] = useState<LayoutRectangle>();
+  const triggerLabel = label ?? t('moreOptions');
+
+  function openAt(nextAnchor: LayoutRectangle | undefined): void {
+    setAnchor(nextAnchor);
+    setIsOpen(true);
+  }
+
+  function openMenu(): void {
+    if (isCompact) {
+      openAt(undefined);
+    } else {
+      triggerRef.current?.measureInWindow((x, y, width, height) => openAt({ x, y, width, height }));
+    }
+  }
+
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        {...triggerProps}
+        ref={triggerRef}
+        icon={icon}
+        label={triggerLabel}
+        aria-haspopup="menu"
+        aria-expanded={isOpen}
+        onPress={openMenu}
+      />
+      <ActionMenu
+        title={title ?? triggerLabel}
+        items={items}
+        visible={isOpen}
+        anchor={anchor}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

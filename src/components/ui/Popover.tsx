@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildRoundedBorder } from '../../styles/borders';
+import { radius, sizes, spacing } from '../../styles/scales';
+import { Modal, type ModalVisibilityProps } from './Modal';
+
+const WIDTH = 260;
+
+interface PopoverProps extends ModalVisibilityProps {
+  label: string;
+  /** The window coordinates of the control that opened the popover. */
+  anchor: LayoutRectangle;
+  children: ReactNode;
+}
+
+/** Aligns with the right edge of `anchor`, above or below it, whichever has more space. */
+function getPosition(anchor: LayoutRectangle, windowHeight: number): ViewStyle {
+  const left = Math.max(spacing.sm, anchor.x + anchor.width - WIDTH);
+  const anchorBottom = anchor.y + anchor.height;
+  const spaceBelow = windowHeight - anchorBottom;
+  return spaceBelow >= anchor.y
+    ? { left, top: anchorBottom, maxHeight: spaceBelow - spacing.xxxl }
+    : { left, bottom: windowHeight - anchor.y, maxHeight: anchor.y - spacing.xxxl };
+}
+
+export function Popover({ anchor, children, ...modalProps }: PopoverProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const { height } = useSafeAreaFrame();
+  return (
+    <Modal {...modalProps} dimmed={false}>
+      <View style={[styles.panel, getPosition(anchor, height)]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  panel: {
+    ...buildRoundedBorder(palette, radius.lg),
+    position: 'absolute',
+    width: WIDTH,
+    backgroundColor: palette.elevated,
+    boxShadow: palette.shadow,
+  },
+  content: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { spacing } from '../../styles/scales';
+import { IconButton } from './IconButton';
+import type { ModalVisibilityProps } from './Modal';
+import { ModalPanel } from './ModalPanel';
+import { Text } from './Text';
+
+interface SheetProps extends ModalVisibilityProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** A titled panel with a scrolling body: at the bottom of a phone, centred in a wider window. */
+export function Sheet({ title, children, ...visibilityProps }: SheetProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const position = useBreakpoint() === 'compact' ? 'bottom' : 'center';
+  return (
+    <ModalPanel {...visibilityProps} label={title} position={position}>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={t('close')}
+          onPress={() => visibilityProps.onClose()}
+        />
+      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </ModalPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.xl,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+
+interface InteractionState {
+  pressed: boolean;
+  /** Reported only in a browser. */
+  hovered?: boolean;
+}
+
+interface TouchableProps extends Omit<PressableProps, 'children' | 'hitSlop' | 'style'> {
+  /** Extra touch area on every side, for a control drawn smaller than the 44 minimum. */
+  hitSlop?: number;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a button by default, with hovered and pressed states. */
+export function Touchable({
+  role = 'button',
+  hitSlop,
+  style,
+  children,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  return (
+    <Pressable {...pressableProps} role={role} hitSlop={hitSlop} style={style}>
+      {({ pressed, hovered }: InteractionState) => (
+        <>
+          {/* react-native-web ignores hitSlop. */}
+          {Platform.OS === 'web' && hitSlop !== undefined && (
+            <View style={[styles.touchArea, { inset: -hitSlop }]} />
+          )}
+          {(pressed || hovered) && (
+            <View
+              style={[
+                styles.stateLayer,
+                pressed && styles.pressed,
+                { borderRadius: StyleSheet.flatten(style)?.borderRadius },
+              ]}
+            />
+          )}
+          {children}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  touchArea: { position: 'absolute' },
+  stateLayer: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: palette.hovered,
+  },
+  pressed: { backgroundColor: palette.pressed },
+}));

@@ -1,0 +1,13 @@
+import { useContext, type Context } from 'react';
+
+/** Returns the value of `context`, or throws when its provider is missing. */
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`This component must be rendered inside ${providerName}.`);
+  }
+  return value;
+}

@@ -1,0 +1,66 @@
+html {
+  --page-color: #ffffff;
+  --accent-color: #0b6fb0;
+
+  background: var(--page-color);
+  accent-color: var(--accent-color);
+  -webkit-font-smoothing: antialiased;
+}
+
+/* AppearanceProvider names its root view after the scheme. Scrollbars and pickers follow it. */
+html:has(#dark-scheme) {
+  --page-color: #000000;
+  --accent-color: #1da1f2;
+
+  color-scheme: dark;
+}
+
+/* Before the app has rendered. */
+@media (prefers-color-scheme: dark) {
+  html:not(:has(#light-scheme)) {
+    --page-color: #000000;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* Inset, so that no scroll view clips it; two colours, so that it shows on an accent button. */
+html :focus-visible:not(input, textarea) {
+  outline: 2px solid var(--accent-color);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px var(--page-color);
+}
+
+/* InputBox, which always sets aria-invalid, draws its own focus outline. */
+:is(input, textarea)[aria-invalid] {
+  outline: none;
+}
+
+input:autofill {
+  background-clip: text;
+}
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* Safari on iOS zooms the page when an input with smaller text takes the focus. */
+@supports (-webkit-touch-callout: none) {
+  html :is(input, textarea)[aria-invalid] {
+    font-size: 16px;
+  }
+}
