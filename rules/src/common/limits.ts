@@ -18,4 +18,5 @@ export const MAX_LENGTH = {
 export const MIN_LENGTH = { password: 8, forumName: 3 } as const;
 
 export const MAX_ATTACHMENT_COUNT = 10;
-export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;
+export const MAX_ATTACHMENT_MEGABYTES = 50;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;

@@ -1,6 +1,11 @@
 import { ValidationError, type Schema } from 'yup';
 import type { ErrorDetail, FieldErrors } from '../errors/types';
 
+/** A schema whose `InferType` is `Value`. `Schema<Value>` itself does not match object schemas. */
+export type InputSchema<Value> = Pick<Schema, 'validateSync' | 'cast' | 'describe'> & {
+  __outputType: Value;
+};
+
 export type ValidationResult<Value> =
   { isValid: true; value: Value } | { isValid: false; fieldErrors: FieldErrors };
 
@@ -24,7 +29,7 @@ function collectFieldErrors(error: ValidationError): FieldErrors {
 
 /** Validates `input` without type coercion, then returns its normalised value. */
 export function validateInput<Value>(
-  schema: Schema<Value>,
+  schema: InputSchema<Value>,
   input: unknown,
 ): ValidationResult<Value> {
   try {

@@ -4,6 +4,9 @@ import { defineStatement } from './statements';
 /** The payload of each job. Payloads hold ids only, never users' text or addresses. */
 export interface JobPayloads {
   deleteExpiredSessions: object;
+  deleteAbandonedUploads: object;
+  /** Also queued by a trigger on the attachments table. */
+  deleteOrphanedContent: { attachmentId: string };
 }
 
 export type JobName = keyof JobPayloads;

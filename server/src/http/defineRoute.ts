@@ -1,5 +1,5 @@
+import type { InputSchema } from '@quadside/rules/common/validation';
 import type { Request, Response } from 'express';
-import type { Schema } from 'yup';
 import { authenticateToken } from '../access/sessions';
 import type { Context, UserContext } from '../context';
 import { parseInput } from '../parseInput';
@@ -10,9 +10,9 @@ interface RouteDescription<Params, Query, Body> {
   path: string;
   /** One line for the API reference. */
   summary: string;
-  params?: Schema<Params>;
-  query?: Schema<Query>;
-  body?: Schema<Body>;
+  params?: InputSchema<Params>;
+  query?: InputSchema<Query>;
+  body?: InputSchema<Body>;
   /** The success status. Defaults to 200, or 204 when the handler returns nothing. */
   status?: number;
   /** Set when the handler writes a non-JSON response itself. */

@@ -1,4 +1,5 @@
 import type { Route } from '../http/defineRoute';
+import { fileRoutes } from './files';
 import { healthRoutes } from './health';
 
-export const allRoutes: Route[] = [...healthRoutes];
+export const allRoutes: Route[] = [...healthRoutes, ...fileRoutes];

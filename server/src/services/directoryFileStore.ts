@@ -10,6 +10,7 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
   const deleteFile = (key: string): Promise<void> => rm(getFilePath(key), { force: true });
 
   return {
+    stagingDirectory: path.resolve(rootDirectory, 'staging'),
     async writeFile(key, content) {
       const filePath = getFilePath(key);
       await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });

@@ -8,6 +8,8 @@ export interface ByteRange {
 
 /** Streaming storage for uploaded files, addressed by server-generated keys. */
 export interface FileStore {
+  /** A local directory that holds each upload while it arrives and is inspected. */
+  stagingDirectory: string;
   /** Resolves once the content is durable. A failed write leaves nothing under `key`. */
   writeFile(key: string, content: Readable): Promise<void>;
   readFile(key: string, range?: ByteRange): Promise<Readable>;

@@ -1,5 +1,10 @@
 import { accountsMigration } from './001-accounts';
 import { forumsMigration } from './003-forums';
+import { filesMigration } from './004-files';
 
 /** Applied in this order. */
-export const migrations: { name: string; sql: string }[] = [accountsMigration, forumsMigration];
+export const migrations: { name: string; sql: string }[] = [
+  accountsMigration,
+  forumsMigration,
+  filesMigration,
+];

@@ -1,12 +1,14 @@
 import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts';
+import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 
-export type Models = AccountModels & ForumModels;
+export type Models = AccountModels & ForumModels & FileModels;
 
 export function defineModels(sequelize: Sequelize): Models {
   return {
     ...defineAccountModels(sequelize),
     ...defineForumModels(sequelize),
+    ...defineFileModels(sequelize),
   };
 }

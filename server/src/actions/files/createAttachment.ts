@@ -1,0 +1,80 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { open } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import { UNCLAIMED_LIFETIME_MS } from '@quadside/rules/files/timeouts';
+import type { Context, UserContext } from '../../context';
+import { enqueueJob } from '../../db/jobQueue';
+import type { AttachmentRecord } from '../../db/models/files';
+import { RequestError } from '../../errors';
+import { classifyUpload } from '../../services/contentTypes';
+import type { StagedUpload } from '../../services/stagedUploads';
+import { createThumbnail, getThumbnailKey, type Thumbnail } from '../../services/thumbnails';
+
+async function computeSha256(filePath: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(filePath)) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+async function storeContent(
+  { db, fileStore }: Context,
+  attachmentId: string,
+  filePath: string,
+  thumbnail: Thumbnail | null,
+): Promise<void> {
+  // Queued first, so that a failure before the row is inserted leaves no content behind.
+  await enqueueJob(
+    db,
+    'deleteOrphanedContent',
+    { attachmentId },
+    { delayMs: UNCLAIMED_LIFETIME_MS },
+  );
+  const file = await open(filePath);
+  try {
+    await fileStore.writeFile(attachmentId, file.createReadStream());
+    if (thumbnail) {
+      await fileStore.writeFile(getThumbnailKey(attachmentId), Readable.from(thumbnail.content));
+    }
+  } catch (error) {
+    throw new RequestError(503, 'serviceUnavailable', { cause: error });
+  } finally {
+    await file.close();
+  }
+}
+
+/** Stores `upload` as an unclaimed attachment of the viewer. */
+export async function createAttachment(
+  context: UserContext,
+  upload: StagedUpload,
+): Promise<AttachmentRecord> {
+  const { Attachment } = context.db.models;
+  const id = randomUUID();
+  const idempotencyKey = { uploaderId: context.viewer.id, clientId: upload.clientId ?? id };
+  const existingAttachment = await Attachment.findOne({ where: idempotencyKey });
+  if (existingAttachment) return existingAttachment;
+
+  const { mimeType, isInline, isExecutable } = await classifyUpload(upload);
+  if (isExecutable) {
+    throw new RequestError(415, 'fileIsExecutable', {
+      fields: { file: { code: 'fileIsExecutable' } },
+    });
+  }
+  const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
+  await storeContent(context, id, upload.filePath, thumbnail);
+
+  const attributes = {
+    id,
+    ...idempotencyKey,
+    fileName: upload.fileName,
+    mimeType,
+    sizeBytes: upload.sizeBytes,
+    sha256: await computeSha256(upload.filePath),
+    isInline,
+    image: thumbnail?.originalSize ?? null,
+    createdAt: context.now,
+  };
+  // A concurrent retry may have inserted its row first, in which case that row is the result.
+  await Attachment.bulkCreate([attributes], { ignoreDuplicates: true });
+  return Attachment.findOne({ where: idempotencyKey, rejectOnEmpty: true });
+}

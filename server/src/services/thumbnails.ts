@@ -1,0 +1,55 @@
+import pLimit from 'p-limit';
+import sharp, { type Metadata } from 'sharp';
+
+export const THUMBNAIL_MIME_TYPE = 'image/webp';
+
+const SOURCE_MIME_TYPE_PATTERN = /^image\/(jpeg|a?png|gif|webp|avif)$/;
+const MAX_EDGE_PIXELS = 800;
+
+// Baseline JPEG and PNG are decoded a few rows at a time. Other encodings need the whole frame in
+// memory, so their limit is lower.
+const MAX_STREAMED_PIXELS = 65_000_000;
+const MAX_BUFFERED_PIXELS = 13_000_000;
+
+const limitConcurrency = pLimit(2);
+
+// Each file is decoded once, so libvips's cache would only retain memory and file descriptors.
+sharp.cache(false);
+
+export interface Thumbnail {
+  content: Buffer;
+  /** The upright pixel dimensions of the source. */
+  originalSize: { width: number; height: number };
+}
+
+export function getThumbnailKey(attachmentId: string): string {
+  return `${attachmentId}.thumbnail`;
+}
+
+function getPixelLimit({ format, isProgressive }: Metadata): number {
+  const isStreamed = (format === 'jpeg' || format === 'png') && !isProgressive;
+  return isStreamed ? MAX_STREAMED_PIXELS : MAX_BUFFERED_PIXELS;
+}
+
+async function renderThumbnail(filePath: string): Promise<Thumbnail> {
+  const metadata = await sharp(filePath).metadata();
+  const content = await sharp(filePath, {
+    limitInputPixels: getPixelLimit(metadata),
+    failOn: 'error',
+  })
+    .autoOrient()
+    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .webp({ effort: 2 })
+    .timeout({ seconds: 10 })
+    .toBuffer();
+  return { content, originalSize: metadata.autoOrient };
+}
+
+/** Returns an upright thumbnail without metadata, or null unless the file is a decodable image. */
+export async function createThumbnail(
+  filePath: string,
+  detectedMimeType: string,
+): Promise<Thumbnail | null> {
+  if (!SOURCE_MIME_TYPE_PATTERN.test(detectedMimeType)) return null;
+  return limitConcurrency(renderThumbnail, filePath).catch(() => null);
+}
