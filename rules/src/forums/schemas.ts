@@ -91,7 +91,12 @@ export const updateMemberSchema = createObjectSchema({
 });
 export type UpdateMemberInput = InferType<typeof updateMemberSchema>;
 
-export const leaveQuerySchema = createObjectSchema({ successorId: createUuidSchema().optional() });
+export const deleteMemberQuerySchema = createObjectSchema({
+  // Keeps a rejection or withdrawal from ending a membership that was approved in the meantime.
+  status: createEnumSchema(['pending'] as const).optional(),
+  successorId: createUuidSchema().optional(),
+});
+export type DeleteMemberQuery = InferType<typeof deleteMemberQuerySchema>;
 
 export const markReadSchema = createObjectSchema({
   sequence: createIntegerSchema(0, MAX_POST_SEQUENCE),

@@ -1,0 +1,112 @@
+import type { MembershipStatus } from '@quadside/rules/forums/types';
+import type { InferAttributes } from 'sequelize';
+import type { Context } from '../../context';
+import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
+import { InvalidInputError } from '../../errors';
+import { findDefaultSuccessor } from '../../queries/forums/leavePreview';
+
+// Every change of a membership's status goes through this module. The caller must have read
+// `forum` with lockForum in the current transaction, which keeps its counters exact.
+
+type MembershipChanges = Partial<InferAttributes<MembershipRecord>> & { status: MembershipStatus };
+
+/** For a user who never joined, returns an unsaved record in the state of one who has left. */
+export async function findOrBuildMembership(
+  { db, now }: Context,
+  forum: ForumRecord,
+  userId: string,
+): Promise<MembershipRecord> {
+  const [membership] = await db.models.Membership.findOrBuild({
+    where: { forumId: forum.id, userId },
+    defaults: { forumId: forum.id, userId, status: 'removed', joinedAt: now },
+  });
+  return membership;
+}
+
+function adjustCounter(forum: ForumRecord, status: MembershipStatus, delta: number): void {
+  if (status === 'active') forum.memberCount += delta;
+  if (status === 'pending') forum.requestCount += delta;
+}
+
+async function applyTransition(
+  forum: ForumRecord,
+  membership: MembershipRecord,
+  changes: MembershipChanges,
+): Promise<void> {
+  adjustCounter(forum, membership.status, -1);
+  adjustCounter(forum, changes.status, 1);
+  await membership.set(changes).save();
+  await forum.save();
+}
+
+export function requestMembership(
+  { now }: Context,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+): Promise<void> {
+  return applyTransition(forum, membership, { status: 'pending', joinedAt: now });
+}
+
+export function activateMembership(
+  { now }: Context,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+  changes: Pick<MembershipChanges, 'role' | 'teaches' | 'isNewLecturer'> = {},
+): Promise<void> {
+  return applyTransition(forum, membership, {
+    ...changes,
+    status: 'active',
+    needsApproval: false,
+    joinedAt: now,
+    // Posts from before joining are not unread.
+    lastReadSequence: forum.lastPostSequence,
+    lastReadAt: now,
+  });
+}
+
+/** Ends a membership or a request. An owner's goes through leaveForum instead. */
+export function endMembership(
+  forum: ForumRecord,
+  membership: MembershipRecord,
+  changes: Pick<MembershipChanges, 'needsApproval'> = {},
+): Promise<void> {
+  return applyTransition(forum, membership, {
+    ...changes,
+    status: 'removed',
+    role: 'member',
+    teaches: false,
+    isNewLecturer: false,
+  });
+}
+
+async function loadSuccessor(
+  context: Context,
+  forum: ForumRecord,
+  successorId: string | undefined,
+): Promise<MembershipRecord> {
+  const userId = successorId ?? (await findDefaultSuccessor(context, forum.id))?.id;
+  const successor = await context.db.models.Membership.findOne({
+    where: { forumId: forum.id, userId, status: 'active', role: 'member' },
+  });
+  if (!successor) throw new InvalidInputError({ successorId: { code: 'successorUnavailable' } });
+  return successor;
+}
+
+/**
+ * Ends a user's own membership or request. An owner hands over to `successorId`, by default the
+ * earliest-joined active member. The last member's departure deletes the forum.
+ */
+export async function leaveForum(
+  context: Context,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+  successorId?: string,
+): Promise<void> {
+  if (membership.role !== 'owner') return endMembership(forum, membership);
+  if (forum.memberCount === 1) return forum.destroy();
+
+  const successor = await loadSuccessor(context, forum, successorId);
+  await endMembership(forum, membership);
+  await successor.update({ role: 'owner' });
+  await forum.update({ ownerId: successor.userId });
+}

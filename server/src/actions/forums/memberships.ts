@@ -1,0 +1,157 @@
+import {
+  canAppointTeachers,
+  canBecomeTeacher,
+  canModerate,
+  canRemoveMember,
+  canRevokeTeaching,
+} from '@quadside/rules/forums/permissions';
+import type {
+  DeleteMemberQuery,
+  JoinForumInput,
+  UpdateMemberInput,
+} from '@quadside/rules/forums/schemas';
+import type { CurrentStatus, MembershipRights, OwnMembership } from '@quadside/rules/forums/types';
+import { lockForum, lockForumAsMember } from '../../access/forums';
+import type { UserContext } from '../../context';
+import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
+import { defineStatement } from '../../db/statements';
+import { InvalidInputError, RequestError } from '../../errors';
+import {
+  activateMembership,
+  endMembership,
+  findOrBuildMembership,
+  leaveForum,
+  requestMembership,
+} from './membershipTransitions';
+
+async function joinOrRequest(
+  context: UserContext,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+): Promise<CurrentStatus> {
+  if (membership.status === 'active') return 'active';
+  if (forum.visibility === 'public' && !membership.needsApproval) {
+    const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
+    await activateMembership(context, forum, membership, { isNewLecturer });
+    return 'active';
+  }
+  if (membership.status !== 'pending') await requestMembership(context, forum, membership);
+  return 'pending';
+}
+
+/** Repeating a join changes nothing and returns the current status. */
+export function joinForum(
+  context: UserContext,
+  { joinCode, forumId }: JoinForumInput,
+): Promise<OwnMembership> {
+  return context.db.runTransaction(async () => {
+    const forum = await lockForum(context, joinCode ? { joinCode } : { id: forumId });
+    if (!forum && joinCode) {
+      const code = 'joinCodeUnknown';
+      throw new RequestError(404, code, { fields: { joinCode: { code } } });
+    }
+    // A private forum is reachable only through its current code.
+    if (!forum || (!joinCode && forum.visibility === 'private')) {
+      throw new RequestError(404, 'notFound');
+    }
+    const membership = await findOrBuildMembership(context, forum, context.viewer.id);
+    const status = await joinOrRequest(context, forum, membership);
+    return { forumId: forum.id, forumName: forum.name, status };
+  });
+}
+
+async function setTeaching(
+  { db }: UserContext,
+  actor: MembershipRights,
+  target: MembershipRecord,
+  teaches: boolean,
+): Promise<void> {
+  if (teaches && !target.teaches) {
+    if (!canAppointTeachers(actor)) throw new RequestError(403, 'forbidden');
+    const user = await db.models.User.findByPk(target.userId, { rejectOnEmpty: true });
+    if (!canBecomeTeacher(user.role)) {
+      throw new InvalidInputError({ teaches: { code: 'teacherRequiresLecturer' } });
+    }
+  }
+  if (!teaches && target.teaches && !canRevokeTeaching(actor, target)) {
+    throw new RequestError(403, 'forbidden');
+  }
+  if (canAppointTeachers(actor)) await target.update({ teaches, isNewLecturer: false });
+}
+
+/** Approves a request, changes whether a member teaches, or does both. */
+export function updateMember(
+  context: UserContext,
+  forumId: string,
+  userId: string,
+  { status, teaches }: UpdateMemberInput,
+): Promise<void> {
+  return context.db.runTransaction(async () => {
+    const { forum, membership: actor } = await lockForumAsMember(context, forumId);
+    if (!canModerate(actor)) throw new RequestError(403, 'forbidden');
+    const target = await findOrBuildMembership(context, forum, userId);
+    if (target.status === 'removed') throw new RequestError(404, 'membershipEnded');
+    if (target.status === 'pending') {
+      if (status !== 'active') throw new RequestError(409, 'approvalRequired');
+      await activateMembership(context, forum, target);
+    }
+    if (teaches !== undefined) await setTeaching(context, actor, target, teaches);
+  });
+}
+
+function assertExpectedStatus(membership: MembershipRecord, { status }: DeleteMemberQuery): void {
+  if (status === 'pending' && membership.status === 'active') {
+    throw new RequestError(409, 'requestAlreadyApproved');
+  }
+}
+
+/** Rejects another user's request, or removes them. */
+export function removeMember(
+  context: UserContext,
+  forumId: string,
+  userId: string,
+  query: DeleteMemberQuery,
+): Promise<void> {
+  return context.db.runTransaction(async () => {
+    const { forum, membership: actor } = await lockForumAsMember(context, forumId);
+    const target = await findOrBuildMembership(context, forum, userId);
+    if (!canRemoveMember(actor, target)) throw new RequestError(403, 'forbidden');
+    assertExpectedStatus(target, query);
+    if (target.status === 'removed') throw new RequestError(404, 'membershipEnded');
+    const needsApproval = target.needsApproval || target.status === 'active';
+    await endMembership(forum, target, { needsApproval });
+  });
+}
+
+/** Withdraws the viewer's request, or leaves the forum. */
+export function endOwnMembership(
+  context: UserContext,
+  forumId: string,
+  query: DeleteMemberQuery,
+): Promise<void> {
+  return context.db.runTransaction(async () => {
+    const forum = await lockForum(context, { id: forumId });
+    const membership = await context.db.models.Membership.findOne({
+      where: { forumId, userId: context.viewer.id },
+    });
+    if (!forum || !membership) throw new RequestError(404, 'notFound');
+    assertExpectedStatus(membership, query);
+    await leaveForum(context, forum, membership, query.successorId);
+  });
+}
+
+const markReadStatement = defineStatement(`
+  UPDATE memberships
+  SET last_read_sequence = least($3, forums.last_post_sequence), last_read_at = $4
+  FROM forums
+  WHERE forums.id = $1 AND memberships.forum_id = $1 AND memberships.user_id = $2
+    AND memberships.status = 'active' AND memberships.last_read_sequence < $3`);
+
+/** Marks the posts up to `sequence` as read. The mark never moves back or past the last post. */
+export async function markForumRead(
+  { db, viewer, now }: UserContext,
+  forumId: string,
+  sequence: number,
+): Promise<void> {
+  await db.runStatement(markReadStatement, [forumId, viewer.id, sequence, now]);
+}

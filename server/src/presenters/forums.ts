@@ -1,0 +1,63 @@
+import type { UserRole } from '@quadside/rules/accounts/types';
+import { canModerate, canSeeMemberEmails } from '@quadside/rules/forums/permissions';
+import type {
+  CurrentStatus,
+  Forum,
+  ForumSummary,
+  Member,
+  MembershipRights,
+} from '@quadside/rules/forums/types';
+import type { Context } from '../context';
+import { presentUserSummary, type UserSummaryRow } from './users';
+
+export interface ForumRow extends Omit<Forum, 'createdAt' | 'membership'>, MembershipRights {
+  createdAt: Date;
+  lastReadSequence: number;
+}
+
+export interface MemberRow extends UserSummaryRow, MembershipRights {
+  forumId: string;
+  userRole: UserRole;
+  email: string;
+  status: CurrentStatus;
+  joinedAt: Date;
+}
+
+export function presentForumSummary(row: ForumSummary): ForumSummary {
+  const { id, type, name, description, courseCode, visibility, memberCount } = row;
+  return { id, type, name, description, courseCode, visibility, memberCount };
+}
+
+export function presentForum(row: ForumRow): Forum {
+  const { role, teaches, lastReadSequence } = row;
+  const membership = { role, teaches, lastReadSequence };
+  return {
+    ...presentForumSummary(row),
+    joinCode: row.joinCode,
+    ownerId: row.ownerId,
+    createdAt: row.createdAt.toISOString(),
+    membership,
+    unreadCount: row.unreadCount,
+    latestPostPreview: row.latestPostPreview,
+    requestCount: canModerate(membership) ? row.requestCount : 0,
+    newLecturerCount: row.newLecturerCount,
+  };
+}
+
+export function presentMember(
+  context: Context,
+  viewerMembership: MembershipRights,
+  row: MemberRow,
+): Member {
+  return {
+    forumId: row.forumId,
+    userId: row.id,
+    user: presentUserSummary(context, row),
+    userRole: row.userRole,
+    ...(canSeeMemberEmails(viewerMembership) && { email: row.email }),
+    status: row.status,
+    role: row.role,
+    teaches: row.teaches,
+    joinedAt: row.joinedAt.toISOString(),
+  };
+}
