@@ -1,10 +1,12 @@
 import { accountsMigration } from './001-accounts';
 import { forumsMigration } from './003-forums';
 import { filesMigration } from './004-files';
+import { postsMigration } from './005-posts';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
   accountsMigration,
   forumsMigration,
   filesMigration,
+  postsMigration,
 ];

@@ -1,0 +1,18 @@
+import type { Post, PostKind } from './types';
+
+const MAX_PREVIEW_LENGTH = 120;
+
+/** An info post needs text or a file. Other kinds have required fields of their own. */
+export function hasRequiredContent(kind: PostKind, body: string, hasAttachments: boolean): boolean {
+  return kind !== 'info' || hasAttachments || body.trim() !== '';
+}
+
+export function getPostTitle(post: Post): string | undefined {
+  return post.assignment?.title;
+}
+
+/** Returns one line: the title, or else the start of the body, or else the first file name. */
+export function getPostPreview(post: Post): string {
+  const text = getPostTitle(post) || post.body || (post.attachments[0]?.fileName ?? '');
+  return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
+}

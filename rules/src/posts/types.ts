@@ -1,0 +1,47 @@
+import type { UserSummary } from '../accounts/types';
+import type { Assignment } from '../assignments/types';
+import type { Attachment } from '../files/types';
+
+export const POST_KINDS = ['info', 'assignment'] as const;
+export type PostKind = (typeof POST_KINDS)[number];
+
+/** `files` selects the posts of every kind that have attachments. */
+export const FEED_FILTERS = ['all', ...POST_KINDS, 'files'] as const;
+export type FeedFilter = (typeof FEED_FILTERS)[number];
+
+export interface Author extends UserSummary {
+  /** Whether the author currently teaches the class that the post belongs to. */
+  teaches: boolean;
+}
+
+/** The data particular to a post's kind, under the name of that kind. */
+export interface PostKindParts {
+  assignment?: Assignment;
+}
+
+export interface Post extends PostKindParts {
+  id: string;
+  forumId: string;
+  /** Numbers the posts of a forum from 1, in the order of their creation. */
+  sequence: number;
+  kind: PostKind;
+  author: Author;
+  body: string;
+  attachments: Attachment[];
+  commentCount: number;
+  createdAt: string;
+  editedAt: string | null;
+  /** A removed post has no body, attachments or comments. */
+  deleted: boolean;
+}
+
+export interface Comment {
+  id: string;
+  postId: string;
+  /** Increases with each comment on the post. */
+  sequence: number;
+  author: Author;
+  body: string;
+  createdAt: string;
+  editedAt: string | null;
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
+import type { NewComment } from '@quadside/rules/posts/schemas';
+import type { Comment } from '@quadside/rules/posts/types';
+import { loadCommentAccess, loadPostAccess, lockPost } from '../../access/posts';
+import type { UserContext } from '../../context';
+import { defineStatement } from '../../db/statements';
+import { RequestError } from '../../errors';
+import { presentComment, type CommentRow } from '../../presenters/posts';
+import { selectComments } from '../../queries/posts/comments';
+
+// One statement, so that the post's row is locked for no round trip to the server.
+const insertCommentStatement = defineStatement<CommentRow>(`
+  WITH locked_post AS (
+    SELECT id, last_comment_sequence FROM posts WHERE id = $2 AND NOT deleted FOR NO KEY UPDATE
+  ), inserted_comment AS (
+    INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at)
+    SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6 FROM locked_post
+    ON CONFLICT (author_id, post_id, client_id) DO NOTHING
+    RETURNING *
+  ), updated_post AS (
+    UPDATE posts
+    SET comment_count = comment_count + 1, last_comment_sequence = inserted_comment.sequence
+    FROM inserted_comment
+    WHERE posts.id = $2
+  )
+  ${selectComments('inserted_comment')}`);
+
+const selectCommentByClientIdStatement = defineStatement<CommentRow>(`
+  ${selectComments('comments')}
+  WHERE comments.author_id = $1 AND comments.post_id = $2 AND comments.client_id = $3`);
+
+const updateCommentStatement = defineStatement<CommentRow>(`
+  WITH updated_comment AS (
+    UPDATE comments SET body = $3, edited_at = $4 WHERE id = $2 RETURNING *
+  )
+  ${selectComments('updated_comment')}`);
+
+export async function createComment(
+  context: UserContext,
+  postId: string,
+  { body, clientId }: NewComment,
+): Promise<Comment> {
+  const { db, now, viewer } = context;
+  await loadPostAccess(context, postId);
+  const insertValues = [viewer.id, postId, randomUUID(), clientId, body, now];
+  const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
+  if (insertedRow) return presentComment(context, insertedRow);
+
+  // Nothing was inserted, so either clientId is repeated or the post is removed.
+  const identityValues = [viewer.id, postId, clientId];
+  const [existingRow] = await db.runStatement(selectCommentByClientIdStatement, identityValues);
+  if (!existingRow) throw new RequestError(409, 'postRemoved');
+  return presentComment(context, existingRow);
+}
+
+export async function updateComment(
+  context: UserContext,
+  commentId: string,
+  body: string,
+): Promise<Comment> {
+  const { db, now, viewer } = context;
+  const { comment } = await loadCommentAccess(context, commentId);
+  if (!canEditContent(viewer.id, comment.authorId)) throw new RequestError(403, 'forbidden');
+
+  const [row] = await db.runStatement(updateCommentStatement, [viewer.id, commentId, body, now]);
+  if (!row) throw new RequestError(404, 'notFound');
+  return presentComment(context, row);
+}
+
+export async function deleteComment(context: UserContext, commentId: string): Promise<void> {
+  const { db, viewer } = context;
+  const { comment, post, membership } = await loadCommentAccess(context, commentId);
+  if (!canDeleteContent(viewer.id, comment.authorId, membership)) {
+    throw new RequestError(403, 'forbidden');
+  }
+
+  await db.runTransaction(async () => {
+    const postRecord = await lockPost(context, post.id);
+    const deletedCount = await db.models.Comment.destroy({ where: { id: commentId } });
+    await postRecord.update({ commentCount: postRecord.commentCount - deletedCount });
+  });
+}

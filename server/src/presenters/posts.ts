@@ -1,0 +1,70 @@
+import type { Attachment } from '@quadside/rules/files/types';
+import type { Author, Comment, Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
+import type { UserContext } from '../context';
+import { presentUserSummary } from './users';
+
+/** The columns that posts and comments have in common. */
+interface AuthoredRow {
+  id: string;
+  sequence: number;
+  body: string;
+  createdAt: Date;
+  editedAt: Date | null;
+  authorId: string;
+  authorName: string;
+  authorAvatarId: string | null;
+  isAuthorDeleted: boolean;
+  authorTeaches: boolean;
+}
+
+export interface PostRow extends AuthoredRow {
+  forumId: string;
+  kind: PostKind;
+  attachments: Attachment[] | null;
+  commentCount: number;
+  deleted: boolean;
+  /** The result of the kind's own subquery. */
+  kindRow: unknown;
+}
+
+export interface CommentRow extends AuthoredRow {
+  postId: string;
+}
+
+/** The only function that decides how the author of a post or comment is shown. */
+function presentAuthor(context: UserContext, row: AuthoredRow): Author {
+  const user = presentUserSummary(context, {
+    id: row.authorId,
+    name: row.authorName,
+    avatarId: row.authorAvatarId,
+    isDeleted: row.isAuthorDeleted,
+  });
+  return { ...user, teaches: row.authorTeaches };
+}
+
+function presentAuthoredFields(context: UserContext, row: AuthoredRow): Omit<Comment, 'postId'> {
+  return {
+    id: row.id,
+    sequence: row.sequence,
+    author: presentAuthor(context, row),
+    body: row.body,
+    createdAt: row.createdAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
+  };
+}
+
+export function presentPost(context: UserContext, row: PostRow, parts?: PostKindParts): Post {
+  return {
+    ...presentAuthoredFields(context, row),
+    forumId: row.forumId,
+    kind: row.kind,
+    attachments: row.attachments ?? [],
+    commentCount: row.commentCount,
+    deleted: row.deleted,
+    ...parts,
+  };
+}
+
+export function presentComment(context: UserContext, row: CommentRow): Comment {
+  return { ...presentAuthoredFields(context, row), postId: row.postId };
+}

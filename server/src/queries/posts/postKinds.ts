@@ -1,0 +1,5 @@
+import type { PostKind } from '@quadside/rules/posts/types';
+import type { PostKindQuery } from './postKindQuery';
+
+/** Lists the kinds that store data of their own. */
+export const postKindQueries: Partial<Record<PostKind, PostKindQuery>> = {};
