@@ -17,3 +17,16 @@ export interface UserSummary {
   name: string;
   avatarUrl: string | null;
 }
+
+/** The result of every way of signing in. */
+export interface SessionCredentials {
+  token: string;
+  user: User;
+}
+
+export type VerificationPurpose = 'signUp' | 'passwordReset';
+
+/** Identifies the request that a mailed code confirms. The code is useless without it. */
+export interface VerificationTicket {
+  ticket: string;
+}

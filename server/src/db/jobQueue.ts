@@ -4,6 +4,8 @@ import { defineStatement } from './statements';
 /** The payload of each job. Payloads hold ids only, never users' text or addresses. */
 export interface JobPayloads {
   deleteExpiredSessions: object;
+  deleteExpiredVerifications: object;
+  sendQueuedMail: { mailId: string; isUrgent: boolean };
   deleteAbandonedUploads: object;
   /** Also queued by a trigger on the attachments table. */
   deleteOrphanedContent: { attachmentId: string };

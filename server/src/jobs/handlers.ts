@@ -1,4 +1,6 @@
 import { deleteExpiredSessions } from '../actions/accounts/sessions';
+import { deleteExpiredVerifications } from '../actions/accounts/verifications';
+import { sendQueuedMail } from '../actions/mail/mailQueue';
 import { deleteAbandonedUploads, deleteOrphanedContent } from '../actions/files/cleanup';
 import type { Context } from '../context';
 import type { JobName, JobPayloads } from '../db/jobQueue';
@@ -8,6 +10,8 @@ export type JobHandler<Payload> = (context: Context, payload: Payload) => Promis
 /** A job may run more than once, so every handler must be idempotent. */
 export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } = {
   deleteExpiredSessions,
+  deleteExpiredVerifications,
+  sendQueuedMail,
   deleteAbandonedUploads,
   deleteOrphanedContent,
 };
@@ -15,5 +19,6 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
 /** Cron expressions in UTC. */
 export const jobSchedules: Partial<Record<JobName, string>> = {
   deleteExpiredSessions: '17 3 * * *',
+  deleteExpiredVerifications: '23 * * * *',
   deleteAbandonedUploads: '41 * * * *',
 };

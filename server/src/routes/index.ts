@@ -1,4 +1,5 @@
 import type { Route } from '../http/defineRoute';
+import { accountRoutes } from './accounts';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
@@ -7,6 +8,7 @@ import { postRoutes } from './posts';
 
 export const allRoutes: Route[] = [
   ...healthRoutes,
+  ...accountRoutes,
   ...fileRoutes,
   ...forumRoutes,
   ...membershipRoutes,

@@ -1,7 +1,14 @@
+import type { SignInInput } from '@quadside/rules/accounts/schemas';
+import type { SessionCredentials } from '@quadside/rules/accounts/types';
 import { addDuration } from '@quadside/rules/common/durations';
-import { Op } from 'sequelize';
+import { Op, Transaction } from 'sequelize';
+import { findUserByEmail } from '../../access/accounts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../access/sessions';
-import type { Context } from '../../context';
+import type { Context, UserContext } from '../../context';
+import type { UserRecord } from '../../db/models/accounts';
+import { InvalidInputError } from '../../errors';
+import { presentOwnUser } from '../../presenters/users';
+import { verifyPassword } from '../../services/passwords';
 import { generateToken, hashToken } from '../../services/tokens';
 
 /** Returns the new session's bearer token, of which only the hash is stored. */
@@ -9,6 +16,41 @@ export async function createSession({ db, now }: Context, userId: string): Promi
   const token = generateToken();
   await db.models.Session.create({ tokenHash: hashToken(token), userId, lastUsedAt: now });
   return token;
+}
+
+export async function issueCredentials(
+  context: Context,
+  user: UserRecord,
+): Promise<SessionCredentials> {
+  return { token: await createSession(context, user.id), user: presentOwnUser(user) };
+}
+
+// The status is 400 because the app treats a 401 as the end of its session.
+function createIncorrectCredentialsError(): InvalidInputError {
+  return new InvalidInputError({ password: { code: 'incorrectCredentials' } });
+}
+
+export async function signIn(
+  context: Context,
+  { email, password }: SignInInput,
+): Promise<SessionCredentials> {
+  const passwordHash = (await findUserByEmail(context, email))?.passwordHash;
+  if (!(await verifyPassword(password, passwordHash))) throw createIncorrectCredentialsError();
+
+  return context.db.runTransaction(async () => {
+    // The password may have changed while it was verified, which must not leave a session behind.
+    const user = await findUserByEmail(context, email, Transaction.LOCK.SHARE);
+    if (!user || user.passwordHash !== passwordHash) throw createIncorrectCredentialsError();
+    return issueCredentials(context, user);
+  });
+}
+
+export async function signOut({ db, viewer }: UserContext): Promise<void> {
+  await db.models.Session.destroy({ where: { id: viewer.sessionId } });
+}
+
+export async function revokeUserSessions({ db }: Context, userId: string): Promise<void> {
+  await db.models.Session.destroy({ where: { userId } });
 }
 
 export async function deleteExpiredSessions({ db, now }: Context): Promise<void> {

@@ -4,7 +4,7 @@ export const accountsMigration = {
     CREATE TABLE users (
       id uuid PRIMARY KEY,
       name text NOT NULL,
-      email text NOT NULL UNIQUE,
+      email text NOT NULL,
       password_hash text NOT NULL,
       role text NOT NULL CHECK (role IN ('student', 'lecturer')),
       avatar_id uuid,
@@ -12,6 +12,7 @@ export const accountsMigration = {
       created_at timestamptz(3) NOT NULL,
       deletion_requested_at timestamptz(3)
     );
+    CREATE UNIQUE INDEX ON users (email) WHERE deletion_requested_at IS NULL;
 
     CREATE TABLE sessions (
       id uuid PRIMARY KEY,
@@ -20,5 +21,18 @@ export const accountsMigration = {
       last_used_at timestamptz(3) NOT NULL
     );
     CREATE INDEX ON sessions (user_id);
+
+    CREATE TABLE verifications (
+      id uuid PRIMARY KEY,
+      ticket_hash text NOT NULL UNIQUE,
+      purpose text NOT NULL CHECK (purpose IN ('signUp', 'passwordReset')),
+      email text NOT NULL,
+      pending_account jsonb,
+      code_hash text,
+      attempt_count integer NOT NULL,
+      expires_at timestamptz(3) NOT NULL,
+      CHECK ((purpose = 'signUp') = (pending_account IS NOT NULL))
+    );
+    CREATE INDEX ON verifications (email);
   `,
 };

@@ -1,4 +1,5 @@
 import { accountsMigration } from './001-accounts';
+import { mailMigration } from './002-mail';
 import { forumsMigration } from './003-forums';
 import { filesMigration } from './004-files';
 import { postsMigration } from './005-posts';
@@ -6,6 +7,7 @@ import { postsMigration } from './005-posts';
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
   accountsMigration,
+  mailMigration,
   forumsMigration,
   filesMigration,
   postsMigration,

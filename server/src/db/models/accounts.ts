@@ -1,4 +1,4 @@
-import type { UserRole } from '@quadside/rules/accounts/types';
+import type { UserRole, VerificationPurpose } from '@quadside/rules/accounts/types';
 import type { Language } from '@quadside/rules/common/languages';
 import { DataTypes, type CreationOptional, type ModelStatic, type Sequelize } from 'sequelize';
 import { createIdColumn, type RecordOf } from './columns';
@@ -22,9 +22,24 @@ interface SessionRecord extends RecordOf<SessionRecord> {
   lastUsedAt: Date;
 }
 
+/** A sign-up or password reset that waits for its mailed code. */
+export interface VerificationRecord extends RecordOf<VerificationRecord> {
+  id: CreationOptional<string>;
+  ticketHash: string;
+  purpose: VerificationPurpose;
+  email: string;
+  /** The account that a sign-up creates once it is confirmed. */
+  pendingAccount: Pick<UserRecord, 'name' | 'role' | 'passwordHash'> | null;
+  /** Null when no code is valid, in which case every guess is reported as incorrect. */
+  codeHash: string | null;
+  attemptCount: CreationOptional<number>;
+  expiresAt: CreationOptional<Date>;
+}
+
 export interface AccountModels {
   User: ModelStatic<UserRecord>;
   Session: ModelStatic<SessionRecord>;
+  Verification: ModelStatic<VerificationRecord>;
 }
 
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
@@ -45,6 +60,16 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       tokenHash: DataTypes.TEXT,
       userId: DataTypes.UUID,
       lastUsedAt: DataTypes.DATE,
+    }),
+    Verification: sequelize.define<VerificationRecord>('verification', {
+      id: createIdColumn(),
+      ticketHash: DataTypes.TEXT,
+      purpose: DataTypes.TEXT,
+      email: DataTypes.TEXT,
+      pendingAccount: DataTypes.JSONB,
+      codeHash: DataTypes.TEXT,
+      attemptCount: DataTypes.INTEGER,
+      expiresAt: DataTypes.DATE,
     }),
   };
 }

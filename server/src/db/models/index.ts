@@ -3,12 +3,14 @@ import { defineAccountModels, type AccountModels } from './accounts';
 import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
+import { defineMailModels, type MailModels } from './mail';
 
-export type Models = AccountModels & ForumModels & FileModels & PostModels;
+export type Models = AccountModels & MailModels & ForumModels & FileModels & PostModels;
 
 export function defineModels(sequelize: Sequelize): Models {
   return {
     ...defineAccountModels(sequelize),
+    ...defineMailModels(sequelize),
     ...defineForumModels(sequelize),
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),

@@ -1,0 +1,43 @@
+import type { ResetPasswordInput } from '@quadside/rules/accounts/schemas';
+import type { SessionCredentials, VerificationTicket } from '@quadside/rules/accounts/types';
+import { Transaction } from 'sequelize';
+import { findUserByEmail } from '../../access/accounts';
+import type { Context } from '../../context';
+import type { UserRecord } from '../../db/models/accounts';
+import { defineStatement } from '../../db/statements';
+import { hashPassword } from '../../services/passwords';
+import { issueCredentials, revokeUserSessions } from './sessions';
+import { createCodeError, redeemCode, startVerification } from './verifications';
+
+// The rows stay, because a ticket that disappeared would tell its holder that the account exists.
+// A concurrent reset locks its own row and then waits for the user, so waiting here would deadlock.
+const revokeCodesStatement = defineStatement(`
+  UPDATE verifications SET code_hash = NULL
+  WHERE id IN (SELECT id FROM verifications WHERE email = $1 FOR UPDATE SKIP LOCKED)`);
+
+/** Revokes every session and mailed code that was issued under the previous password. */
+async function replacePassword(
+  context: Context,
+  user: UserRecord,
+  password: string,
+): Promise<void> {
+  await user.update({ passwordHash: await hashPassword(password) });
+  await revokeUserSessions(context, user.id);
+  await context.db.runStatement(revokeCodesStatement, [user.email]);
+}
+
+export function startPasswordReset(context: Context, email: string): Promise<VerificationTicket> {
+  return startVerification(context, { purpose: 'passwordReset', email, pendingAccount: null });
+}
+
+export function resetPassword(
+  context: Context,
+  input: ResetPasswordInput,
+): Promise<SessionCredentials> {
+  return redeemCode(context, 'passwordReset', input, async ({ email }) => {
+    const user = await findUserByEmail(context, email, Transaction.LOCK.NO_KEY_UPDATE);
+    if (!user) throw createCodeError('expiredCode');
+    await replacePassword(context, user, input.password);
+    return issueCredentials(context, user);
+  });
+}

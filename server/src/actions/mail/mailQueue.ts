@@ -1,0 +1,67 @@
+import { SECOND_MS } from '@quadside/rules/common/durations';
+import type { Context } from '../../context';
+import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
+import { decryptText, deriveKey, encryptText } from '../../services/encryption';
+import { isPermanentRefusal, type Mail } from '../../services/mailer';
+
+// The queue's own exponential backoff would hold mail for hours after a long outage has ended.
+const RETRY_DELAY_MS = 20 * SECOND_MS;
+
+// Other jobs have priority 0, so a backlog of bulk mail delays neither them nor codes.
+const URGENT_PRIORITY = -10;
+const BULK_PRIORITY = 10;
+
+interface MailRequest extends Mail {
+  /** The recipient's account, if there is one. */
+  userId?: string;
+  /** Set when the recipient is waiting for the mail. */
+  isUrgent?: boolean;
+}
+
+type MailJob = JobPayloads['sendQueuedMail'];
+
+function getMailKey({ settings }: Context): Buffer {
+  return deriveKey(settings.APP_SECRET, 'mail queue');
+}
+
+function scheduleDelivery({ db }: Context, job: MailJob, delayMs: number): Promise<void> {
+  const priority = job.isUrgent ? URGENT_PRIORITY : BULK_PRIORITY;
+  return enqueueJob(db, 'sendQueuedMail', job, { delayMs, priority, key: `mail:${job.mailId}` });
+}
+
+/** Queues a mail in the caller's transaction. It is stored encrypted because it may hold a code. */
+export function enqueueMail(
+  context: Context,
+  { userId, isUrgent = false, ...mail }: MailRequest,
+): Promise<void> {
+  const { db, now } = context;
+  const encryptedContent = encryptText(getMailKey(context), JSON.stringify(mail));
+  return db.runTransaction(async () => {
+    const { id } = await db.models.QueuedMail.create({ userId, encryptedContent, createdAt: now });
+    await scheduleDelivery(context, { mailId: id, isUrgent }, 0);
+  });
+}
+
+/** SMTP replies quote the recipient, whose address must stay out of the log. */
+function describeFailure(error: unknown): string {
+  return String(error).replace(/\S+@\S+/g, '<address>');
+}
+
+export async function sendQueuedMail(context: Context, job: MailJob): Promise<void> {
+  const { db, logger, mailer } = context;
+  const queuedMail = await db.models.QueuedMail.findByPk(job.mailId);
+  if (!queuedMail) return;
+
+  const mail = JSON.parse(decryptText(getMailKey(context), queuedMail.encryptedContent)) as Mail;
+  try {
+    await mailer.sendMail(mail);
+  } catch (error) {
+    const logFields = { mailId: job.mailId, reason: describeFailure(error) };
+    if (!isPermanentRefusal(error)) {
+      logger.warn(logFields, 'Mail delivery failed and will be retried');
+      return scheduleDelivery(context, job, RETRY_DELAY_MS);
+    }
+    logger.warn(logFields, 'Mail was permanently refused and is discarded');
+  }
+  await queuedMail.destroy();
+}

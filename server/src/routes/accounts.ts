@@ -1,0 +1,83 @@
+import {
+  forgotPasswordSchema,
+  resendCodeSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+  updateAccountSchema,
+  verifyCodeSchema,
+} from '@quadside/rules/accounts/schemas';
+import { loadOwnUser } from '../access/accounts';
+import { resetPassword, startPasswordReset } from '../actions/accounts/passwords';
+import { signIn, signOut } from '../actions/accounts/sessions';
+import { confirmSignUp, startSignUp } from '../actions/accounts/signUp';
+import { updateAccount } from '../actions/accounts/updateAccount';
+import { resendCode } from '../actions/accounts/verifications';
+import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute';
+import { presentOwnUser } from '../presenters/users';
+
+export const accountRoutes: Route[] = [
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/signup',
+    summary: 'Start a sign-up and mail its code',
+    body: signUpSchema,
+    status: 201,
+    handle: (context, { body }) => startSignUp(context, body),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/verify',
+    summary: 'Confirm a sign-up with its code, and sign in',
+    body: verifyCodeSchema,
+    handle: (context, { body }) => confirmSignUp(context, body),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/resend',
+    summary: 'Replace the code of a sign-up or password reset',
+    body: resendCodeSchema,
+    handle: (context, { body }) => resendCode(context, body.ticket),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/signin',
+    summary: 'Sign in with a password',
+    body: signInSchema,
+    handle: (context, { body }) => signIn(context, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/signout',
+    summary: 'Revoke the bearer token',
+    handle: signOut,
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/password/forgot',
+    summary: 'Start a password reset and mail its code',
+    body: forgotPasswordSchema,
+    status: 201,
+    handle: (context, { body }) => startPasswordReset(context, body.email),
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/password/reset',
+    summary: 'Set a new password with a mailed code, and sign out every other device',
+    body: resetPasswordSchema,
+    handle: (context, { body }) => resetPassword(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    summary: 'Get the signed-in account',
+    handle: async (context) => presentOwnUser(await loadOwnUser(context)),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/me',
+    summary: 'Edit the signed-in account',
+    body: updateAccountSchema,
+    handle: async (context, { body }) => presentOwnUser(await updateAccount(context, body)),
+  }),
+];
