@@ -1,6 +1,7 @@
 // These packages publish ES modules, JSX or Flow, so Babel must transform them.
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@dr.pogodin',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
@@ -14,7 +15,7 @@ module.exports = {
   roots: ['<rootDir>/test/app'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
   transform: {
-    '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+    '\\.(js|mjs|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

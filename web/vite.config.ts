@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { subsetIconFont } from './build/subsetIconFont';
 
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -22,7 +23,7 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   publicDir: resolvePath('public'),
   cacheDir: resolvePath('../.cache/vite'),
-  plugins: [react()],
+  plugins: [react(), subsetIconFont(resolvePath('../src'))],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),

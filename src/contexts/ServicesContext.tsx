@@ -1,10 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { AppServices } from '../services/appServices';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 
 export function useServices(): AppServices {
-  const services = useContext(ServicesContext);
-  if (services === null) throw new Error('useServices requires a ServicesContext provider');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

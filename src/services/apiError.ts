@@ -19,3 +19,14 @@ export function toApiError(error: unknown): ApiError {
   if ('kind' in error) return error as ApiError;
   return { kind: 'name' in error && error.name === 'AbortError' ? 'cancelled' : 'unexpected' };
 }
+
+/** False if the server would refuse the same request again. */
+export function isRetryable(error: ApiError): boolean {
+  return error.kind !== 'server' || error.status >= 500;
+}
+
+/** True if the resource is gone or hidden, in which case its cached copy must not be shown. */
+export function isUnavailable(error: unknown): boolean {
+  const apiError = toApiError(error);
+  return apiError.kind === 'server' && (apiError.status === 403 || apiError.status === 404);
+}

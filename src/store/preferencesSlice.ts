@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-type AppearanceMode = 'light' | 'dark' | 'system';
+import type { AppearanceMode } from '../contexts/AppearanceContext';
 
 /** Settings of this device. They outlive a session. */
 export interface PreferencesState {

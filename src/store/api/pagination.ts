@@ -22,6 +22,11 @@ export function flattenPages<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** The `keyExtractor` of a list whose items have an `id`. */
+export function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
 // The functions below mutate the Immer draft that `updateQueryData` provides.
 
 export function patchPagedItem<Item extends object>(

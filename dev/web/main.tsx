@@ -1,0 +1,4 @@
+import { mountApp } from '../../web/mountApp';
+import { DemoLogins } from './DemoLogins';
+
+mountApp({ SignInFooter: DemoLogins });

@@ -1,0 +1,58 @@
+import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenTarget } from '../../navigation/types';
+import { Banner } from '../ui/Banner';
+import { InnerHeader } from '../ui/InnerHeader';
+import { Page } from '../ui/Page';
+import { TopHeader } from '../ui/TopHeader';
+
+interface ScreenLayoutProps extends Omit<ComponentProps<typeof Page>, 'banner' | 'hasTabBar'> {
+  /** The title of the header and of the browser tab. */
+  title: string;
+  subtitle?: string;
+  /** `inner` has a back arrow, `editor` a cross, and `tab` the large top-level header. */
+  variant?: 'inner' | 'editor' | 'tab';
+  actions?: ReactNode;
+  /** Replaces the variant's header. Null shows none. */
+  header?: ReactNode;
+  /** Where the back arrow or the cross leads after a deep link or a reload. */
+  parent?: ScreenTarget;
+  /** Makes the offline banner add that the draft is saved. */
+  hasDraft?: boolean;
+}
+
+/** The root of every screen: a page with its header and the offline banner. */
+export function Screen({
+  title,
+  subtitle,
+  variant = 'inner',
+  actions,
+  header,
+  parent,
+  hasDraft = false,
+  ...pageProps
+}: ScreenLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goBack = useGoBack(parent);
+  const isOffline = useIsOffline();
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  function renderHeader(): ReactNode {
+    if (header !== undefined) return header;
+    if (variant === 'tab') return <TopHeader title={title} actions={actions} />;
+    const exitProps = variant === 'editor' ? { onClose: goBack } : { onBack: goBack };
+    return <InnerHeader title={title} subtitle={subtitle} actions={actions} {...exitProps} />;
+  }
+
+  const banner = isOffline && (
+    <Banner icon="cloud-off-outline" message={t(hasDraft ? 'offlineDraftSaved' : 'offline')} />
+  );
+  return (
+    <Page {...pageProps} header={renderHeader()} banner={banner} hasTabBar={variant === 'tab'} />
+  );
+}

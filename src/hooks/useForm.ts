@@ -1,0 +1,151 @@
+import { validateInput } from '@quadside/rules/common/validation';
+import type { FieldErrors } from '@quadside/rules/errors/types';
+import { getIn, useFormik, type FormikValues } from 'formik';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schema } from 'yup';
+import { useSnackbar } from '../components/ui/Snackbar';
+import { useServices } from '../contexts/ServicesContext';
+import { toApiError, type ApiError } from '../services/apiError';
+import { useDraft } from './useDraft';
+import { useErrorSnackbar } from './useErrorSnackbar';
+
+/** Pairs of a form field's name and its translated error message. */
+type FieldMessages = [fieldName: string, message: string][];
+
+interface FormOptions<Values, Request> {
+  /** No value may be undefined: use '' or null for an empty field. */
+  initialValues: Values;
+  /** The schema that the server validates the request with. */
+  schema: Schema<Request>;
+  /** Builds the request from the form's values. By default the values are the request. */
+  toRequest?: (values: Values) => unknown;
+  /** Form field names by request path, where they differ: `{ 'assignment.title': 'title' }`. */
+  fieldNames?: Record<string, string>;
+  /** Persists the values under this key as they change, until they are submitted or reset. */
+  draftKey?: string;
+  /** `clientId` is an idempotency key that stays the same until a submission succeeds. */
+  onSubmit: (request: Request, context: { values: Values; clientId: string }) => Promise<unknown>;
+  /** Returns true if it handled the rejection of `onSubmit`, which is then not shown. */
+  onError?: (error: ApiError) => boolean;
+}
+
+export interface Form<Values> {
+  values: Values;
+  /** True if the values differ from `initialValues`, as those of a restored draft do. */
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** `fieldName` may be a path, such as `options[2]`. */
+  setValue: (fieldName: string, value: unknown) => void;
+  /** Errors appear after the first submission, and then follow the edits. */
+  getError: (fieldName: string) => string | undefined;
+  submit: () => void;
+  /** Restores `initialValues` and deletes the draft. */
+  reset: () => void;
+}
+
+export function useForm<Values extends FormikValues, Request>(
+  options: FormOptions<Values, Request>,
+): Form<Values> {
+  const { initialValues, schema, toRequest = (values) => values, fieldNames = {} } = options;
+  const { t } = useTranslation('errors');
+  const { createUuid } = useServices();
+  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
+  const { restoredDraft, storeDraft } = useDraft<Values>(options.draftKey);
+  const [clientId, setClientId] = useState(() => restoredDraft?.clientId ?? createUuid());
+  const [refusal, setRefusal] = useState<{ values: Values; messages: FieldMessages } | null>(null);
+  // Formik's isSubmitting is state, so two presses before a render would both pass it.
+  const isRequestPending = useRef(false);
+
+  const formik = useFormik<Values>({
+    initialValues: { ...initialValues, ...restoredDraft?.values },
+    validateOnChange: false,
+    onSubmit: submitValues,
+  });
+  const { values } = formik;
+  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+
+  const syncDraft = useEffectEvent(() => storeDraft(isDirty ? { values, clientId } : null));
+  useEffect(() => syncDraft(), [values]);
+
+  function getFieldName(requestPath: string): string {
+    return fieldNames[requestPath] ?? requestPath;
+  }
+
+  function translateFieldErrors(fieldErrors: FieldErrors): FieldMessages {
+    return Object.entries(fieldErrors).map(([path, detail]) => [
+      getFieldName(path),
+      t(detail.code, { replace: detail.values }),
+    ]);
+  }
+
+  /** Shows a message that has no field to appear under. */
+  function reportUnmatchedMessage(messages: FieldMessages): void {
+    const unmatched = messages.find(([fieldName]) => getIn(values, fieldName) === undefined);
+    if (unmatched) showSnackbar(unmatched[1]);
+  }
+
+  function reportFailure(error: ApiError): void {
+    if (options.onError?.(error)) return;
+    if (error.kind !== 'server' || !error.fields) return showError(error, submit);
+    const messages: FieldMessages = Object.entries(error.fields).map(([path, message]) => [
+      getFieldName(path),
+      message,
+    ]);
+    setRefusal({ values, messages });
+    reportUnmatchedMessage(messages);
+  }
+
+  async function submitValues(): Promise<void> {
+    setRefusal(null);
+    const validation = validateInput(schema, toRequest(values));
+    if (!validation.isValid) {
+      return reportUnmatchedMessage(translateFieldErrors(validation.fieldErrors));
+    }
+    try {
+      await options.onSubmit(validation.value, { values, clientId });
+    } catch (error) {
+      return reportFailure(toApiError(error));
+    }
+    storeDraft(null);
+    setClientId(createUuid());
+  }
+
+  function submit(): void {
+    if (isRequestPending.current) return;
+    isRequestPending.current = true;
+    void formik.submitForm().finally(() => {
+      isRequestPending.current = false;
+    });
+  }
+
+  function reset(): void {
+    setRefusal(null);
+    formik.resetForm({ values: initialValues });
+    storeDraft(null);
+    setClientId(createUuid());
+  }
+
+  function collectVisibleErrors(): Map<string, string> {
+    if (formik.submitCount === 0) return new Map();
+    const validation = validateInput(schema, toRequest(values));
+    // The server's message about a field holds until that field is edited.
+    const serverMessages = refusal?.messages.filter(
+      ([fieldName]) => getIn(values, fieldName) === getIn(refusal.values, fieldName),
+    );
+    const schemaMessages = validation.isValid ? [] : translateFieldErrors(validation.fieldErrors);
+    return new Map([...(serverMessages ?? []), ...schemaMessages]);
+  }
+
+  const visibleErrors = collectVisibleErrors();
+  return {
+    values,
+    isDirty,
+    isSubmitting: formik.isSubmitting,
+    setValue: formik.setFieldValue,
+    getError: (fieldName) => visibleErrors.get(fieldName),
+    submit,
+    reset,
+  };
+}

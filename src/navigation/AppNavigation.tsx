@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePalette } from '../contexts/AppearanceContext';
+import { useSessionExpiryNotice } from '../hooks/useSessionExpiryNotice';
+import type { Palette } from '../styles/palettes';
+import { AppStack } from './AppStack';
+import { linking } from './linking';
+
+function buildNavigationTheme(palette: Palette): Theme {
+  return {
+    ...DefaultTheme,
+    dark: palette.scheme === 'dark',
+    colors: {
+      primary: palette.accent,
+      background: palette.page,
+      card: palette.page,
+      text: palette.text,
+      border: palette.border,
+      notification: palette.accent,
+    },
+  };
+}
+
+export function AppNavigation(): ReactElement {
+  const { t } = useTranslation(['common', 'ui']);
+  const palette = usePalette();
+  const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
+  useSessionExpiryNotice();
+
+  function formatDocumentTitle(options: { title?: string } | undefined): string {
+    const productName = t('ui:productName');
+    return options?.title ? t('documentTitle', { title: options.title, productName }) : productName;
+  }
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      <AppStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  getFocusedRouteNameFromRoute,
+  StackActions,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useBreakpoint } from '../hooks/useBreakpoint';
+import { selectIsSignedIn } from '../store/sessionSlice';
+import { signedOutScreens } from './accountScreens';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { SideNavigation } from './SideNavigation';
+import { signedInScreens } from './signedInScreens';
+import { TabNavigator } from './TabNavigator';
+import type { AppStackParamList, ScreenDefinition } from './types';
+
+const Stack = createNativeStackNavigator<AppStackParamList>();
+
+function getActiveTabName(state: NavigationState): string {
+  const tabsRoute = state.routes.find((route) => route.name === 'Tabs');
+  return (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
+}
+
+/** Returns `path` with each `:param` replaced by its value. */
+function fillPath(path: string, params: object = {}): string {
+  return path.replace(/:(\w+)/g, (_match, name: string) => String(Reflect.get(params, name)));
+}
+
+function renderScreen({ name, component, path, options }: ScreenDefinition): ReactElement {
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      options={options}
+      component={component as ComponentType}
+      // A link to another resource can reuse the open route. The key remounts the screen then, so
+      // that its form state and draft never carry over.
+      layout={({ route, children }) => (
+        <ScreenErrorBoundary key={fillPath(path, route.params)}>{children}</ScreenErrorBoundary>
+      )}
+    />
+  );
+}
+
+export function AppStack(): ReactElement {
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const hasSidebar = useBreakpoint() === 'wide' && isSignedIn;
+
+  return (
+    <Stack.Navigator
+      // Opens a link that arrived while signed out as soon as the user has signed in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      screenOptions={{ headerShown: false }}
+      layout={({ state, navigation, children }) => (
+        <View style={styles.row}>
+          {hasSidebar && (
+            <SideNavigation
+              activeTabName={getActiveTabName(state)}
+              onSelectTab={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+            />
+          )}
+          <View role="main" style={styles.main}>
+            {children}
+          </View>
+        </View>
+      )}
+    >
+      {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
+      {(isSignedIn ? signedInScreens : signedOutScreens).map(renderScreen)}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../components/ui/Badge';
+import { Icon } from '../components/ui/Icon';
+import { Text } from '../components/ui/Text';
+import { Touchable } from '../components/ui/Touchable';
+import { useAppSelector } from '../hooks/useAppStore';
+import { defineStyles, useStyles } from '../hooks/useStyles';
+import { radius, sizes, spacing } from '../styles/scales';
+import { fonts } from '../styles/typography';
+import type { TabDefinition } from './tabs';
+
+interface TabButtonProps {
+  tab: TabDefinition;
+  placement: 'tabBar' | 'sidebar';
+  isActive: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ tab, placement, isActive, onPress }: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(buildStyles);
+  const badgeCount = useAppSelector((state) => tab.selectBadgeCount?.(state) ?? 0);
+  const label = t(tab.labelKey);
+  const isInSidebar = placement === 'sidebar';
+  const tabBarTone = isActive ? 'accent' : 'muted';
+  const tone = isInSidebar ? 'default' : tabBarTone;
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={badgeCount > 0 ? t('tabWithUnread', { label, count: badgeCount }) : label}
+      onPress={onPress}
+      style={[styles[placement], isInSidebar && isActive && styles.activeInSidebar]}
+    >
+      <View>
+        <Icon name={isActive ? tab.activeIcon : tab.icon} tone={tone} />
+        <View style={styles.badge}>
+          <Badge count={badgeCount} size="small" />
+        </View>
+      </View>
+      <Text
+        variant={isInSidebar ? 'heading' : 'small'}
+        tone={tone}
+        numberOfLines={1}
+        style={isInSidebar && !isActive && styles.idleSidebarLabel}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  tabBar: {
+    flex: 1,
+    minHeight: sizes.tabBar - sizes.border,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  sidebar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.pill,
+  },
+  activeInSidebar: { backgroundColor: palette.panel },
+  idleSidebarLabel: fonts.regular,
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: spacing.lg,
+    width: sizes.touchTarget,
+    alignItems: 'flex-start',
+  },
+}));

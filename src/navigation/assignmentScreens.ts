@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from './types';
+
+export const assignmentScreens: ScreenDefinition[] = [];

@@ -1,0 +1,15 @@
+import { accountScreens } from './accountScreens';
+import { assignmentScreens } from './assignmentScreens';
+import { fileScreens } from './fileScreens';
+import { forumScreens } from './forumScreens';
+import { postScreens } from './postScreens';
+import type { ScreenDefinition } from './types';
+
+/** The screens that open on top of the tabs. */
+export const signedInScreens: ScreenDefinition[] = [
+  ...accountScreens,
+  ...forumScreens,
+  ...postScreens,
+  ...fileScreens,
+  ...assignmentScreens,
+];

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type TabParamList = { Home: undefined; Account: undefined };
+
+/** Params by screen name. Each area adds its own by declaration merging, which avoids a cycle. */
+export interface ScreenParams {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+}
+
+export type ScreenName = keyof ScreenParams;
+export type AppStackParamList = { [Name in ScreenName]: ScreenParams[Name] };
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppStackParamList, Name>;
+
+export type ScreenTarget = {
+  [Name in ScreenName]: { name: Name; params: ScreenParams[Name] };
+}[ScreenName];
+
+export type ScreenDefinition = {
+  [Name in ScreenName]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    /** The link path below `/app/`, such as `forums/:forumId`. Other params go in the query. */
+    path: string;
+    options?: Pick<NativeStackNavigationOptions, 'animation'>;
+  };
+}[ScreenName];

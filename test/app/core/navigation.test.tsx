@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+
+test('a signed-out launch shows no tabs', async () => {
+  await renderApp({ path: 'profile' });
+
+  expect(screen.getByText('Quadside')).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', { name: 'Profile' })).toBeNull();
+});
+
+test('a signed-in launch opens Home', async () => {
+  await renderApp({ user: STUDENT });
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('pressing a tab selects it', async () => {
+  await renderApp({ user: STUDENT });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  expect(await screen.findByRole('tab', { name: 'Profile', selected: true })).toBeOnTheScreen();
+});
+
+test('a deep link opens its screen', async () => {
+  await renderApp({ user: STUDENT, path: 'profile' });
+
+  expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
+test('an unknown link opens Home', async () => {
+  await renderApp({ user: STUDENT, path: 'no/such/screen' });
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});

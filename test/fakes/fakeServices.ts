@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import type { AppServices } from '../../src/services/appServices';
+import { createHttpClient } from '../../src/services/httpClient';
+import { FakeDateTimeInput, FakeImage } from './fakeComponents';
+import { createFakeDownloads, createFakeLocalFiles, createFakePickers } from './fakeFiles';
+import { createScriptedServer } from './scriptedServer';
+
+function createMemoryStorage() {
+  const entries = new Map<string, string>();
+  return {
+    entries,
+    getItem: async (key: string) => entries.get(key) ?? null,
+    setItem: async (key: string, value: string) => void entries.set(key, value),
+    removeItem: async (key: string) => void entries.delete(key),
+  };
+}
+
+function createMemoryTokenVault() {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    async saveToken(token: string) {
+      storedToken = token;
+    },
+    async deleteToken() {
+      storedToken = null;
+    },
+  };
+}
+
+function createFakeConnectivity() {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  return {
+    subscribe(listener: (isConnected: boolean) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emitChange: (isConnected: boolean) => listeners.forEach((listener) => listener(isConnected)),
+  };
+}
+
+/** In-memory services, plus the scripted `server` that their real HTTP client talks to. */
+export function createFakeServices() {
+  const server = createScriptedServer();
+  const localFiles = createFakeLocalFiles();
+  const services = {
+    httpClient: createHttpClient(server.adapter),
+    tokenVault: createMemoryTokenVault(),
+    storage: createMemoryStorage(),
+    connectivity: createFakeConnectivity(),
+    createUuid: () => randomUUID(),
+    pickers: createFakePickers(localFiles.storedFiles),
+    localFiles,
+    downloads: createFakeDownloads(),
+    images: { Image: FakeImage, clearCache: jest.fn(async () => {}) },
+    DateTimeInput: FakeDateTimeInput,
+    defaultServerUrl: 'https://campus.example' as string | null,
+    canChangeServer: true as boolean,
+    appVersion: '1.0.0',
+  } satisfies AppServices;
+  return { ...services, server };
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
