@@ -1,10 +1,11 @@
 import type { UserRole } from '../accounts/types';
+import type { ForumType } from '../forums/types';
 import type { AnswersRefusal, HandInRefusal } from './types';
 
 /** The facts about one assignment and one active member that decide what the member may do. */
 export interface Participation {
-  dueAt: Date;
-  closedAt: Date | null;
+  dueAt: string;
+  closedAt: string | null;
   allowLate: boolean;
   isRemoved: boolean;
   isAuthor: boolean;
@@ -12,7 +13,7 @@ export interface Participation {
   hasAnswered: boolean;
 }
 
-export function canCreateAssignment(userRole: UserRole, forumType: string): boolean {
+export function canCreateAssignment(userRole: UserRole, forumType: ForumType): boolean {
   return userRole === 'lecturer' && forumType === 'class';
 }
 
@@ -22,7 +23,7 @@ export function isGrader({ teaches, isAuthor }: Participation): boolean {
 }
 
 export function getStudentDeadline({ dueAt, closedAt }: Participation): Date {
-  return closedAt ?? dueAt;
+  return new Date(closedAt ?? dueAt);
 }
 
 export function hasDeadlinePassed(participation: Participation, now: Date): boolean {

@@ -13,6 +13,7 @@ import {
 import { countCharacters } from '../common/text';
 
 const MAX_SCORE_LIMIT = 10_000;
+const MAX_REVISION = 1_000_000_000;
 
 const titleSchema = createTextSchema(1, MAX_LENGTH.title);
 const maxScoreSchema = createIntegerSchema(1, MAX_SCORE_LIMIT);
@@ -61,7 +62,7 @@ const scoreSchema = number()
 export const gradeSchema = createObjectSchema({
   score: scoreSchema,
   feedback: createTextSchema(0, MAX_LENGTH.feedback).nullable().optional(),
-  revision: createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+  revision: createIntegerSchema(0, MAX_REVISION),
 });
 export type GradeInput = InferType<typeof gradeSchema>;
 

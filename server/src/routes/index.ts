@@ -1,5 +1,6 @@
 import type { Route } from '../http/defineRoute';
 import { accountRoutes } from './accounts';
+import { assignmentRoutes } from './assignments';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
@@ -13,4 +14,5 @@ export const allRoutes: Route[] = [
   ...forumRoutes,
   ...membershipRoutes,
   ...postRoutes,
+  ...assignmentRoutes,
 ];

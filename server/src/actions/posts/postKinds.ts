@@ -1,5 +1,8 @@
 import type { PostKind } from '@quadside/rules/posts/types';
+import { assignmentKindActions } from '../assignments/assignments';
 import type { PostKindActions } from './postKindActions';
 
 /** Lists the kinds that store data of their own. */
-export const postKindActions: Partial<Record<PostKind, PostKindActions>> = {};
+export const postKindActions: Partial<Record<PostKind, PostKindActions>> = {
+  assignment: assignmentKindActions,
+};

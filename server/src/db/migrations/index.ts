@@ -3,6 +3,7 @@ import { mailMigration } from './002-mail';
 import { forumsMigration } from './003-forums';
 import { filesMigration } from './004-files';
 import { postsMigration } from './005-posts';
+import { assignmentsMigration } from './006-assignments';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -11,4 +12,5 @@ export const migrations: { name: string; sql: string }[] = [
   forumsMigration,
   filesMigration,
   postsMigration,
+  assignmentsMigration,
 ];

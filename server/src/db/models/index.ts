@@ -1,11 +1,17 @@
 import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts';
+import { defineAssignmentModels, type AssignmentModels } from './assignments';
 import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
 import { defineMailModels, type MailModels } from './mail';
 
-export type Models = AccountModels & MailModels & ForumModels & FileModels & PostModels;
+export type Models = AccountModels &
+  MailModels &
+  ForumModels &
+  FileModels &
+  PostModels &
+  AssignmentModels;
 
 export function defineModels(sequelize: Sequelize): Models {
   return {
@@ -14,5 +20,6 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineForumModels(sequelize),
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),
+    ...defineAssignmentModels(sequelize),
   };
 }

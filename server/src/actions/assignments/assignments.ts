@@ -1,0 +1,90 @@
+import { hasDeadlinePassed } from '@quadside/rules/assignments/permissions';
+import type { AssignmentChanges, NewAssignment } from '@quadside/rules/assignments/schemas';
+import type { ReopeningDetails } from '@quadside/rules/assignments/types';
+import { lockAssignmentAsGrader } from '../../access/assignments';
+import type { Context, UserContext } from '../../context';
+import { InvalidInputError, RequestError } from '../../errors';
+import { presentUserSummary } from '../../presenters/users';
+import { listReadersWhoCanHandIn } from '../../queries/assignments/answerReaders';
+import { getHighestScore } from '../../queries/assignments/answerStatistics';
+import type { PostKindActions } from '../posts/postKindActions';
+
+function assertDueInFuture({ now }: Context, dueAt: Date): void {
+  if (dueAt <= now) throw new InvalidInputError({ 'assignment.dueAt': { code: 'dueTimeInPast' } });
+}
+
+async function assertNoHigherScore(
+  context: Context,
+  postId: string,
+  maxScore: number,
+): Promise<void> {
+  const score = await getHighestScore(context, postId);
+  if (score <= maxScore) return;
+  throw new InvalidInputError({
+    'assignment.maxScore': { code: 'maxScoreBelowGivenScore', values: { score } },
+  });
+}
+
+async function insertAssignment(
+  context: Context,
+  postId: string,
+  { title, maxScore, allowLate = false, ...input }: NewAssignment,
+): Promise<void> {
+  const dueAt = new Date(input.dueAt);
+  assertDueInFuture(context, dueAt);
+  await context.db.models.Assignment.create({ postId, title, dueAt, maxScore, allowLate });
+}
+
+/** A new due time also undoes "End now". */
+async function updateAssignment(
+  context: UserContext,
+  postId: string,
+  { confirmReopening, dueAt: dueAtText, ...changes }: AssignmentChanges,
+): Promise<void> {
+  const { assignment } = await lockAssignmentAsGrader(context, postId);
+  assignment.set(changes);
+  if (assignment.changed('maxScore'))
+    await assertNoHigherScore(context, postId, assignment.maxScore);
+
+  const dueAt = new Date(dueAtText ?? assignment.dueAt);
+  if (dueAt.getTime() !== assignment.dueAt.getTime()) {
+    assertDueInFuture(context, dueAt);
+    assignment.set({ dueAt, closedAt: null });
+  }
+
+  const readersBefore = await listReadersWhoCanHandIn(context, postId);
+  await assignment.save();
+  const readersAfter = await listReadersWhoCanHandIn(context, postId);
+
+  const confirmedIds = new Set(readersBefore.map(({ id }) => id));
+  const students = readersAfter
+    .filter(({ id }) => !confirmedIds.has(id))
+    .map((reader) => presentUserSummary(context, reader));
+  if (students.length > 0 && !confirmReopening) {
+    const details: ReopeningDetails = { students };
+    throw new RequestError(409, 'reopeningNotConfirmed', { details });
+  }
+}
+
+/** Does nothing if the assignment has already ended. */
+export function endAssignment(context: UserContext, postId: string): Promise<void> {
+  return context.db.runTransaction(async () => {
+    const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
+    if (hasDeadlinePassed(participation, context.now)) return;
+    await assignment.update({ closedAt: context.now });
+  });
+}
+
+export const assignmentKindActions: PostKindActions = {
+  async insert(context, { post }, { assignment }) {
+    if (assignment) await insertAssignment(context, post.id, assignment);
+  },
+  async update(context, { post }, { assignment }) {
+    if (assignment) await updateAssignment(context, post.id, assignment);
+  },
+  // The row stays, because the answers and their scores outlive the post.
+  async remove({ db }, { post }) {
+    await db.models.Assignment.update({ title: '' }, { where: { postId: post.id } });
+  },
+  canManage: ({ membership }) => membership.teaches,
+};

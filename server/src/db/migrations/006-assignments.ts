@@ -1,0 +1,60 @@
+export const assignmentsMigration = {
+  name: '006-assignments',
+  sql: `
+    -- No answer counter: every hand-in before a deadline would queue for this row.
+    CREATE TABLE assignments (
+      post_id uuid PRIMARY KEY REFERENCES posts ON DELETE CASCADE,
+      title text NOT NULL,
+      due_at timestamptz(3) NOT NULL,
+      closed_at timestamptz(3),
+      max_score integer NOT NULL CHECK (max_score > 0),
+      allow_late boolean NOT NULL DEFAULT false
+    );
+
+    CREATE TABLE answers (
+      id uuid PRIMARY KEY,
+      post_id uuid NOT NULL REFERENCES assignments ON DELETE CASCADE,
+      student_id uuid NOT NULL REFERENCES users,
+      latest_version_number integer NOT NULL,
+      revision integer NOT NULL,
+      UNIQUE (post_id, student_id)
+    );
+    CREATE INDEX ON answers (student_id, post_id);
+
+    CREATE TABLE answer_versions (
+      id uuid PRIMARY KEY,
+      answer_id uuid NOT NULL REFERENCES answers ON DELETE CASCADE,
+      version_number integer NOT NULL,
+      client_id uuid,
+      text text NOT NULL,
+      attachment_count integer NOT NULL DEFAULT 0,
+      submitted_at timestamptz(3) NOT NULL,
+      late boolean NOT NULL DEFAULT false,
+      written_after_seeing_others boolean NOT NULL DEFAULT false,
+      UNIQUE (answer_id, version_number),
+      UNIQUE (answer_id, client_id)
+    );
+    CREATE TRIGGER unlink_attachments AFTER DELETE ON answer_versions
+      REFERENCING OLD TABLE AS deleted_owners EXECUTE FUNCTION unlink_attachments();
+
+    -- Append-only. A version's grade is its row with the highest revision.
+    CREATE TABLE grades (
+      version_id uuid NOT NULL REFERENCES answer_versions ON DELETE CASCADE,
+      revision integer NOT NULL,
+      score integer CHECK (score >= 0),
+      feedback text,
+      grader_id uuid NOT NULL REFERENCES users,
+      graded_at timestamptz(3) NOT NULL,
+      PRIMARY KEY (version_id, revision)
+    );
+
+    -- Students who have been shown a classmate's answer.
+    CREATE TABLE answer_readers (
+      post_id uuid NOT NULL REFERENCES assignments ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users,
+      first_read_at timestamptz(3) NOT NULL,
+      PRIMARY KEY (post_id, user_id)
+    );
+    CREATE INDEX ON answer_readers (user_id, post_id);
+  `,
+};

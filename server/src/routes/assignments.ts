@@ -1,0 +1,90 @@
+import { gradeSchema, handInSchema } from '@quadside/rules/assignments/schemas';
+import { pageQuerySchema } from '@quadside/rules/common/pagination';
+import { idParamsSchema } from '@quadside/rules/common/schemas';
+import { loadAnswerWithHistory, loadReadableAnswer } from '../access/answers';
+import { assertGrader, loadAssignmentAccess } from '../access/assignments';
+import { endAssignment } from '../actions/assignments/assignments';
+import { gradeAnswer } from '../actions/assignments/gradeAnswer';
+import { handInAnswer } from '../actions/assignments/handInAnswer';
+import { defineRoute, type Route } from '../http/defineRoute';
+import { getAnswer, listAnswers, listEarlierVersions } from '../queries/assignments/answers';
+import { getAnswerStatistics } from '../queries/assignments/answerStatistics';
+import { getPost } from '../queries/posts/posts';
+
+export const assignmentRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/posts/:id/end',
+    summary: 'End an assignment now',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      await endAssignment(context, params.id);
+      return getPost(context, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/posts/:id/answer',
+    summary: 'Get my answer to an assignment',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      return getAnswer(context, await loadAssignmentAccess(context, params.id), context.viewer.id);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/posts/:id/answer',
+    summary: 'Hand in or resubmit my answer',
+    params: idParamsSchema,
+    body: handInSchema,
+    handle: (context, { params, body }) => handInAnswer(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/posts/:id/answers',
+    summary: 'List the answers to an assignment, by student name',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    async handle(context, { params, query }) {
+      return listAnswers(context, await loadAssignmentAccess(context, params.id), query);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/posts/:id/answers/statistics',
+    summary: 'Count the students, answers and grades of an assignment',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      assertGrader(await loadAssignmentAccess(context, params.id));
+      return getAnswerStatistics(context, params.id);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/answers/:id',
+    summary: 'Get an answer',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      const access = await loadReadableAnswer(context, params.id);
+      return getAnswer(context, access, access.studentId);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/answers/:id/versions',
+    summary: 'List the earlier versions of an answer, newest first',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    async handle(context, { params, query }) {
+      return listEarlierVersions(context, await loadAnswerWithHistory(context, params.id), query);
+    },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/answers/:id/grade',
+    summary: 'Give, change or clear the score and feedback of an answer',
+    params: idParamsSchema,
+    body: gradeSchema,
+    handle: (context, { params, body }) => gradeAnswer(context, params.id, body),
+  }),
+];
