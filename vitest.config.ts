@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
-    include: ['{rules,server,dev,bench}/**/*.test.ts', 'test/server/**/*.test.ts'],
+    include: ['{rules,server,web,dev,bench}/**/*.test.ts', 'test/server/**/*.test.ts'],
     globalSetup: 'test/support/templateDatabase.ts',
     // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
     maxWorkers: Math.min(availableParallelism(), 4),

@@ -77,7 +77,7 @@ export const darkPalette: Palette = {
   errorTint: '#260B09',
   hovered: 'rgba(255, 255, 255, 0.06)',
   pressed: 'rgba(255, 255, 255, 0.12)',
-  backdrop: 'rgba(45, 56, 66, 0.6)',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   onScrim: '#FFFFFF',
   shadow: '0 4px 16px rgba(0, 0, 0, 0.6)',

@@ -41,6 +41,7 @@ export function ListRow({
   const styles = useStyles(buildStyles);
   return (
     <View style={[styles.container, selected && styles.selected]}>
+      {selected && <View style={styles.selectionBar} />}
       <View style={styles.row}>
         <PressableArea
           onPress={onPress}
@@ -75,7 +76,14 @@ export function ListRow({
 
 const buildStyles = defineStyles((palette) => ({
   container: buildBottomBorder(palette),
-  selected: { backgroundColor: palette.accentTint },
+  selected: { backgroundColor: palette.panel },
+  selectionBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 3,
+    backgroundColor: palette.accent,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
     flex: 1,

@@ -17,6 +17,11 @@ interface MenuProps extends Partial<TriggerProps> {
   items: readonly MenuItem[];
 }
 
+interface MenuState {
+  visible: boolean;
+  anchor?: LayoutRectangle;
+}
+
 /** An overflow button and its menu. Draws nothing when there are no items. */
 export function Menu({
   title,
@@ -28,20 +33,17 @@ export function Menu({
   const { t } = useTranslation('ui');
   const isCompact = useBreakpoint() === 'compact';
   const triggerRef = useRef<View>(null);
-  const [isOpen, setIsOpen] = useState(false);
-  const [anchor, setAnchor] = useState<LayoutRectangle>();
+  // Null until the first press, so that a list does not mount a menu for every row.
+  const [menuState, setMenuState] = useState<MenuState | null>(null);
   const triggerLabel = label ?? t('moreOptions');
-
-  function openAt(nextAnchor: LayoutRectangle | undefined): void {
-    setAnchor(nextAnchor);
-    setIsOpen(true);
-  }
 
   function openMenu(): void {
     if (isCompact) {
-      openAt(undefined);
+      setMenuState({ visible: true });
     } else {
-      triggerRef.current?.measureInWindow((x, y, width, height) => openAt({ x, y, width, height }));
+      triggerRef.current?.measureInWindow((x, y, width, height) =>
+        setMenuState({ visible: true, anchor: { x, y, width, height } }),
+      );
     }
   }
 
@@ -56,16 +58,17 @@ export function Menu({
         icon={icon}
         label={triggerLabel}
         aria-haspopup="menu"
-        aria-expanded={isOpen}
+        aria-expanded={menuState?.visible ?? false}
         onPress={openMenu}
       />
-      <ActionMenu
-        title={title ?? triggerLabel}
-        items={items}
-        visible={isOpen}
-        anchor={anchor}
-        onClose={() => setIsOpen(false)}
-      />
+      {menuState && (
+        <ActionMenu
+          {...menuState}
+          title={title ?? triggerLabel}
+          items={items}
+          onClose={() => setMenuState({ ...menuState, visible: false })}
+        />
+      )}
     </>
   );
 }

@@ -110,7 +110,10 @@ export function Modal({
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View onAccessibilityEscape={onClose} style={[styles.layer, style]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, !visible && styles.closing, style]}
+        >
           {/* Mounted second, so that the opener is recorded before an autoFocus takes the focus. */}
           {isPresented && <IsGroupedContext value={false}>{children}</IsGroupedContext>}
         </View>
@@ -124,4 +127,6 @@ const buildStyles = defineStyles((palette) => ({
   backdrop: { flex: 1 },
   dimmed: { backgroundColor: palette.backdrop },
   layer: { flex: 1, pointerEvents: 'box-none' },
+  // A second tap during the exit animation must not repeat an action.
+  closing: { pointerEvents: 'none' },
 }));

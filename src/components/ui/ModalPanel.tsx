@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildRoundedBorder } from '../../styles/borders';
 import { radius, sizes } from '../../styles/scales';
 import { Modal, type ModalVisibilityProps } from './Modal';
 
@@ -34,6 +35,6 @@ const buildStyles = defineStyles((palette) => ({
   center: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: sizes.gutter },
   bottom: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, backgroundColor: palette.elevated, boxShadow: palette.shadow },
-  centerPanel: { width: '100%', maxWidth: 420, borderRadius: radius.xl },
+  centerPanel: { ...buildRoundedBorder(palette, radius.xl), width: '100%', maxWidth: 420 },
   bottomPanel: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
 }));

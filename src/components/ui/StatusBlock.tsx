@@ -10,7 +10,7 @@ import { Icon, type GlyphName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
-const DEFAULT_ICONS = { empty: 'tray', error: 'alert-circle-outline' } as const;
+const DEFAULT_ICONS = { empty: 'inbox-outline', error: 'alert-circle-outline' } as const;
 
 interface StatusBlockProps {
   status: 'loading' | 'empty' | 'error';
