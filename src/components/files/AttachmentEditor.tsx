@@ -1,0 +1,69 @@
+import { MAX_ATTACHMENT_COUNT } from '@quadside/rules/common/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
+import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
+import { spacing } from '../../styles/scales';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { FieldError } from '../ui/FieldError';
+import { Text } from '../ui/Text';
+import { AttachmentEditorRow } from './AttachmentEditorRow';
+
+const PICKER_BUTTONS = [
+  { source: 'files', icon: 'paperclip', labelKey: 'addFile' },
+  { source: 'photos', icon: 'image-outline', labelKey: 'addPhoto' },
+] as const;
+
+interface AttachmentEditorProps {
+  uploads: AttachmentUploads;
+  /** The form's error for its attachments field. */
+  error?: string;
+}
+
+export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): ReactElement {
+  const { t } = useTranslation('files');
+  const picker = useAttachmentPicker(uploads);
+  const count = uploads.attachments.length;
+
+  return (
+    <View style={styles.editor}>
+      <Text variant="captionBold">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
+      {uploads.attachments.map((attachment) => (
+        <AttachmentEditorRow key={attachment.clientId} attachment={attachment} uploads={uploads} />
+      ))}
+      <FieldError message={error} />
+      {picker.problems.length > 0 && (
+        <Banner
+          variant="box"
+          tone="error"
+          icon="alert-circle-outline"
+          message={picker.problems.join('\n')}
+        />
+      )}
+      {picker.isPermissionDenied && (
+        <Button variant="text" label={t('openSettings')} onPress={() => Linking.openSettings()} />
+      )}
+      <ButtonRow>
+        {PICKER_BUTTONS.map(({ source, icon, labelKey }) => (
+          <Button
+            key={source}
+            variant="outline"
+            size="small"
+            icon={icon}
+            label={t(labelKey)}
+            loading={picker.activeSource === source}
+            disabled={count >= MAX_ATTACHMENT_COUNT || picker.activeSource !== null}
+            onPress={() => picker.openPicker(source)}
+          />
+        ))}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: spacing.sm },
+});

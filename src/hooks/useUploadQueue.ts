@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { uploadAttachment, type UploadError } from '../store/api/attachmentRequests';
+import type { LocalAttachment } from '../utils/draftAttachments';
+import { useAppDispatch } from './useAppStore';
+
+// Platforms queue requests beyond a few per host, and a queued upload would time out as idle.
+const MAX_CONCURRENT_UPLOADS = 2;
+
+export type UploadState =
+  | { status: 'waiting' }
+  | { status: 'uploading'; progress: number }
+  | { status: 'failed'; error: UploadError };
+
+interface UploadQueue {
+  getUploadState: (clientId: string) => UploadState;
+  retryUpload: (clientId: string) => void;
+}
+
+/** Uploads `pendingAttachments` in order. Removing one from the list cancels its upload. */
+export function useUploadQueue(
+  pendingAttachments: LocalAttachment[],
+  onUploaded: (attachment: LocalAttachment) => void,
+): UploadQueue {
+  const dispatch = useAppDispatch();
+  const [states, setStates] = useState<Record<string, UploadState>>({});
+  const [controllers] = useState(() => new Map<string, AbortController>());
+
+  function getUploadState(clientId: string): UploadState {
+    return states[clientId] ?? { status: 'waiting' };
+  }
+
+  function setUploadState(clientId: string, state: UploadState): void {
+    setStates((current) => ({ ...current, [clientId]: state }));
+  }
+
+  const reportUploaded = useEffectEvent(onUploaded);
+
+  const startUpload = useEffectEvent(async (attachment: LocalAttachment) => {
+    const { clientId, file } = attachment;
+    const startedAtMs = Date.now();
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = (progress: number): void => {
+      if (!signal.aborted) setUploadState(clientId, { status: 'uploading', progress });
+    };
+    controllers.set(clientId, controller);
+    onProgress(0);
+
+    const result = await dispatch(uploadAttachment(file, { clientId, signal, onProgress }));
+    if (signal.aborted) return;
+    // axios throttles progress events, so one can still arrive after the result.
+    controller.abort();
+    if (result.error) setUploadState(clientId, { status: 'failed', error: result.error });
+    else reportUploaded({ ...attachment, upload: { attachmentId: result.data.id, startedAtMs } });
+  });
+
+  useEffect(() => {
+    const activeAttachments = pendingAttachments
+      .filter(({ clientId }) => getUploadState(clientId).status !== 'failed')
+      // A retried upload must not displace one that is under way.
+      .sort((a, b) => Number(controllers.has(b.clientId)) - Number(controllers.has(a.clientId)))
+      .slice(0, MAX_CONCURRENT_UPLOADS);
+    for (const [clientId, controller] of controllers) {
+      if (activeAttachments.some((attachment) => attachment.clientId === clientId)) continue;
+      controller.abort();
+      controllers.delete(clientId);
+    }
+    for (const attachment of activeAttachments) {
+      if (!controllers.has(attachment.clientId)) void startUpload(attachment);
+    }
+  });
+
+  useEffect(() => {
+    return () => {
+      controllers.forEach((controller) => controller.abort());
+      controllers.clear();
+    };
+  }, [controllers]);
+
+  return {
+    getUploadState,
+    retryUpload: (clientId) => setUploadState(clientId, { status: 'waiting' }),
+  };
+}
