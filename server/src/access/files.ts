@@ -1,10 +1,15 @@
 import type { UserContext } from '../context';
 import type { AttachmentOwnerType, AttachmentRecord } from '../db/models/files';
 import { RequestError } from '../errors';
+import { canReadAnswerVersion } from './answers';
+import { canReadPost } from './posts';
 
 type CanReadOwner = (context: UserContext, ownerId: string) => Promise<boolean>;
 
-const readChecksByOwnerType: Partial<Record<AttachmentOwnerType, CanReadOwner>> = {};
+const readChecksByOwnerType: Record<AttachmentOwnerType, CanReadOwner> = {
+  post: canReadPost,
+  answerVersion: canReadAnswerVersion,
+};
 
 async function canReadAttachment(
   context: UserContext,
@@ -13,7 +18,7 @@ async function canReadAttachment(
   if (!isClaimed) return uploaderId === context.viewer.id;
   const links = await context.db.models.AttachmentLink.findAll({ where: { attachmentId: id } });
   for (const { ownerType, ownerId } of links) {
-    if (await readChecksByOwnerType[ownerType]?.(context, ownerId)) return true;
+    if (await readChecksByOwnerType[ownerType](context, ownerId)) return true;
   }
   return false;
 }

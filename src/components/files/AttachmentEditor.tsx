@@ -30,7 +30,7 @@ export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): Rea
 
   return (
     <View style={styles.editor}>
-      <Text variant="captionBold">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
+      <Text variant="label">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
       {uploads.attachments.map((attachment) => (
         <AttachmentEditorRow key={attachment.clientId} attachment={attachment} uploads={uploads} />
       ))}
