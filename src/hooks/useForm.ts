@@ -1,9 +1,8 @@
-import { validateInput } from '@quadside/rules/common/validation';
+import { validateInput, type InputSchema } from '@quadside/rules/common/validation';
 import type { FieldErrors } from '@quadside/rules/errors/types';
 import { getIn, useFormik, type FormikValues } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Schema } from 'yup';
 import { useSnackbar } from '../components/ui/Snackbar';
 import { useServices } from '../contexts/ServicesContext';
 import { toApiError, type ApiError } from '../services/apiError';
@@ -17,7 +16,7 @@ interface FormOptions<Values, Request> {
   /** No value may be undefined: use '' or null for an empty field. */
   initialValues: Values;
   /** The schema that the server validates the request with. */
-  schema: Schema<Request>;
+  schema: InputSchema<Request>;
   /** Builds the request from the form's values. By default the values are the request. */
   toRequest?: (values: Values) => unknown;
   /** Form field names by request path, where they differ: `{ 'assignment.title': 'title' }`. */
@@ -57,6 +56,7 @@ export function useForm<Values extends FormikValues, Request>(
   const [refusal, setRefusal] = useState<{ values: Values; messages: FieldMessages } | null>(null);
   // Formik's isSubmitting is state, so two presses before a render would both pass it.
   const isRequestPending = useRef(false);
+  const hasLastRequestFailed = useRef(false);
 
   const formik = useFormik<Values>({
     initialValues: { ...initialValues, ...restoredDraft?.values },
@@ -88,7 +88,7 @@ export function useForm<Values extends FormikValues, Request>(
 
   function reportFailure(error: ApiError): void {
     if (options.onError?.(error)) return;
-    if (error.kind !== 'server' || !error.fields) return showError(error, submit);
+    if (error.kind !== 'server' || !error.fields) return showError(error, retrySubmission);
     const messages: FieldMessages = Object.entries(error.fields).map(([path, message]) => [
       getFieldName(path),
       message,
@@ -106,8 +106,10 @@ export function useForm<Values extends FormikValues, Request>(
     try {
       await options.onSubmit(validation.value, { values, clientId });
     } catch (error) {
+      hasLastRequestFailed.current = true;
       return reportFailure(toApiError(error));
     }
+    hasLastRequestFailed.current = false;
     storeDraft(null);
     setClientId(createUuid());
   }
@@ -118,6 +120,11 @@ export function useForm<Values extends FormikValues, Request>(
     void formik.submitForm().finally(() => {
       isRequestPending.current = false;
     });
+  }
+
+  /** The snackbar can outlast a later success, after which its retry would create a duplicate. */
+  function retrySubmission(): void {
+    if (hasLastRequestFailed.current) submit();
   }
 
   function reset(): void {

@@ -71,6 +71,8 @@ export function createDateFormatters(t: TFunction, language: Language, now: Date
     formatDayAndTime,
     formatExactTime: (date) => formatWithDay(date, 'pp'),
     formatTimeRange,
-    formatRelativeTime: (date) => formatDistanceStrict(date, now, { addSuffix: true, locale }),
+    // Rounding down never overstates the time left before a deadline.
+    formatRelativeTime: (date) =>
+      formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor', locale }),
   };
 }

@@ -11,7 +11,7 @@ export interface RecordedRequest {
 export type ScriptedResponse =
   { status?: number; body?: unknown; headers?: Record<string, string> } | 'offline' | 'timeout';
 
-type Responder =
+export type Responder =
   ScriptedResponse | ((request: RecordedRequest) => ScriptedResponse | Promise<ScriptedResponse>);
 
 export function createErrorResponse(
@@ -59,6 +59,13 @@ export function createScriptedServer() {
     /** Answers every later request to `route`, such as `GET /forums`, with `responder`. */
     setResponse(route: string, responder: Responder) {
       responders.set(route, responder);
+    },
+    /** Leaves requests to `route` pending until the returned function is called. */
+    deferResponse(route: string) {
+      let respond!: (response: ScriptedResponse) => void;
+      const response = new Promise<ScriptedResponse>((resolve) => (respond = resolve));
+      responders.set(route, () => response);
+      return respond;
     },
     setOffline(value: boolean) {
       isOffline = value;

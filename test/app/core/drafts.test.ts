@@ -1,0 +1,93 @@
+import { discardDraft, saveDraft } from '../../../src/store/draftThunks';
+import { serverUrlChanged } from '../../../src/store/preferencesSlice';
+import { sessionExpired } from '../../../src/store/sessionSlice';
+import { signOut, startSession } from '../../../src/store/sessionThunks';
+import { createFakeServices } from '../../fakes/fakeServices';
+import { createTestStore } from '../support/createTestStore';
+import { LECTURER, STUDENT } from '../support/users';
+
+const DRAFT = { values: { text: 'Unsent answer' }, clientId: 'client-1' };
+
+async function createStoreWithDraft() {
+  const services = createFakeServices();
+  const store = await createTestStore(services, STUDENT);
+  await store.dispatch(saveDraft('answer:1', DRAFT));
+  return { services, store };
+}
+
+test('a draft returns when the same user signs in after a 401', async () => {
+  const { store } = await createStoreWithDraft();
+  store.dispatch(sessionExpired());
+
+  await store.dispatch(startSession({ token: 'next', user: STUDENT }));
+
+  expect(store.getState().drafts).toEqual({ 'answer:1': DRAFT });
+});
+
+test('another user does not get the draft', async () => {
+  const { store } = await createStoreWithDraft();
+  store.dispatch(sessionExpired());
+
+  await store.dispatch(startSession({ token: 'next', user: LECTURER }));
+
+  expect(store.getState().drafts).toEqual({});
+});
+
+test('the same user id on another server does not get the draft', async () => {
+  const { store } = await createStoreWithDraft();
+  store.dispatch(sessionExpired());
+  store.dispatch(serverUrlChanged('https://other.example'));
+
+  await store.dispatch(startSession({ token: 'next', user: STUDENT }));
+
+  expect(store.getState().drafts).toEqual({});
+});
+
+test('signing out deletes drafts and their files', async () => {
+  const { services, store } = await createStoreWithDraft();
+  services.pickers.queueFiles([{ fileName: 'answer.pdf' }]);
+  await services.pickers.pickFiles({ maxCount: 1 });
+
+  await store.dispatch(signOut());
+
+  expect([...services.storage.entries.keys()].join()).not.toContain('drafts');
+  expect(services.localFiles.storedFiles.size).toBe(0);
+});
+
+test('a save that comes after sign-out stores nothing', async () => {
+  const { services, store } = await createStoreWithDraft();
+  await store.dispatch(signOut());
+
+  await store.dispatch(saveDraft('answer:1', DRAFT));
+
+  expect([...services.storage.entries.values()].join()).not.toContain('Unsent answer');
+});
+
+test('a discarded draft does not return after a restart', async () => {
+  const { services, store } = await createStoreWithDraft();
+
+  await store.dispatch(discardDraft('answer:1'));
+
+  expect((await createTestStore(services)).getState().drafts).toEqual({});
+});
+
+test('two browser tabs keep each other’s drafts', async () => {
+  const services = createFakeServices();
+  const firstTab = await createTestStore(services, STUDENT);
+  const secondTab = await createTestStore(services);
+
+  await firstTab.dispatch(saveDraft('answer:1', DRAFT));
+  await secondTab.dispatch(saveDraft('answer:2', DRAFT));
+
+  const { drafts } = (await createTestStore(services)).getState();
+  expect(Object.keys(drafts)).toEqual(['answer:1', 'answer:2']);
+});
+
+test('a corrupt draft does not affect the others', async () => {
+  const { services, store } = await createStoreWithDraft();
+  await store.dispatch(saveDraft('answer:2', DRAFT));
+  const storageKey = [...services.storage.entries.keys()].find((key) => key.endsWith('answer:1'));
+  services.storage.entries.set(storageKey!, '{"values":');
+
+  expect((await createTestStore(services)).getState().drafts).toEqual({ 'answer:2': DRAFT });
+});

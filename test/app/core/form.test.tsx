@@ -1,0 +1,224 @@
+import { createObjectSchema, createTextSchema } from '@quadside/rules/common/schemas';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FormTextField } from '../../../src/components/common/FormTextField';
+import { Button } from '../../../src/components/ui/Button';
+import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
+import { useForm } from '../../../src/hooks/useForm';
+import { baseApi } from '../../../src/store/api/baseApi';
+import type { FakeServices } from '../../fakes/fakeServices';
+import { createErrorResponse, type ScriptedResponse } from '../../fakes/scriptedServer';
+import { advanceTime, renderComponent } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+
+const { useCreateNoteMutation } = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    createNote: build.mutation({ query: (data) => ({ url: '/notes', method: 'POST', data }) }),
+  }),
+});
+
+const noteSchema = createObjectSchema({
+  note: createObjectSchema({ title: createTextSchema(3, 20) }),
+});
+
+function NoteForm() {
+  const [createNote] = useCreateNoteMutation();
+  const form = useForm({
+    initialValues: { title: '' },
+    schema: noteSchema,
+    toRequest: (values) => ({ note: values }),
+    fieldNames: { 'note.title': 'title' },
+    draftKey: 'note',
+    onSubmit: (request, { clientId }) => createNote({ ...request, clientId }).unwrap(),
+  });
+  return (
+    <>
+      <FormTextField form={form} name="title" label="Title" />
+      <Button label="Save" onPress={form.submit} />
+      <Button label="Reset" onPress={form.reset} />
+    </>
+  );
+}
+
+async function renderForm(response: ScriptedResponse = { body: {} }) {
+  const services = await renderComponent(<NoteForm />, { user: STUDENT });
+  services.server.setResponse('POST /notes', response);
+  return services;
+}
+
+async function restartApp(services: FakeServices) {
+  screen.unmount();
+  await renderComponent(<NoteForm />, { services, user: STUDENT });
+}
+
+async function typeTitle(title: string) {
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  await advanceTime();
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function submitTitle(title: string) {
+  await typeTitle(title);
+  await pressButton('Save');
+}
+
+function getSentBodies({ server }: FakeServices) {
+  return server.getRequests('POST /notes').map(({ body }) => body as { clientId: string });
+}
+
+function createFieldRefusal(fields: Record<string, string>) {
+  return createErrorResponse(400, 'invalidValue', 'Invalid request', { fields });
+}
+
+test('valid values are sent as the normalised request', async () => {
+  const services = await renderForm();
+
+  await submitTitle('  Graphs ');
+
+  expect(getSentBodies(services)).toEqual([
+    { note: { title: 'Graphs' }, clientId: expect.any(String) },
+  ]);
+});
+
+test('no error shows before the first submission', async () => {
+  await renderForm();
+
+  await typeTitle('G');
+
+  expect(screen.queryByText('Use at least 3 characters')).toBeNull();
+});
+
+test('an invalid value shows its error and sends nothing', async () => {
+  const services = await renderForm();
+
+  await submitTitle('G');
+
+  expect(screen.getByText('Use at least 3 characters')).toBeOnTheScreen();
+  expect(getSentBodies(services)).toEqual([]);
+});
+
+test('the server’s field error shows until the field is edited', async () => {
+  await renderForm(createFieldRefusal({ 'note.title': 'That title is taken' }));
+  await submitTitle('Graphs');
+  expect(screen.getByText('That title is taken')).toBeOnTheScreen();
+
+  await typeTitle('Graphs 2');
+
+  expect(screen.queryByText('That title is taken')).toBeNull();
+});
+
+test('an error for a field that the form lacks is still shown', async () => {
+  await renderForm(createFieldRefusal({ forumId: 'That forum is gone' }));
+
+  await submitTitle('Graphs');
+
+  expect(screen.getByText('That forum is gone')).toBeOnTheScreen();
+});
+
+test('a refusal shows its message and keeps the typed text', async () => {
+  await renderForm(createErrorResponse(403, 'forbidden', 'Members only'));
+
+  await submitTitle('Graphs');
+
+  expect(screen.getByText('Members only')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Graphs');
+});
+
+test('a retry after a timeout repeats the client id', async () => {
+  const services = await renderForm('timeout');
+  await submitTitle('Graphs');
+
+  await pressButton('Retry');
+
+  const [firstBody, secondBody] = getSentBodies(services);
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('a leftover Retry does nothing once the form has been saved', async () => {
+  const services = await renderForm('timeout');
+  await submitTitle('Graphs');
+  services.server.setResponse('POST /notes', { body: {} });
+  await pressButton('Save');
+
+  await pressButton('Retry');
+
+  expect(getSentBodies(services)).toHaveLength(2);
+});
+
+test('a retry after a restart repeats the client id', async () => {
+  const services = await renderForm('timeout');
+  await submitTitle('Graphs');
+  await restartApp(services);
+
+  await pressButton('Save');
+
+  const [firstBody, secondBody] = getSentBodies(services);
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('the submission after a success has a new client id', async () => {
+  const services = await renderForm();
+
+  await submitTitle('Graphs');
+  await submitTitle('Trees');
+
+  const [firstBody, secondBody] = getSentBodies(services);
+  expect(secondBody.clientId).not.toBe(firstBody.clientId);
+});
+
+test('a second press during a request sends nothing', async () => {
+  const services = await renderForm();
+  services.server.deferResponse('POST /notes');
+  await submitTitle('Graphs');
+
+  await pressButton('Save');
+
+  expect(getSentBodies(services)).toHaveLength(1);
+});
+
+test('typed text returns after a 401 on submission', async () => {
+  const services = await renderForm(createErrorResponse(401, 'unauthenticated', 'Sign in'));
+  await submitTitle('Graphs');
+
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Graphs');
+});
+
+test.each(['Save', 'Reset'])('%s deletes the draft', async (buttonName) => {
+  const services = await renderForm();
+  await typeTitle('Graphs');
+
+  await pressButton(buttonName);
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('a draft that cannot be stored is reported', async () => {
+  const services = await renderForm();
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Quota exceeded'));
+
+  await typeTitle('Graphs');
+
+  expect(screen.getByText(/draft couldn’t be saved/)).toBeOnTheScreen();
+});
+
+test('typing does not re-render other store subscribers', async () => {
+  const Subscriber = jest.fn(() => void useCurrentUser());
+  await renderComponent(
+    <>
+      <Subscriber />
+      <NoteForm />
+    </>,
+    { user: STUDENT },
+  );
+  Subscriber.mockClear();
+
+  await typeTitle('Graphs');
+
+  expect(Subscriber).not.toHaveBeenCalled();
+});
