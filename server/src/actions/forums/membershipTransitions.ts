@@ -103,7 +103,7 @@ export async function leaveForum(
   successorId?: string,
 ): Promise<void> {
   if (membership.role !== 'owner') return endMembership(forum, membership);
-  if (forum.memberCount === 1) return forum.destroy();
+  if (forum.memberCount === 1 && successorId === undefined) return forum.destroy();
 
   const successor = await loadSuccessor(context, forum, successorId);
   await endMembership(forum, membership);

@@ -1,0 +1,79 @@
+import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
+import type { CreateForumInput, UpdateForumInput } from '@quadside/rules/forums/schemas';
+import type { Forum, ForumSearchResult } from '@quadside/rules/forums/types';
+import type { BaseQueryApi } from '@reduxjs/toolkit/query';
+import { baseApi } from './baseApi';
+import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
+import { runOnSuccess } from './runOnSuccess';
+
+export type ApiDispatch = BaseQueryApi['dispatch'];
+
+export const forumsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Forum', 'ForumList'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listForums: build.infiniteQuery<Page<Forum>, void, Cursor>({
+        infiniteQueryOptions: pagedQueryOptions,
+        query: ({ pageParam }) => ({
+          url: '/forums',
+          params: { cursor: pageParam, limit: MAX_PAGE_SIZE },
+        }),
+        providesTags: ['ForumList'],
+      }),
+      searchForums: build.infiniteQuery<Page<ForumSearchResult>, string, Cursor>({
+        infiniteQueryOptions: pagedQueryOptions,
+        query: ({ queryArg, pageParam }) => ({
+          url: '/forums/search',
+          params: { q: queryArg, cursor: pageParam },
+        }),
+      }),
+      getForum: build.query<Forum, string>({
+        query: (forumId) => ({ url: `/forums/${forumId}` }),
+        providesTags: (_forum, _error, forumId) => [{ type: 'Forum', id: forumId }],
+      }),
+      createForum: build.mutation<Forum, CreateForumInput>({
+        query: (data) => ({ url: '/forums', method: 'POST', data }),
+        invalidatesTags: ['ForumList'],
+      }),
+      updateForum: build.mutation<Forum, UpdateForumInput & { forumId: string }>({
+        query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}`, method: 'PATCH', data }),
+        onQueryStarted: cacheReturnedForum,
+      }),
+      renewJoinCode: build.mutation<Forum, string>({
+        query: (forumId) => ({ url: `/forums/${forumId}/join-code`, method: 'POST' }),
+        onQueryStarted: cacheReturnedForum,
+      }),
+      markForumRead: build.mutation<Forum, { forumId: string; sequence: number }>({
+        query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}/read`, method: 'PUT', data }),
+        onQueryStarted: cacheReturnedForum,
+      }),
+    }),
+  });
+
+/** Writes `forum` to its own cache entry and to its row on Home. */
+export function cacheForum(dispatch: ApiDispatch, forum: Forum): void {
+  const { upsertQueryEntries, updateQueryData } = forumsApi.util;
+  dispatch(upsertQueryEntries([{ endpointName: 'getForum', arg: forum.id, value: forum }]));
+  dispatch(
+    updateQueryData('listForums', undefined, (forums) =>
+      patchPagedItem(forums, ({ id }) => id === forum.id, forum),
+    ),
+  );
+}
+
+function cacheReturnedForum(
+  _input: unknown,
+  lifecycle: { dispatch: ApiDispatch; queryFulfilled: Promise<{ data: Forum }> },
+): Promise<void> {
+  return runOnSuccess(lifecycle.queryFulfilled, (forum) => cacheForum(lifecycle.dispatch, forum));
+}
+
+export const {
+  useCreateForumMutation,
+  useGetForumQuery,
+  useListForumsInfiniteQuery,
+  useMarkForumReadMutation,
+  useRenewJoinCodeMutation,
+  useSearchForumsInfiniteQuery,
+  useUpdateForumMutation,
+} = forumsApi;
