@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort } from '../../dev/freePort';
 import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
+import { createStatementRecorder } from '../../dev/statementRecorder';
 import { createContext, type ServerServices } from '../../server/src/context';
 import { createServer } from '../../server/src/createServer';
 import { createServices } from '../../server/src/createServices';
@@ -12,7 +13,6 @@ import { jobHandlers } from '../../server/src/jobs/handlers';
 import { parseSettings, type Environment } from '../../server/src/settings';
 import { createAdjustableClock } from '../fakes/adjustableClock';
 import { createApiClient } from './apiClient';
-import { createStatementRecorder } from './statementRecorder';
 import { cloneTemplateDatabase } from './templateDatabase';
 import { waitUntil } from './waitUntil';
 

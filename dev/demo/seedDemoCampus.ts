@@ -1,0 +1,15 @@
+import type { Context } from '../../server/src/context';
+import { createDemoUsers } from './demoUsers';
+import { seedAlgorithmsClass, seedDatabasesClass } from './seedClasses';
+import { seedDiscussionForums } from './seedForums';
+
+/** Fills an empty database through the server's own actions, in one transaction. */
+export async function seedDemoCampus(context: Context): Promise<void> {
+  if (await context.db.models.User.findOne()) return;
+  await context.db.runTransaction(async () => {
+    const users = await createDemoUsers(context);
+    await seedAlgorithmsClass(users);
+    await seedDatabasesClass(users);
+    await seedDiscussionForums(users);
+  });
+}
