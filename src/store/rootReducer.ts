@@ -6,6 +6,7 @@ import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
+import { verificationSlice } from './verificationSlice';
 
 const PERSISTED_STATE_VERSION = 1;
 
@@ -15,6 +16,7 @@ const reducers = {
   drafts: draftsSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
+  verification: verificationSlice.reducer,
 };
 
 export type StoreState = { [Key in keyof typeof reducers]: ReturnType<(typeof reducers)[Key]> };
@@ -35,5 +37,6 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<StoreState>
     ...reducers,
     preferences: persistSlice('preferences', reducers.preferences),
     session: persistSlice('session', reducers.session, ['user']),
+    verification: persistSlice('verification', reducers.verification, ['pending']),
   });
 }

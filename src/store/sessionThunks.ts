@@ -1,14 +1,9 @@
-import type { User } from '@quadside/rules/accounts/types';
+import type { SessionCredentials } from '@quadside/rules/accounts/types';
 import { baseApi } from './api/baseApi';
 import { sendRequest } from './api/sendRequest';
 import type { AppThunk } from './appThunk';
 import { loadDrafts } from './draftThunks';
 import { selectUser, sessionEnded, sessionStarted } from './sessionSlice';
-
-interface SessionCredentials {
-  token: string;
-  user: User;
-}
 
 function activateSession(credentials: SessionCredentials): AppThunk {
   return async (dispatch) => {

@@ -1,11 +1,62 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ServerAddressForm } from '../../components/account/ServerAddressForm';
+import { SignInForm } from '../../components/account/SignInForm';
 import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServerUrl } from '../../hooks/useServerUrl';
+import type { ScreenProps } from '../../navigation/types';
+import { selectPendingVerification } from '../../store/verificationSlice';
+import { spacing } from '../../styles/scales';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation('accounts');
+  const { canChangeServer } = useServices();
+  const store = useAppStore();
+  const hasServer = useServerUrl() !== null;
+
+  // Resumes a sign-up or reset that was waiting for its code when the app was closed.
+  useEffect(() => {
+    if (selectPendingVerification(store.getState())) navigation.navigate('Code');
+  }, [navigation, store]);
+
   return (
-    <Screen title="" header={null} scrollable>
-      <Wordmark size="large" />
+    <Screen title={t('signIn.title')} header={null} scrollable contentStyle={styles.content}>
+      <View style={styles.brand}>
+        <View accessible role="heading">
+          <Wordmark size="large" />
+        </View>
+        <Text tone="muted" align="center">
+          {t('signIn.tagline')}
+        </Text>
+      </View>
+      {hasServer ? <SignInForm /> : <ServerAddressForm />}
+      {hasServer && canChangeServer && (
+        <Button
+          variant="mutedText"
+          size="small"
+          label={t('signIn.changeServer')}
+          onPress={() => navigation.navigate('ServerAddress')}
+          style={styles.changeServer}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxxl,
+  },
+  brand: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
+  changeServer: { alignSelf: 'center', marginTop: spacing.sm },
+});

@@ -4,7 +4,7 @@ import { connectionLost, serverResponded } from '../connectionSlice';
 import { selectServerUrl } from '../preferencesSlice';
 import { selectToken, sessionExpired } from '../sessionSlice';
 
-const HEALTH_PATH = '/health';
+export const HEALTH_PATH = '/health';
 
 /** Sends a request as the current user, and updates the connection and session from its result. */
 export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiResult<Data>>> {

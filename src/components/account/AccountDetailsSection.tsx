@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { SettingsRow } from '../ui/SettingsRow';
+
+export function AccountDetailsSection(): ReactElement {
+  const { t } = useTranslation('accounts');
+  const navigation = useAppNavigation();
+  return (
+    <SettingsGroup title={t('profile.account')}>
+      <SettingsRow
+        icon="pencil-outline"
+        label={t('profile.editName')}
+        onPress={() => navigation.navigate('EditName')}
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import { USER_ROLES, type UserRole } from '@quadside/rules/accounts/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { fonts } from '../../styles/typography';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { FieldError } from '../ui/FieldError';
+import type { GlyphName } from '../ui/Icon';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { Text } from '../ui/Text';
+
+const ROLE_ICONS: Record<UserRole, GlyphName> = {
+  student: 'school-outline',
+  lecturer: 'human-male-board',
+};
+
+interface RoleFieldProps {
+  value: UserRole | null;
+  error: string | undefined;
+  onChange: (role: UserRole) => void;
+}
+
+export function RoleField({ value, error, onChange }: RoleFieldProps): ReactElement {
+  const { t } = useTranslation('accounts');
+  return (
+    <View role="radiogroup" aria-label={t('fields.role')} style={styles.field}>
+      <Text variant="label" style={fonts.bold}>
+        {t('fields.role')}
+      </Text>
+      <SettingsGroup>
+        {USER_ROLES.map((role) => (
+          <ChoiceRow
+            key={role}
+            role="radio"
+            icon={ROLE_ICONS[role]}
+            label={t(`roles.${role}.label`)}
+            description={t(`roles.${role}.description`)}
+            checked={role === value}
+            onPress={() => onChange(role)}
+          />
+        ))}
+      </SettingsGroup>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

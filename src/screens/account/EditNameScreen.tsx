@@ -1,0 +1,60 @@
+import { updateAccountSchema } from '@quadside/rules/accounts/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NAME_INPUT_PROPS } from '../../components/account/inputProps';
+import { FormTextField } from '../../components/common/FormTextField';
+import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/ui/Button';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useGoBack } from '../../hooks/useGoBack';
+import type { ScreenTarget } from '../../navigation/types';
+import { useUpdateAccountMutation } from '../../store/api/accountsApi';
+
+const PARENT_SCREEN: ScreenTarget = { name: 'Tabs', params: { screen: 'Account' } };
+
+export function EditNameScreen(): ReactElement {
+  const { t } = useTranslation(['accounts', 'common']);
+  const { name } = useCurrentUser();
+  const goBack = useGoBack(PARENT_SCREEN);
+  const [updateAccount] = useUpdateAccountMutation();
+  const form = useForm({
+    initialValues: { name },
+    schema: updateAccountSchema,
+    async onSubmit(changes) {
+      await updateAccount(changes).unwrap();
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+
+  return (
+    <Screen
+      variant="editor"
+      title={t('profile.editName')}
+      parent={PARENT_SCREEN}
+      scrollable
+      actions={
+        <Button
+          size="small"
+          label={t('common:actions.save')}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('fields.name')}
+        hint={t('fields.nameHint')}
+        {...NAME_INPUT_PROPS}
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  );
+}

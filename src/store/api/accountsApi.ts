@@ -1,0 +1,68 @@
+import type {
+  ForgotPasswordInput,
+  ResetPasswordInput,
+  SignInInput,
+  SignUpInput,
+  UpdateAccountInput,
+  VerifyCodeInput,
+} from '@quadside/rules/accounts/schemas';
+import type { SessionCredentials, User, VerificationTicket } from '@quadside/rules/accounts/types';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { userUpdated } from '../sessionSlice';
+import { baseApi } from './baseApi';
+
+interface UserRequestLifecycle {
+  dispatch: Dispatch;
+  queryFulfilled: Promise<{ data: User }>;
+}
+
+async function updateSessionUser(
+  _argument: unknown,
+  { dispatch, queryFulfilled }: UserRequestLifecycle,
+): Promise<void> {
+  // The caller of the endpoint reports a failure.
+  const result = await queryFulfilled.catch(() => null);
+  if (result) dispatch(userUpdated(result.data));
+}
+
+const accountsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    signUp: build.mutation<VerificationTicket, SignUpInput>({
+      query: (data) => ({ url: '/auth/signup', method: 'POST', data }),
+    }),
+    confirmSignUp: build.mutation<SessionCredentials, VerifyCodeInput>({
+      query: (data) => ({ url: '/auth/verify', method: 'POST', data }),
+    }),
+    resendCode: build.mutation<unknown, VerificationTicket>({
+      query: (data) => ({ url: '/auth/resend', method: 'POST', data }),
+    }),
+    signIn: build.mutation<SessionCredentials, SignInInput>({
+      query: (data) => ({ url: '/auth/signin', method: 'POST', data }),
+    }),
+    startPasswordReset: build.mutation<VerificationTicket, ForgotPasswordInput>({
+      query: (data) => ({ url: '/auth/password/forgot', method: 'POST', data }),
+    }),
+    resetPassword: build.mutation<SessionCredentials, ResetPasswordInput>({
+      query: (data) => ({ url: '/auth/password/reset', method: 'POST', data }),
+    }),
+    getAccount: build.query<User, void>({
+      query: () => ({ url: '/me' }),
+      onQueryStarted: updateSessionUser,
+    }),
+    updateAccount: build.mutation<User, UpdateAccountInput>({
+      query: (data) => ({ url: '/me', method: 'PATCH', data }),
+      onQueryStarted: updateSessionUser,
+    }),
+  }),
+});
+
+export const {
+  useSignUpMutation,
+  useConfirmSignUpMutation,
+  useResendCodeMutation,
+  useSignInMutation,
+  useStartPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+} = accountsApi;
