@@ -45,7 +45,12 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: spacing.sm },
-  strip: { justifyContent: 'center', paddingHorizontal: sizes.gutter, paddingVertical: 7 },
+  strip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 7,
+  },
   box: { padding: spacing.md, borderRadius: radius.md },
   message: { flexShrink: 1 },
 });

@@ -21,6 +21,8 @@ export function Tabs<Value extends string>({
   onChange,
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
+  // Tabs are of equal width, and wrap to another line when large text does not fit.
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="tablist" style={styles.list}>
       {options.map((option) => {
@@ -31,7 +33,7 @@ export function Tabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, { minWidth }]}
           >
             <Text
               variant="bodyBold"
@@ -51,9 +53,10 @@ export function Tabs<Value extends string>({
 }
 
 const buildStyles = defineStyles((palette) => ({
-  list: { ...buildBottomBorder(palette), flexDirection: 'row' },
+  list: { ...buildBottomBorder(palette), flexDirection: 'row', flexWrap: 'wrap' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
