@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
-import { StatusBlock } from '../../components/ui/StatusBlock';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { ForumSearchResults } from '../../components/forums/ForumSearchResults';
+import { OwnForumList } from '../../components/forums/OwnForumList';
+import { SearchBar } from '../../components/forums/SearchBar';
+import { TopHeader } from '../../components/ui/TopHeader';
+import { useSearchText } from '../../hooks/useSearchText';
 
 export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
-  const user = useCurrentUser();
+  const { t } = useTranslation(['forums', 'common']);
+  const { fieldProps, searchText } = useSearchText();
+
   return (
-    <Screen variant="tab" title={t('tabs.home')}>
-      <StatusBlock status="empty" title={user.name} />
+    <Screen variant="tab" title={t('common:tabs.home')} header={<TopHeader />}>
+      <SearchBar label={t('search.label')} {...fieldProps} />
+      {searchText === '' ? <OwnForumList /> : <ForumSearchResults searchText={searchText} />}
     </Screen>
   );
 }

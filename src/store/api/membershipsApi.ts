@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@quadside/rules/common/durations';
 import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
 import type {
   DeleteMemberQuery,
@@ -15,8 +16,10 @@ import { forumsApi, type ApiDispatch } from './forumsApi';
 import { pagedQueryOptions, patchPagedItem, removePagedItem, type Cursor } from './pagination';
 import { runOnSuccess } from './runOnSuccess';
 
+/** How often a screen that waits for join requests, or for their approval, checks again. */
+export const REQUEST_POLLING_INTERVAL_MS = 10 * SECOND_MS;
+
 type MemberKey = Pick<Member, 'forumId' | 'userId'>;
-type ApiState = Parameters<typeof forumsApi.util.selectCachedArgsForQuery>[0];
 
 interface MemberListArgs {
   forumId: string;
@@ -71,6 +74,10 @@ const membershipsApi = forumsApi
       joinForum: build.mutation<OwnMembership, JoinForumInput>({
         query: (data) => ({ url: '/memberships', method: 'POST', data }),
         invalidatesTags: ['ForumList', 'OwnRequests'],
+        onQueryStarted: (_input, { dispatch, getState, queryFulfilled }): Promise<void> =>
+          runOnSuccess(queryFulfilled, (joined) =>
+            updateSearchResults(dispatch, getState(), joined),
+          ),
       }),
       endOwnMembership: build.mutation<void, MemberKey & DeleteMemberQuery>({
         query: buildDeleteRequest,
@@ -95,10 +102,25 @@ const membershipsApi = forumsApi
     }),
   });
 
+function updateSearchResults(
+  dispatch: ApiDispatch,
+  state: Parameters<typeof forumsApi.util.selectCachedArgsForQuery>[0],
+  { forumId, status }: OwnMembership,
+): void {
+  const { selectCachedArgsForQuery, updateQueryData } = forumsApi.util;
+  for (const searchText of selectCachedArgsForQuery(state, 'searchForums')) {
+    dispatch(
+      updateQueryData('searchForums', searchText, (results) =>
+        patchPagedItem(results, ({ id }) => id === forumId, { membershipStatus: status }),
+      ),
+    );
+  }
+}
+
 /** Updates a member in the cached lists of their status, and removes them from the others. */
 function cacheMember(
   dispatch: ApiDispatch,
-  state: ApiState,
+  state: Parameters<typeof membershipsApi.util.selectCachedArgsForQuery>[0],
   key: MemberKey,
   member: Member | null,
 ): void {

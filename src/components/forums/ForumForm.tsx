@@ -1,0 +1,123 @@
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { canMakePublic } from '@quadside/rules/forums/permissions';
+import { createForumSchema, type CreateForumInput } from '@quadside/rules/forums/schemas';
+import { FORUM_VISIBILITIES, type Forum, type ForumType } from '@quadside/rules/forums/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenTarget } from '../../navigation/types';
+import { FormTextField } from '../common/FormTextField';
+import { Screen } from '../common/Screen';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { SettingsGroup } from '../ui/SettingsGroup';
+
+const VISIBILITY_ICONS = { private: 'lock-outline', public: 'earth' } as const;
+
+interface ForumFormProps {
+  type: ForumType;
+  /** The forum being edited; absent for a new one. */
+  forum?: Forum;
+  title: string;
+  submitLabel: string;
+  parent?: ScreenTarget;
+  /** The form closes when this resolves. */
+  onSave: (input: CreateForumInput) => Promise<void>;
+}
+
+export function ForumForm({
+  type,
+  forum,
+  title,
+  submitLabel,
+  parent,
+  onSave,
+}: ForumFormProps): ReactElement {
+  const { t } = useTranslation('forums');
+  const goBack = useGoBack(parent);
+  const isOffline = useIsOffline();
+  const form = useForm({
+    initialValues: {
+      name: forum?.name ?? '',
+      courseCode: forum?.courseCode ?? '',
+      description: forum?.description ?? '',
+      visibility: forum?.visibility ?? (type === 'class' ? 'private' : 'public'),
+    },
+    schema: createForumSchema,
+    toRequest: (values) => ({ ...values, type }),
+    onSubmit: async (input, { clientId }): Promise<void> => {
+      await onSave({ ...input, clientId });
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useDiscardGuard(form.isDirty);
+  const isVisibilityLocked = forum !== undefined && !canMakePublic(forum.membership, forum);
+
+  return (
+    <Screen
+      scrollable
+      variant="editor"
+      title={title}
+      parent={parent}
+      actions={
+        <Button
+          size="small"
+          label={submitLabel}
+          loading={form.isSubmitting}
+          disabled={isOffline}
+          onPress={form.submit}
+        />
+      }
+    >
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('form.name')}
+        maxCharacters={MAX_LENGTH.forumName}
+        autoFocus={!forum}
+      />
+      {type === 'class' && (
+        <FormTextField
+          form={form}
+          name="courseCode"
+          label={t('form.courseCode')}
+          hint={t('form.courseCodeHint')}
+          maxCharacters={MAX_LENGTH.courseCode}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <FormTextField
+        form={form}
+        name="description"
+        label={t('form.description')}
+        hint={t('form.descriptionHint')}
+        maxCharacters={MAX_LENGTH.forumDescription}
+        multiline
+        minLines={3}
+      />
+      <SettingsGroup
+        role="radiogroup"
+        title={t('form.visibility')}
+        hint={isVisibilityLocked ? t('form.publicNeedsTeacher') : undefined}
+      >
+        {FORUM_VISIBILITIES.map((visibility) => (
+          <ChoiceRow
+            key={visibility}
+            role="radio"
+            icon={VISIBILITY_ICONS[visibility]}
+            label={t(`visibility.${visibility}`)}
+            description={t(`form.visibilityHint.${visibility}`)}
+            checked={form.values.visibility === visibility}
+            disabled={isVisibilityLocked && visibility === 'public'}
+            onPress={() => form.setValue('visibility', visibility)}
+          />
+        ))}
+      </SettingsGroup>
+    </Screen>
+  );
+}

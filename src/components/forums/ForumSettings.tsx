@@ -1,0 +1,74 @@
+import { canAppointTeachers, canEditForum } from '@quadside/rules/forums/permissions';
+import type { Forum } from '@quadside/rules/forums/types';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
+import { flattenPages } from '../../store/api/pagination';
+import { sizes, spacing } from '../../styles/scales';
+import { PagedList } from '../common/PagedList';
+import { SectionHeader } from '../ui/SectionHeader';
+import { StatusBlock } from '../ui/StatusBlock';
+import { JoinCodeCard } from './JoinCodeCard';
+import { getMemberId } from './MemberRow';
+import { NewLecturers } from './NewLecturers';
+import { OwnerSettings } from './OwnerSettings';
+import { RequestRow } from './RequestRow';
+
+interface ForumSettingsProps {
+  forum: Forum;
+  onRefresh: () => unknown;
+}
+
+/** The tab for owners and teachers: the join code, the settings and the people to review. */
+export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactElement {
+  const { t } = useTranslation('forums');
+  const { id: forumId, membership, requestCount, newLecturerCount } = forum;
+  const query = useListMembersInfiniteQuery({ forumId, status: 'pending' });
+
+  // Requests that arrive while this tab is open show up in the forum's count first.
+  const loadMissingRequests = useEffectEvent(() => {
+    const isListComplete = query.isSuccess && !query.hasNextPage;
+    if (isListComplete && flattenPages(query.data).length !== requestCount) void query.refetch();
+  });
+  useEffect(() => loadMissingRequests(), [forum]);
+
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={getMemberId}
+      renderItem={({ item }) => (
+        <RequestRow member={item} canAppoint={canAppointTeachers(membership)} />
+      )}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <>
+          <View style={styles.settings}>
+            <JoinCodeCard forum={forum} />
+            {canEditForum(membership) && <OwnerSettings forum={forum} />}
+          </View>
+          {newLecturerCount > 0 && <NewLecturers forumId={forumId} />}
+          <SectionHeader
+            title={
+              requestCount > 0
+                ? t('requests.titleWithCount', { requestCount })
+                : t('requests.title')
+            }
+          />
+        </>
+      }
+      empty={
+        <StatusBlock
+          status="empty"
+          icon="account-check-outline"
+          title={t('requests.emptyTitle')}
+          message={t('requests.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { gap: spacing.md, padding: sizes.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,56 @@
+import { canModerate } from '@quadside/rules/forums/permissions';
+import type { Forum, Member } from '@quadside/rules/forums/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListRenderItemInfo } from 'react-native';
+import { Tabs } from '../ui/Tabs';
+import { ForumSettings } from './ForumSettings';
+import { MemberList } from './MemberList';
+import { MemberMenu } from './MemberMenu';
+import { MemberRow } from './MemberRow';
+
+export type ForumTab = 'posts' | 'members' | 'settings';
+
+interface ForumTabsProps {
+  forum: Forum;
+  /** Posts is shown instead of a tab that the viewer does not have. */
+  requestedTab: ForumTab | undefined;
+  onChangeTab: (tab: ForumTab) => void;
+  onRefresh: () => unknown;
+}
+
+export function ForumTabs({
+  forum,
+  requestedTab,
+  onChangeTab,
+  onRefresh,
+}: ForumTabsProps): ReactElement {
+  const { t } = useTranslation('forums');
+  const isModerator = canModerate(forum.membership);
+  const reviewCount = forum.requestCount + forum.newLecturerCount;
+  const settingsOption = {
+    value: 'settings',
+    label: t('tabs.settings'),
+    badgeCount: reviewCount,
+    badgeLabel: t('tabs.waitingCount', { count: reviewCount }),
+  } as const;
+  const options = [
+    { value: 'posts', label: t('tabs.posts') },
+    { value: 'members', label: t('tabs.members') },
+    ...(isModerator ? [settingsOption] : []),
+  ] as const;
+  const tab = options.find(({ value }) => value === requestedTab)?.value ?? 'posts';
+
+  function renderMember({ item: member }: ListRenderItemInfo<Member>): ReactElement {
+    const menu = isModerator && <MemberMenu forum={forum} member={member} />;
+    return <MemberRow member={member} actions={menu} />;
+  }
+
+  return (
+    <>
+      <Tabs options={options} value={tab} onChange={onChangeTab} />
+      {tab === 'members' && <MemberList forumId={forum.id} renderItem={renderMember} />}
+      {tab === 'settings' && <ForumSettings forum={forum} onRefresh={onRefresh} />}
+    </>
+  );
+}

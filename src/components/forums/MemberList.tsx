@@ -1,0 +1,41 @@
+import type { Member } from '@quadside/rules/forums/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListRenderItem } from 'react-native';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
+import { PagedList } from '../common/PagedList';
+import { StatusBlock } from '../ui/StatusBlock';
+import { getMemberId } from './MemberRow';
+import { SearchBar } from './SearchBar';
+
+interface MemberListProps {
+  forumId: string;
+  renderItem: ListRenderItem<Member>;
+}
+
+/** A forum's active members, searched and paged on the server. */
+export function MemberList({ forumId, renderItem }: MemberListProps): ReactElement {
+  const { t } = useTranslation('forums');
+  const { fieldProps, searchText } = useSearchText();
+  const query = useListMembersInfiniteQuery({ forumId, status: 'active', searchText });
+
+  return (
+    <>
+      <SearchBar label={t('members.search')} {...fieldProps} />
+      <PagedList
+        query={query}
+        keyExtractor={getMemberId}
+        renderItem={renderItem}
+        empty={
+          <StatusBlock
+            status="empty"
+            icon="account-search-outline"
+            title={t('members.emptyTitle')}
+            message={t('members.emptyMessage')}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { canCreateForum } from '@quadside/rules/forums/permissions';
+import type { Forum } from '@quadside/rules/forums/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListRenderItemInfo } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useListForumsInfiniteQuery } from '../../store/api/forumsApi';
+import { flattenPages, getItemId } from '../../store/api/pagination';
+import { PagedList } from '../common/PagedList';
+import { SectionHeader } from '../ui/SectionHeader';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { StatusBlock } from '../ui/StatusBlock';
+import { ForumRow } from './ForumRow';
+import { HomeActions } from './HomeActions';
+import { OwnRequestRow } from './OwnRequestRow';
+import { useOwnRequests } from './useOwnRequests';
+
+function NoForums(): ReactElement {
+  const { t } = useTranslation('forums');
+  const navigation = useAppNavigation();
+  const { role } = useCurrentUser();
+
+  function openFirstStep(): void {
+    if (canCreateForum(role, 'class')) navigation.navigate('CreateForum', { type: 'class' });
+    else navigation.navigate('JoinForum');
+  }
+
+  return (
+    <StatusBlock
+      status="empty"
+      icon="school-outline"
+      title={t('home.emptyTitle')}
+      message={t(`home.emptyMessage.${role}`)}
+      action={{ label: t(`home.emptyAction.${role}`), onPress: openFirstStep }}
+    />
+  );
+}
+
+export function OwnForumList(): ReactElement {
+  const { t } = useTranslation('forums');
+  const query = useListForumsInfiniteQuery(undefined, { refetchOnFocus: true });
+  const { requests, refetchRequests } = useOwnRequests(query.refetch);
+  useRefetchOnReturn(query.refetch);
+  const forums = flattenPages(query.data);
+
+  function renderForum({ item: forum }: ListRenderItemInfo<Forum>): ReactElement {
+    const startsSection = forums.find(({ type }) => type === forum.type)?.id === forum.id;
+    return (
+      <>
+        {startsSection && <SectionHeader title={t(`home.section.${forum.type}`)} />}
+        <ForumRow forum={forum} />
+      </>
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      keyExtractor={getItemId}
+      renderItem={renderForum}
+      onRefresh={refetchRequests}
+      skeleton={<SkeletonRows avatarShape="square" />}
+      empty={requests.length === 0 ? <NoForums /> : null}
+      ListHeaderComponent={
+        <>
+          <HomeActions />
+          {requests.length > 0 && <SectionHeader title={t('home.awaitingApproval')} />}
+          {requests.map((request) => (
+            <OwnRequestRow key={request.forumId} request={request} />
+          ))}
+        </>
+      }
+    />
+  );
+}

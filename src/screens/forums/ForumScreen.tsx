@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import { formatFacts } from '../../components/forums/formatFacts';
+import { ForumMenu } from '../../components/forums/ForumMenu';
+import { ForumTabs } from '../../components/forums/ForumTabs';
+import { JoinPrompt } from '../../components/forums/JoinPrompt';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
+import { StatusBlock } from '../../components/ui/StatusBlock';
+import type { ScreenProps } from '../../navigation/types';
+import { toApiError } from '../../services/apiError';
+import { useGetForumQuery } from '../../store/api/forumsApi';
+import { REQUEST_POLLING_INTERVAL_MS } from '../../store/api/membershipsApi';
+
+export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactElement {
+  const { t } = useTranslation('forums');
+  const { forumId, tab: requestedTab } = route.params;
+  const isWatchingRequests = useIsFocused() && requestedTab === 'settings';
+  const query = useGetForumQuery(forumId, {
+    refetchOnFocus: true,
+    pollingInterval: isWatchingRequests ? REQUEST_POLLING_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+  const forum = getVisibleData(query);
+
+  function renderContent(): ReactElement {
+    const error = toApiError(query.error);
+    const errorCode = error.kind === 'server' ? error.code : null;
+    if (errorCode === 'membershipRequired') {
+      return <JoinPrompt forumId={forumId} onJoined={query.refetch} />;
+    }
+    if (errorCode === 'requestPending') {
+      return (
+        <StatusBlock
+          status="empty"
+          icon="clock-outline"
+          title={t('requestPending')}
+          message={t('join.notApprovedMessage')}
+          action={{ label: t('join.checkAgain'), onPress: query.refetch }}
+        />
+      );
+    }
+    return (
+      <QueryContent query={query} skeleton={<SkeletonRows variant="feed" />}>
+        {(loadedForum) => (
+          <ForumTabs
+            forum={loadedForum}
+            requestedTab={requestedTab}
+            onChangeTab={(tab) => navigation.setParams({ tab })}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    );
+  }
+
+  return (
+    <Screen
+      title={forum?.name ?? t('type.discussion')}
+      subtitle={
+        forum && formatFacts(forum.courseCode, t('memberCount', { count: forum.memberCount }))
+      }
+      actions={forum && <ForumMenu forum={forum} />}
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { JOIN_CODE_LENGTH } from '@quadside/rules/forums/joinCodes';
+import { joinForumSchema } from '@quadside/rules/forums/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormTextField } from '../../components/common/FormTextField';
+import { Screen } from '../../components/common/Screen';
+import { Button } from '../../components/ui/Button';
+import { StatusBlock } from '../../components/ui/StatusBlock';
+import { useForm } from '../../hooks/useForm';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenProps } from '../../navigation/types';
+import { useJoinForumMutation } from '../../store/api/membershipsApi';
+import { textVariants } from '../../styles/typography';
+
+export function JoinForumScreen({ navigation }: ScreenProps<'JoinForum'>): ReactElement {
+  const { t } = useTranslation('forums');
+  const isOffline = useIsOffline();
+  const [joinForum, { data: membership }] = useJoinForumMutation();
+  const form = useForm({
+    initialValues: { joinCode: '' },
+    schema: joinForumSchema,
+    onSubmit: async (input) => {
+      const { forumId, status } = await joinForum(input).unwrap();
+      if (status === 'active') navigation.replace('Forum', { forumId });
+    },
+  });
+
+  if (membership?.status === 'pending') {
+    return (
+      <Screen title={t('join.title')}>
+        <StatusBlock
+          status="empty"
+          icon="clock-outline"
+          title={t('requestPending')}
+          message={t('join.pendingMessage', { forumName: membership.forumName })}
+          action={{
+            label: t('join.backToHome'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scrollable title={t('join.title')}>
+      <FormTextField
+        form={form}
+        name="joinCode"
+        label={t('joinCode.label')}
+        hint={t('join.codeHint', { length: JOIN_CODE_LENGTH })}
+        style={styles.code}
+        autoFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        size="large"
+        label={t('join.submit')}
+        loading={form.isSubmitting}
+        disabled={isOffline}
+        onPress={form.submit}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A lineHeight misaligns the text of a single-line input on iOS.
+  code: { ...textVariants.codeLarge, lineHeight: undefined },
+});
