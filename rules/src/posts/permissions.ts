@@ -1,7 +1,6 @@
 import type { UserRole } from '../accounts/types';
 import { canCreateAssignment } from '../assignments/permissions';
-import { canModerate } from '../forums/permissions';
-import type { ForumType, MembershipRights } from '../forums/types';
+import type { ForumType } from '../forums/types';
 import type { PostKind } from './types';
 
 export function canCreatePost(kind: PostKind, userRole: UserRole, forumType: ForumType): boolean {
@@ -17,7 +16,7 @@ export function canEditContent(viewerId: string, authorId: string): boolean {
 export function canDeleteContent(
   viewerId: string,
   authorId: string,
-  membership: MembershipRights,
+  isModerator: boolean,
 ): boolean {
-  return viewerId === authorId || canModerate(membership);
+  return viewerId === authorId || isModerator;
 }

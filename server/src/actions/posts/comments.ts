@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { canModerate } from '@quadside/rules/forums/permissions';
 import { canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import type { NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
@@ -71,7 +72,7 @@ export async function updateComment(
 export async function deleteComment(context: UserContext, commentId: string): Promise<void> {
   const { db, viewer } = context;
   const { comment, post, membership } = await loadCommentAccess(context, commentId);
-  if (!canDeleteContent(viewer.id, comment.authorId, membership)) {
+  if (!canDeleteContent(viewer.id, comment.authorId, canModerate(membership))) {
     throw new RequestError(403, 'forbidden');
   }
 

@@ -1,3 +1,4 @@
+import { canModerate } from '@quadside/rules/forums/permissions';
 import { getPostPreview, hasRequiredContent } from '@quadside/rules/posts/content';
 import { canCreatePost, canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
@@ -104,7 +105,7 @@ export async function updatePost(
 export async function removePost(context: UserContext, postId: string): Promise<Post> {
   const { db, viewer } = context;
   const access = await loadPostAccess(context, postId);
-  if (!canDeleteContent(viewer.id, access.post.authorId, access.membership)) {
+  if (!canDeleteContent(viewer.id, access.post.authorId, canModerate(access.membership))) {
     throw new RequestError(403, 'forbidden');
   }
 

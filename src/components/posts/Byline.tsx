@@ -1,0 +1,56 @@
+import type { Comment, Post } from '@quadside/rules/posts/types';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { spacing } from '../../styles/scales';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+
+interface BylineProps {
+  content: Post | Comment;
+  isCompact?: boolean;
+  /** Replaces the "Lecturer" tag. */
+  status?: ReactNode;
+  menu: ReactNode;
+}
+
+/** The author and age of a post or a comment. */
+export function Byline({ content, isCompact = false, status, menu }: BylineProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const { formatAge } = useDateFormatters();
+  const { author, createdAt, editedAt } = content;
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.details}>
+        <Text
+          variant={isCompact ? 'captionBold' : 'bodyBold'}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {author.name}
+        </Text>
+        <Text variant={isCompact ? 'caption' : 'body'} tone="muted">
+          {t(editedAt ? 'ageEdited' : 'age', { age: formatAge(createdAt) })}
+        </Text>
+        {status ?? (author.teaches && <StatusPill label={t('lecturer')} />)}
+      </View>
+      {menu}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The menu's touch target overlaps the text below, and must stay above it.
+  line: { flexDirection: 'row', alignItems: 'flex-start', zIndex: 1, pointerEvents: 'box-none' },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    pointerEvents: 'none',
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import type { Comment } from '@quadside/rules/posts/types';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useDeleteCommentMutation } from '../../store/api/commentsApi';
+import { radius, sizes, spacing } from '../../styles/scales';
+import { Text } from '../ui/Text';
+import { Byline } from './Byline';
+import { ContentMenu } from './ContentMenu';
+
+interface CommentRowProps {
+  comment: Comment;
+  isModerator: boolean;
+  isBeingEdited: boolean;
+  onEdit: (comment: Comment) => void;
+}
+
+export const CommentRow = memo(function CommentRow({
+  comment,
+  isModerator,
+  isBeingEdited,
+  onEdit,
+}: CommentRowProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const [deleteComment] = useDeleteCommentMutation();
+
+  const menu = (
+    <ContentMenu
+      contentType="comment"
+      authorId={comment.author.id}
+      isModerator={isModerator}
+      onEdit={() => onEdit(comment)}
+      onDelete={() => deleteComment(comment).unwrap()}
+    />
+  );
+
+  return (
+    <View role="article" style={[styles.box, isBeingEdited && styles.editedBox]}>
+      <Byline content={comment} isCompact menu={!isBeingEdited && menu} />
+      <Text selectable>{comment.body}</Text>
+    </View>
+  );
+});
+
+const buildStyles = defineStyles((palette) => ({
+  box: {
+    gap: 2,
+    marginHorizontal: sizes.gutter,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.md,
+    backgroundColor: palette.panel,
+  },
+  editedBox: { backgroundColor: palette.accentTint },
+}));

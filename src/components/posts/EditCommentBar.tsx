@@ -1,0 +1,41 @@
+import { commentChangesSchema } from '@quadside/rules/posts/schemas';
+import type { Comment } from '@quadside/rules/posts/types';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useUpdateCommentMutation } from '../../store/api/commentsApi';
+import { CommentEntryBar } from './CommentEntryBar';
+
+interface EditCommentBarProps {
+  comment: Comment;
+  onClose: () => void;
+}
+
+export function EditCommentBar({ comment, onClose }: EditCommentBarProps): ReactElement {
+  const { t } = useTranslation(['posts', 'common']);
+  const [updateComment] = useUpdateCommentMutation();
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => inputRef.current?.focus(), []);
+
+  const form = useForm({
+    initialValues: { body: comment.body },
+    schema: commentChangesSchema,
+    async onSubmit({ body }) {
+      if (body !== comment.body) await updateComment({ id: comment.id, body }).unwrap();
+      onClose();
+    },
+  });
+  useDiscardGuard(form.isDirty);
+
+  return (
+    <CommentEntryBar
+      ref={inputRef}
+      form={form}
+      label={t('comment.edit')}
+      sendLabel={t('common:actions.save')}
+      leadingAction={{ icon: 'close', label: t('comment.cancelEditing'), onPress: onClose }}
+    />
+  );
+}

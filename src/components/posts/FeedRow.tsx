@@ -1,0 +1,65 @@
+import type { Post } from '@quadside/rules/posts/types';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { cachePost } from '../../store/api/postsApi';
+import { radius, spacing } from '../../styles/scales';
+import { AttachmentList } from '../files/AttachmentList';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CollapsibleText } from './CollapsibleText';
+import { postKinds } from './postKinds';
+import { PostLayout } from './PostLayout';
+
+interface FeedRowProps {
+  post: Post;
+  isModerator: boolean;
+}
+
+export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const FeedEmbed = postKinds[post.kind]?.FeedEmbed;
+
+  function openPost(): void {
+    // The post screen paints this copy before its own request returns.
+    dispatch(cachePost(post));
+    navigation.navigate('Post', { postId: post.id });
+  }
+
+  return (
+    <PostLayout post={post} isModerator={isModerator} onPress={post.deleted ? undefined : openPost}>
+      {post.body !== '' && <CollapsibleText text={post.body} onPress={openPost} />}
+      {FeedEmbed && <FeedEmbed post={post} onOpen={openPost} />}
+      <AttachmentList attachments={post.attachments} />
+      {!post.deleted && (
+        <Touchable
+          aria-label={t('comment.count', { count: post.commentCount })}
+          hitSlop={spacing.md}
+          onPress={openPost}
+          style={styles.action}
+        >
+          <Icon name="comment-outline" size={16} tone="muted" />
+          <Text variant="caption" tone="muted">
+            {post.commentCount}
+          </Text>
+        </Touchable>
+      )}
+    </PostLayout>
+  );
+});
+
+const styles = StyleSheet.create({
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    minHeight: spacing.xl,
+    borderRadius: radius.sm,
+  },
+});

@@ -1,0 +1,58 @@
+import { getPostTitle } from '@quadside/rules/posts/content';
+import type { Post } from '@quadside/rules/posts/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../styles/scales';
+import { AttachmentList } from '../files/AttachmentList';
+import { Text } from '../ui/Text';
+import { postKinds } from './postKinds';
+import { PostLayout } from './PostLayout';
+
+interface FullPostProps {
+  post: Post;
+  isModerator: boolean;
+}
+
+/** Everything that the post screen shows above the comments. */
+export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const { DetailStatus, DetailSection } = postKinds[post.kind] ?? {};
+  const title = getPostTitle(post);
+
+  return (
+    <>
+      <PostLayout
+        post={post}
+        isModerator={isModerator}
+        status={DetailStatus && <DetailStatus post={post} />}
+      >
+        {title ? (
+          <Text selectable role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {title}
+          </Text>
+        ) : null}
+        {post.body !== '' && <Text selectable>{post.body}</Text>}
+        <AttachmentList attachments={post.attachments} />
+      </PostLayout>
+      <View style={styles.sections}>
+        {DetailSection && <DetailSection post={post} />}
+        {!post.deleted && (
+          <Text role="heading" aria-level={2} variant="bodyBold">
+            {t('comment.heading', { total: post.commentCount })}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginBottom: -spacing.xs },
+  sections: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,150 @@
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { newPostSchema } from '@quadside/rules/posts/schemas';
+import type { Post, PostKind } from '@quadside/rules/posts/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenTarget } from '../../navigation/types';
+import { sizes, spacing } from '../../styles/scales';
+import { FormTextField } from '../common/FormTextField';
+import { Screen } from '../common/Screen';
+import { AttachmentEditor } from '../files/AttachmentEditor';
+import { Button } from '../ui/Button';
+import { ChipRow } from '../ui/ChipRow';
+import { useConfirmation } from '../ui/Confirmation';
+import { useSnackbar } from '../ui/Snackbar';
+import { buildPostRequest, createComposerValues } from './composerValues';
+import { postKinds } from './postKinds';
+import { useSavePost } from './useSavePost';
+
+interface PostComposerProps {
+  forumId: string;
+  initialKind: PostKind;
+  /** The kinds that the user may switch between. */
+  kinds?: PostKind[];
+  /** Undefined for a new post, which is kept as a draft until it is sent. */
+  editedPost?: Post;
+  parent: ScreenTarget;
+}
+
+export function PostComposer({
+  forumId,
+  initialKind,
+  kinds = [],
+  editedPost,
+  parent,
+}: PostComposerProps): ReactElement {
+  const { t } = useTranslation(['posts', 'common']);
+  const goBack = useGoBack(parent);
+  const isOffline = useIsOffline();
+  const confirm = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const { publishPost, editPost } = useSavePost();
+  // The initial values follow the chosen kind, so that a choice alone is not stored as a draft.
+  const [chosenKind, setChosenKind] = useState(initialKind);
+
+  const form = useForm({
+    initialValues: createComposerValues(chosenKind, editedPost),
+    schema: newPostSchema,
+    toRequest: buildPostRequest,
+    draftKey: editedPost ? undefined : `compose:${forumId}`,
+    async onSubmit(request, { clientId }): Promise<void> {
+      if (editedPost) {
+        await editPost(editedPost.id, request);
+      } else {
+        await publishPost(forumId, request, clientId);
+        showSnackbar(t('composer.posted'));
+      }
+      uploads.deleteLocalCopies();
+      allowLeaving();
+      goBack();
+    },
+    onError(error): boolean {
+      uploads.recoverFromError(error);
+      return false;
+    },
+  });
+  const uploads = useAttachmentUploads(form.values.attachments, (attachments) =>
+    form.setValue('attachments', attachments),
+  );
+  const allowLeaving = useDiscardGuard(editedPost !== undefined && form.isDirty);
+
+  const { kind } = form.values;
+  const { FieldsAboveBody, FieldsBelowBody } = postKinds[kind] ?? {};
+  const hasDraft = !editedPost && form.isDirty;
+  const isUnchangedEdit = editedPost !== undefined && !form.isDirty;
+
+  function chooseKind(newKind: PostKind): void {
+    setChosenKind(newKind);
+    form.setValue('kind', newKind);
+  }
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('composer.discardTitle'),
+      message: t('composer.discardMessage'),
+      confirmLabel: t('composer.discardConfirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    uploads.deleteLocalCopies();
+    form.reset();
+  }
+
+  return (
+    <Screen
+      variant="editor"
+      title={t(editedPost ? 'post.edit' : 'composer.newTitle')}
+      parent={parent}
+      hasDraft={hasDraft}
+      actions={
+        <Button
+          size="small"
+          label={t(editedPost ? 'common:actions.save' : 'composer.submit')}
+          loading={form.isSubmitting}
+          disabled={isOffline || !uploads.isComplete || isUnchangedEdit}
+          onPress={form.submit}
+        />
+      }
+    >
+      {kinds.some((otherKind) => otherKind !== kind) && (
+        <ChipRow
+          label={t('composer.kindsLabel')}
+          options={kinds.map((value) => ({ value, label: t(`filters.${value}.label`) }))}
+          value={kind}
+          onChange={chooseKind}
+        />
+      )}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        {FieldsAboveBody && <FieldsAboveBody form={form} editedPost={editedPost} />}
+        <FormTextField
+          form={form}
+          name="body"
+          label={t(`kinds.${kind}.bodyLabel`)}
+          multiline
+          autoFocus={!FieldsAboveBody}
+          maxCharacters={MAX_LENGTH.postBody}
+        />
+        {FieldsBelowBody && <FieldsBelowBody form={form} editedPost={editedPost} />}
+        <AttachmentEditor uploads={uploads} />
+        {hasDraft && (
+          <Button
+            variant="dangerText"
+            label={t('composer.discardDraft')}
+            disabled={form.isSubmitting}
+            onPress={discardDraft}
+          />
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg, padding: sizes.gutter },
+});

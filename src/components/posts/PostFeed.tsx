@@ -1,0 +1,102 @@
+import { canModerate } from '@quadside/rules/forums/permissions';
+import type { Forum } from '@quadside/rules/forums/types';
+import { canCreatePost } from '@quadside/rules/posts/permissions';
+import { FEED_FILTERS, POST_KINDS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FlatList, ListRenderItem } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useMarkForumReadMutation } from '../../store/api/forumsApi';
+import { getItemId } from '../../store/api/pagination';
+import { useListPostsInfiniteQuery } from '../../store/api/postsApi';
+import { PagedList } from '../common/PagedList';
+import { ChipRow } from '../ui/ChipRow';
+import { FloatingButton } from '../ui/FloatingButton';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { StatusBlock } from '../ui/StatusBlock';
+import { FeedRow } from './FeedRow';
+
+interface PostFeedProps {
+  forum: Forum;
+}
+
+export function PostFeed({ forum }: PostFeedProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const navigation = useAppNavigation();
+  const viewer = useCurrentUser();
+  const isFocused = useIsFocused();
+  const listRef = useRef<FlatList<Post>>(null);
+  const [filter, setFilter] = useState<FeedFilter>('all');
+  const query = useListPostsInfiniteQuery({ forumId: forum.id, filter });
+  const [markForumRead] = useMarkForumReadMutation();
+  const newestPost = query.currentData?.pages[0]?.items[0];
+
+  // A filtered feed, or a cached one with the viewer's new post on top, may omit unread posts.
+  const isShowingEveryPost = isFocused && filter === 'all' && !query.isFetching && !query.isError;
+  const shownSequence = isShowingEveryPost ? (newestPost?.sequence ?? 0) : 0;
+  const { lastReadSequence } = forum.membership;
+  useEffect(() => {
+    if (shownSequence > lastReadSequence) {
+      markForumRead({ forumId: forum.id, sequence: shownSequence });
+    }
+  }, [forum.id, lastReadSequence, markForumRead, shownSequence]);
+
+  // Scrolls once to a post that the viewer has just created.
+  const ownPostId = newestPost?.author.id === viewer.id ? newestPost.id : undefined;
+  const revealedPostId = useRef(ownPostId);
+  useEffect(() => {
+    if (!isFocused || ownPostId === undefined || ownPostId === revealedPostId.current) return;
+    revealedPostId.current = ownPostId;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isFocused, ownPostId]);
+
+  const isModerator = canModerate(forum.membership);
+  const renderPost = useCallback<ListRenderItem<Post>>(
+    ({ item }) => <FeedRow post={item} isModerator={isModerator} />,
+    [isModerator],
+  );
+
+  const filteredKind = POST_KINDS.find((kind) => kind === filter);
+  const canCreateMatch = canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
+
+  function openComposer(): void {
+    const kind = canCreateMatch ? filteredKind : undefined;
+    navigation.navigate('Compose', { forumId: forum.id, kind });
+  }
+
+  return (
+    <>
+      <ChipRow
+        label={t('filtersLabel')}
+        options={FEED_FILTERS.map((value) => ({ value, label: t(`filters.${value}.label`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <PagedList
+        key={filter}
+        ref={listRef}
+        query={query}
+        keyExtractor={getItemId}
+        renderItem={renderPost}
+        hasFloatingButton
+        skeleton={<SkeletonRows variant="feed" />}
+        empty={
+          <StatusBlock
+            status="empty"
+            icon={filter === 'files' ? 'paperclip' : 'post-outline'}
+            title={t(`filters.${filter}.emptyTitle`)}
+            message={t(`filters.${filter}.emptyMessage`)}
+            action={
+              canCreateMatch
+                ? { label: t('composer.start'), onPress: openComposer }
+                : { label: t('showAllPosts'), onPress: () => setFilter('all') }
+            }
+          />
+        }
+      />
+      <FloatingButton label={t('composer.newTitle')} onPress={openComposer} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { Post } from '@quadside/rules/posts/types';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useRemovePostMutation } from '../../store/api/postsApi';
+import { buildBottomBorder } from '../../styles/borders';
+import { sizes, spacing } from '../../styles/scales';
+import { Avatar } from '../ui/Avatar';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Byline } from './Byline';
+import { ContentMenu } from './ContentMenu';
+
+interface PostLayoutProps {
+  post: Post;
+  isModerator: boolean;
+  status?: ReactNode;
+  /** Handles a press anywhere outside the controls in `children`. */
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+/** The frame that a post has both in the feed and on its own screen. */
+export function PostLayout({
+  post,
+  isModerator,
+  status,
+  onPress,
+  children,
+}: PostLayoutProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const styles = useStyles(buildStyles);
+  const navigation = useAppNavigation();
+  const [removePost] = useRemovePostMutation();
+
+  const menu = !post.deleted && (
+    <ContentMenu
+      contentType="post"
+      authorId={post.author.id}
+      isModerator={isModerator}
+      onEdit={() => navigation.navigate('EditPost', { postId: post.id })}
+      onDelete={() => removePost(post.id).unwrap()}
+    />
+  );
+
+  return (
+    <View role="article" style={styles.row}>
+      {/* A layer behind the content, because a screen reader cannot reach a button in a button. */}
+      {onPress && (
+        <Touchable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+      )}
+      <View style={styles.avatar}>
+        <Avatar name={post.author.name} />
+      </View>
+      <View style={styles.content}>
+        <Byline content={post} status={status} menu={menu} />
+        <View style={styles.blocks}>
+          {post.deleted && <Text tone="muted">{t('removed')}</Text>}
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  row: {
+    ...buildBottomBorder(palette),
+    flexDirection: 'row',
+    gap: sizes.avatarGap,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.md,
+  },
+  avatar: { pointerEvents: 'none' },
+  content: { flex: 1, gap: 2, pointerEvents: 'box-none' },
+  blocks: { gap: spacing.sm, pointerEvents: 'box-none' },
+}));

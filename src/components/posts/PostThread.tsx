@@ -1,0 +1,78 @@
+import type { Comment, Post } from '@quadside/rules/posts/types';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, type ListRenderItem } from 'react-native';
+import { useScrollToLastItem } from '../../hooks/useScrollToLastItem';
+import { useListCommentsInfiniteQuery } from '../../store/api/commentsApi';
+import { getItemId } from '../../store/api/pagination';
+import { sizes } from '../../styles/scales';
+import { PagedList } from '../common/PagedList';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { Text } from '../ui/Text';
+import { CommentRow } from './CommentRow';
+import { EditCommentBar } from './EditCommentBar';
+import { FullPost } from './FullPost';
+import { NewCommentBar } from './NewCommentBar';
+
+interface PostThreadProps {
+  post: Post;
+  isModerator: boolean;
+  onRefresh: () => unknown;
+}
+
+/** A post, its comments and the entry bar. */
+export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): ReactElement {
+  const { t } = useTranslation('posts');
+  const query = useListCommentsInfiniteQuery(post.id);
+  const [editedComment, setEditedComment] = useState<Comment>();
+  const { listProps, scrollToLastItem } = useScrollToLastItem<Comment>();
+
+  const renderComment = useCallback<ListRenderItem<Comment>>(
+    ({ item }) => (
+      <CommentRow
+        comment={item}
+        isModerator={isModerator}
+        isBeingEdited={item.id === editedComment?.id}
+        onEdit={setEditedComment}
+      />
+    ),
+    [editedComment, isModerator],
+  );
+
+  const fullPost = <FullPost post={post} isModerator={isModerator} />;
+  return (
+    <>
+      {post.deleted ? (
+        <ScrollView>{fullPost}</ScrollView>
+      ) : (
+        <PagedList
+          {...listProps}
+          query={query}
+          keyExtractor={getItemId}
+          renderItem={renderComment}
+          onRefresh={onRefresh}
+          ListHeaderComponent={fullPost}
+          skeleton={<SkeletonRows count={2} />}
+          empty={
+            <Text tone="muted" style={styles.empty}>
+              {t('comment.empty')}
+            </Text>
+          }
+        />
+      )}
+      {editedComment ? (
+        <EditCommentBar
+          key={editedComment.id}
+          comment={editedComment}
+          onClose={() => setEditedComment(undefined)}
+        />
+      ) : (
+        <NewCommentBar post={post} onSent={scrollToLastItem} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter },
+});

@@ -1,0 +1,5 @@
+import type { PostKind } from '@quadside/rules/posts/types';
+import type { PostKindDefinition } from './postKindDefinition';
+
+/** Lists the kinds that have more than text and attachments. */
+export const postKinds: Partial<Record<PostKind, PostKindDefinition>> = {};

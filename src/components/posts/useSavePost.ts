@@ -1,0 +1,67 @@
+import { validateInput } from '@quadside/rules/common/validation';
+import { newPostSchema, type NewPost } from '@quadside/rules/posts/schemas';
+import type { Post } from '@quadside/rules/posts/types';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/ServicesContext';
+import { toApiError, type ApiError } from '../../services/apiError';
+import { useCreatePostMutation, useUpdatePostMutation } from '../../store/api/postsApi';
+import { useConfirmation } from '../ui/Confirmation';
+import { buildPostRequest, createComposerValues } from './composerValues';
+import { postKinds } from './postKinds';
+
+interface PostWriters {
+  publishPost: (forumId: string, request: NewPost, clientId: string) => Promise<void>;
+  editPost: (postId: string, request: NewPost) => Promise<void>;
+}
+
+function matchesRequest(post: Post, request: NewPost): boolean {
+  const storedRequest = buildPostRequest(createComposerValues(post.kind, post));
+  const validation = validateInput(newPostSchema, storedRequest);
+  return validation.isValid && JSON.stringify(validation.value) === JSON.stringify(request);
+}
+
+/** Both functions reject with an ApiError. */
+export function useSavePost(): PostWriters {
+  const { t, i18n } = useTranslation('posts');
+  const { createUuid } = useServices();
+  const confirm = useConfirmation();
+  const [createPost] = useCreatePostMutation();
+  const [updatePost] = useUpdatePostMutation();
+
+  async function editPost(postId: string, { kind, ...changes }: NewPost): Promise<void> {
+    const result = await updatePost({ postId, ...changes });
+    if (!result.error) return;
+
+    const error = toApiError(result.error);
+    const newChanges = await postKinds[kind]?.resolveRefusedEdit?.({
+      error,
+      changes,
+      confirm,
+      i18n,
+    });
+    if (newChanges === undefined) throw error;
+    if (newChanges === null) throw { kind: 'cancelled' } satisfies ApiError;
+    await updatePost({ postId, ...newChanges }).unwrap();
+  }
+
+  function confirmReplacement(): Promise<boolean> {
+    return confirm({
+      title: t('composer.alreadyPostedTitle'),
+      message: t('composer.alreadyPostedMessage'),
+      confirmLabel: t('composer.replacePost'),
+      cancelLabel: t('composer.keepBothPosts'),
+    });
+  }
+
+  async function publishPost(forumId: string, request: NewPost, clientId: string): Promise<void> {
+    const post = await createPost({ forumId, ...request, clientId }).unwrap();
+    if (matchesRequest(post, request)) return;
+
+    // An earlier attempt was stored but its response was lost, and the draft has changed since.
+    const isReplaceable = !post.deleted && post.kind === request.kind;
+    if (isReplaceable && (await confirmReplacement())) await editPost(post.id, request);
+    else await createPost({ forumId, ...request, clientId: createUuid() }).unwrap();
+  }
+
+  return { publishPost, editPost };
+}

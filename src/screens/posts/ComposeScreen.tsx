@@ -1,0 +1,24 @@
+import { canCreatePost } from '@quadside/rules/posts/permissions';
+import { POST_KINDS } from '@quadside/rules/posts/types';
+import type { ReactElement } from 'react';
+import { PostComposer } from '../../components/posts/PostComposer';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetForumQuery } from '../../store/api/forumsApi';
+
+export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactElement {
+  const { forumId, kind: requestedKind } = route.params;
+  const { role } = useCurrentUser();
+  const { currentData: forum } = useGetForumQuery(forumId, { refetchOnMountOrArgChange: false });
+  // A draft must open offline, so until the forum loads it offers the kinds that every forum has.
+  const kinds = POST_KINDS.filter((kind) => canCreatePost(kind, role, forum?.type ?? 'discussion'));
+
+  return (
+    <PostComposer
+      forumId={forumId}
+      kinds={kinds}
+      initialKind={kinds.find((kind) => kind === requestedKind) ?? 'info'}
+      parent={{ name: 'Forum', params: { forumId } }}
+    />
+  );
+}

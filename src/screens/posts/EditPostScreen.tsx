@@ -1,0 +1,47 @@
+import { canEditContent } from '@quadside/rules/posts/permissions';
+import type { Post } from '@quadside/rules/posts/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import { PostComposer } from '../../components/posts/PostComposer';
+import { StatusBlock } from '../../components/ui/StatusBlock';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { ScreenProps, ScreenTarget } from '../../navigation/types';
+import { useGetPostQuery } from '../../store/api/postsApi';
+
+export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement {
+  const { t } = useTranslation('posts');
+  const { postId } = route.params;
+  const viewer = useCurrentUser();
+  const query = useGetPostQuery(postId);
+  const parent: ScreenTarget = { name: 'Post', params: { postId } };
+
+  // The form starts from the first fresh response. Saving a cached copy would undo newer changes.
+  const [cachedTimestamp] = useState(query.fulfilledTimeStamp);
+  const [editedPost, setEditedPost] = useState<Post>();
+  const post = query.fulfilledTimeStamp === cachedTimestamp ? undefined : getVisibleData(query);
+  if (!editedPost && post && !post.deleted && canEditContent(viewer.id, post.author.id)) {
+    setEditedPost(post);
+  }
+
+  if (editedPost) {
+    const { forumId, kind } = editedPost;
+    return (
+      <PostComposer forumId={forumId} initialKind={kind} editedPost={editedPost} parent={parent} />
+    );
+  }
+  return (
+    <Screen variant="editor" title={t('post.edit')} parent={parent}>
+      <QueryContent query={{ ...query, currentData: post }}>
+        {() => (
+          <StatusBlock
+            status="error"
+            title={t('composer.notEditable')}
+            message={t('composer.notEditableMessage')}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

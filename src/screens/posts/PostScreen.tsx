@@ -1,0 +1,39 @@
+import { canModerate } from '@quadside/rules/forums/permissions';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import { PostThread } from '../../components/posts/PostThread';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetForumQuery } from '../../store/api/forumsApi';
+import { useGetPostQuery } from '../../store/api/postsApi';
+
+export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
+  const { t } = useTranslation('posts');
+  const query = useGetPostQuery(route.params.postId, { refetchOnFocus: true });
+  useRefetchOnReturn(query.refetch);
+  const { forumId, kind = 'info' } = getVisibleData(query) ?? {};
+  const { currentData: forum } = useGetForumQuery(forumId ?? skipToken, {
+    refetchOnMountOrArgChange: false,
+  });
+
+  return (
+    <Screen
+      title={t(`kinds.${kind}.screenTitle`)}
+      subtitle={forum?.name}
+      parent={forumId ? { name: 'Forum', params: { forumId } } : undefined}
+    >
+      <QueryContent query={query}>
+        {(post) => (
+          <PostThread
+            post={post}
+            isModerator={forum !== undefined && canModerate(forum.membership)}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

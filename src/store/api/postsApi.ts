@@ -1,0 +1,96 @@
+import type { Page } from '@quadside/rules/common/pagination';
+import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
+import { FEED_FILTERS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from './baseApi';
+import {
+  insertPagedItem,
+  pagedQueryOptions,
+  patchPagedItem,
+  removePagedItem,
+  type Cursor,
+} from './pagination';
+import { runOnSuccess } from './runOnSuccess';
+
+/** A thunk that updates the API cache. */
+export type CacheThunk = ThunkAction<
+  unknown,
+  { api: ReturnType<typeof baseApi.reducer> },
+  unknown,
+  UnknownAction
+>;
+
+const postsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Feed', 'Post'] }).injectEndpoints({
+  endpoints: (build) => ({
+    listPosts: build.infiniteQuery<Page<Post>, { forumId: string; filter: FeedFilter }, Cursor>({
+      infiniteQueryOptions: pagedQueryOptions,
+      query: ({ queryArg: { forumId, filter }, pageParam }) => ({
+        url: `/forums/${forumId}/posts`,
+        params: { filter, cursor: pageParam },
+      }),
+      providesTags: (_pages, _error, { forumId }) => [{ type: 'Feed', id: forumId }],
+    }),
+    getPost: build.query<Post, string>({
+      query: (postId) => ({ url: `/posts/${postId}` }),
+      providesTags: (_post, _error, postId) => [{ type: 'Post', id: postId }],
+      onQueryStarted: (_postId, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post))),
+    }),
+    createPost: build.mutation<Post, NewPost & { forumId: string }>({
+      query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}/posts`, method: 'POST', data }),
+      // The refetch brings in what others posted while this post was being written.
+      invalidatesTags: (post) => (post ? [{ type: 'Feed', id: post.forumId }] : []),
+      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post, { isNew: true }))),
+    }),
+    updatePost: build.mutation<Post, PostChanges & { postId: string }>({
+      query: ({ postId, ...data }) => ({ url: `/posts/${postId}`, method: 'PATCH', data }),
+      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+    }),
+    removePost: build.mutation<Post, string>({
+      query: (postId) => ({ url: `/posts/${postId}`, method: 'DELETE' }),
+      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+    }),
+  }),
+});
+
+function matchesFilter(post: Post, filter: FeedFilter): boolean {
+  return filter === 'files'
+    ? post.attachments.length > 0
+    : filter === 'all' || filter === post.kind;
+}
+
+function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
+  const isSamePost = ({ id }: Post): boolean => id === post.id;
+  return (dispatch) => {
+    for (const filter of FEED_FILTERS) {
+      dispatch(
+        postsApi.util.updateQueryData('listPosts', { forumId: post.forumId, filter }, (feed) => {
+          if (!matchesFilter(post, filter)) removePagedItem(feed, isSamePost);
+          else if (isNew) insertPagedItem(feed, post, 'start');
+          else patchPagedItem(feed, isSamePost, post);
+        }),
+      );
+    }
+  };
+}
+
+/** Writes a post that the server returned to its own cache entry and to every feed that lists it. */
+export function cachePost(post: Post): CacheThunk {
+  return (dispatch) => {
+    dispatch(
+      postsApi.util.upsertQueryEntries([{ endpointName: 'getPost', arg: post.id, value: post }]),
+    );
+    dispatch(updateFeeds(post));
+  };
+}
+
+export const {
+  useListPostsInfiniteQuery,
+  useGetPostQuery,
+  useCreatePostMutation,
+  useUpdatePostMutation,
+  useRemovePostMutation,
+} = postsApi;
