@@ -1,10 +1,12 @@
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { canEditContent } from '@quadside/rules/posts/permissions';
 import { newPostSchema } from '@quadside/rules/posts/schemas';
 import type { Post, PostKind } from '@quadside/rules/posts/types';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -40,6 +42,7 @@ export function PostComposer({
   parent,
 }: PostComposerProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
+  const viewer = useCurrentUser();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
   const confirm = useConfirmation();
@@ -55,7 +58,7 @@ export function PostComposer({
     draftKey: editedPost ? undefined : `compose:${forumId}`,
     async onSubmit(request, { clientId }): Promise<void> {
       if (editedPost) {
-        await editPost(editedPost.id, request);
+        await editPost(editedPost, request);
       } else {
         await publishPost(forumId, request, clientId);
         showSnackbar(t('composer.posted'));
@@ -74,8 +77,13 @@ export function PostComposer({
   );
   const allowLeaving = useDiscardGuard(editedPost !== undefined && form.isDirty);
 
+  // An edit has no draft, so nothing refers to its picked files once it is closed.
+  const releaseFiles = useEffectEvent(() => editedPost && uploads.deleteLocalCopies());
+  useEffect(() => () => releaseFiles(), []);
+
   const { kind } = form.values;
   const { FieldsAboveBody, FieldsBelowBody } = postKinds[kind] ?? {};
+  const isAuthor = !editedPost || canEditContent(viewer.id, editedPost.author.id);
   const hasDraft = !editedPost && form.isDirty;
   const isUnchangedEdit = editedPost !== undefined && !form.isDirty;
 
@@ -122,16 +130,18 @@ export function PostComposer({
       )}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         {FieldsAboveBody && <FieldsAboveBody form={form} editedPost={editedPost} />}
-        <FormTextField
-          form={form}
-          name="body"
-          label={t(`kinds.${kind}.bodyLabel`)}
-          multiline
-          autoFocus={!FieldsAboveBody}
-          maxCharacters={MAX_LENGTH.postBody}
-        />
+        {isAuthor && (
+          <FormTextField
+            form={form}
+            name="body"
+            label={t(`kinds.${kind}.bodyLabel`)}
+            multiline
+            autoFocus={!FieldsAboveBody}
+            maxCharacters={MAX_LENGTH.postBody}
+          />
+        )}
         {FieldsBelowBody && <FieldsBelowBody form={form} editedPost={editedPost} />}
-        <AttachmentEditor uploads={uploads} />
+        {isAuthor && <AttachmentEditor uploads={uploads} />}
         {hasDraft && (
           <Button
             variant="dangerText"

@@ -39,6 +39,8 @@ export interface PostKindDefinition {
    * post, it must reproduce the request that created the post.
    */
   buildRequestPart?(values: ComposerValues): unknown;
+  /** Whether the viewer may edit the kind's fields of a post that someone else wrote. */
+  canManage?(post: Post): boolean;
   FieldsAboveBody?: ComponentType<ComposerFieldsProps>;
   FieldsBelowBody?: ComponentType<ComposerFieldsProps>;
   /**

@@ -1,8 +1,10 @@
 import { validateInput } from '@quadside/rules/common/validation';
+import { canEditContent } from '@quadside/rules/posts/permissions';
 import { newPostSchema, type NewPost } from '@quadside/rules/posts/schemas';
 import type { Post } from '@quadside/rules/posts/types';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { toApiError, type ApiError } from '../../services/apiError';
 import { useCreatePostMutation, useUpdatePostMutation } from '../../store/api/postsApi';
 import { useConfirmation } from '../ui/Confirmation';
@@ -11,7 +13,7 @@ import { postKinds } from './postKinds';
 
 interface PostWriters {
   publishPost: (forumId: string, request: NewPost, clientId: string) => Promise<void>;
-  editPost: (postId: string, request: NewPost) => Promise<void>;
+  editPost: (post: Post, request: NewPost) => Promise<void>;
 }
 
 function matchesRequest(post: Post, request: NewPost): boolean {
@@ -24,11 +26,15 @@ function matchesRequest(post: Post, request: NewPost): boolean {
 export function useSavePost(): PostWriters {
   const { t, i18n } = useTranslation('posts');
   const { createUuid } = useServices();
+  const viewer = useCurrentUser();
   const confirm = useConfirmation();
   const [createPost] = useCreatePostMutation();
   const [updatePost] = useUpdatePostMutation();
 
-  async function editPost(postId: string, { kind, ...changes }: NewPost): Promise<void> {
+  async function editPost({ id: postId, author }: Post, request: NewPost): Promise<void> {
+    const { kind, body, attachmentIds, ...kindPart } = request;
+    const isAuthor = canEditContent(viewer.id, author.id);
+    const changes = isAuthor ? { body, attachmentIds, ...kindPart } : kindPart;
     const result = await updatePost({ postId, ...changes });
     if (!result.error) return;
 
@@ -59,7 +65,7 @@ export function useSavePost(): PostWriters {
 
     // An earlier attempt was stored but its response was lost, and the draft has changed since.
     const isReplaceable = !post.deleted && post.kind === request.kind;
-    if (isReplaceable && (await confirmReplacement())) await editPost(post.id, request);
+    if (isReplaceable && (await confirmReplacement())) await editPost(post, request);
     else await createPost({ forumId, ...request, clientId: createUuid() }).unwrap();
   }
 

@@ -5,10 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { PostComposer } from '../../components/posts/PostComposer';
+import { postKinds } from '../../components/posts/postKinds';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps, ScreenTarget } from '../../navigation/types';
 import { useGetPostQuery } from '../../store/api/postsApi';
+
+function isEditable(post: Post, viewerId: string): boolean {
+  const canManage = postKinds[post.kind]?.canManage?.(post) ?? false;
+  return !post.deleted && (canManage || canEditContent(viewerId, post.author.id));
+}
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement {
   const { t } = useTranslation('posts');
@@ -21,9 +27,7 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement
   const [cachedTimestamp] = useState(query.fulfilledTimeStamp);
   const [editedPost, setEditedPost] = useState<Post>();
   const post = query.fulfilledTimeStamp === cachedTimestamp ? undefined : getVisibleData(query);
-  if (!editedPost && post && !post.deleted && canEditContent(viewer.id, post.author.id)) {
-    setEditedPost(post);
-  }
+  if (!editedPost && post && isEditable(post, viewer.id)) setEditedPost(post);
 
   if (editedPost) {
     const { forumId, kind } = editedPost;
