@@ -129,6 +129,7 @@ export function useForm<Values extends FormikValues, Request>(
 
   function reset(): void {
     setRefusal(null);
+    hasLastRequestFailed.current = false;
     formik.resetForm({ values: initialValues });
     storeDraft(null);
     setClientId(createUuid());

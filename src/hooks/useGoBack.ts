@@ -13,6 +13,8 @@ export function useGoBack(parent?: ScreenTarget): () => void {
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
   return () => {
+    // A slow save can finish after the user has left, and must not close the next screen.
+    if (!navigation.isFocused()) return;
     if (navigation.canGoBack()) navigation.goBack();
     else if (parent) navigation.dispatch(StackActions.replace(parent.name, parent.params));
     else navigation.replace(isSignedIn ? 'Tabs' : 'SignIn');
