@@ -1,3 +1,19 @@
+import { AnswerScreen } from '../screens/assignments/AnswerScreen';
+import { AnswersScreen } from '../screens/assignments/AnswersScreen';
+import { MyAnswerScreen } from '../screens/assignments/MyAnswerScreen';
 import type { ScreenDefinition } from './types';
 
-export const assignmentScreens: ScreenDefinition[] = [];
+declare module './types' {
+  interface ScreenParams {
+    MyAnswer: { postId: string };
+    /** `answerId` is the answer shown beside the list on a wide window. */
+    Answers: { postId: string; answerId?: string };
+    Answer: { postId: string; answerId: string };
+  }
+}
+
+export const assignmentScreens: ScreenDefinition[] = [
+  { name: 'MyAnswer', component: MyAnswerScreen, path: 'posts/:postId/answer' },
+  { name: 'Answers', component: AnswersScreen, path: 'posts/:postId/answers' },
+  { name: 'Answer', component: AnswerScreen, path: 'posts/:postId/answers/:answerId' },
+];

@@ -1,5 +1,8 @@
 import type { PostKind } from '@quadside/rules/posts/types';
+import { assignmentKind } from '../assignments/assignmentKind';
 import type { PostKindDefinition } from './postKindDefinition';
 
 /** Lists the kinds that have more than text and attachments. */
-export const postKinds: Partial<Record<PostKind, PostKindDefinition>> = {};
+export const postKinds: Partial<Record<PostKind, PostKindDefinition>> = {
+  assignment: assignmentKind,
+};

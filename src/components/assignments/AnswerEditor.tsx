@@ -1,0 +1,132 @@
+import { handInSchema } from '@quadside/rules/assignments/schemas';
+import type { Answer, Assignment } from '@quadside/rules/assignments/types';
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import type { Post } from '@quadside/rules/posts/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
+import { useForm } from '../../hooks/useForm';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { ScreenTarget } from '../../navigation/types';
+import { getAttachmentIds } from '../../utils/draftAttachments';
+import { FormTextField } from '../common/FormTextField';
+import { Screen } from '../common/Screen';
+import { AttachmentEditor } from '../files/AttachmentEditor';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { useConfirmation } from '../ui/Confirmation';
+import { useSnackbar } from '../ui/Snackbar';
+import { Text } from '../ui/Text';
+import { createAnswerValues, getAnswerDraftKey, matchesAnswer } from './answerDraft';
+import { AnswerReceipt } from './AnswerReceipt';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { EarlierVersions } from './EarlierVersions';
+import { GradeCard } from './GradeCard';
+import { useHandIn } from './useHandIn';
+import { useResetOnSavedChange } from './useResetOnSavedChange';
+
+interface AnswerEditorProps {
+  post: Post;
+  assignment: Assignment;
+  /** Null before the first hand-in. */
+  answer: Answer | null;
+  parent: ScreenTarget;
+}
+
+export function AnswerEditor({
+  post,
+  assignment,
+  answer,
+  parent,
+}: AnswerEditorProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const goBack = useGoBack(parent);
+  const isOffline = useIsOffline();
+  const confirm = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const sendAnswer = useHandIn(post, assignment);
+
+  const form = useForm({
+    initialValues: createAnswerValues(answer),
+    schema: handInSchema,
+    toRequest: ({ text, attachments }) => ({ text, attachmentIds: getAttachmentIds(attachments) }),
+    draftKey: getAnswerDraftKey(post.id),
+    async onSubmit(request, draft): Promise<void> {
+      await sendAnswer(request, draft);
+      uploads.deleteLocalCopies();
+      showSnackbar(t('editor.submitted'));
+      goBack();
+    },
+    onError(error): boolean {
+      uploads.recoverFromError(error);
+      return false;
+    },
+  });
+  const uploads = useAttachmentUploads(form.values.attachments, (attachments) =>
+    form.setValue('attachments', attachments),
+  );
+
+  function discardDraft(): void {
+    uploads.deleteLocalCopies();
+    form.reset();
+  }
+  useResetOnSavedChange(answer, (saved) => matchesAnswer(form.values, saved), discardDraft);
+
+  const hasChanges = !matchesAnswer(form.values, answer);
+  const isLate = assignment.state === 'ended';
+
+  async function confirmLateSubmission(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('editor.lateTitle'),
+      message: t('editor.lateMessage'),
+      confirmLabel: t('editor.lateConfirm'),
+    });
+    if (isConfirmed) form.submit();
+  }
+
+  return (
+    <Screen
+      scrollable
+      variant="editor"
+      title={t('myAnswer.title')}
+      subtitle={assignment.title}
+      parent={parent}
+      hasDraft={hasChanges}
+      actions={
+        <Button
+          size="small"
+          label={t(answer ? 'editor.resubmit' : 'editor.submit')}
+          loading={form.isSubmitting}
+          disabled={isOffline || !uploads.isComplete || !hasChanges}
+          onPress={isLate ? confirmLateSubmission : form.submit}
+        />
+      }
+      footer={hasChanges && <Banner message={t(answer ? 'editor.changedDraft' : 'editor.draft')} />}
+    >
+      {isLate && (
+        <Banner variant="box" icon="clock-alert-outline" message={t('editor.lateNotice')} />
+      )}
+      {answer && <GradeCard grade={answer} maxScore={assignment.maxScore} />}
+      {answer && <AnswerReceipt version={answer} />}
+      {answer && answer.score !== null && (
+        <Text variant="caption" tone="warning">
+          {t('editor.regradeHint')}
+        </Text>
+      )}
+      <FormTextField
+        form={form}
+        name="text"
+        label={t('editor.text')}
+        hint={t('editor.sharingHint')}
+        multiline
+        minLines={8}
+        readOnly={form.isSubmitting}
+        maxCharacters={MAX_LENGTH.answerText}
+      />
+      <AttachmentEditor uploads={uploads} />
+      {hasChanges && <DiscardDraftButton disabled={form.isSubmitting} onDiscard={discardDraft} />}
+      {answer && <EarlierVersions answer={answer} maxScore={assignment.maxScore} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Assignment, VisibleAnswer } from '@quadside/rules/assignments/types';
+import type { ReactElement } from 'react';
+import { InnerHeader } from '../ui/InnerHeader';
+import { AnswerPane } from './AnswerPane';
+import { StepButton } from './StepButton';
+import { useAnswerStepper } from './useAnswerStepper';
+
+interface AnswerSidePaneProps {
+  postId: string;
+  answerId: string;
+  assignment: Assignment;
+  onSelect: (answer: VisibleAnswer) => void;
+}
+
+/** The selected answer, beside the list on a wide window. */
+export function AnswerSidePane({
+  postId,
+  answerId,
+  assignment,
+  onSelect,
+}: AnswerSidePaneProps): ReactElement {
+  const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
+    postId,
+    answerId,
+    isGrader: assignment.isGrader,
+    onSelect,
+  });
+  return (
+    <>
+      <InnerHeader
+        title={title}
+        subtitle={subtitle}
+        leading={<StepButton direction="previous" onPress={onPrevious} />}
+        actions={<StepButton direction="next" onPress={onNext} />}
+      />
+      <AnswerPane key={answerId} answerId={answerId} assignment={assignment} onNext={onNext} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Assignment } from '@quadside/rules/assignments/types';
+import type { Post } from '@quadside/rules/posts/types';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent, type QueryResult } from '../common/QueryContent';
+import type { ButtonAction } from '../ui/Button';
+import { SkeletonRows } from '../ui/SkeletonRows';
+import { StatusBlock } from '../ui/StatusBlock';
+
+interface AnswersAccessGuardProps {
+  postQuery: QueryResult<Post>;
+  refusalAction?: ButtonAction;
+  children: (assignment: Assignment) => ReactNode;
+}
+
+/** Renders `children` if the viewer may read the assignment's answers, and otherwise says why not. */
+export function AnswersAccessGuard({
+  postQuery,
+  refusalAction,
+  children,
+}: AnswersAccessGuardProps): ReactElement {
+  const { t } = useTranslation(['assignments', 'errors']);
+
+  function renderPost({ assignment }: Post): ReactNode {
+    if (assignment?.answersRefusal === null) return children(assignment);
+    const refusal = assignment?.answersRefusal ?? 'assignmentRemoved';
+    const explanation = t(
+      assignment?.state === 'open' ? 'classmates.lockedMessage' : 'classmates.afterLateAnswer',
+    );
+    return (
+      <StatusBlock
+        status="empty"
+        icon="lock-outline"
+        title={t(`errors:${refusal}`)}
+        message={refusal === 'availableAfterDeadline' ? explanation : undefined}
+        action={refusalAction}
+      />
+    );
+  }
+
+  return (
+    <QueryContent query={postQuery} skeleton={<SkeletonRows />}>
+      {renderPost}
+    </QueryContent>
+  );
+}

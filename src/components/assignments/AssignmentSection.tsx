@@ -1,0 +1,49 @@
+import type { Post } from '@quadside/rules/posts/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { FactTile, FactTileRow } from '../ui/FactTile';
+import { Text } from '../ui/Text';
+import { ClassmateAnswersLink } from './ClassmateAnswersLink';
+import { GraderControls } from './GraderControls';
+import { MyAnswerCard } from './MyAnswerCard';
+import { OrphanedDraftLink } from './OrphanedDraftLink';
+import { useRefetchAtDeadline } from './useRefetchAtDeadline';
+
+interface AssignmentSectionProps {
+  post: Post;
+}
+
+export function AssignmentSection({ post }: AssignmentSectionProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { formatDayAndTime, formatRelativeTime } = useDateFormatters();
+  const { id: postId, assignment, deleted: isRemoved } = post;
+  useRefetchAtDeadline(postId, assignment);
+  if (!assignment) return <OrphanedDraftLink postId={postId} />;
+
+  const { state, deadline, maxScore, allowLate, isGrader } = assignment;
+  return (
+    <>
+      {!isRemoved && (
+        <FactTileRow>
+          <FactTile
+            label={t(`deadline.${state}`, { relativeTime: formatRelativeTime(deadline) })}
+            value={formatDayAndTime(deadline)}
+          />
+          <FactTile label={t('fields.maxScore')} value={String(maxScore)} />
+        </FactTileRow>
+      )}
+      {!isRemoved && allowLate && (
+        <Text variant="caption" tone="muted">
+          {t('lateAllowed')}
+        </Text>
+      )}
+      {isGrader ? (
+        <GraderControls post={post} isOpen={state === 'open'} />
+      ) : (
+        <MyAnswerCard postId={postId} assignment={assignment} />
+      )}
+      {!isRemoved && !isGrader && <ClassmateAnswersLink postId={postId} assignment={assignment} />}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Answer } from '@quadside/rules/assignments/types';
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { spacing } from '../../styles/scales';
+import { FormTextField } from '../common/FormTextField';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { useSnackbar } from '../ui/Snackbar';
+import { Text } from '../ui/Text';
+import { GradeConflict } from './GradeConflict';
+import { SCORE_FIELD_PROPS } from './scoreFieldProps';
+import { useGradeForm } from './useGradeForm';
+
+interface GradeFormProps {
+  answer: Answer;
+  maxScore: number;
+  /** Undefined for the last answer in the list. */
+  onNext?: () => void;
+}
+
+export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { formatDayAndTime } = useDateFormatters();
+  const showSnackbar = useSnackbar();
+  const isOffline = useIsOffline();
+  const afterSave = useRef<() => void>(undefined);
+  const { form, hasChanges, hasConflict } = useGradeForm(answer, maxScore, () => {
+    showSnackbar(t('grade.saved', { name: answer.student.name }));
+    afterSave.current?.();
+  });
+  const canSave = !isOffline && !form.isSubmitting;
+  const { gradedBy, gradedAt } = answer;
+
+  function saveGrade(onSaved?: () => void): void {
+    afterSave.current = onSaved;
+    form.submit();
+  }
+
+  return (
+    <Card style={styles.card}>
+      <FormTextField
+        {...SCORE_FIELD_PROPS}
+        form={form}
+        name="score"
+        label={t('grade.score')}
+        suffix={t('outOf', { maxScore })}
+        readOnly={form.isSubmitting}
+        onSubmitEditing={hasConflict ? undefined : () => saveGrade()}
+      />
+      <FormTextField
+        form={form}
+        name="feedback"
+        label={t('grade.feedback')}
+        multiline
+        readOnly={form.isSubmitting}
+        maxCharacters={MAX_LENGTH.feedback}
+      />
+      {hasConflict ? (
+        <GradeConflict
+          answer={answer}
+          maxScore={maxScore}
+          canSave={canSave}
+          onDiscard={form.reset}
+          onSave={() => saveGrade()}
+        />
+      ) : (
+        <ButtonRow>
+          <Button
+            size="small"
+            variant={onNext ? 'outline' : 'filled'}
+            label={t('grade.save')}
+            disabled={!canSave}
+            onPress={() => saveGrade()}
+          />
+          {onNext && (
+            <Button
+              size="small"
+              label={t('grade.saveAndNext')}
+              disabled={!canSave}
+              onPress={hasChanges ? () => saveGrade(onNext) : onNext}
+            />
+          )}
+        </ButtonRow>
+      )}
+      {hasChanges && (
+        <Text variant="caption" tone="warning">
+          {t('grade.unsaved')}
+        </Text>
+      )}
+      {!hasChanges && gradedBy && gradedAt !== null && (
+        <Text variant="caption" tone="muted">
+          {t('grade.savedBy', { name: gradedBy.name, time: formatDayAndTime(gradedAt) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

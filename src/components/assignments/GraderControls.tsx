@@ -1,0 +1,84 @@
+import type { Post } from '@quadside/rules/posts/types';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useEndAssignmentMutation, useGetAnswerStatisticsQuery } from '../../store/api/answersApi';
+import { useGetPostQuery } from '../../store/api/postsApi';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { useConfirmation } from '../ui/Confirmation';
+import { EmbeddedStrip } from '../ui/EmbeddedStrip';
+import { useSnackbar } from '../ui/Snackbar';
+
+interface GraderControlsProps {
+  post: Post;
+  isOpen: boolean;
+}
+
+export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const navigation = useAppNavigation();
+  const confirm = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
+  const isOffline = useIsOffline();
+  const postId = post.id;
+  const [endAssignment, { isLoading: isEnding }] = useEndAssignmentMutation();
+  const { currentData: statistics, refetch } = useGetAnswerStatisticsQuery(postId);
+
+  // Whatever refreshes the post also refreshes its counts.
+  const { requestId } = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
+  useEffect(() => void refetch(), [requestId, refetch]);
+
+  async function confirmEnding(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('end.title'),
+      message: t(post.assignment?.allowLate ? 'end.messageWithLateAnswers' : 'end.message'),
+      confirmLabel: t('end.action'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await endAssignment(postId);
+    if (error) showError(error);
+    else showSnackbar(t('end.done'));
+  }
+
+  return (
+    <>
+      <EmbeddedStrip
+        icon="clipboard-check-outline"
+        title={
+          statistics
+            ? t('answers.titleWithCount', { total: statistics.answerCount })
+            : t('answers.title')
+        }
+        subtitle={
+          statistics
+            ? t('answers.toGrade', { count: statistics.answerCount - statistics.gradedCount })
+            : t('answers.readAndGrade')
+        }
+        onPress={() => navigation.navigate('Answers', { postId })}
+      />
+      {!post.deleted && (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('edit')}
+            onPress={() => navigation.navigate('EditPost', { postId })}
+          />
+          {isOpen && (
+            <Button
+              variant="dangerOutline"
+              label={t('end.action')}
+              loading={isEnding}
+              disabled={isOffline}
+              onPress={confirmEnding}
+            />
+          )}
+        </ButtonRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Assignment } from '@quadside/rules/assignments/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+import { useHasAnswerDraft } from './answerDraft';
+import { Score } from './Score';
+
+type AnswerAction =
+  'write' | 'writeLate' | 'continueDraft' | 'resubmit' | 'viewGrade' | 'viewAnswer' | 'viewDraft';
+
+interface MyAnswerCardProps {
+  postId: string;
+  assignment: Assignment;
+}
+
+function getAction(
+  { myAnswer, handInRefusal, state }: Assignment,
+  hasDraft: boolean,
+): AnswerAction | null {
+  const canHandIn = handInRefusal === null;
+  if (canHandIn && hasDraft) return 'continueDraft';
+  if (myAnswer && myAnswer.score !== null) return 'viewGrade';
+  if (myAnswer) return canHandIn ? 'resubmit' : 'viewAnswer';
+  if (canHandIn) return state === 'open' ? 'write' : 'writeLate';
+  return hasDraft ? 'viewDraft' : null;
+}
+
+export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { formatExactTime } = useDateFormatters();
+  const navigation = useAppNavigation();
+  const hasDraft = useHasAnswerDraft(postId);
+  const { myAnswer, maxScore, state, handInRefusal } = assignment;
+  const action = getAction(assignment, hasDraft);
+
+  function renderStatus(): ReactElement {
+    if (!myAnswer) {
+      const isToDo = state === 'open' && !hasDraft;
+      return <StatusPill tone="warning" label={t(isToDo ? 'status.toDo' : 'status.notHandedIn')} />;
+    }
+    if (myAnswer.score !== null) return <Score score={myAnswer.score} maxScore={maxScore} />;
+    if (myAnswer.late) return <StatusPill tone="warning" label={t('status.late')} />;
+    return <StatusPill tone="success" label={t('status.handedIn')} />;
+  }
+
+  return (
+    <Card title={t('myAnswer.title')} titleAccessory={renderStatus()}>
+      {myAnswer && (
+        <Text variant="caption" tone="muted">
+          {t('received', {
+            time: formatExactTime(myAnswer.submittedAt),
+            count: myAnswer.attachmentCount,
+          })}
+        </Text>
+      )}
+      {!myAnswer && !hasDraft && (
+        <Text variant="caption" tone="muted">
+          {t(handInRefusal ? 'myAnswer.missed' : 'myAnswer.nothingYet')}
+        </Text>
+      )}
+      {hasDraft && (
+        <Text variant="caption" tone="warning">
+          {t('myAnswer.unsentDraft')}
+        </Text>
+      )}
+      {action && (
+        <Button
+          size="small"
+          variant={myAnswer || handInRefusal ? 'outline' : 'filled'}
+          label={t(`myAnswer.actions.${action}`)}
+          onPress={() => navigation.navigate('MyAnswer', { postId })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../ui/Text';
+
+interface ScoreProps {
+  score: number;
+  maxScore: number;
+}
+
+export function Score({ score, maxScore }: ScoreProps): ReactElement {
+  const { t } = useTranslation('assignments');
+  return (
+    <Text variant="bodyBold">
+      {score}{' '}
+      <Text variant="caption" tone="muted">
+        {t('outOf', { maxScore })}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
+import { selectDraft } from '../../store/draftsSlice';
+import { discardDraft } from '../../store/draftThunks';
+import { Card } from '../ui/Card';
+import { EmbeddedStrip } from '../ui/EmbeddedStrip';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+import { getAnswerDraftKey, type AnswerValues } from './answerDraft';
+import { DiscardDraftButton } from './DiscardDraftButton';
+
+interface UnsentDraftCardProps {
+  postId: string;
+}
+
+/** A draft that can no longer be handed in, kept so that the student can copy it. */
+export function UnsentDraftCard({ postId }: UnsentDraftCardProps): ReactElement | null {
+  const { t } = useTranslation('assignments');
+  const { localFiles } = useServices();
+  const dispatch = useAppDispatch();
+  const showError = useErrorSnackbar();
+  const draftKey = getAnswerDraftKey(postId);
+  const draft = useAppSelector((state) => selectDraft(state, draftKey));
+  if (!draft) return null;
+  const { text, attachments } = draft.values as AnswerValues;
+
+  function deleteDraft(): void {
+    const fileDeletions = attachments
+      .filter((attachment) => attachment.source === 'local')
+      .map(({ file }) => localFiles.deleteFile(file));
+    Promise.all([dispatch(discardDraft(draftKey)), ...fileDeletions]).catch(showError);
+  }
+
+  return (
+    <Card
+      title={t('draft.title')}
+      titleAccessory={<StatusPill tone="warning" label={t('status.notHandedIn')} />}
+    >
+      {text !== '' && <Text selectable>{text}</Text>}
+      {attachments.map(({ clientId, file }) => (
+        <EmbeddedStrip key={clientId} icon="paperclip" title={file.fileName} />
+      ))}
+      <DiscardDraftButton onDiscard={deleteDraft} />
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export const SCORE_FIELD_PROPS = {
+  inputMode: 'numeric',
+  width: 96,
+  selectTextOnFocus: true,
+} as const;

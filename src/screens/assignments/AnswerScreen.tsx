@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { AnswerPane } from '../../components/assignments/AnswerPane';
+import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGuard';
+import { StepButton } from '../../components/assignments/StepButton';
+import { useAnswerStepper } from '../../components/assignments/useAnswerStepper';
+import { Screen } from '../../components/common/Screen';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import type { ScreenProps } from '../../navigation/types';
+import { cacheAnswer } from '../../store/api/answersApi';
+import { useGetPostQuery } from '../../store/api/postsApi';
+
+export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { postId, answerId } = route.params;
+  const postQuery = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
+  const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
+    postId,
+    answerId,
+    isGrader: postQuery.currentData?.assignment?.isGrader ?? false,
+    onSelect(answer) {
+      dispatch(cacheAnswer(answer));
+      navigation.setParams({ answerId: answer.id });
+    },
+  });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      parent={{ name: 'Answers', params: { postId } }}
+      actions={
+        <>
+          <StepButton direction="previous" onPress={onPrevious} />
+          <StepButton direction="next" onPress={onNext} />
+        </>
+      }
+    >
+      <AnswersAccessGuard postQuery={postQuery}>
+        {(assignment) => <AnswerPane answerId={answerId} assignment={assignment} onNext={onNext} />}
+      </AnswersAccessGuard>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Answer } from '@quadside/rules/assignments/types';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AnswerEditor } from '../../components/assignments/AnswerEditor';
+import { ReadOnlyAnswer } from '../../components/assignments/ReadOnlyAnswer';
+import { useRefetchAtDeadline } from '../../components/assignments/useRefetchAtDeadline';
+import {
+  getVisibleData,
+  QueryContent,
+  type QueryResult,
+} from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import type { ScreenProps, ScreenTarget } from '../../navigation/types';
+import { useGetOwnAnswerQuery } from '../../store/api/answersApi';
+import { useGetPostQuery } from '../../store/api/postsApi';
+
+export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement {
+  const { t } = useTranslation('assignments');
+  const { postId } = route.params;
+  const parent: ScreenTarget = { name: 'Post', params: { postId } };
+  const postQuery = useGetPostQuery(postId, { refetchOnFocus: true });
+  const post = getVisibleData(postQuery);
+  const assignment = post?.assignment;
+  useRefetchAtDeadline(postId, assignment);
+
+  const ownAnswerQuery = useGetOwnAnswerQuery(assignment?.myAnswer ? postId : skipToken);
+  // The post alone shows that nothing has been handed in.
+  const answerQuery: QueryResult<Answer | null> = assignment?.myAnswer
+    ? ownAnswerQuery
+    : { ...postQuery, currentData: post && null };
+  const answer = getVisibleData(answerQuery);
+
+  if (post && assignment?.handInRefusal === null && answer !== undefined) {
+    return <AnswerEditor post={post} assignment={assignment} answer={answer} parent={parent} />;
+  }
+  return (
+    <Screen
+      scrollable
+      variant="editor"
+      title={t('myAnswer.title')}
+      subtitle={assignment?.title}
+      parent={parent}
+    >
+      <QueryContent query={answerQuery}>
+        {(loadedAnswer) => (
+          <ReadOnlyAnswer postId={postId} assignment={assignment} answer={loadedAnswer} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

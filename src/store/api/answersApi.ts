@@ -1,0 +1,99 @@
+import type { GradeInput, HandIn } from '@quadside/rules/assignments/schemas';
+import type {
+  Answer,
+  AnswerStatistics,
+  AnswerVersion,
+  VisibleAnswer,
+} from '@quadside/rules/assignments/types';
+import type { Page } from '@quadside/rules/common/pagination';
+import type { Post } from '@quadside/rules/posts/types';
+import { baseApi } from './baseApi';
+import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
+import { cachePost, type CacheThunk } from './postsApi';
+import { runOnSuccess } from './runOnSuccess';
+
+const answersApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['AnswerStatistics', 'Post'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      endAssignment: build.mutation<Post, string>({
+        query: (postId) => ({ url: `/posts/${postId}/end`, method: 'POST' }),
+        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      }),
+      getOwnAnswer: build.query<Answer, string>({
+        query: (postId) => ({ url: `/posts/${postId}/answer` }),
+      }),
+      handInAnswer: build.mutation<Answer, HandIn & { postId: string }>({
+        query: ({ postId, ...data }) => ({ url: `/posts/${postId}/answer`, method: 'PUT', data }),
+        // Also after a refusal, which may mean that the assignment has ended.
+        invalidatesTags: (_answer, _error, { postId }) => [{ type: 'Post', id: postId }],
+        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (answer) => dispatch(cacheOwnAnswer(answer))),
+      }),
+      listAnswers: build.infiniteQuery<Page<VisibleAnswer>, string, Cursor>({
+        infiniteQueryOptions: pagedQueryOptions,
+        query: ({ queryArg: postId, pageParam }) => ({
+          url: `/posts/${postId}/answers`,
+          params: { cursor: pageParam },
+        }),
+      }),
+      getAnswerStatistics: build.query<AnswerStatistics, string>({
+        query: (postId) => ({ url: `/posts/${postId}/answers/statistics` }),
+        providesTags: (_statistics, _error, postId) => [{ type: 'AnswerStatistics', id: postId }],
+      }),
+      getAnswer: build.query<VisibleAnswer, string>({
+        query: (answerId) => ({ url: `/answers/${answerId}` }),
+        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (answer) => dispatch(updateAnswerList(answer))),
+      }),
+      listEarlierVersions: build.infiniteQuery<Page<AnswerVersion>, string, Cursor>({
+        infiniteQueryOptions: pagedQueryOptions,
+        query: ({ queryArg: answerId, pageParam }) => ({
+          url: `/answers/${answerId}/versions`,
+          params: { cursor: pageParam },
+        }),
+      }),
+      gradeAnswer: build.mutation<VisibleAnswer, GradeInput & { answerId: string }>({
+        query: ({ answerId, ...data }) => ({
+          url: `/answers/${answerId}/grade`,
+          method: 'PUT',
+          data,
+        }),
+        invalidatesTags: ['AnswerStatistics'],
+        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (answer) => dispatch(cacheAnswer(answer))),
+      }),
+    }),
+  });
+
+function cacheOwnAnswer(answer: Answer): CacheThunk {
+  const entry = { endpointName: 'getOwnAnswer', arg: answer.postId, value: answer } as const;
+  return (dispatch) => dispatch(answersApi.util.upsertQueryEntries([entry]));
+}
+
+function updateAnswerList(answer: VisibleAnswer): CacheThunk {
+  return answersApi.util.updateQueryData('listAnswers', answer.postId, (answers) =>
+    patchPagedItem<VisibleAnswer>(answers, ({ id }) => id === answer.id, answer),
+  );
+}
+
+/** Writes an answer that the server returned to its own cache entry and to its list. */
+export function cacheAnswer(answer: VisibleAnswer): CacheThunk {
+  const entry = { endpointName: 'getAnswer', arg: answer.id, value: answer } as const;
+  return (dispatch) => {
+    dispatch(answersApi.util.upsertQueryEntries([entry]));
+    dispatch(updateAnswerList(answer));
+  };
+}
+
+export const {
+  useEndAssignmentMutation,
+  useGetOwnAnswerQuery,
+  useHandInAnswerMutation,
+  useListAnswersInfiniteQuery,
+  useGetAnswerStatisticsQuery,
+  useGetAnswerQuery,
+  useListEarlierVersionsInfiniteQuery,
+  useGradeAnswerMutation,
+} = answersApi;

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { Answer, Assignment } from '@quadside/rules/assignments/types';
+import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakes/fakeServices';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildPost } from '../posts/fixtures';
+import { advanceTime } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+
+const POST_ID = randomUUID();
+export const POST_PATH = `posts/${POST_ID}`;
+
+export function buildAssignmentPost(overrides: Partial<Assignment> = {}) {
+  const dueAt = addDuration(new Date(), 2 * DAY_MS).toISOString();
+  const assignment: Assignment = {
+    title: 'Problem set 4',
+    dueAt,
+    closedAt: null,
+    maxScore: 100,
+    allowLate: false,
+    state: 'open',
+    deadline: dueAt,
+    isGrader: false,
+    handInRefusal: null,
+    answersRefusal: 'availableAfterDeadline',
+    myAnswer: null,
+    ...overrides,
+  };
+  return buildPost({ id: POST_ID, kind: 'assignment', assignment });
+}
+
+export const AS_GRADER = {
+  isGrader: true,
+  handInRefusal: 'gradersDoNotHandIn',
+  answersRefusal: null,
+} as const;
+
+export function buildAnswer(overrides: Partial<Answer> = {}): Answer {
+  return {
+    id: randomUUID(),
+    postId: POST_ID,
+    student: STUDENT,
+    text: 'Use Bellman–Ford.',
+    attachments: [],
+    versionNumber: 1,
+    submittedAt: new Date().toISOString(),
+    late: false,
+    score: null,
+    feedback: null,
+    gradedBy: null,
+    gradedAt: null,
+    ...overrides,
+  };
+}
+
+export function createServicesWithAssignment(overrides: Partial<Assignment> = {}) {
+  const services = createFakeServices();
+  services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost(overrides) });
+  services.server.setResponse(`GET /${POST_PATH}/comments`, createPageResponse([]));
+  return services;
+}
+
+/** Presses a button, and completes the dialog animations and requests that follow. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(500);
+  await advanceTime(500);
+}

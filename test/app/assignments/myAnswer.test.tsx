@@ -1,0 +1,122 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { LECTURER, STUDENT } from '../support/users';
+import {
+  buildAnswer,
+  buildAssignmentPost,
+  createServicesWithAssignment,
+  POST_PATH,
+  pressButton,
+} from './fixtures';
+
+const ANSWER_PATH = `${POST_PATH}/answer`;
+const HAND_IN_ROUTE = `PUT /${ANSWER_PATH}`;
+const ENDED = { state: 'ended', handInRefusal: 'assignmentEnded', answersRefusal: null };
+
+async function openMyAnswer(assignment = {}, answer = null) {
+  const myAnswer = answer && { ...answer, attachmentCount: 0 };
+  const services = createServicesWithAssignment({ myAnswer, ...assignment });
+  services.server.setResponse(`GET /${ANSWER_PATH}`, { body: answer });
+  services.server.setResponse(HAND_IN_ROUTE, ({ body }) => ({
+    body: buildAnswer({ text: body.text }),
+  }));
+  await renderApp({ services, user: STUDENT, path: ANSWER_PATH });
+  await advanceTime();
+  return services;
+}
+
+async function typeAnswer(text) {
+  fireEvent.changeText(screen.getByLabelText('Your answer'), text);
+  await advanceTime();
+}
+
+test('a draft survives an expired session, marked as not handed in', async () => {
+  const services = await openMyAnswer();
+  services.server.setResponse(
+    HAND_IN_ROUTE,
+    createErrorResponse(401, 'unauthenticated', 'Sign in'),
+  );
+  await typeAnswer('Half a proof');
+  await pressButton('Submit');
+  expect(screen.queryByLabelText('Your answer')).toBeNull();
+
+  screen.unmount();
+  await renderApp({ services, user: STUDENT, path: ANSWER_PATH });
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('Half a proof');
+  expect(screen.getByText(/^Not handed in/)).toBeVisible();
+});
+
+test('handing in deletes the draft', async () => {
+  const services = await openMyAnswer();
+  await typeAnswer('Use Bellman–Ford.\n');
+  const myAnswer = { ...buildAnswer(), attachmentCount: 0 };
+  services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ myAnswer }) });
+  await pressButton('Submit');
+  expect(screen.getByRole('button', { name: 'Edit and resubmit' })).toBeVisible();
+  expect(screen.queryByText(/draft/i)).toBeNull();
+});
+
+test('an unchanged answer cannot be resubmitted', async () => {
+  await openMyAnswer({}, buildAnswer());
+  expect(screen.getByRole('button', { name: 'Resubmit' })).toBeDisabled();
+  await typeAnswer('Use Dijkstra.');
+  expect(screen.getByRole('button', { name: 'Resubmit' })).toBeEnabled();
+});
+
+test('edits made after a lost response are handed in under a new client id', async () => {
+  const { server } = await openMyAnswer();
+  const responses = [
+    'timeout',
+    { body: buildAnswer({ text: 'First' }) },
+    { body: buildAnswer({ text: 'Second' }) },
+  ];
+  server.setResponse(HAND_IN_ROUTE, () => responses.shift());
+  await typeAnswer('First');
+  await pressButton('Submit');
+  await typeAnswer('Second');
+  await pressButton('Submit');
+
+  const [lost, retried, resent] = server.getRequests(HAND_IN_ROUTE).map(({ body }) => body);
+  expect(retried.clientId).toBe(lost.clientId);
+  expect(resent.clientId).not.toBe(lost.clientId);
+  expect(resent.text).toBe('Second');
+});
+
+test('a late answer is sent only after a confirmation', async () => {
+  const { server } = await openMyAnswer({ state: 'ended', allowLate: true });
+  await typeAnswer('Sorry for the delay');
+  await pressButton('Submit');
+  expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(0);
+  await pressButton('Hand in');
+  expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(1);
+});
+
+test('at the deadline the editor becomes read-only, and the draft stays readable', async () => {
+  const deadline = new Date(Date.now() + 4_000).toISOString();
+  const { server } = await openMyAnswer({ deadline });
+  await typeAnswer('Half a proof');
+  server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ ...ENDED, deadline }) });
+  await advanceTime(5_000);
+
+  expect(await screen.findByText('Half a proof')).toBeVisible();
+  expect(screen.queryByLabelText('Your answer')).toBeNull();
+});
+
+test('a score of 0 is shown with its feedback', async () => {
+  await openMyAnswer(ENDED, buildAnswer({ score: 0, feedback: 'Wrong problem set' }));
+  expect(screen.getByText('0 / 100')).toBeVisible();
+  expect(screen.getByText('Wrong problem set')).toBeVisible();
+});
+
+test('a score stays with the earlier version that received it', async () => {
+  const answer = buildAnswer({ versionNumber: 2 });
+  const { server } = await openMyAnswer({}, answer);
+  const firstVersion = buildAnswer({ text: 'First try', score: 60, gradedBy: LECTURER });
+  server.setResponse(`GET /answers/${answer.id}/versions`, createPageResponse([firstVersion]));
+  expect(screen.queryByText('60 / 100')).toBeNull();
+
+  await pressButton('Earlier versions (1)');
+  expect(screen.getByText('First try')).toBeVisible();
+  expect(screen.getByText('60 / 100')).toBeVisible();
+});
