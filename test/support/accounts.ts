@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { requireSuccess } from './apiClient';
 import type { TestServer } from './testServer';
-import { TEST_PASSWORD } from './users';
+import { generateEmail, TEST_PASSWORD } from './users';
 import { waitUntil } from './waitUntil';
-
-export function generateEmail() {
-  return `${randomUUID().slice(0, 13)}@uni.example`;
-}
 
 /** Waits for a mail to `email`, and removes it so that the next call returns the next one. */
 export async function takeMail({ mailbox }: Pick<TestServer, 'mailbox'>, email: string) {

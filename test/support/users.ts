@@ -8,12 +8,16 @@ import type { TestServer } from './testServer';
 export const TEST_PASSWORD = 'correct horse battery';
 const passwordHash = hashSync(TEST_PASSWORD);
 
+export function generateEmail() {
+  return `${randomUUID().slice(0, 13)}@uni.example`;
+}
+
 /** Inserts a verified account, and returns its fields together with a signed-in API client. */
 export async function createUser(server: TestServer, attributes = {}) {
   const context = server.createContext();
   const record = await server.db.models.User.create({
     name: 'Jun Lindqvist',
-    email: `${randomUUID().slice(0, 13)}@uni.example`,
+    email: generateEmail(),
     role: 'student',
     language: 'en',
     passwordHash,

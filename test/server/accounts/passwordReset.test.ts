@@ -1,13 +1,12 @@
 import { expect, test } from 'vitest';
 import {
   createIncorrectCode,
-  generateEmail,
   requestPasswordReset,
   requestSignIn,
   takeMail,
 } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
-import { createStudent } from '../../support/users';
+import { createStudent, generateEmail } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const NEW_PASSWORD = 'a brand new password';

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@quadside/rules/common/durations';
 import { expect, test } from 'vitest';
-import { generateEmail, requestSignIn, requestSignUp } from '../../support/accounts';
+import { requestSignIn, requestSignUp } from '../../support/accounts';
 import { createApiClient, requireSuccess } from '../../support/apiClient';
-import { createStudent, createUser } from '../../support/users';
+import { createStudent, createUser, generateEmail } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
