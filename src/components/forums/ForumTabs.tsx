@@ -3,6 +3,7 @@ import type { Forum, Member } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
+import { PostFeed } from '../posts/PostFeed';
 import { Tabs } from '../ui/Tabs';
 import { ForumSettings } from './ForumSettings';
 import { MemberList } from './MemberList';
@@ -49,6 +50,7 @@ export function ForumTabs({
   return (
     <>
       <Tabs options={options} value={tab} onChange={onChangeTab} />
+      {tab === 'posts' && <PostFeed forum={forum} />}
       {tab === 'members' && <MemberList forumId={forum.id} renderItem={renderMember} />}
       {tab === 'settings' && <ForumSettings forum={forum} onRefresh={onRefresh} />}
     </>
