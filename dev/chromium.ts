@@ -2,7 +2,14 @@ import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { loadEnvironment } from '../server/src/settings';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell comes first because it opens a page about four times as fast.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 function findChromium(): string {
   const executablePath =
