@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { signedOutScreens } from './accountScreens';
 import { signedInScreens } from './signedInScreens';
 import { tabs } from './tabs';
@@ -8,9 +8,20 @@ function mapNamesToPaths(screens: { name: string; path: string }[]): Record<stri
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 }
 
+/** Screens interpolate id params into API paths, where a slash or a dot would change the route. */
+function hasUnsafeId(params: object = {}): boolean {
+  return Object.entries(params).some(
+    ([name, value]) => name.endsWith('Id') && !/^[\w-]+$/.test(value),
+  );
+}
+
 /** A screen has the same path in a browser (`/app/home`) and on a phone (`quadside://app/home`). */
 export const linking: LinkingOptions<AppStackParamList> = {
   prefixes: ['quadside://'],
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    return state && hasUnsafeId(findFocusedRoute(state)?.params) ? undefined : state;
+  },
   config: {
     path: 'app',
     screens: {

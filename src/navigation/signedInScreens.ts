@@ -1,6 +1,5 @@
 import { accountScreens } from './accountScreens';
 import { assignmentScreens } from './assignmentScreens';
-import { fileScreens } from './fileScreens';
 import { forumScreens } from './forumScreens';
 import { postScreens } from './postScreens';
 import type { ScreenDefinition } from './types';
@@ -10,6 +9,5 @@ export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...forumScreens,
   ...postScreens,
-  ...fileScreens,
   ...assignmentScreens,
 ];

@@ -12,7 +12,7 @@ export interface ScreenParams {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 }
 
-export type ScreenName = keyof ScreenParams;
+type ScreenName = keyof ScreenParams;
 export type AppStackParamList = { [Name in ScreenName]: ScreenParams[Name] };
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<AppStackParamList, Name>;
 

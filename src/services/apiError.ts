@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@quadside/rules/errors/types';
 
 /** The server refused the request. */
-export interface ServerError extends ErrorBody {
+interface ServerError extends ErrorBody {
   kind: 'server';
   status: number;
 }

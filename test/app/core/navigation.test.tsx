@@ -34,3 +34,10 @@ test('an unknown link opens Home', async () => {
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
+
+test('a link whose id would alter an API path opens Home', async () => {
+  const { server } = await renderApp({ user: STUDENT, path: 'forums/..%2Fme' });
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(server.getRequests('GET /forums/../me')).toEqual([]);
+});

@@ -1,3 +1,0 @@
-import type { ScreenDefinition } from './types';
-
-export const fileScreens: ScreenDefinition[] = [];
