@@ -56,7 +56,7 @@ export const forumsMigration = {
       PRIMARY KEY (forum_id, user_id),
       CHECK (status = 'active' OR (role = 'member' AND NOT teaches AND NOT is_new_lecturer))
     );
-    CREATE INDEX ON memberships (user_id, status, forum_id);
+    CREATE INDEX ON memberships (user_id, forum_id);
     CREATE INDEX ON memberships (forum_id, status, list_rank, search_name, user_id);
     CREATE INDEX memberships_new_lecturers ON memberships (forum_id) WHERE is_new_lecturer;
     CREATE INDEX memberships_teachers ON memberships (forum_id) WHERE teaches;

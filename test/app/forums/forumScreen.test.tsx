@@ -1,0 +1,83 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { LECTURER, STUDENT } from '../support/users';
+import {
+  buildForum,
+  buildMember,
+  createServicesWithForums,
+  FORUM_ID,
+  TEACHING_OWNER,
+} from './fixtures';
+
+const FORUM_PATH = `forums/${FORUM_ID}`;
+
+async function openSettings(membership: object, requests: object[]) {
+  const services = createServicesWithForums(
+    buildForum({ membership, requestCount: requests.length }),
+  );
+  services.server.setResponse(`GET /${FORUM_PATH}/members`, createPageResponse(requests));
+  return renderApp({ services, user: LECTURER, path: `${FORUM_PATH}?tab=settings` });
+}
+
+test('an ordinary member has no Settings tab, even through a link', async () => {
+  await openSettings(buildForum().membership, []);
+  expect(await screen.findByRole('tab', { name: 'Posts' })).toBeSelected();
+  expect(screen.queryByRole('tab', { name: /Settings/ })).toBeNull();
+});
+
+test('a teacher can approve a lecturer as member or as co-lecturer', async () => {
+  await openSettings(TEACHING_OWNER, [buildMember({ status: 'pending', userRole: 'lecturer' })]);
+  expect(await screen.findByRole('button', { name: 'Approve as co-lecturer' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Approve as member' })).toBeOnTheScreen();
+});
+
+test('an owner who does not teach is not offered Approve as co-lecturer', async () => {
+  const request = buildMember({ status: 'pending', userRole: 'lecturer' });
+  await openSettings({ ...TEACHING_OWNER, teaches: false }, [request]);
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Approve as co-lecturer' })).toBeNull();
+});
+
+test('a request that arrives while Settings is open appears', async () => {
+  const { server } = await openSettings(TEACHING_OWNER, []);
+  await screen.findByText('No requests');
+
+  const forum = buildForum({ membership: TEACHING_OWNER, requestCount: 1 });
+  server.setResponse(`GET /${FORUM_PATH}`, { body: forum });
+  server.setResponse(
+    `GET /${FORUM_PATH}/members`,
+    createPageResponse([buildMember({ status: 'pending' })]),
+  );
+  await advanceTime(10_000);
+
+  expect(await screen.findByText('Noor Patel')).toBeOnTheScreen();
+});
+
+test('a link to a public forum lets a non-member join it', async () => {
+  const services = createServicesWithForums(buildForum());
+  services.server.setResponse(
+    `GET /${FORUM_PATH}`,
+    createErrorResponse(403, 'membershipRequired', ''),
+  );
+  services.server.setResponse('POST /memberships', {
+    body: { forumId: FORUM_ID, status: 'active' },
+  });
+  await renderApp({ services, user: STUDENT, path: FORUM_PATH });
+  const joinButton = await screen.findByRole('button', { name: 'Join' });
+
+  services.server.setResponse(`GET /${FORUM_PATH}`, { body: buildForum() });
+  fireEvent.press(joinButton);
+
+  expect(await screen.findByRole('tab', { name: 'Posts' })).toBeOnTheScreen();
+});
+
+test('the last member is told how many answers leaving deletes', async () => {
+  const services = createServicesWithForums(buildForum({ membership: TEACHING_OWNER }));
+  services.server.setResponse(`GET /${FORUM_PATH}/leave-preview`, {
+    body: { successor: null, isLastMember: true, isLastTeacher: true, deletedAnswerCount: 12 },
+  });
+  await renderApp({ services, user: LECTURER, path: `${FORUM_PATH}/leave` });
+  expect(await screen.findByText(/12 answers and their scores/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Leave and delete' })).toBeOnTheScreen();
+});
