@@ -36,7 +36,10 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (pageSize) setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageSize.width));
+    const { contentOffset, layoutMeasurement } = nativeEvent;
+    // Rotating the device also moves the offset, before the pages have their new width.
+    if (!pageSize || Math.abs(layoutMeasurement.width - pageSize.width) > 1) return;
+    setScrolledIndex(Math.round(contentOffset.x / pageSize.width));
   }
 
   return (
@@ -44,25 +47,30 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
       fullWidth
       header={currentImage && <ImageViewerHeader image={currentImage} onClose={onClose} />}
     >
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
-        onScroll={handleScroll}
+      <View
+        style={styles.pager}
         onLayout={({ nativeEvent: { layout } }) =>
           setPageSize({ width: layout.width, height: layout.height })
         }
-        onContentSizeChange={() => showImage(index)}
-        style={styles.pager}
       >
-        {images.map((image) => (
-          <View key={image.id} style={pageSize}>
-            <ImageViewerPage image={image} isCurrent={image === currentImage} />
-          </View>
-        ))}
-      </ScrollView>
+        <ScrollView
+          key={pageSize?.width}
+          ref={pager}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
+          onContentSizeChange={() => showImage(index)}
+          style={styles.pager}
+        >
+          {images.map((image) => (
+            <View key={image.id} style={pageSize}>
+              <ImageViewerPage image={image} isCurrent={image === currentImage} />
+            </View>
+          ))}
+        </ScrollView>
+      </View>
       {images.length > 1 && (
         <View style={styles.controls}>
           <IconButton

@@ -4,6 +4,7 @@ import {
   mkdir,
   type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
+import { TRANSFER_IDLE_TIMEOUT_MS } from '@quadside/rules/files/timeouts';
 import { saveDocuments } from '@react-native-documents/picker';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform } from 'react-native';
@@ -11,15 +12,13 @@ import type { Download, Downloads } from '../downloads';
 import { isCancellation } from './documentPickerErrors';
 import { convertPathToUri, deletePath } from './fileSystem';
 
-const IDLE_TIMEOUT_MS = 15_000;
-
 function downloadToPath(url: string, path: string): Promise<DownloadResultT> {
   return new Promise((resolve, reject) => {
     downloadFile({
       fromUrl: url,
       toFile: path,
-      connectionTimeout: IDLE_TIMEOUT_MS,
-      readTimeout: IDLE_TIMEOUT_MS,
+      connectionTimeout: TRANSFER_IDLE_TIMEOUT_MS,
+      readTimeout: TRANSFER_IDLE_TIMEOUT_MS,
       cacheable: false,
       // When a resumable transfer breaks, iOS calls this and never settles `promise`.
       resumable: () => reject(new Error('Download was interrupted')),
