@@ -1,4 +1,8 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash, hashSync, verify } from '@node-rs/argon2';
+import { generateToken } from './tokens';
+
+/** The hash of a random value that is discarded, so no password matches it. */
+const UNMATCHABLE_HASH = hashSync(generateToken());
 
 /** Keyboards differ in whether "é" is one code point or two. */
 function normalizePassword(password: string): string {
@@ -10,12 +14,10 @@ export function hashPassword(password: string): Promise<string> {
   return hash(normalizePassword(password));
 }
 
-/** Costs one hash even without a `passwordHash`, so its duration does not reveal an account. */
-export async function verifyPassword(
+/** Does the same work without a `passwordHash`, so its duration does not reveal an account. */
+export function verifyPassword(
   password: string,
   passwordHash: string | undefined,
 ): Promise<boolean> {
-  if (passwordHash !== undefined) return verify(passwordHash, normalizePassword(password));
-  await hashPassword(password);
-  return false;
+  return verify(passwordHash ?? UNMATCHABLE_HASH, normalizePassword(password));
 }
