@@ -24,16 +24,18 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
   return (
     <View style={styles.line}>
       <View style={styles.details}>
-        <Text
-          variant={isCompact ? 'captionBold' : 'bodyBold'}
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {author.name}
-        </Text>
-        <Text variant={isCompact ? 'caption' : 'body'} tone="muted">
-          {t(editedAt ? 'ageEdited' : 'age', { age: formatAge(createdAt) })}
-        </Text>
+        <View style={styles.nameAndAge}>
+          <Text
+            variant={isCompact ? 'captionBold' : 'bodyBold'}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {author.name}
+          </Text>
+          <Text variant={isCompact ? 'caption' : 'body'} tone="muted">
+            {t(editedAt ? 'ageEdited' : 'age', { age: formatAge(createdAt) })}
+          </Text>
+        </View>
         {status ?? (author.teaches && <StatusPill label={t('lecturer')} />)}
       </View>
       {menu}
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
     pointerEvents: 'none',
   },
+  nameAndAge: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
   name: { flexShrink: 1 },
 });

@@ -137,6 +137,7 @@ export function PostComposer({
             label={t(`kinds.${kind}.bodyLabel`)}
             multiline
             autoFocus={!FieldsAboveBody}
+            readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}

@@ -10,7 +10,7 @@ import {
   type Cursor,
   type PagedData,
 } from './pagination';
-import type { CacheThunk } from './postsApi';
+import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
 
 const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEndpoints({
@@ -56,7 +56,10 @@ function hasId(commentId: string): (comment: Comment) => boolean {
 }
 
 function updateThread(postId: string, update: (thread: PagedData<Comment>) => void): CacheThunk {
-  return commentsApi.util.updateQueryData('listComments', postId, update);
+  return patchCachedList(
+    commentsApi.util.updateQueryData('listComments', postId, update),
+    commentsApi.util.getRunningQueryThunk('listComments', postId),
+  );
 }
 
 export const {

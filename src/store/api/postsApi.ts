@@ -1,7 +1,6 @@
 import type { Page } from '@quadside/rules/common/pagination';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { FEED_FILTERS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from './baseApi';
 import {
   insertPagedItem,
@@ -10,15 +9,10 @@ import {
   removePagedItem,
   type Cursor,
 } from './pagination';
+import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
 
-/** A thunk that updates the API cache. */
-export type CacheThunk = ThunkAction<
-  unknown,
-  { api: ReturnType<typeof baseApi.reducer> },
-  unknown,
-  UnknownAction
->;
+export type { CacheThunk };
 
 const postsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Feed', 'Post'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -66,13 +60,13 @@ function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
   const isSamePost = ({ id }: Post): boolean => id === post.id;
   return (dispatch) => {
     for (const filter of FEED_FILTERS) {
-      dispatch(
-        postsApi.util.updateQueryData('listPosts', { forumId: post.forumId, filter }, (feed) => {
-          if (!matchesFilter(post, filter)) removePagedItem(feed, isSamePost);
-          else if (isNew) insertPagedItem(feed, post, 'start');
-          else patchPagedItem(feed, isSamePost, post);
-        }),
-      );
+      const feedKey = { forumId: post.forumId, filter };
+      const patch = postsApi.util.updateQueryData('listPosts', feedKey, (feed) => {
+        if (!matchesFilter(post, filter)) removePagedItem(feed, isSamePost);
+        else if (isNew) insertPagedItem(feed, post, 'start');
+        else patchPagedItem(feed, isSamePost, post);
+      });
+      dispatch(patchCachedList(patch, postsApi.util.getRunningQueryThunk('listPosts', feedKey)));
     }
   };
 }

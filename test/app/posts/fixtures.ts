@@ -1,6 +1,5 @@
 import type { Comment, Post } from '@quadside/rules/posts/types';
 import { randomUUID } from 'node:crypto';
-import { buildForum } from '../forums/fixtures';
 import { LECTURER, STUDENT } from '../support/users';
 
 export function buildAuthor({ id, name, role } = STUDENT) {
@@ -14,7 +13,7 @@ function buildAuthoredFields() {
 export function buildPost(overrides: Partial<Post> = {}): Post {
   return {
     ...buildAuthoredFields(),
-    forumId: buildForum().id,
+    forumId: randomUUID(),
     kind: 'info',
     author: buildAuthor(LECTURER),
     body: 'Lecture notes are up.',

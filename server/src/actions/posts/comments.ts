@@ -10,7 +10,7 @@ import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
 
-// One statement, so that the post's row is locked for no round trip to the server.
+// One statement, so that the lock on the post is never held across a network round trip.
 const insertCommentStatement = defineStatement<CommentRow>(`
   WITH locked_post AS (
     SELECT id, last_comment_sequence FROM posts WHERE id = $2 AND NOT deleted FOR NO KEY UPDATE

@@ -20,6 +20,7 @@ export function joinAuthor(table: AuthoredTable): string {
       FROM users
       LEFT JOIN memberships
         ON memberships.forum_id = posts.forum_id AND memberships.user_id = users.id
+       AND memberships.status = 'active'
       WHERE users.id = ${table}.author_id
       LIMIT 1
     ) AS author`;

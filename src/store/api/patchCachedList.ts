@@ -1,0 +1,21 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { baseApi } from './baseApi';
+
+/** A thunk that reads or updates the API cache. */
+export type CacheThunk = ThunkAction<
+  unknown,
+  { api: ReturnType<typeof baseApi.reducer> },
+  unknown,
+  UnknownAction
+>;
+
+/**
+ * Applies the idempotent `patch` now, and again after a request for the list that is in flight,
+ * whose response would overwrite it.
+ */
+export function patchCachedList(patch: CacheThunk, getRunningQuery: CacheThunk): CacheThunk {
+  return async (dispatch) => {
+    dispatch(patch);
+    if (await dispatch(getRunningQuery)) dispatch(patch);
+  };
+}

@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+import { buildComment } from './fixtures';
+import { createForumServices, POST, pressControl, typeText } from './support';
+
+const CREATE_ROUTE = `POST /posts/${POST.id}/comments`;
+const COMMENT = buildComment(POST);
+
+function openPost(services = createForumServices()) {
+  return renderApp({ services, user: STUDENT, path: `posts/${POST.id}` });
+}
+
+async function sendComment(text: string) {
+  await typeText('Add a comment', text);
+  await pressControl('Send');
+}
+
+test('a sent comment moves from the bar to the list', async () => {
+  const { server } = await openPost();
+  server.setResponse(CREATE_ROUTE, { body: COMMENT });
+  await sendComment(COMMENT.body);
+  expect(screen.getByText(COMMENT.body)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+});
+
+test('a comment sent while the list is loading is added to it', async () => {
+  const services = createForumServices();
+  let sendList;
+  const pendingList = new Promise((resolve) => (sendList = resolve));
+  services.server.setResponse(`GET /posts/${POST.id}/comments`, () => pendingList);
+  services.server.setResponse(CREATE_ROUTE, { body: COMMENT });
+  await openPost(services);
+  await sendComment(COMMENT.body);
+  sendList(createPageResponse([]));
+  await advanceTime();
+  expect(await screen.findByText(COMMENT.body)).toBeOnTheScreen();
+});
+
+test('a typed comment survives a restart', async () => {
+  const services = await openPost();
+  await typeText('Add a comment', 'Half a thought');
+  screen.unmount();
+  await openPost(services);
+  expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
+});
+
+test('text typed while a comment is being sent stays in the bar', async () => {
+  const { server } = await openPost();
+  let sendResponse;
+  server.setResponse(CREATE_ROUTE, () => new Promise((resolve) => (sendResponse = resolve)));
+  await sendComment(COMMENT.body);
+  await typeText('Add a comment', `${COMMENT.body} And also`);
+  sendResponse({ body: COMMENT });
+  expect(await screen.findByDisplayValue('And also')).toBeOnTheScreen();
+});
+
+test('a different comment sent after a lost response is stored too', async () => {
+  const { server } = await openPost();
+  server.setResponse(CREATE_ROUTE, 'timeout');
+  await sendComment(COMMENT.body);
+  const { clientId } = server.getRequests(CREATE_ROUTE)[0].body;
+  server.setResponse(CREATE_ROUTE, ({ body: input }) => ({
+    body: input.clientId === clientId ? COMMENT : buildComment(POST, { body: input.body }),
+  }));
+  await sendComment('Another question');
+  expect(screen.getByText('Another question')).toBeOnTheScreen();
+});
+
+test('a comment on a post removed meanwhile shows the removal and keeps the text', async () => {
+  const { server } = await openPost(createForumServices(POST, [COMMENT]));
+  await screen.findByText(COMMENT.body);
+  server.setResponse(CREATE_ROUTE, createErrorResponse(409, 'postRemoved', 'Post removed'));
+  server.setResponse(`GET /posts/${POST.id}`, { body: { ...POST, body: '', deleted: true } });
+  await sendComment('Too late');
+  expect(screen.queryByText(COMMENT.body)).toBeNull();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Too late');
+});
+
+test('editing a comment keeps the draft of a new one', async () => {
+  const { server } = await openPost(createForumServices(POST, [COMMENT]));
+  server.setResponse(`PATCH /comments/${COMMENT.id}`, ({ body }) => ({
+    body: { ...COMMENT, ...body },
+  }));
+  await typeText('Add a comment', 'Half a thought');
+  await pressControl('Comment options');
+  await pressControl('Edit comment', 'menuitem');
+  await typeText('Edit comment', 'Corrected');
+  await pressControl('Save');
+  expect(screen.getByText('Corrected')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
+});

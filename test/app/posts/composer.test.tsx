@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../support/renderApp';
+import { LECTURER, STUDENT } from '../support/users';
+import { buildAuthor } from './fixtures';
+import { createForumServices, FEED_URL, FORUM, POST, pressControl, typeText } from './support';
+
+const CREATE_ROUTE = `POST ${FEED_URL}`;
+const UPDATE_ROUTE = `PATCH /posts/${POST.id}`;
+const OWN_POST = { ...POST, author: buildAuthor(), body: 'Room 2' };
+
+function openComposer(services = createForumServices(), user = STUDENT) {
+  return renderApp({ services, user, path: `forums/${FORUM.id}/compose` });
+}
+
+/** Posts "Room 2", which the server stores although the request times out. */
+async function postWithLostResponse() {
+  const services = await openComposer();
+  services.server.setResponse(CREATE_ROUTE, 'timeout');
+  await typeText('Text', OWN_POST.body);
+  await pressControl('Post');
+  services.server.setResponse(CREATE_ROUTE, { body: OWN_POST });
+  return services;
+}
+
+test.each([
+  ['offered to a lecturer', LECTURER, 1],
+  ['hidden from a student', STUDENT, 0],
+])('the Assignment kind is %s', async (_description, user, expectedCount) => {
+  await openComposer(createForumServices(), user);
+  expect(screen.queryAllByRole('radio', { name: 'Assignment' })).toHaveLength(expectedCount);
+});
+
+test('an empty post is refused beside its field', async () => {
+  await openComposer();
+  await pressControl('Post');
+  expect(screen.getByText('Write something or attach a file')).toBeOnTheScreen();
+});
+
+test('choosing a kind does not by itself make a draft', async () => {
+  await openComposer(createForumServices(), LECTURER);
+  await pressControl('Assignment', 'radio');
+  expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
+});
+
+test('offline, the draft is saved and "Post" is disabled', async () => {
+  const services = createForumServices();
+  services.server.setOffline(true);
+  await openComposer(services);
+  await typeText('Text', 'Room 2');
+  expect(screen.getByText('Offline · Draft saved')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
+test('"Post" is disabled while a file uploads', async () => {
+  const { server, pickers } = await openComposer();
+  server.setResponse('POST /attachments', () => new Promise(() => {}));
+  pickers.queueFiles([{ fileName: 'notes.pdf' }]);
+  await pressControl('Add file');
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
+test('a draft sent again after a restart repeats its request and clientId', async () => {
+  const services = await postWithLostResponse();
+  screen.unmount();
+  await openComposer(services);
+  await pressControl('Post');
+  const [firstBody, secondBody] = services.server.getRequests(CREATE_ROUTE).map(({ body }) => body);
+  expect(firstBody).toMatchObject({ body: 'Room 2', clientId: expect.any(String) });
+  expect(secondBody).toEqual(firstBody);
+});
+
+test('a draft changed after a lost response can replace the stored post', async () => {
+  const { server } = await postWithLostResponse();
+  await typeText('Text', 'Room 3');
+  await pressControl('Post');
+  await pressControl('Replace it');
+  expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ body: 'Room 3', attachmentIds: [] });
+});
+
+test('a draft changed after a lost response can be posted beside the stored post', async () => {
+  const { server } = await postWithLostResponse();
+  await typeText('Text', 'Room 3');
+  await pressControl('Post');
+  await pressControl('Keep both');
+  const [firstBody, , lastBody] = server.getRequests(CREATE_ROUTE).map(({ body }) => body);
+  expect(lastBody.body).toBe('Room 3');
+  expect(lastBody.clientId).not.toBe(firstBody.clientId);
+});
+
+test('a discarded draft does not return after a restart', async () => {
+  const services = await openComposer();
+  await typeText('Text', 'Room 2');
+  await pressControl('Discard draft');
+  await pressControl('Discard');
+  screen.unmount();
+  await openComposer(services);
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
+});
+
+test('the post of another author does not open for editing', async () => {
+  await renderApp({
+    services: createForumServices(),
+    user: STUDENT,
+    path: `posts/${POST.id}/edit`,
+  });
+  expect(await screen.findByText('You can’t edit this post')).toBeOnTheScreen();
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+import { buildPost } from './fixtures';
+import { createForumServices, FEED_URL, FORUM, POST, pressControl } from './support';
+
+const READ_ROUTE = `PUT /forums/${FORUM.id}/read`;
+
+async function openFeed(services = createForumServices()) {
+  await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}` });
+  await screen.findByText('Mara Okafor');
+  await advanceTime();
+  return services.server;
+}
+
+test('the newest post shown is marked as read', async () => {
+  const server = await openFeed(createForumServices({ ...POST, sequence: 7 }));
+  expect(server.getRequests(READ_ROUTE).map(({ body }) => body)).toEqual([{ sequence: 7 }]);
+});
+
+test('a filtered feed marks nothing as read', async () => {
+  const server = await openFeed();
+  const newerPost = buildPost({ forumId: FORUM.id, sequence: 9, body: 'Newer post' });
+  server.setResponse(`GET ${FEED_URL}`, createPageResponse([newerPost]));
+  await pressControl('Info', 'radio');
+  expect(screen.getByText('Newer post')).toBeOnTheScreen();
+  expect(server.getRequests(READ_ROUTE)).toHaveLength(1);
+});
+
+test('long text is collapsed until "Show more" is pressed', async () => {
+  await openFeed(createForumServices({ ...POST, body: `${'word '.repeat(100)}ending` }));
+  expect(screen.queryByText(/ending/)).toBeNull();
+  await pressControl('Show more');
+  expect(screen.getByText(/ending/)).toBeOnTheScreen();
+});
+
+test('a post opens from the copy in the feed before its own response arrives', async () => {
+  const server = await openFeed();
+  server.setResponse(`GET /posts/${POST.id}`, () => new Promise(() => {}));
+  await pressControl('0 comments');
+  expect(screen.getByText('Comments · 0')).toBeOnTheScreen();
+});
+
+test('a member has no menu on the post of another', async () => {
+  await openFeed();
+  expect(screen.queryByRole('button', { name: 'Post options' })).toBeNull();
+});
+
+test('a post that the owner deletes becomes "Post removed"', async () => {
+  const ownedForum = { ...FORUM, membership: { ...FORUM.membership, role: 'owner' as const } };
+  const server = await openFeed(createForumServices(POST, [], ownedForum));
+  server.setResponse(`DELETE /posts/${POST.id}`, { body: { ...POST, body: '', deleted: true } });
+  await pressControl('Post options');
+  await pressControl('Delete post', 'menuitem');
+  await pressControl('Delete');
+  expect(await screen.findByText('Post removed')).toBeOnTheScreen();
+  expect(screen.queryByText(POST.body)).toBeNull();
+});

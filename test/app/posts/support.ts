@@ -1,0 +1,33 @@
+import type { Comment, Post } from '@quadside/rules/posts/types';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../fakes/fakeServices';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildForum } from '../forums/fixtures';
+import { advanceTime } from '../support/renderApp';
+import { buildPost } from './fixtures';
+
+export const FORUM = buildForum();
+export const POST = buildPost({ forumId: FORUM.id });
+export const FEED_URL = `/forums/${FORUM.id}/posts`;
+
+/** Scripts a forum whose feed has `post`. */
+export function createForumServices(post: Post = POST, comments: Comment[] = [], forum = FORUM) {
+  const services = createFakeServices();
+  services.server.setResponse(`GET /forums/${forum.id}`, { body: forum });
+  services.server.setResponse(`GET ${FEED_URL}`, createPageResponse([post]));
+  services.server.setResponse(`GET /posts/${post.id}`, { body: post });
+  services.server.setResponse(`GET /posts/${post.id}/comments`, createPageResponse(comments));
+  return services;
+}
+
+/** Presses a control, then completes the animation and the requests that follow. */
+export async function pressControl(name: string, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(500);
+  await advanceTime(500);
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
