@@ -95,6 +95,8 @@ export const deleteMemberQuerySchema = createObjectSchema({
   // Keeps a rejection or withdrawal from ending a membership that was approved in the meantime.
   status: createEnumSchema(['pending'] as const).optional(),
   successorId: createUuidSchema().optional(),
+  // Refuses a departure that would delete the forum because the others left in the meantime.
+  keepForum: createEnumSchema(['true'] as const).optional(),
 });
 export type DeleteMemberQuery = InferType<typeof deleteMemberQuerySchema>;
 

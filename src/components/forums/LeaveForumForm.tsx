@@ -37,7 +37,12 @@ export function LeaveForumForm({ forum, preview, onFailure }: LeaveForumFormProp
 
   async function leaveForum(): Promise<void> {
     try {
-      await endOwnMembership({ forumId, userId: user.id, successorId: successor?.id }).unwrap();
+      await endOwnMembership({
+        forumId,
+        userId: user.id,
+        successorId: successor?.id,
+        keepForum: isLastMember ? undefined : 'true',
+      }).unwrap();
       showSnackbar(t(isLastMember ? 'leave.deleted' : 'leave.left', { forumName }));
       // After a deep link the forum is the stack's root, so popping would leave it behind Home.
       navigation.reset({ routes: [{ name: 'Tabs' }] });

@@ -5,14 +5,17 @@ import { ForumSearchResults } from '../../components/forums/ForumSearchResults';
 import { OwnForumList } from '../../components/forums/OwnForumList';
 import { SearchBar } from '../../components/forums/SearchBar';
 import { TopHeader } from '../../components/ui/TopHeader';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useSearchText } from '../../hooks/useSearchText';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const { fieldProps, searchText } = useSearchText();
+  // A wide window already has the wordmark in its sidebar.
+  const header = useBreakpoint() === 'wide' ? undefined : <TopHeader />;
 
   return (
-    <Screen variant="tab" title={t('common:tabs.home')} header={<TopHeader />}>
+    <Screen variant="tab" title={t('common:tabs.home')} header={header}>
       <SearchBar label={t('search.label')} {...fieldProps} />
       {searchText === '' ? <OwnForumList /> : <ForumSearchResults searchText={searchText} />}
     </Screen>

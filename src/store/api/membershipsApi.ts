@@ -32,8 +32,8 @@ function getMemberUrl({ forumId, userId }: MemberKey): string {
 }
 
 function buildDeleteRequest(input: MemberKey & DeleteMemberQuery): HttpRequest {
-  const { status, successorId } = input;
-  return { url: getMemberUrl(input), method: 'DELETE', params: { status, successorId } };
+  const { forumId, userId, ...params } = input;
+  return { url: getMemberUrl({ forumId, userId }), method: 'DELETE', params };
 }
 
 /** A refusal usually means that someone else changed the member first, so the lists are stale. */

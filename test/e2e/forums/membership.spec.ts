@@ -1,4 +1,11 @@
-import { addMembers, createClass, createForum, getForum } from '../../support/forums';
+import {
+  addMembers,
+  createClass,
+  createForum,
+  getForum,
+  joinByCode,
+  leaveForum,
+} from '../../support/forums';
 import { createPost } from '../../support/posts';
 import { createLecturer, createStudent } from '../../support/users';
 import { expect, test } from '../support/fixtures';
@@ -79,4 +86,43 @@ test('a leaving owner replaces the named successor', async ({ server, openApp })
 
   await expect(page.getByText('No classes or forums yet')).toBeVisible();
   expect((await getForum(chosenMember, forum)).ownerId).toBe(chosenMember.id);
+});
+
+test('a teacher is shown a lecturer who joined, and makes them co-lecturer', async ({
+  server,
+  openApp,
+}) => {
+  const teacher = await createLecturer(server);
+  const newLecturer = await createLecturer(server, 'Olena Koval');
+  const forum = await createClass(teacher, { visibility: 'public' });
+  await joinByCode(newLecturer, forum);
+  const page = await openApp(teacher);
+
+  await page.getByRole('button', { name: 'New lecturer' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Make co-lecturer' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Make co-lecturer' }).click();
+
+  await expect(page.getByText('Lecturers who joined')).toHaveCount(0);
+  expect((await getForum(newLecturer, forum)).membership.teaches).toBe(true);
+});
+
+test('a member who becomes the last one while leaving must confirm the deletion', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await createLecturer(server);
+  const member = await createStudent(server);
+  const forum = await createForum(owner);
+  await addMembers(owner, forum, member);
+  const page = await openApp(member, `/forums/${forum.id}/leave`);
+  await expect(page.getByText('Your posts stay in it')).toBeVisible();
+
+  await leaveForum(owner, forum);
+  await page.getByRole('button', { name: 'Leave forum' }).click();
+  await page.getByRole('button', { name: 'Leave and delete' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('No classes or forums yet')).toBeVisible();
+  expect(await server.db.models.Forum.findByPk(forum.id)).toBeNull();
 });

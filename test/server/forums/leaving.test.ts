@@ -123,6 +123,13 @@ describe('the last member', () => {
     });
   });
 
+  test('cannot leave with keepForum', async () => {
+    const { forum, lecturer } = await createClassWithOneMemberLeft();
+    const response = await lecturer.delete(`${getMemberPath(forum, lecturer)}?keepForum=true`);
+    expect(response.status).toBe(409);
+    expect((await getForum(lecturer, forum)).memberCount).toBe(1);
+  });
+
   test('deletes the forum and its requests by leaving', async () => {
     const { forum, lecturer } = await createClassWithOneMemberLeft();
     const requester = await createStudent(server);

@@ -1,11 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import {
-  addCoLecturer,
-  addMembers,
-  getForum,
-  getMemberPath,
-  joinByCode,
-} from '../../support/forums';
+import { addCoLecturer, getForum, getMemberPath, joinByCode } from '../../support/forums';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 import { createStaffedClass, createStudentOwnedClass, listAllItems } from './helpers';

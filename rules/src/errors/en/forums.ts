@@ -3,7 +3,7 @@ export const forumErrors = {
   courseCodeRequiresClass: 'Only a class has a course code',
   publicClassRequiresTeacher: 'Only an owner who teaches this class can make it public',
   joinCodeLength: 'A join code has {{length}} letters and digits',
-  joinCodeCharacters: 'A join code has only letters and digits, and never 0, O, 1, I or L',
+  joinCodeCharacters: 'Join codes never contain 0, O, 1, I, L or symbols',
   joinCodeUnknown: 'No class or forum has this code. Check it, or ask for the current one',
   joinTargetRequired: 'Give either a join code or a forum',
   membershipRequired: 'Only members can see this',
@@ -12,5 +12,6 @@ export const forumErrors = {
   approvalRequired: 'Approve this person’s request first',
   requestAlreadyApproved: 'This request has already been approved',
   teacherRequiresLecturer: 'Only a lecturer can be a co-lecturer',
+  lastMemberRemaining: 'Everyone else has just left, so leaving now would delete it all',
   successorUnavailable: 'That person is no longer a member. Choose another owner',
 };

@@ -79,6 +79,10 @@ export function endMembership(
   });
 }
 
+export function isLastMember(forum: ForumRecord, membership: MembershipRecord): boolean {
+  return membership.status === 'active' && forum.memberCount === 1;
+}
+
 async function loadSuccessor(
   context: Context,
   forum: ForumRecord,
@@ -103,7 +107,7 @@ export async function leaveForum(
   successorId?: string,
 ): Promise<void> {
   if (membership.role !== 'owner') return endMembership(forum, membership);
-  if (forum.memberCount === 1 && successorId === undefined) return forum.destroy();
+  if (isLastMember(forum, membership) && successorId === undefined) return forum.destroy();
 
   const successor = await loadSuccessor(context, forum, successorId);
   await endMembership(forum, membership);

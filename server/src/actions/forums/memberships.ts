@@ -20,6 +20,7 @@ import {
   activateMembership,
   endMembership,
   findOrBuildMembership,
+  isLastMember,
   leaveForum,
   requestMembership,
 } from './membershipTransitions';
@@ -136,6 +137,9 @@ export function endOwnMembership(
     });
     if (!forum || !membership) throw new RequestError(404, 'notFound');
     assertExpectedStatus(membership, query);
+    if (query.keepForum && isLastMember(forum, membership)) {
+      throw new RequestError(409, 'lastMemberRemaining');
+    }
     await leaveForum(context, forum, membership, query.successorId);
   });
 }
