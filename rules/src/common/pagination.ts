@@ -3,7 +3,8 @@ import { createMessage, createObjectSchema, createStringSchema, createTextSchema
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
-const MAX_CURSOR_LENGTH = 1_000;
+// Fits a forum's name and course code even when normalisation expands each character to 12 bytes.
+const MAX_CURSOR_LENGTH = 3_000;
 
 export interface Page<Item> {
   items: Item[];

@@ -83,10 +83,20 @@ export function createBooleanSchema(): yup.BooleanSchema<boolean> {
   return yup.boolean().typeError(invalidValueMessage).defined();
 }
 
+/** The items of an array longer than `maxItemCount` are not validated, which bounds the work. */
 export function createArraySchema<Item>(
   itemSchema: yup.ISchema<Item>,
+  maxItemCount: number,
+  tooManyCode: ErrorCode,
 ): yup.ArraySchema<Item[], yup.AnyObject> {
-  return yup.array(itemSchema).typeError(invalidValueMessage).defined();
+  return yup
+    .array(itemSchema)
+    .typeError(invalidValueMessage)
+    .defined()
+    .max(maxItemCount, createMessage(tooManyCode, { max: maxItemCount }))
+    .when(([items], schema) =>
+      items?.length > maxItemCount ? schema.clone({ ...schema.spec, recursive: false }) : schema,
+    );
 }
 
 /** An object whose undeclared keys are dropped. */
@@ -111,6 +121,8 @@ export const idParamsSchema = createObjectSchema({ id: createUuidSchema() });
 /** The idempotency key of a create request. */
 export const clientIdSchema = createUuidSchema().optional();
 
-export const attachmentIdsSchema = createArraySchema(createUuidSchema())
-  .max(MAX_ATTACHMENT_COUNT, createMessage('tooManyAttachments', { max: MAX_ATTACHMENT_COUNT }))
-  .optional();
+export const attachmentIdsSchema = createArraySchema(
+  createUuidSchema(),
+  MAX_ATTACHMENT_COUNT,
+  'tooManyAttachments',
+).optional();
