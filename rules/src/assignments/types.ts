@@ -1,7 +1,7 @@
 import type { UserSummary } from '../accounts/types';
 import type { Attachment } from '../files/types';
 
-export type AssignmentState = 'open' | 'ended';
+type AssignmentState = 'open' | 'ended';
 
 /** Why a member cannot hand in. Each value is also an error code. */
 export type HandInRefusal = 'gradersDoNotHandIn' | 'assignmentRemoved' | 'assignmentEnded';

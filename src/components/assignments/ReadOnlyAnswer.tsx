@@ -33,7 +33,7 @@ export function ReadOnlyAnswer({ postId, assignment, answer }: ReadOnlyAnswerPro
           <EarlierVersions answer={answer} maxScore={assignment.maxScore} />
         </>
       )}
-      <UnsentDraftCard postId={postId} />
+      <UnsentDraftCard postId={postId} answer={answer} />
     </>
   );
 }

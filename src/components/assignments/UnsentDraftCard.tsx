@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { Answer } from '@quadside/rules/assignments/types';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -9,31 +10,40 @@ import { Card } from '../ui/Card';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-import { getAnswerDraftKey, type AnswerValues } from './answerDraft';
+import { getAnswerDraftKey, matchesAnswer, type AnswerValues } from './answerDraft';
 import { DiscardDraftButton } from './DiscardDraftButton';
 
 interface UnsentDraftCardProps {
   postId: string;
+  answer: Answer | null;
 }
 
 /** A draft that can no longer be handed in, kept so that the student can copy it. */
-export function UnsentDraftCard({ postId }: UnsentDraftCardProps): ReactElement | null {
+export function UnsentDraftCard({ postId, answer }: UnsentDraftCardProps): ReactElement | null {
   const { t } = useTranslation('assignments');
   const { localFiles } = useServices();
   const dispatch = useAppDispatch();
   const showError = useErrorSnackbar();
   const draftKey = getAnswerDraftKey(postId);
   const draft = useAppSelector((state) => selectDraft(state, draftKey));
-  if (!draft) return null;
-  const { text, attachments } = draft.values as AnswerValues;
+  const values = draft?.values as AnswerValues | undefined;
 
   function deleteDraft(): void {
-    const fileDeletions = attachments
+    const fileDeletions = (values?.attachments ?? [])
       .filter((attachment) => attachment.source === 'local')
       .map(({ file }) => localFiles.deleteFile(file));
     Promise.all([dispatch(discardDraft(draftKey)), ...fileDeletions]).catch(showError);
   }
 
+  // A hand-in whose response was lost leaves a draft that equals the stored answer.
+  const isHandedIn = values !== undefined && matchesAnswer(values, answer);
+  const deleteHandedInDraft = useEffectEvent(deleteDraft);
+  useEffect(() => {
+    if (isHandedIn) deleteHandedInDraft();
+  }, [isHandedIn]);
+
+  if (!values || isHandedIn) return null;
+  const { text, attachments } = values;
   return (
     <Card
       title={t('draft.title')}

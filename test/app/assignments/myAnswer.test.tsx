@@ -92,6 +92,21 @@ test('a late answer is sent only after a confirmation', async () => {
   expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(1);
 });
 
+test('a late answer whose response was lost is not shown as an unsent draft', async () => {
+  const { server } = await openMyAnswer({ state: 'ended', allowLate: true });
+  const answer = buildAnswer({ late: true });
+  const myAnswer = { ...answer, attachmentCount: 0 };
+  await typeAnswer(answer.text);
+  server.setResponse(HAND_IN_ROUTE, 'timeout');
+  server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ ...ENDED, myAnswer }) });
+  server.setResponse(`GET /${ANSWER_PATH}`, { body: answer });
+  await pressButton('Submit');
+  await pressButton('Hand in');
+
+  expect(await screen.findByText(/^Received/)).toBeVisible();
+  expect(screen.queryByText(/Not handed in/)).toBeNull();
+});
+
 test('at the deadline the editor becomes read-only, and the draft stays readable', async () => {
   const deadline = new Date(Date.now() + 4_000).toISOString();
   const { server } = await openMyAnswer({ deadline });

@@ -7,7 +7,7 @@ import {
   listAnswers,
 } from '../../support/assignments';
 import { uploadFile } from '../../support/files';
-import { addMembers, removeMember } from '../../support/forums';
+import { addMembers, leaveForum, removeMember } from '../../support/forums';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
@@ -95,6 +95,16 @@ describe('after the end', () => {
     expect((await classmate.get(filePath)).status).toBe(404);
     expect(await listAnswers(lecturer, post)).toHaveLength(1);
   });
+});
+
+test('a deleted class takes its answers and their files with it', async () => {
+  const { lecturer, student, classmate, forum, answer } = await createAnsweredAssignment();
+  await gradeAnswer(lecturer, answer, { score: 87 });
+  for (const member of [student, classmate, lecturer]) await leaveForum(member, forum);
+
+  const { Answer, Attachment } = server.db.models;
+  expect(await Answer.findByPk(answer.id)).toBeNull();
+  expect(await Attachment.findByPk(answer.attachments[0].id)).toBeNull();
 });
 
 test('answers are paged by name, ignoring case and accents', async () => {
