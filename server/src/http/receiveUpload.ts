@@ -64,7 +64,7 @@ async function parseMultipart(
 
 /** Streams the multipart field `file` to a temporary file that exists while `handleUpload` runs. */
 export async function receiveUpload<Result>(
-  { fileStore, now }: Context,
+  { clock, fileStore, now }: Context,
   { request, response }: { request: Request; response: Response },
   handleUpload: (upload: StagedUpload) => Promise<Result>,
 ): Promise<Result> {
@@ -80,5 +80,7 @@ export async function receiveUpload<Result>(
     return await handleUpload(await parseMultipart(request, response, directory));
   } finally {
     await deleteUploadDirectory(directory);
+    // A transfer can take minutes, by which the request's start time would skew the app's clock.
+    response.setHeader('Date', clock.getCurrentTime().toUTCString());
   }
 }

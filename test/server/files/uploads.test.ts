@@ -63,6 +63,18 @@ describe('an accepted upload', () => {
     });
   });
 
+  test('has the Date header of its end, however long it took', async () => {
+    const { fileCount } = await getStoredState();
+    const request = startUpload(2_000);
+    request.write(Buffer.alloc(1_000));
+    await waitForFileCount(fileCount + 1);
+    const endTime = new Date(Date.now() + 600_000);
+    server.clock.freezeAt(endTime);
+    request.write(Buffer.alloc(1_000));
+    const [response] = await once(request.end(CLOSING_BOUNDARY), 'response');
+    expect(response.resume().headers.date).toBe(endTime.toUTCString());
+  });
+
   test('stores the SHA-256 of the content', async () => {
     const { id } = await uploadFile(student);
     const record = await server.db.models.Attachment.findByPk(id);
