@@ -32,7 +32,7 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
           >
             {author.name}
           </Text>
-          <Text variant={isCompact ? 'caption' : 'body'} tone="muted">
+          <Text variant={isCompact ? 'caption' : 'body'} tone="muted" style={styles.age}>
             {t(editedAt ? 'ageEdited' : 'age', { age: formatAge(createdAt) })}
           </Text>
         </View>
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
   },
   nameAndAge: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
   name: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });

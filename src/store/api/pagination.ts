@@ -38,6 +38,17 @@ export function patchPagedItem<Item extends object>(
   if (item) Object.assign(item, typeof changes === 'function' ? changes(item) : changes);
 }
 
+/** Unlike patchPagedItem, also drops the fields that `item` no longer has. */
+export function replacePagedItem<Item extends { id: string }>(
+  data: PagedData<Item>,
+  item: Item,
+): void {
+  for (const page of data.pages) {
+    const index = page.items.findIndex(({ id }) => id === item.id);
+    if (index !== -1) page.items[index] = item;
+  }
+}
+
 export function removePagedItem<Item>(data: PagedData<Item>, isTarget: ItemPredicate<Item>): void {
   for (const page of data.pages) {
     const index = page.items.findIndex(isTarget);

@@ -5,8 +5,8 @@ import { baseApi } from './baseApi';
 import {
   insertPagedItem,
   pagedQueryOptions,
-  patchPagedItem,
   removePagedItem,
+  replacePagedItem,
   type Cursor,
 } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
@@ -64,7 +64,7 @@ function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
       const patch = postsApi.util.updateQueryData('listPosts', feedKey, (feed) => {
         if (!matchesFilter(post, filter)) removePagedItem(feed, isSamePost);
         else if (isNew) insertPagedItem(feed, post, 'start');
-        else patchPagedItem(feed, isSamePost, post);
+        else replacePagedItem(feed, post);
       });
       dispatch(patchCachedList(patch, postsApi.util.getRunningQueryThunk('listPosts', feedKey)));
     }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildAssignmentPost } from '../assignments/fixtures';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildPost } from './fixtures';
@@ -40,6 +41,19 @@ test('a post opens from the copy in the feed before its own response arrives', a
   server.setResponse(`GET /posts/${POST.id}`, () => new Promise(() => {}));
   await pressControl('0 comments');
   expect(screen.getByText('Comments · 0')).toBeOnTheScreen();
+});
+
+test('the feed drops the part of a post that the server no longer sends', async () => {
+  const { assignment, ...post } = {
+    ...buildAssignmentPost({ title: 'Quiz 1' }),
+    forumId: FORUM.id,
+  };
+  const server = await openFeed(createForumServices({ ...post, assignment }));
+  server.setResponse(`GET /posts/${post.id}`, { body: { ...post, body: '', deleted: true } });
+  await pressControl(/Quiz 1/);
+  await pressControl('Back');
+  expect(screen.getByText('Post removed')).toBeOnTheScreen();
+  expect(screen.queryByText(/Quiz 1|answer/i)).toBeNull();
 });
 
 test('a member has no menu on the post of another', async () => {

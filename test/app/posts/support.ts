@@ -21,7 +21,7 @@ export function createForumServices(post: Post = POST, comments: Comment[] = [],
 }
 
 /** Presses a control, then completes the animation and the requests that follow. */
-export async function pressControl(name: string, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(500);
   await advanceTime(500);
