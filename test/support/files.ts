@@ -1,27 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
+import { buildPdf } from '../../dev/samplePdf';
 import { requireSuccess, type ApiClient } from './apiClient';
 import type { TestServer } from './testServer';
-
-/** Builds a valid one-page PDF that shows `text`. */
-function buildPdf(text: string) {
-  const pageContent = `BT /F1 24 Tf 72 760 Td (${text}) Tj ET`;
-  const objects = [
-    '<< /Type /Catalog /Pages 2 0 R >>',
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
-    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
-    `<< /Length ${pageContent.length} >>\nstream\n${pageContent}\nendstream`,
-    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
-  ];
-  let body = '%PDF-1.4\n';
-  let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
-  objects.forEach((object, index) => {
-    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  });
-  const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + crossReferences + trailer);
-}
 
 export interface SampleFile {
   fileName: string;
@@ -35,7 +16,7 @@ export const SAMPLE_PDF: SampleFile = {
   content: buildPdf('Problem set 4'),
 };
 
-/** Builds a JPEG as a phone camera saves it, with GPS tags. The left half of its pixels is blue. */
+/** Builds a JPEG as a phone camera saves it, with GPS tags. */
 export async function createSamplePhoto({ width = 800, height = 600, orientation = 1 } = {}) {
   const content = await sharp({
     create: { width: width / 2, height, channels: 3, background: '#2060e0' },

@@ -6,10 +6,9 @@ export const THUMBNAIL_MIME_TYPE = 'image/webp';
 const SOURCE_MIME_TYPE_PATTERN = /^image\/(jpeg|a?png|gif|webp|avif)$/;
 const MAX_EDGE_PIXELS = 800;
 
-// Baseline JPEG and PNG are decoded a few rows at a time. Other encodings need the whole frame in
-// memory, so their limit is lower.
-const MAX_STREAMED_PIXELS = 65_000_000;
-const MAX_BUFFERED_PIXELS = 13_000_000;
+// A baseline JPEG is shrunk while it is decoded. Other encodings need far more memory per pixel.
+const MAX_BASELINE_JPEG_PIXELS = 65_000_000;
+const MAX_OTHER_PIXELS = 15_000_000;
 
 const limitConcurrency = pLimit(2);
 
@@ -27,8 +26,7 @@ export function getThumbnailKey(attachmentId: string): string {
 }
 
 function getPixelLimit({ format, isProgressive }: Metadata): number {
-  const isStreamed = (format === 'jpeg' || format === 'png') && !isProgressive;
-  return isStreamed ? MAX_STREAMED_PIXELS : MAX_BUFFERED_PIXELS;
+  return format === 'jpeg' && !isProgressive ? MAX_BASELINE_JPEG_PIXELS : MAX_OTHER_PIXELS;
 }
 
 async function renderThumbnail(filePath: string): Promise<Thumbnail> {

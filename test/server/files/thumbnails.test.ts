@@ -47,10 +47,7 @@ test.each(['png', 'gif', 'webp', 'avif'] as const)('detects %s by its content', 
 test.each([
   ['a corrupt JPEG', async () => (await createSamplePhoto()).content.subarray(0, 200)],
   ['an SVG', async () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
-  [
-    'an image over the pixel limit',
-    () => createBlankImage(8200, 8200).toColourspace('b-w').png().toBuffer(),
-  ],
+  ['a PNG over the pixel limit', () => createBlankImage(4000, 4000).png().toBuffer()],
   [
     'a large progressive JPEG',
     () => createBlankImage(4000, 4000).jpeg({ progressive: true }).toBuffer(),
