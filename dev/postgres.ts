@@ -10,7 +10,7 @@ export function getDevDatabaseUrl(): string {
 }
 
 /** Returns the URL of `databaseName` on the same PostgreSQL server as the dev database. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevDatabaseUrl());
   url.pathname = databaseName;
   return url.href;

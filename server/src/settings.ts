@@ -3,8 +3,6 @@ import * as yup from 'yup';
 
 const ENV_FILE = '.env';
 
-export class SettingsError extends Error {}
-
 function createUrlSetting(...protocols: string[]): yup.StringSchema<string | undefined> {
   return yup
     .string()
@@ -51,7 +49,7 @@ export function loadEnvironment(): Environment {
   return process.env;
 }
 
-/** Throws a SettingsError whose one-line message names every missing or invalid variable. */
+/** Throws an error whose one-line message names every missing or invalid variable. */
 export function parseSettings(environment: Environment): Settings {
   const names = Object.keys(settingsSchema.fields);
   const values = Object.fromEntries(
@@ -61,6 +59,6 @@ export function parseSettings(environment: Environment): Settings {
     return settingsSchema.validateSync(values, { abortEarly: false });
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;
-    throw new SettingsError(error.errors.join('; '));
+    throw new Error(error.errors.join('; '));
   }
 }

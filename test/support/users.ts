@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { hashSync } from '@node-rs/argon2';
 import { createSession } from '../../server/src/actions/accounts/sessions';
 import { presentOwnUser } from '../../server/src/presenters/users';
+import { hashPassword } from '../../server/src/services/passwords';
 import { createApiClient } from './apiClient';
 import type { TestServer } from './testServer';
 
 export const TEST_PASSWORD = 'correct horse battery';
-const passwordHash = hashSync(TEST_PASSWORD);
+const passwordHash = await hashPassword(TEST_PASSWORD);
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 13)}@uni.example`;
