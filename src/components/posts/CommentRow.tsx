@@ -11,14 +11,15 @@ import { ContentMenu } from './ContentMenu';
 interface CommentRowProps {
   comment: Comment;
   isModerator: boolean;
-  isBeingEdited: boolean;
+  /** While any comment is being edited there is no menu, so no second edit can replace that one. */
+  editedCommentId: string | undefined;
   onEdit: (comment: Comment) => void;
 }
 
 export const CommentRow = memo(function CommentRow({
   comment,
   isModerator,
-  isBeingEdited,
+  editedCommentId,
   onEdit,
 }: CommentRowProps): ReactElement {
   const styles = useStyles(buildStyles);
@@ -35,8 +36,8 @@ export const CommentRow = memo(function CommentRow({
   );
 
   return (
-    <View role="article" style={[styles.box, isBeingEdited && styles.editedBox]}>
-      <Byline content={comment} isCompact menu={!isBeingEdited && menu} />
+    <View role="article" style={[styles.box, comment.id === editedCommentId && styles.editedBox]}>
+      <Byline content={comment} isCompact menu={!editedCommentId && menu} />
       <Text selectable>{comment.body}</Text>
     </View>
   );

@@ -32,7 +32,7 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
       <CommentRow
         comment={item}
         isModerator={isModerator}
-        isBeingEdited={item.id === editedComment?.id}
+        editedCommentId={editedComment?.id}
         onEdit={setEditedComment}
       />
     ),

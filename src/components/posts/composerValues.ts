@@ -1,3 +1,4 @@
+import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import type { Post, PostKind } from '@quadside/rules/posts/types';
 import { createDraftAttachments, getAttachmentIds } from '../../utils/draftAttachments';
 import type { ComposerValues } from './postKindDefinition';
@@ -15,4 +16,24 @@ export function buildPostRequest(values: ComposerValues): unknown {
   const { kind, body, attachments } = values;
   const part = postKinds[kind]?.buildRequestPart?.(values);
   return { kind, body, attachmentIds: getAttachmentIds(attachments), [kind]: part };
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** Descends into objects. A changed array is kept whole. */
+function omitUnchangedFields(current: unknown, original: unknown): unknown {
+  if (!isRecord(current) || !isRecord(original)) return current;
+  return Object.fromEntries(
+    Object.entries(current)
+      .filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(original[key]))
+      .map(([key, value]) => [key, omitUnchangedFields(value, original[key])]),
+  );
+}
+
+/** Returns only the fields that differ from `post`, so that an edit reverts no concurrent one. */
+export function getPostChanges(post: Post, request: NewPost): PostChanges {
+  const originalRequest = buildPostRequest(createComposerValues(post.kind, post));
+  return omitUnchangedFields(request, originalRequest) as PostChanges;
 }

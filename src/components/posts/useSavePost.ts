@@ -1,14 +1,11 @@
-import { validateInput } from '@quadside/rules/common/validation';
-import { canEditContent } from '@quadside/rules/posts/permissions';
-import { newPostSchema, type NewPost } from '@quadside/rules/posts/schemas';
+import type { NewPost } from '@quadside/rules/posts/schemas';
 import type { Post } from '@quadside/rules/posts/types';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { toApiError, type ApiError } from '../../services/apiError';
 import { useCreatePostMutation, useUpdatePostMutation } from '../../store/api/postsApi';
 import { useConfirmation } from '../ui/Confirmation';
-import { buildPostRequest, createComposerValues } from './composerValues';
+import { getPostChanges } from './composerValues';
 import { postKinds } from './postKinds';
 
 interface PostWriters {
@@ -16,25 +13,17 @@ interface PostWriters {
   editPost: (post: Post, request: NewPost) => Promise<void>;
 }
 
-function matchesRequest(post: Post, request: NewPost): boolean {
-  const storedRequest = buildPostRequest(createComposerValues(post.kind, post));
-  const validation = validateInput(newPostSchema, storedRequest);
-  return validation.isValid && JSON.stringify(validation.value) === JSON.stringify(request);
-}
-
 /** Both functions reject with an ApiError. */
 export function useSavePost(): PostWriters {
   const { t, i18n } = useTranslation('posts');
   const { createUuid } = useServices();
-  const viewer = useCurrentUser();
   const confirm = useConfirmation();
   const [createPost] = useCreatePostMutation();
   const [updatePost] = useUpdatePostMutation();
 
-  async function editPost({ id: postId, author }: Post, request: NewPost): Promise<void> {
-    const { kind, body, attachmentIds, ...kindPart } = request;
-    const isAuthor = canEditContent(viewer.id, author.id);
-    const changes = isAuthor ? { body, attachmentIds, ...kindPart } : kindPart;
+  async function editPost(post: Post, request: NewPost): Promise<void> {
+    const { id: postId, kind } = post;
+    const changes = getPostChanges(post, request);
     const result = await updatePost({ postId, ...changes });
     if (!result.error) return;
 
@@ -61,7 +50,7 @@ export function useSavePost(): PostWriters {
 
   async function publishPost(forumId: string, request: NewPost, clientId: string): Promise<void> {
     const post = await createPost({ forumId, ...request, clientId }).unwrap();
-    if (matchesRequest(post, request)) return;
+    if (Object.keys(getPostChanges(post, request)).length === 0) return;
 
     // An earlier attempt was stored but its response was lost, and the draft has changed since.
     const isReplaceable = !post.deleted && post.kind === request.kind;

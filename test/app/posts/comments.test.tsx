@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
@@ -90,4 +90,12 @@ test('editing a comment keeps the draft of a new one', async () => {
   await pressControl('Save');
   expect(screen.getByText('Corrected')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
+});
+
+test('a second comment cannot be opened for editing over the first', async () => {
+  await openPost(createForumServices(POST, [COMMENT, buildComment(POST)]));
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Comment options' }))[0]);
+  await pressControl('Edit comment', 'menuitem');
+  await screen.findByRole('button', { name: 'Cancel editing' });
+  expect(screen.queryByRole('button', { name: 'Comment options' })).toBeNull();
 });

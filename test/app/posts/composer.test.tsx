@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildAssignmentPost } from '../assignments/fixtures';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { buildAuthor } from './fixtures';
@@ -74,7 +75,7 @@ test('a draft changed after a lost response can replace the stored post', async 
   await typeText('Text', 'Room 3');
   await pressControl('Post');
   await pressControl('Replace it');
-  expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ body: 'Room 3', attachmentIds: [] });
+  expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ body: 'Room 3' });
 });
 
 test('a draft changed after a lost response can be posted beside the stored post', async () => {
@@ -95,6 +96,16 @@ test('a discarded draft does not return after a restart', async () => {
   screen.unmount();
   await openComposer(services);
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('');
+});
+
+test('an edit sends only the fields that were changed', async () => {
+  const post = { ...buildAssignmentPost({ dueAt: '2999-01-15T12:00:30.500Z' }), id: POST.id };
+  const services = createForumServices(post);
+  await renderApp({ services, user: LECTURER, path: `posts/${post.id}/edit` });
+  await typeText('Title', 'Problem set 5');
+  await pressControl('Save');
+  const [{ body }] = services.server.getRequests(UPDATE_ROUTE);
+  expect(body).toEqual({ assignment: { title: 'Problem set 5' } });
 });
 
 test('the post of another author does not open for editing', async () => {
