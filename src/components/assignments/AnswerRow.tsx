@@ -2,7 +2,7 @@ import { isFullAnswer, type Answer, type VisibleAnswer } from '@quadside/rules/a
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { Avatar } from '../ui/Avatar';
+import { UserAvatar } from '../common/UserAvatar';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Score } from './Score';
@@ -33,7 +33,7 @@ export const AnswerRow = memo(function AnswerRow({
   const { formatDayAndTime } = useDateFormatters();
   const rowProps = {
     title: answer.student.name,
-    leading: <Avatar name={answer.student.name} />,
+    leading: <UserAvatar user={answer.student} />,
     selected: isSelected,
     onPress: (): void => onSelect(answer),
   };

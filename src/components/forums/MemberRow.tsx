@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { Avatar } from '../ui/Avatar';
+import { UserAvatar } from '../common/UserAvatar';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 
@@ -29,7 +29,7 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement
   return (
     <ListRow
       {...rowProps}
-      leading={<Avatar name={name} />}
+      leading={<UserAvatar user={member.user} />}
       title={isViewer ? t('members.ownName', { name }) : name}
       titleAccessory={
         <>

@@ -7,7 +7,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useRemovePostMutation } from '../../store/api/postsApi';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
-import { Avatar } from '../ui/Avatar';
+import { UserAvatar } from '../common/UserAvatar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
@@ -52,7 +52,7 @@ export function PostLayout({
         <Touchable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
       )}
       <View style={styles.avatar}>
-        <Avatar name={post.author.name} />
+        <UserAvatar user={post.author} />
       </View>
       <View style={styles.content}>
         <Byline content={post} status={status} menu={menu} />
