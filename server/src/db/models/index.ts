@@ -5,12 +5,14 @@ import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
 import { defineMailModels, type MailModels } from './mail';
+import { defineSurveyModels, type SurveyModels } from './surveys';
 
 export type Models = AccountModels &
   MailModels &
   ForumModels &
   FileModels &
   PostModels &
+  SurveyModels &
   AssignmentModels;
 
 export function defineModels(sequelize: Sequelize): Models {
@@ -20,6 +22,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineForumModels(sequelize),
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),
+    ...defineSurveyModels(sequelize),
     ...defineAssignmentModels(sequelize),
   };
 }

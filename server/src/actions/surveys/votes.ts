@@ -1,0 +1,19 @@
+import type { Context } from '../../context';
+import { defineStatement } from '../../db/statements';
+
+// A survey is always locked before its votes, and several surveys in the order of their ids.
+const lockVotedSurveysStatement = defineStatement<{ postId: string }>(`
+  SELECT post_id AS "postId" FROM surveys JOIN votes USING (post_id)
+  WHERE votes.user_id = $1
+  ORDER BY post_id
+  FOR NO KEY UPDATE OF surveys`);
+
+const deleteVotesStatement = defineStatement('DELETE FROM votes WHERE user_id = $1');
+
+/** Deletes every vote of `userId`, and subtracts each from its survey's tally. */
+export function eraseVotes({ db }: Context, userId: string): Promise<void> {
+  return db.runTransaction(async () => {
+    await db.runStatement(lockVotedSurveysStatement, [userId]);
+    await db.runStatement(deleteVotesStatement, [userId]);
+  });
+}
