@@ -1,5 +1,6 @@
 import { accountScreens } from './accountScreens';
 import { assignmentScreens } from './assignmentScreens';
+import { eventScreens } from './eventScreens';
 import { forumScreens } from './forumScreens';
 import { postScreens } from './postScreens';
 import type { ScreenDefinition } from './types';
@@ -9,5 +10,6 @@ export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...forumScreens,
   ...postScreens,
+  ...eventScreens,
   ...assignmentScreens,
 ];

@@ -7,6 +7,7 @@ export const MAX_LENGTH = {
   forumDescription: 500,
   courseCode: 20,
   title: 200,
+  eventLocation: 200,
   postBody: 5_000,
   commentBody: 2_000,
   answerText: 20_000,

@@ -7,8 +7,12 @@ export function hasRequiredContent(kind: PostKind, body: string, hasAttachments:
   return kind !== 'info' || hasAttachments || body.trim() !== '';
 }
 
+export function hasRequiredAttachments(kind: PostKind, hasAttachments: boolean): boolean {
+  return kind !== 'media' || hasAttachments;
+}
+
 export function getPostTitle(post: Post): string | undefined {
-  return post.assignment?.title;
+  return post.event?.title ?? post.assignment?.title;
 }
 
 /** Returns one line: the title, or else the start of the body, or else the first file name. */

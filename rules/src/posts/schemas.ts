@@ -10,7 +10,8 @@ import {
   createObjectSchema,
   createTextSchema,
 } from '../common/schemas';
-import { hasRequiredContent } from './content';
+import { eventChangesSchema, newEventSchema } from '../events/schemas';
+import { hasRequiredAttachments, hasRequiredContent } from './content';
 import { FEED_FILTERS, POST_KINDS, type PostKind } from './types';
 
 const bodySchema = createTextSchema(0, MAX_LENGTH.postBody).optional();
@@ -30,8 +31,14 @@ export const newPostSchema = createObjectSchema({
   body: bodySchema.test('hasContent', createMessage('postEmpty'), (body, { parent }) =>
     hasRequiredContent(parent.kind, body ?? '', parent.attachmentIds?.length > 0),
   ),
-  attachmentIds: attachmentIdsSchema,
+  attachmentIds: attachmentIdsSchema.test(
+    'hasAttachments',
+    createMessage('mediaEmpty'),
+    (attachmentIds, { parent }) =>
+      hasRequiredAttachments(parent.kind, Boolean(attachmentIds?.length)),
+  ),
   clientId: clientIdSchema,
+  event: newEventSchema.optional().test(requireForKind('event')),
   assignment: newAssignmentSchema.optional().test(requireForKind('assignment')),
 });
 export type NewPost = InferType<typeof newPostSchema>;
@@ -40,6 +47,7 @@ export type NewPost = InferType<typeof newPostSchema>;
 export const postChangesSchema = createObjectSchema({
   body: bodySchema,
   attachmentIds: attachmentIdsSchema,
+  event: eventChangesSchema.optional(),
   assignment: assignmentChangesSchema.optional(),
 });
 export type PostChanges = InferType<typeof postChangesSchema>;

@@ -1,12 +1,15 @@
 import type { UserSummary } from '../accounts/types';
 import type { Assignment } from '../assignments/types';
+import type { ForumEvent } from '../events/types';
 import type { Attachment } from '../files/types';
 
-export const POST_KINDS = ['info', 'assignment'] as const;
+const FILTERABLE_KINDS = ['info', 'event', 'assignment'] as const;
+
+export const POST_KINDS = [...FILTERABLE_KINDS, 'media'] as const;
 export type PostKind = (typeof POST_KINDS)[number];
 
-/** `files` selects the posts of every kind that have attachments. */
-export const FEED_FILTERS = ['all', ...POST_KINDS, 'files'] as const;
+/** `files` selects the posts of every kind that have attachments, which every media post does. */
+export const FEED_FILTERS = ['all', ...FILTERABLE_KINDS, 'files'] as const;
 export type FeedFilter = (typeof FEED_FILTERS)[number];
 
 export interface Author extends UserSummary {
@@ -16,6 +19,7 @@ export interface Author extends UserSummary {
 
 /** The data particular to a post's kind, under the name of that kind. */
 export interface PostKindParts {
+  event?: ForumEvent;
   assignment?: Assignment;
 }
 

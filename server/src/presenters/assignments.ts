@@ -9,17 +9,13 @@ import {
 } from '@quadside/rules/assignments/permissions';
 import type { Assignment, OwnAnswerSummary } from '@quadside/rules/assignments/types';
 import type { Context } from '../context';
+import { normalizeTimestamp } from './timestamps';
 
 export interface AssignmentRow {
   title: string;
   maxScore: number;
   participation: Participation;
   myAnswer: OwnAnswerSummary | null;
-}
-
-/** PostgreSQL writes a JSON timestamp with a UTC offset instead of "Z". */
-function normalizeTimestamp(timestamp: string): string {
-  return new Date(timestamp).toISOString();
 }
 
 /** A removed assignment remains only for those who still have answers to read. */

@@ -1,6 +1,7 @@
 import type { Route } from '../http/defineRoute';
 import { accountRoutes } from './accounts';
 import { assignmentRoutes } from './assignments';
+import { eventRoutes } from './events';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
@@ -14,5 +15,6 @@ export const allRoutes: Route[] = [
   ...forumRoutes,
   ...membershipRoutes,
   ...postRoutes,
+  ...eventRoutes,
   ...assignmentRoutes,
 ];

@@ -1,6 +1,7 @@
 import { accountErrors } from './accounts';
 import { assignmentErrors } from './assignments';
 import { commonErrors } from './common';
+import { eventErrors } from './events';
 import { fileErrors } from './files';
 import { forumErrors } from './forums';
 import { postErrors } from './posts';
@@ -9,6 +10,7 @@ export const englishErrors = {
   ...commonErrors,
   ...accountErrors,
   ...assignmentErrors,
+  ...eventErrors,
   ...fileErrors,
   ...forumErrors,
   ...postErrors,

@@ -1,8 +1,10 @@
 import type { PostKind } from '@quadside/rules/posts/types';
 import { assignmentKindActions } from '../assignments/assignments';
+import { eventKindActions } from '../events/eventKindActions';
 import type { PostKindActions } from './postKindActions';
 
 /** Lists the kinds that store data of their own. */
 export const postKindActions: Partial<Record<PostKind, PostKindActions>> = {
+  event: eventKindActions,
   assignment: assignmentKindActions,
 };

@@ -4,6 +4,7 @@ import { forumsMigration } from './003-forums';
 import { filesMigration } from './004-files';
 import { postsMigration } from './005-posts';
 import { assignmentsMigration } from './006-assignments';
+import { eventsMigration } from './007-events';
 import { surveysMigration } from './008-surveys';
 
 /** Applied in this order. */
@@ -14,5 +15,6 @@ export const migrations: { name: string; sql: string }[] = [
   filesMigration,
   postsMigration,
   assignmentsMigration,
+  eventsMigration,
   surveysMigration,
 ];

@@ -1,6 +1,7 @@
 import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts';
 import { defineAssignmentModels, type AssignmentModels } from './assignments';
+import { defineEventModels, type EventModels } from './events';
 import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
@@ -12,6 +13,7 @@ export type Models = AccountModels &
   ForumModels &
   FileModels &
   PostModels &
+  EventModels &
   SurveyModels &
   AssignmentModels;
 
@@ -22,6 +24,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineForumModels(sequelize),
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),
+    ...defineEventModels(sequelize),
     ...defineSurveyModels(sequelize),
     ...defineAssignmentModels(sequelize),
   };

@@ -2,6 +2,7 @@ import { errorCatalogues } from '@quadside/rules/errors/catalogues';
 import accounts from './accounts.json';
 import assignments from './assignments.json';
 import common from './common.json';
+import events from './events.json';
 import files from './files.json';
 import forums from './forums.json';
 import posts from './posts.json';
@@ -14,6 +15,7 @@ export const englishNamespaces = {
   forums,
   posts,
   files,
+  events,
   assignments,
   errors: errorCatalogues.en,
 };
