@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInput } from './dateTimeInput';
 import type { Downloads } from './downloads';
@@ -7,6 +8,7 @@ import type { Images } from './images';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalFiles } from './localFiles';
 import type { Pickers } from './pickers';
+import type { Sharing } from './sharing';
 import type { TokenVault } from './tokenVault';
 import type { CreateUuid } from './uuid';
 
@@ -19,8 +21,11 @@ export interface PlatformServices {
   pickers: Pickers;
   localFiles: LocalFiles;
   downloads: Downloads;
+  sharing: Sharing;
   images: Images;
   DateTimeInput: DateTimeInput;
+  /** Absent on a phone. */
+  browserTab?: BrowserTab;
 }
 
 export interface SignInFooterProps {

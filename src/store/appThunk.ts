@@ -1,6 +1,7 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
 import type { AppServices } from '../services/appServices';
+import type { CacheStorage } from './cache/cacheStorage';
 import type { ConnectionState } from './connectionSlice';
 import type { DraftsState } from './draftsSlice';
 import type { DraftStorage } from './draftStorage';
@@ -19,6 +20,7 @@ export interface ThunkDependencies {
   services: AppServices;
   i18n: I18n;
   draftStorage: DraftStorage;
+  cacheStorage: CacheStorage;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

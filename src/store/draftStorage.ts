@@ -1,90 +1,68 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import {
+  buildKeyPrefix,
+  createOperationQueue,
+  deleteEntries,
+  readEntries,
+  readJson,
+  type StorageOwner,
+} from './accountStorage';
 import type { Draft, DraftsState } from './draftsSlice';
 
+const NAMESPACE = 'drafts';
 /** Increment when the shape of a stored draft changes. Drafts of other versions are not loaded. */
-const DRAFT_VERSION = 1;
-/** Lists the storage key of every draft, because KeyValueStorage cannot enumerate its keys. */
-const INDEX_KEY = 'drafts:index';
-
-export interface DraftOwner {
-  serverUrl: string;
-  userId: string;
-}
+const DRAFT_VERSION = '1';
 
 /**
  * Stores each draft under its own key, so that a keystroke rewrites only that draft and one
  * browser tab does not overwrite the drafts of another.
  */
 export interface DraftStorage {
-  readDrafts(owner: DraftOwner): Promise<DraftsState>;
-  writeDraft(owner: DraftOwner, draftKey: string, draft: Draft): Promise<void>;
-  deleteDraft(owner: DraftOwner, draftKey: string): Promise<void>;
+  readDrafts(owner: StorageOwner): Promise<DraftsState>;
+  readDraft(owner: StorageOwner, draftKey: string): Promise<Draft | null>;
+  writeDraft(owner: StorageOwner, draftKey: string, draft: Draft): Promise<void>;
+  deleteDraft(owner: StorageOwner, draftKey: string): Promise<void>;
   deleteAllDrafts(): Promise<void>;
 }
 
-function getKeyPrefix({ serverUrl, userId }: DraftOwner): string {
-  return `drafts:v${DRAFT_VERSION}:${encodeURIComponent(serverUrl)}:${userId}:`;
+function getKeyPrefix(owner: StorageOwner): string {
+  return buildKeyPrefix(NAMESPACE, DRAFT_VERSION, owner);
 }
 
-export function createDraftStorage(storage: KeyValueStorage): DraftStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve();
+/** Returns null unless `storageKey` holds a draft of `owner`. */
+export function parseDraftKey(owner: StorageOwner, storageKey: string): string | null {
+  const prefix = getKeyPrefix(owner);
+  return storageKey.startsWith(prefix) ? storageKey.slice(prefix.length) : null;
+}
 
-  /** Serialises operations, because each one reads and then rewrites the index. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
-
-  /** Resolves to null if the entry is missing or corrupt. */
-  async function readJson<Value>(storageKey: string): Promise<Value | null> {
-    const json = await storage.getItem(storageKey);
-    try {
-      return json === null ? null : (JSON.parse(json) as Value);
-    } catch {
-      return null;
-    }
-  }
-
-  async function readIndex(): Promise<string[]> {
-    return (await readJson<string[]>(INDEX_KEY)) ?? [];
-  }
-
-  function writeIndex(storageKeys: string[]): Promise<void> {
-    return storage.setItem(INDEX_KEY, JSON.stringify(storageKeys));
-  }
+/** A write that fails is retried once, after `releaseSpace`. */
+export function createDraftStorage(
+  storage: KeyValueStorage,
+  releaseSpace: () => Promise<void>,
+): DraftStorage {
+  const enqueueOperation = createOperationQueue();
 
   return {
-    readDrafts: (owner) =>
-      enqueueOperation(async () => {
-        const prefix = getKeyPrefix(owner);
-        const drafts: DraftsState = {};
-        for (const storageKey of await readIndex()) {
-          const draft = storageKey.startsWith(prefix) ? await readJson<Draft>(storageKey) : null;
-          if (draft !== null) drafts[storageKey.slice(prefix.length)] = draft;
-        }
-        return drafts;
-      }),
+    readDrafts: (owner) => enqueueOperation(() => readEntries(storage, getKeyPrefix(owner))),
+
+    readDraft: (owner, draftKey) =>
+      enqueueOperation(() => readJson(storage, getKeyPrefix(owner) + draftKey)),
 
     writeDraft: (owner, draftKey, draft) =>
       enqueueOperation(async () => {
         const storageKey = getKeyPrefix(owner) + draftKey;
-        const index = await readIndex();
-        if (!index.includes(storageKey)) await writeIndex([...index, storageKey]);
-        await storage.setItem(storageKey, JSON.stringify(draft));
+        const json = JSON.stringify(draft);
+        try {
+          await storage.setItem(storageKey, json);
+        } catch {
+          await releaseSpace();
+          await storage.setItem(storageKey, json);
+        }
       }),
 
     deleteDraft: (owner, draftKey) =>
-      enqueueOperation(async () => {
-        const storageKey = getKeyPrefix(owner) + draftKey;
-        await storage.removeItem(storageKey);
-        await writeIndex((await readIndex()).filter((key) => key !== storageKey));
-      }),
+      enqueueOperation(() => storage.removeItem(getKeyPrefix(owner) + draftKey)),
 
-    deleteAllDrafts: () =>
-      enqueueOperation(async () => {
-        for (const storageKey of await readIndex()) await storage.removeItem(storageKey);
-        await storage.removeItem(INDEX_KEY);
-      }),
+    deleteAllDrafts: () => enqueueOperation(() => deleteEntries(storage, NAMESPACE)),
   };
 }

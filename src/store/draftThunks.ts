@@ -1,33 +1,51 @@
+import type { StorageOwner } from './accountStorage';
 import type { AppThunk } from './appThunk';
 import {
   draftChanged,
   draftDiscarded,
+  draftReloaded,
   draftsLoaded,
+  selectDraft,
   selectHasDraft,
   type Draft,
 } from './draftsSlice';
-import type { DraftOwner } from './draftStorage';
+import { parseDraftKey } from './draftStorage';
 import { selectServerUrl } from './preferencesSlice';
 import { selectUser } from './sessionSlice';
 
-function getDraftOwner(userId: string | undefined): AppThunk<DraftOwner | null> {
+export function getStorageOwner(userId: string | undefined): AppThunk<StorageOwner | null> {
   return (_dispatch, getState, { services }) => {
     const serverUrl = selectServerUrl(getState(), services.defaultServerUrl);
     return serverUrl === null || userId === undefined ? null : { serverUrl, userId };
   };
 }
 
-export function loadDrafts(userId: string): AppThunk {
+export function loadDrafts(owner: StorageOwner): AppThunk {
   return async (dispatch, _getState, { draftStorage }) => {
-    const owner = dispatch(getDraftOwner(userId));
-    if (owner !== null) dispatch(draftsLoaded(await draftStorage.readDrafts(owner)));
+    dispatch(draftsLoaded(await draftStorage.readDrafts(owner)));
+  };
+}
+
+/** Reads the draft under `storageKey` again. Does nothing for any other kind of key. */
+export function reloadDraft(storageKey: string): AppThunk {
+  return async (dispatch, getState, { draftStorage }) => {
+    const owner = dispatch(getStorageOwner(selectUser(getState())?.id));
+    const draftKey = owner && parseDraftKey(owner, storageKey);
+    if (owner === null || draftKey === null) return;
+
+    const draft = await draftStorage.readDraft(owner, draftKey);
+    if (selectUser(getState())?.id !== owner.userId) return;
+    const knownDraft = selectDraft(getState(), draftKey) ?? null;
+    if (JSON.stringify(draft) !== JSON.stringify(knownDraft)) {
+      dispatch(draftReloaded({ draftKey, draft }));
+    }
   };
 }
 
 /** Does nothing while signed out. Rejects if the storage write fails. */
 export function saveDraft(draftKey: string, draft: Draft): AppThunk {
   return async (dispatch, getState, { draftStorage }) => {
-    const owner = dispatch(getDraftOwner(selectUser(getState())?.id));
+    const owner = dispatch(getStorageOwner(selectUser(getState())?.id));
     if (owner === null) return;
     dispatch(draftChanged({ draftKey, draft }));
     await draftStorage.writeDraft(owner, draftKey, draft);
@@ -36,7 +54,7 @@ export function saveDraft(draftKey: string, draft: Draft): AppThunk {
 
 export function discardDraft(draftKey: string): AppThunk {
   return async (dispatch, getState, { draftStorage }) => {
-    const owner = dispatch(getDraftOwner(selectUser(getState())?.id));
+    const owner = dispatch(getStorageOwner(selectUser(getState())?.id));
     if (owner === null || !selectHasDraft(getState(), draftKey)) return;
     dispatch(draftDiscarded(draftKey));
     await draftStorage.deleteDraft(owner, draftKey);

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { baseApi } from './api/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { verificationSlice } from './verificationSlice';
@@ -14,6 +15,7 @@ const reducers = {
   api: baseApi.reducer,
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
+  pendingLink: pendingLinkSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   verification: verificationSlice.reducer,
@@ -35,6 +37,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<StoreState>
 
   return combineReducers({
     ...reducers,
+    pendingLink: persistSlice('pendingLink', reducers.pendingLink),
     preferences: persistSlice('preferences', reducers.preferences),
     session: persistSlice('session', reducers.session, ['user']),
     verification: persistSlice('verification', reducers.verification, ['pending']),

@@ -2,13 +2,15 @@ import type { SessionCredentials } from '@quadside/rules/accounts/types';
 import { baseApi } from './api/baseApi';
 import { sendRequest } from './api/sendRequest';
 import type { AppThunk } from './appThunk';
-import { loadDrafts } from './draftThunks';
+import { loadCache } from './cache/cacheThunks';
+import { getStorageOwner, loadDrafts } from './draftThunks';
 import { selectUser, sessionEnded, sessionStarted } from './sessionSlice';
 
 function activateSession(credentials: SessionCredentials): AppThunk {
   return async (dispatch) => {
+    const owner = dispatch(getStorageOwner(credentials.user.id));
     // Forms read their draft when they mount, so drafts load before the signed-in screens appear.
-    await dispatch(loadDrafts(credentials.user.id));
+    if (owner) await Promise.all([dispatch(loadDrafts(owner)), dispatch(loadCache(owner))]);
     dispatch(sessionStarted(credentials));
   };
 }
@@ -38,9 +40,15 @@ export function restoreSession(): AppThunk {
 
 /** Runs whenever a session ends. Resetting the API state also aborts its pending requests. */
 export function clearSessionData(): AppThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services, cacheStorage }) => {
+    // Closed first, or the stored copies would replace the queries that the reset drops.
+    const cacheDeletion = cacheStorage.closeCache();
     dispatch(baseApi.util.resetApiState());
-    await Promise.all([services.tokenVault.deleteToken(), services.images.clearCache()]);
+    await Promise.all([
+      cacheDeletion,
+      services.tokenVault.deleteToken(),
+      services.images.clearCache(),
+    ]);
   };
 }
 

@@ -3,17 +3,8 @@ import type { AppServices } from '../../src/services/appServices';
 import { createHttpClient } from '../../src/services/httpClient';
 import { FakeDateTimeInput, FakeImage } from './fakeComponents';
 import { createFakeDownloads, createFakeLocalFiles, createFakePickers } from './fakeFiles';
+import { createMemoryStorage } from './fakeStorage';
 import { createScriptedServer } from './scriptedServer';
-
-function createMemoryStorage() {
-  const entries = new Map<string, string>();
-  return {
-    entries,
-    getItem: async (key: string) => entries.get(key) ?? null,
-    setItem: async (key: string, value: string) => void entries.set(key, value),
-    removeItem: async (key: string) => void entries.delete(key),
-  };
-}
 
 function createMemoryTokenVault() {
   let storedToken: string | null = null;
@@ -52,6 +43,7 @@ export function createFakeServices() {
     pickers: createFakePickers(localFiles.storedFiles),
     localFiles,
     downloads: createFakeDownloads(),
+    sharing: { shareLink: jest.fn().mockResolvedValue('sheetOpened') },
     images: { Image: FakeImage, clearCache: jest.fn(async () => {}) },
     DateTimeInput: FakeDateTimeInput,
     defaultServerUrl: 'https://campus.example' as string | null,

@@ -6,7 +6,9 @@ import { browserDownloads } from './browserDownloads';
 import { BrowserImage } from './BrowserImage';
 import { browserLocalFiles } from './browserLocalFiles';
 import { browserPickers } from './browserPickers';
+import { browserSharing } from './browserSharing';
 import { browserStorage } from './browserStorage';
+import { browserTab } from './browserTab';
 import { browserTokenVault } from './browserTokenVault';
 import { clearImageCache } from './imageCache';
 
@@ -19,7 +21,9 @@ export function createBrowserServices(): PlatformServices {
     pickers: browserPickers,
     localFiles: browserLocalFiles,
     downloads: browserDownloads,
+    sharing: browserSharing,
     images: { Image: BrowserImage, clearCache: clearImageCache },
     DateTimeInput: BrowserDateTimeInput,
+    browserTab,
   };
 }

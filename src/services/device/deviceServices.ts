@@ -6,6 +6,7 @@ import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { deviceDownloads } from './deviceDownloads';
 import { deviceImages } from './deviceImages';
 import { deviceLocalFiles } from './deviceLocalFiles';
+import { deviceSharing } from './deviceSharing';
 import { keychainTokenVault } from './keychainTokenVault';
 import { pickFiles } from './pickFiles';
 import { pickPhotos } from './pickPhotos';
@@ -19,6 +20,7 @@ export function createDeviceServices(): PlatformServices {
     pickers: { pickFiles, pickPhotos },
     localFiles: deviceLocalFiles,
     downloads: deviceDownloads,
+    sharing: deviceSharing,
     images: deviceImages,
     DateTimeInput: DeviceDateTimeInput,
   };

@@ -1,0 +1,9 @@
+/** The browser tab that the app runs in. Other tabs may run it too, on the same storage. */
+export interface BrowserTab {
+  /** Reports each storage key that another tab has written or removed. */
+  subscribeToStorageChanges(listener: (storageKey: string) => void): void;
+  /** Makes the browser ask before the tab is closed, until the returned function is called. */
+  warnBeforeClosing(): () => void;
+  /** Loads the app again, at its first screen. */
+  restartApp(): void;
+}

@@ -1,0 +1,59 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { isUnavailable } from '../../services/apiError';
+import type { StorageOwner } from '../accountStorage';
+import { baseApi } from '../api/baseApi';
+import type { AppThunk } from '../appThunk';
+import type { CachedQuery } from './cacheStorage';
+import { storedEndpoints } from './storedEndpoints';
+
+type QueryStates = ReturnType<typeof baseApi.reducer>['queries'];
+type QueryState = NonNullable<QueryStates[string]>;
+
+/** The `fulfilledTimeStamp` of a restored query. Its first reader always refetches it. */
+export const RESTORED_TIMESTAMP = 0;
+
+function restoreQueries(queries: CachedQuery[]): UnknownAction {
+  // The type of baseApi does not know the endpoints that are injected into it.
+  const action: UnknownAction = baseApi.util.upsertQueryEntries(queries as never[]);
+  return { ...action, meta: { ...(action.meta as object), timestamp: RESTORED_TIMESTAMP } };
+}
+
+export function loadCache(owner: StorageOwner): AppThunk {
+  return async (dispatch, _getState, { cacheStorage }) => {
+    // An unreadable cache must not prevent the session from starting.
+    dispatch(restoreQueries(await cacheStorage.openCache(owner).catch(() => [])));
+  };
+}
+
+function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
+  return (_dispatch, _getState, { cacheStorage }) => {
+    const { endpointName = '', originalArgs: arg, data, error, fulfilledTimeStamp } = query;
+    const endpoint = storedEndpoints[endpointName];
+    if (!endpoint || data === undefined) return;
+    if (isUnavailable(error)) return cacheStorage.setQuery(cacheKey, null);
+
+    const isRestored = fulfilledTimeStamp === RESTORED_TIMESTAMP;
+    if (isRestored && data === cacheStorage.getQuery(cacheKey)?.value) return;
+    cacheStorage.setQuery(cacheKey, {
+      endpointName,
+      arg,
+      value: endpoint.trimData?.(data) ?? data,
+    });
+  };
+}
+
+/**
+ * Stores the queries that changed. An unused query that RTK Query has dropped is replaced by its
+ * stored copy, which so stays readable offline and keeps receiving edits and deletions.
+ */
+export function syncCache(previous: QueryStates, current: QueryStates): AppThunk<void> {
+  return (dispatch, _getState, { cacheStorage }) => {
+    for (const [cacheKey, query] of Object.entries(current)) {
+      if (query && query !== previous[cacheKey]) dispatch(storeQuery(cacheKey, query));
+    }
+    const droppedQueries = Object.keys(previous)
+      .filter((cacheKey) => !(cacheKey in current))
+      .flatMap((cacheKey) => cacheStorage.getQuery(cacheKey) ?? []);
+    if (droppedQueries.length > 0) dispatch(restoreQueries(droppedQueries));
+  };
+}

@@ -1,0 +1,33 @@
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+
+const STORED_PAGE_COUNT = 2;
+
+interface StoredEndpoint {
+  /** The budget for all entries of the endpoint. The least recently updated are evicted first. */
+  maxKilobytes: number;
+  /** Returns the part of the data to store. By default all of it is stored. */
+  trimData?(data: unknown): unknown;
+}
+
+type Pages = InfiniteData<unknown, unknown>;
+
+function trimPages({ pages, pageParams }: Pages): Pages {
+  return {
+    pages: pages.slice(0, STORED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, STORED_PAGE_COUNT),
+  };
+}
+
+/**
+ * The endpoints whose responses survive a restart. Android's storage fails above about 2 MB a key
+ * and 6 MB in all, so the budgets add up to at most 4 MB and leave the rest to drafts.
+ */
+export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
+  listForums: { maxKilobytes: 300, trimData: trimPages },
+  listOwnRequests: { maxKilobytes: 50 },
+  getForum: { maxKilobytes: 100 },
+  listPosts: { maxKilobytes: 1_000, trimData: trimPages },
+  getPost: { maxKilobytes: 400 },
+  listComments: { maxKilobytes: 400, trimData: trimPages },
+  getOwnAnswer: { maxKilobytes: 200 },
+};
