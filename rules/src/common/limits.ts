@@ -10,6 +10,7 @@ export const MAX_LENGTH = {
   eventLocation: 200,
   postBody: 5_000,
   commentBody: 2_000,
+  messageText: 5_000,
   answerText: 20_000,
   feedback: 5_000,
   fileName: 255,

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { MAX_LENGTH } from './limits';
 import { createMessage, createObjectSchema, createStringSchema, createTextSchema } from './schemas';
 
 export const DEFAULT_PAGE_SIZE = 20;
@@ -19,6 +20,11 @@ export const pageQueryFields = {
       message: createMessage('integerOutOfRange', { min: 1, max: MAX_PAGE_SIZE }),
     })
     .optional(),
+};
+
+export const searchQueryFields = {
+  ...pageQueryFields,
+  q: createTextSchema(0, MAX_LENGTH.searchQuery).optional(),
 };
 
 export const pageQuerySchema = createObjectSchema(pageQueryFields);

@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { MAX_LENGTH, MIN_LENGTH } from '../common/limits';
-import { pageQueryFields } from '../common/pagination';
+import { searchQueryFields } from '../common/pagination';
 import {
   clientIdSchema,
   createBooleanSchema,
@@ -65,11 +65,6 @@ export const joinForumSchema = createObjectSchema({
     ),
 });
 export type JoinForumInput = InferType<typeof joinForumSchema>;
-
-const searchQueryFields = {
-  ...pageQueryFields,
-  q: createTextSchema(0, MAX_LENGTH.searchQuery).optional(),
-};
 
 export const forumSearchQuerySchema = createObjectSchema(searchQueryFields);
 export type ForumSearchQuery = InferType<typeof forumSearchQuerySchema>;

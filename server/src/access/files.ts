@@ -2,6 +2,7 @@ import type { UserContext } from '../context';
 import type { AttachmentOwnerType, AttachmentRecord } from '../db/models/files';
 import { RequestError } from '../errors';
 import { canReadAnswerVersion } from './answers';
+import { canReadMessage } from './messages';
 import { canReadPost } from './posts';
 
 type CanReadOwner = (context: UserContext, ownerId: string) => Promise<boolean>;
@@ -9,6 +10,7 @@ type CanReadOwner = (context: UserContext, ownerId: string) => Promise<boolean>;
 const readChecksByOwnerType: Record<AttachmentOwnerType, CanReadOwner> = {
   post: canReadPost,
   answerVersion: canReadAnswerVersion,
+  message: canReadMessage,
 };
 
 async function canReadAttachment(

@@ -6,6 +6,7 @@ import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
+import { messageRoutes } from './messages';
 import { postRoutes } from './posts';
 
 export const allRoutes: Route[] = [
@@ -17,4 +18,5 @@ export const allRoutes: Route[] = [
   ...postRoutes,
   ...eventRoutes,
   ...assignmentRoutes,
+  ...messageRoutes,
 ];

@@ -4,6 +4,7 @@ import { commonErrors } from './common';
 import { eventErrors } from './events';
 import { fileErrors } from './files';
 import { forumErrors } from './forums';
+import { messageErrors } from './messages';
 import { postErrors } from './posts';
 
 export const englishErrors = {
@@ -13,5 +14,6 @@ export const englishErrors = {
   ...eventErrors,
   ...fileErrors,
   ...forumErrors,
+  ...messageErrors,
   ...postErrors,
 };

@@ -6,6 +6,7 @@ import { postsMigration } from './005-posts';
 import { assignmentsMigration } from './006-assignments';
 import { eventsMigration } from './007-events';
 import { surveysMigration } from './008-surveys';
+import { messagesMigration } from './009-messages';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -17,4 +18,5 @@ export const migrations: { name: string; sql: string }[] = [
   assignmentsMigration,
   eventsMigration,
   surveysMigration,
+  messagesMigration,
 ];
