@@ -5,6 +5,7 @@ import { getForum } from '../../server/src/queries/forums/forums';
 import { uploadGraphImage, uploadPdf } from './demoFiles';
 import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
+import { seedStudyGroup } from './seedEvents';
 
 export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
   const { mara, ...students } = users;
@@ -22,10 +23,11 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
   });
   await seedEndedAssignment(users, forumId);
   await createPost(users.noor.getContext(30), forumId, {
-    kind: 'info',
+    kind: 'media',
     body: 'Here is the Dijkstra example from today’s lecture, for anyone who missed it.',
     attachmentIds: [await uploadGraphImage(users.noor)],
   });
+  await seedStudyGroup(users, forumId);
   await seedOpenAssignment(users, forumId);
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@quadside/rules/common/durations';
 import type { Language } from '@quadside/rules/common/languages';
 import type { Locale } from 'date-fns';
 // Metro does not tree-shake, so each function is imported from its own module.
@@ -7,6 +8,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { TFunction } from 'i18next';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB };
@@ -24,8 +26,14 @@ export interface DateFormatters {
   formatExactTime(date: DateInput): string;
   /** "Wed 13 Jan, 17:00–19:00", with both days if they differ. */
   formatTimeRange(start: DateInput, end: DateInput): string;
-  /** "in 2 days" or "3 hours ago". */
+  /** "in 90 minutes", "in 47 hours", "in 2 days" or "3 hours ago". */
   formatRelativeTime(date: DateInput): string;
+}
+
+/** Hours start at two, because "1 hour" would also stand for 119 minutes. */
+function getShortDistanceUnit(distanceMs: number): 'second' | 'minute' | 'hour' {
+  if (distanceMs < MINUTE_MS) return 'second';
+  return distanceMs < 2 * HOUR_MS ? 'minute' : 'hour';
 }
 
 export function createDateFormatters(t: TFunction, language: Language, now: Date): DateFormatters {
@@ -66,13 +74,23 @@ export function createDateFormatters(t: TFunction, language: Language, now: Date
       : t('dates.multiDayRange', { start: startText, end: formatDayAndTime(end) });
   }
 
+  function formatRelativeTime(date: DateInput): string {
+    const distanceMs = Math.abs(new Date(date).getTime() - now.getTime());
+    const options = { addSuffix: true, locale };
+    // Days are calendar days, so that the count agrees with the date shown beside it.
+    if (distanceMs >= 2 * DAY_MS) {
+      return formatDistanceStrict(startOfDay(date), startOfDay(now), options);
+    }
+    // Rounding down never overstates the time left before a near deadline.
+    const unit = getShortDistanceUnit(distanceMs);
+    return formatDistanceStrict(date, now, { ...options, unit, roundingMethod: 'floor' });
+  }
+
   return {
     formatAge,
     formatDayAndTime,
     formatExactTime: (date) => formatWithDay(date, 'pp'),
     formatTimeRange,
-    // Rounding down never overstates the time left before a deadline.
-    formatRelativeTime: (date) =>
-      formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor', locale }),
+    formatRelativeTime,
   };
 }

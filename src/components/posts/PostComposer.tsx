@@ -55,6 +55,7 @@ export function PostComposer({
     initialValues: createComposerValues(chosenKind, editedPost),
     schema: newPostSchema,
     toRequest: buildPostRequest,
+    fieldNames: { attachmentIds: 'attachments' },
     draftKey: editedPost ? undefined : `compose:${forumId}`,
     async onSubmit(request, { clientId }): Promise<void> {
       if (editedPost) {
@@ -136,13 +137,13 @@ export function PostComposer({
             name="body"
             label={t(`kinds.${kind}.bodyLabel`)}
             multiline
-            autoFocus={!FieldsAboveBody}
+            autoFocus={kind === 'info'}
             readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}
         {FieldsBelowBody && <FieldsBelowBody form={form} editedPost={editedPost} />}
-        {isAuthor && <AttachmentEditor uploads={uploads} />}
+        {isAuthor && <AttachmentEditor uploads={uploads} error={form.getError('attachments')} />}
         {hasDraft && (
           <Button
             variant="dangerText"

@@ -58,7 +58,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
     [isModerator],
   );
 
-  const filteredKind = POST_KINDS.find((kind) => kind === filter);
+  const filteredKind = filter === 'files' ? 'media' : POST_KINDS.find((kind) => kind === filter);
   const canCreateMatch = canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
 
   function openComposer(): void {

@@ -18,7 +18,10 @@ test.each([
   ['formatDayAndTime', '2028-01-15T09:05:00', 'Sat 15 Jan 2028, 09:05'],
   ['formatExactTime', '2027-01-15T23:58:02', 'Fri 15 Jan, 23:58:02'],
   ['formatRelativeTime', '2027-01-15T23:59:00', 'in 2 days'],
-  ['formatRelativeTime', '2027-01-13T13:40:00', 'in 1 hour'],
+  ['formatRelativeTime', '2027-01-16T11:59:00', 'in 3 days'],
+  ['formatRelativeTime', '2027-01-15T11:59:00', 'in 47 hours'],
+  ['formatRelativeTime', '2027-01-13T13:40:00', 'in 100 minutes'],
+  ['formatRelativeTime', '2027-01-13T12:00:30', 'in 30 seconds'],
   ['formatRelativeTime', '2027-01-13T09:00:00', '3 hours ago'],
 ] as const)('%s shows %s as "%s"', (formatterName, timestamp, expected) => {
   expect(formatters[formatterName](timestamp)).toBe(expected);

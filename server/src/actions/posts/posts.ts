@@ -1,5 +1,9 @@
 import { canModerate } from '@quadside/rules/forums/permissions';
-import { getPostPreview, hasRequiredContent } from '@quadside/rules/posts/content';
+import {
+  getPostPreview,
+  hasRequiredAttachments,
+  hasRequiredContent,
+} from '@quadside/rules/posts/content';
 import { canCreatePost, canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { POST_KINDS, type Post } from '@quadside/rules/posts/types';
@@ -74,6 +78,9 @@ function assertValidChanges(record: PostRecord, changes: PostChanges): void {
   const hasAttachments = attachmentIds ? attachmentIds.length > 0 : record.hasAttachments;
   if (!hasRequiredContent(record.kind, body, hasAttachments)) {
     throw new InvalidInputError({ body: { code: 'postEmpty' } });
+  }
+  if (!hasRequiredAttachments(record.kind, hasAttachments)) {
+    throw new InvalidInputError({ attachmentIds: { code: 'mediaEmpty' } });
   }
 }
 
