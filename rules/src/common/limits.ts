@@ -7,6 +7,7 @@ export const MAX_LENGTH = {
   forumDescription: 500,
   courseCode: 20,
   title: 200,
+  surveyOption: 200,
   eventLocation: 200,
   postBody: 5_000,
   commentBody: 2_000,
@@ -18,6 +19,9 @@ export const MAX_LENGTH = {
 } as const;
 
 export const MIN_LENGTH = { password: 8, forumName: 3 } as const;
+
+export const MIN_SURVEY_OPTION_COUNT = 2;
+export const MAX_SURVEY_OPTION_COUNT = 10;
 
 export const MAX_ATTACHMENT_COUNT = 10;
 export const MAX_ATTACHMENT_MEGABYTES = 50;

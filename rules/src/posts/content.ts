@@ -12,7 +12,7 @@ export function hasRequiredAttachments(kind: PostKind, hasAttachments: boolean):
 }
 
 export function getPostTitle(post: Post): string | undefined {
-  return post.event?.title ?? post.assignment?.title;
+  return post.event?.title ?? post.survey?.question ?? post.assignment?.title;
 }
 
 /** Returns one line: the title, or else the start of the body, or else the first file name. */

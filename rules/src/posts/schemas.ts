@@ -11,6 +11,7 @@ import {
   createTextSchema,
 } from '../common/schemas';
 import { eventChangesSchema, newEventSchema } from '../events/schemas';
+import { newSurveySchema, surveyChangesSchema } from '../surveys/schemas';
 import { hasRequiredAttachments, hasRequiredContent } from './content';
 import { FEED_FILTERS, POST_KINDS, type PostKind } from './types';
 
@@ -39,6 +40,7 @@ export const newPostSchema = createObjectSchema({
   ),
   clientId: clientIdSchema,
   event: newEventSchema.optional().test(requireForKind('event')),
+  survey: newSurveySchema.optional().test(requireForKind('survey')),
   assignment: newAssignmentSchema.optional().test(requireForKind('assignment')),
 });
 export type NewPost = InferType<typeof newPostSchema>;
@@ -48,6 +50,7 @@ export const postChangesSchema = createObjectSchema({
   body: bodySchema,
   attachmentIds: attachmentIdsSchema,
   event: eventChangesSchema.optional(),
+  survey: surveyChangesSchema.optional(),
   assignment: assignmentChangesSchema.optional(),
 });
 export type PostChanges = InferType<typeof postChangesSchema>;

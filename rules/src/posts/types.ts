@@ -2,8 +2,9 @@ import type { UserSummary } from '../accounts/types';
 import type { Assignment } from '../assignments/types';
 import type { ForumEvent } from '../events/types';
 import type { Attachment } from '../files/types';
+import type { Survey } from '../surveys/types';
 
-const FILTERABLE_KINDS = ['info', 'event', 'assignment'] as const;
+const FILTERABLE_KINDS = ['info', 'event', 'survey', 'assignment'] as const;
 
 export const POST_KINDS = [...FILTERABLE_KINDS, 'media'] as const;
 export type PostKind = (typeof POST_KINDS)[number];
@@ -20,6 +21,7 @@ export interface Author extends UserSummary {
 /** The data particular to a post's kind, under the name of that kind. */
 export interface PostKindParts {
   event?: ForumEvent;
+  survey?: Survey;
   assignment?: Assignment;
 }
 

@@ -8,6 +8,7 @@ import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
 import { postRoutes } from './posts';
+import { surveyRoutes } from './surveys';
 
 export const allRoutes: Route[] = [
   ...healthRoutes,
@@ -17,6 +18,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...postRoutes,
   ...eventRoutes,
+  ...surveyRoutes,
   ...assignmentRoutes,
   ...messageRoutes,
 ];

@@ -1,10 +1,12 @@
 import type { PostKind } from '@quadside/rules/posts/types';
 import { assignmentKind } from '../assignments/assignmentKind';
 import { eventKind } from '../events/eventKind';
+import { surveyKind } from '../surveys/surveyKind';
 import type { PostKindDefinition } from './postKindDefinition';
 
 /** Lists the kinds that have more than text and attachments. */
 export const postKinds: Partial<Record<PostKind, PostKindDefinition>> = {
   event: eventKind,
+  survey: surveyKind,
   assignment: assignmentKind,
 };

@@ -14,16 +14,25 @@ interface ChoiceRowProps extends RowLabelProps {
   onPress: () => void;
 }
 
+export function ChoiceIndicator({
+  role,
+  checked,
+}: Pick<ChoiceRowProps, 'role' | 'checked'>): ReactElement {
+  const { checkedIcon, uncheckedIcon } = INDICATORS[role];
+  return (
+    <Icon
+      name={checked ? checkedIcon : uncheckedIcon}
+      size={22}
+      tone={checked ? 'accent' : 'muted'}
+    />
+  );
+}
+
 /** A radio or checkbox row. Put radio rows in a parent with the `radiogroup` role. */
 export function ChoiceRow(props: ChoiceRowProps): ReactElement {
-  const { checkedIcon, uncheckedIcon } = INDICATORS[props.role];
   return (
     <ControlRow {...props}>
-      <Icon
-        name={props.checked ? checkedIcon : uncheckedIcon}
-        size={22}
-        tone={props.checked ? 'accent' : 'muted'}
-      />
+      <ChoiceIndicator role={props.role} checked={props.checked} />
     </ControlRow>
   );
 }

@@ -6,6 +6,7 @@ import { fileErrors } from './files';
 import { forumErrors } from './forums';
 import { messageErrors } from './messages';
 import { postErrors } from './posts';
+import { surveyErrors } from './surveys';
 
 export const englishErrors = {
   ...commonErrors,
@@ -16,4 +17,5 @@ export const englishErrors = {
   ...forumErrors,
   ...messageErrors,
   ...postErrors,
+  ...surveyErrors,
 };

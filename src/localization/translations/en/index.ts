@@ -6,6 +6,7 @@ import events from './events.json';
 import files from './files.json';
 import forums from './forums.json';
 import posts from './posts.json';
+import surveys from './surveys.json';
 import ui from './ui.json';
 
 export const englishNamespaces = {
@@ -16,6 +17,7 @@ export const englishNamespaces = {
   posts,
   files,
   events,
+  surveys,
   assignments,
   errors: errorCatalogues.en,
 };
