@@ -2,6 +2,7 @@ import type { Context } from '../../server/src/context';
 import { createDemoUsers } from './demoUsers';
 import { seedAlgorithmsClass, seedDatabasesClass } from './seedClasses';
 import { seedDiscussionForums } from './seedForums';
+import { seedMessages } from './seedMessages';
 
 /** Fills an empty database through the server's own actions, in one transaction. */
 export async function seedDemoCampus(context: Context): Promise<void> {
@@ -11,5 +12,6 @@ export async function seedDemoCampus(context: Context): Promise<void> {
     await seedAlgorithmsClass(users);
     await seedDatabasesClass(users);
     await seedDiscussionForums(users);
+    await seedMessages(users);
   });
 }
