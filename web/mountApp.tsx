@@ -5,6 +5,7 @@ import { version } from '../package.json';
 import { App } from '../src/App';
 import type { AppServices } from '../src/services/appServices';
 import { createHttpClient } from '../src/services/httpClient';
+import { createSocketClient } from '../src/services/socketClient';
 import { enableKeyboardNavigation } from './keyboardNavigation';
 import { createBrowserServices } from './services/browserServices';
 
@@ -15,6 +16,7 @@ export function mountApp(extraServices: Pick<AppServices, 'SignInFooter'> = {}):
   const services: AppServices = {
     ...createBrowserServices(),
     httpClient: createHttpClient(),
+    socketClient: createSocketClient(),
     // The API is served from the same origin as this page.
     defaultServerUrl: location.origin,
     canChangeServer: false,

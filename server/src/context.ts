@@ -1,8 +1,10 @@
 import type { UserRole } from '@quadside/rules/accounts/types';
 import type { Language } from '@quadside/rules/common/languages';
 import type { Logger } from 'pino';
+import type { Server as SocketServer } from 'socket.io';
 import type { Database } from './db/database';
 import type { Clock } from './services/clock';
+import type { EventPublisher } from './services/eventPublisher';
 import type { FileStore } from './services/fileStore';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
@@ -15,6 +17,8 @@ export interface ServerServices {
   logger: Logger;
   mailer: Mailer;
   fileStore: FileStore;
+  socketServer: SocketServer;
+  events: EventPublisher;
 }
 
 /** The first argument of every action and query: one request, socket event or job. */

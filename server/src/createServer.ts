@@ -6,15 +6,17 @@ import type { ServerServices } from './context';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/createApp';
 import { startJobWorker } from './jobs/worker';
+import { attachSocketServer } from './realtime/attachSocketServer';
+import { allSocketEvents } from './realtime/socketEvents';
 import { allRoutes } from './routes';
 
 export interface RunningServer {
   port: number;
-  /** Stops the listener and the job worker, then closes the database pool. */
+  /** Stops the listener, the sockets and the job worker, then closes the database pool. */
   stop(): Promise<void>;
 }
 
-/** Migrates the database, starts the job worker, and serves the API and `webApp`. */
+/** Migrates the database, starts the job worker, and serves the API, Socket.IO and `webApp`. */
 export async function createServer(
   services: ServerServices,
   webApp: RequestHandler,
@@ -28,6 +30,7 @@ export async function createServer(
     { requestTimeout: 0 },
     createApp(services, allRoutes, webApp),
   );
+  attachSocketServer(services, httpServer, allSocketEvents);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
 
   return {
@@ -35,7 +38,9 @@ export async function createServer(
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();
+      await services.socketServer.close();
       await jobWorker.stop();
+      await services.events.flush();
       await db.sequelize.close();
     },
   };

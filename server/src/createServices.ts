@@ -1,18 +1,25 @@
+import { Server as SocketServer } from 'socket.io';
 import type { ServerServices } from './context';
 import { createDatabase } from './db/database';
 import { systemClock } from './services/clock';
 import { createDirectoryFileStore } from './services/directoryFileStore';
+import { createEventPublisher } from './services/eventPublisher';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
 import type { Settings } from './settings';
 
 export function createServices(settings: Settings): ServerServices {
+  const db = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const socketServer = new SocketServer({ serveClient: false });
   return {
     settings,
-    db: createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    db,
     clock: systemClock,
-    logger: createLogger(settings.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     fileStore: createDirectoryFileStore(settings.FILES_DIR),
+    socketServer,
+    events: createEventPublisher(socketServer, db.runAfterCommit, logger),
   };
 }

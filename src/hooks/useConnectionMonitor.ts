@@ -5,6 +5,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { checkConnection } from '../store/api/sendRequest';
 import { selectIsOffline } from '../store/connectionSlice';
 import type { AppStore } from '../store/createAppStore';
+import { subscribeToSelector } from '../store/subscribeToSelector';
 import { useAppStore } from './useAppStore';
 import { useIsOffline } from './useIsOffline';
 
@@ -13,11 +14,7 @@ const OFFLINE_POLL_INTERVAL_MS = 5_000;
 /** Drives RTK Query's `refetchOnReconnect` and `refetchOnFocus`. Returns an unsubscribe function. */
 function subscribeToRefetchEvents(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, actions) => {
-    let wasOffline = selectIsOffline(store.getState());
-    const unsubscribeFromStore = store.subscribe(() => {
-      const isOffline = selectIsOffline(store.getState());
-      if (isOffline === wasOffline) return;
-      wasOffline = isOffline;
+    const unsubscribeFromStore = subscribeToSelector(store, selectIsOffline, (isOffline) => {
       dispatch(isOffline ? actions.onOffline() : actions.onOnline());
     });
     const appStateSubscription = AppState.addEventListener('change', (status) => {

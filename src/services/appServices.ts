@@ -9,6 +9,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalFiles } from './localFiles';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
+import type { SocketClient } from './socketClient';
 import type { TokenVault } from './tokenVault';
 import type { CreateUuid } from './uuid';
 
@@ -35,6 +36,7 @@ export interface SignInFooterProps {
 /** Everything that an entry point hands to <App>. */
 export interface AppServices extends PlatformServices {
   httpClient: HttpClient;
+  socketClient: SocketClient;
   /** The server's URL without a trailing slash, or null if the user has to enter one. */
   defaultServerUrl: string | null;
   canChangeServer: boolean;

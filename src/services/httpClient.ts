@@ -7,7 +7,7 @@ import axios, {
 } from 'axios';
 import type { ApiError } from './apiError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** What a reverse proxy responds with when the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];

@@ -6,11 +6,16 @@ const CLOCK_TOLERANCE_MS = 2_000;
 export interface ConnectionState {
   /** True while the server is unreachable, whatever the state of the network. */
   isOffline: boolean;
+  isSocketConnected: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;
 }
 
-const initialState: ConnectionState = { isOffline: false, clockOffsetMs: 0 };
+const initialState: ConnectionState = {
+  isOffline: false,
+  isSocketConnected: false,
+  clockOffsetMs: 0,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -26,12 +31,17 @@ export const connectionSlice = createSlice({
     connectionLost: (state) => {
       state.isOffline = true;
     },
+    socketStatusChanged: (state, { payload }: PayloadAction<{ isConnected: boolean }>) => {
+      state.isSocketConnected = payload.isConnected;
+    },
   },
   selectors: {
     selectIsOffline: (state) => state.isOffline,
+    selectIsSocketConnected: (state) => state.isSocketConnected,
     selectClockOffsetMs: (state) => state.clockOffsetMs,
   },
 });
 
-export const { serverResponded, connectionLost } = connectionSlice.actions;
-export const { selectIsOffline, selectClockOffsetMs } = connectionSlice.selectors;
+export const { serverResponded, connectionLost, socketStatusChanged } = connectionSlice.actions;
+export const { selectIsOffline, selectIsSocketConnected, selectClockOffsetMs } =
+  connectionSlice.selectors;

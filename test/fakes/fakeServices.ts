@@ -3,6 +3,7 @@ import type { AppServices } from '../../src/services/appServices';
 import { createHttpClient } from '../../src/services/httpClient';
 import { FakeDateTimeInput, FakeImage } from './fakeComponents';
 import { createFakeDownloads, createFakeLocalFiles, createFakePickers } from './fakeFiles';
+import { createFakeSocketClient } from './fakeSocketClient';
 import { createMemoryStorage } from './fakeStorage';
 import { createScriptedServer } from './scriptedServer';
 
@@ -36,6 +37,7 @@ export function createFakeServices() {
   const localFiles = createFakeLocalFiles();
   const services = {
     httpClient: createHttpClient(server.adapter),
+    socketClient: createFakeSocketClient(),
     tokenVault: createMemoryTokenVault(),
     storage: createMemoryStorage(),
     connectivity: createFakeConnectivity(),

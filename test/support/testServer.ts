@@ -62,7 +62,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** A client with no token. */
     signedOut: createApiClient(url),
     selectRows,
-    recordStatements,
+    /** First lets earlier coalesced events finish, so that their statements are not recorded. */
+    async recordStatements(work: () => Promise<unknown>) {
+      await services.events.flush();
+      return recordStatements(work);
+    },
     createContext: () => createContext(services, 'en'),
     /** Runs a job handler immediately, at the adjustable clock's time. */
     runJob: (name: JobName, payload = {}) =>

@@ -6,6 +6,7 @@ import { AppearanceProvider } from '../../contexts/AppearanceContext';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useConnectionMonitor } from '../../hooks/useConnectionMonitor';
+import { useRealtimeConnection } from '../../hooks/useRealtimeConnection';
 import { createI18n } from '../../localization/createI18n';
 import type { AppServices } from '../../services/appServices';
 import { createAppStore, type AppStore } from '../../store/createAppStore';
@@ -20,6 +21,7 @@ interface AppProvidersProps {
 function StoreDependentProviders({ children }: { children: ReactNode }): ReactElement {
   const appearanceMode = useAppSelector(selectAppearanceMode);
   useConnectionMonitor();
+  useRealtimeConnection();
   return (
     <AppearanceProvider mode={appearanceMode}>
       <FeedbackProvider>{children}</FeedbackProvider>

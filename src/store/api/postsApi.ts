@@ -3,11 +3,13 @@ import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { FEED_FILTERS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
 import { baseApi } from './baseApi';
 import {
+  flattenPages,
   insertPagedItem,
   pagedQueryOptions,
   removePagedItem,
   replacePagedItem,
   type Cursor,
+  type PagedData,
 } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
@@ -56,18 +58,52 @@ function matchesFilter(post: Post, filter: FeedFilter): boolean {
     : filter === 'all' || filter === post.kind;
 }
 
-function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
-  const isSamePost = ({ id }: Post): boolean => id === post.id;
+function patchFeeds(
+  forumId: string,
+  update: (feed: PagedData<Post>, filter: FeedFilter) => void,
+): CacheThunk {
   return (dispatch) => {
     for (const filter of FEED_FILTERS) {
-      const feedKey = { forumId: post.forumId, filter };
-      const patch = postsApi.util.updateQueryData('listPosts', feedKey, (feed) => {
-        if (!matchesFilter(post, filter)) removePagedItem(feed, isSamePost);
-        else if (isNew) insertPagedItem(feed, post, 'start');
-        else replacePagedItem(feed, post);
-      });
+      const feedKey = { forumId, filter };
+      const patch = postsApi.util.updateQueryData('listPosts', feedKey, (feed) =>
+        update(feed, filter),
+      );
       dispatch(patchCachedList(patch, postsApi.util.getRunningQueryThunk('listPosts', feedKey)));
     }
+  };
+}
+
+function replaceFeedPost(feed: PagedData<Post>, filter: FeedFilter, post: Post): void {
+  if (matchesFilter(post, filter)) replacePagedItem(feed, post);
+  else removePagedItem(feed, ({ id }) => id === post.id);
+}
+
+function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
+  return patchFeeds(post.forumId, (feed, filter) => {
+    if (isNew && matchesFilter(post, filter)) insertPagedItem(feed, post, 'start');
+    else replaceFeedPost(feed, filter, post);
+  });
+}
+
+/** Applies the idempotent `update`, which mutates or replaces a post, to each cached copy. */
+export function patchPost(
+  { id: postId, forumId }: Pick<Post, 'id' | 'forumId'>,
+  update: (post: Post) => Post | void,
+): CacheThunk {
+  const { updateQueryData, getRunningQueryThunk } = postsApi.util;
+  return (dispatch) => {
+    dispatch(
+      patchCachedList(
+        updateQueryData('getPost', postId, update),
+        getRunningQueryThunk('getPost', postId),
+      ),
+    );
+    dispatch(
+      patchFeeds(forumId, (feed, filter) => {
+        const post = flattenPages(feed).find(({ id }) => id === postId);
+        if (post) replaceFeedPost(feed, filter, update(post) ?? post);
+      }),
+    );
   };
 }
 

@@ -1,7 +1,7 @@
 import type { SignInInput } from '@quadside/rules/accounts/schemas';
 import type { SessionCredentials } from '@quadside/rules/accounts/types';
 import { addDuration } from '@quadside/rules/common/durations';
-import { Op, Transaction } from 'sequelize';
+import { Op, Transaction, type WhereOptions } from 'sequelize';
 import { findUserByEmail } from '../../access/accounts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../access/sessions';
 import type { Context, UserContext } from '../../context';
@@ -45,15 +45,23 @@ export async function signIn(
   });
 }
 
-export async function signOut({ db, viewer }: UserContext): Promise<void> {
-  await db.models.Session.destroy({ where: { id: viewer.sessionId } });
+/** Deletes the matching sessions and closes their sockets. */
+async function revokeSessions({ db, events }: Context, where: WhereOptions): Promise<void> {
+  const sessions = await db.models.Session.findAll({ attributes: ['id'], where });
+  const sessionIds = sessions.map(({ id }) => id);
+  await db.models.Session.destroy({ where: { id: sessionIds } });
+  events.disconnectSessions(sessionIds);
 }
 
-export async function revokeUserSessions({ db }: Context, userId: string): Promise<void> {
-  await db.models.Session.destroy({ where: { userId } });
+export function signOut(context: UserContext): Promise<void> {
+  return revokeSessions(context, { id: context.viewer.sessionId });
 }
 
-export async function deleteExpiredSessions({ db, now }: Context): Promise<void> {
-  const cutoff = addDuration(now, -SESSION_IDLE_TIMEOUT_MS);
-  await db.models.Session.destroy({ where: { lastUsedAt: { [Op.lte]: cutoff } } });
+export function revokeUserSessions(context: Context, userId: string): Promise<void> {
+  return revokeSessions(context, { userId });
+}
+
+export function deleteExpiredSessions(context: Context): Promise<void> {
+  const cutoff = addDuration(context.now, -SESSION_IDLE_TIMEOUT_MS);
+  return revokeSessions(context, { lastUsedAt: { [Op.lte]: cutoff } });
 }

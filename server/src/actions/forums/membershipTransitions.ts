@@ -29,6 +29,7 @@ function adjustCounter(forum: ForumRecord, status: MembershipStatus, delta: numb
 }
 
 async function applyTransition(
+  { events }: Context,
   forum: ForumRecord,
   membership: MembershipRecord,
   changes: MembershipChanges,
@@ -37,40 +38,43 @@ async function applyTransition(
   adjustCounter(forum, changes.status, 1);
   await membership.set(changes).save();
   await forum.save();
+  if (changes.status === 'active') events.subscribeToForum(membership.userId, forum.id);
+  else events.unsubscribeFromForum(membership.userId, forum.id);
 }
 
 export function requestMembership(
-  { now }: Context,
+  context: Context,
   forum: ForumRecord,
   membership: MembershipRecord,
 ): Promise<void> {
-  return applyTransition(forum, membership, { status: 'pending', joinedAt: now });
+  return applyTransition(context, forum, membership, { status: 'pending', joinedAt: context.now });
 }
 
 export function activateMembership(
-  { now }: Context,
+  context: Context,
   forum: ForumRecord,
   membership: MembershipRecord,
   changes: Pick<MembershipChanges, 'role' | 'teaches' | 'isNewLecturer'> = {},
 ): Promise<void> {
-  return applyTransition(forum, membership, {
+  return applyTransition(context, forum, membership, {
     ...changes,
     status: 'active',
     needsApproval: false,
-    joinedAt: now,
+    joinedAt: context.now,
     // Posts from before joining are not unread.
     lastReadSequence: forum.lastPostSequence,
-    lastReadAt: now,
+    lastReadAt: context.now,
   });
 }
 
 /** Ends a membership or a request. An owner's goes through leaveForum instead. */
 export function endMembership(
+  context: Context,
   forum: ForumRecord,
   membership: MembershipRecord,
   changes: Pick<MembershipChanges, 'needsApproval'> = {},
 ): Promise<void> {
-  return applyTransition(forum, membership, {
+  return applyTransition(context, forum, membership, {
     ...changes,
     status: 'removed',
     role: 'member',
@@ -106,11 +110,14 @@ export async function leaveForum(
   membership: MembershipRecord,
   successorId?: string,
 ): Promise<void> {
-  if (membership.role !== 'owner') return endMembership(forum, membership);
-  if (isLastMember(forum, membership) && successorId === undefined) return forum.destroy();
+  if (membership.role !== 'owner') return endMembership(context, forum, membership);
+  if (isLastMember(forum, membership) && successorId === undefined) {
+    await endMembership(context, forum, membership);
+    return forum.destroy();
+  }
 
   const successor = await loadSuccessor(context, forum, successorId);
-  await endMembership(forum, membership);
+  await endMembership(context, forum, membership);
   await successor.update({ role: 'owner' });
   await forum.update({ ownerId: successor.userId });
 }

@@ -120,7 +120,7 @@ export function removeMember(
     assertExpectedStatus(target, query);
     if (target.status === 'removed') throw new RequestError(404, 'membershipEnded');
     const needsApproval = target.needsApproval || target.status === 'active';
-    await endMembership(forum, target, { needsApproval });
+    await endMembership(context, forum, target, { needsApproval });
   });
 }
 

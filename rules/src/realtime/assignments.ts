@@ -1,0 +1,14 @@
+import type { Answer } from '../assignments/types';
+
+export interface AssignmentEvents {
+  /** To the answer's student. */
+  'answer:graded': {
+    forumId: string;
+    postId: string;
+    title: string;
+    maxScore: number;
+    answer: Pick<Answer, 'id' | 'score'>;
+  };
+  /** To the graders, after one or more hand-ins or grades. */
+  'assignment:answers': { postId: string };
+}

@@ -1,0 +1,18 @@
+import type { ErrorBody } from '../errors/types';
+import type { AssignmentEvents } from './assignments';
+import type { ForumEvents } from './forums';
+import type { PostEvents } from './posts';
+
+/** The payload of each event that the server emits, by name. */
+export type ServerEvents = AssignmentEvents & ForumEvents & PostEvents;
+export type ServerEventName = keyof ServerEvents;
+
+/** The input and the acknowledged result of each event that a client emits, by name. */
+export type ClientEvents = Record<string, { input: unknown; result: object }>;
+export type ClientEventName = keyof ClientEvents;
+
+/** The `error` of an acknowledgement, and the `data` of a handshake error. */
+export interface SocketErrorBody extends ErrorBody {
+  /** The status that the equivalent HTTP request would have received. */
+  status: number;
+}

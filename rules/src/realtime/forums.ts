@@ -1,0 +1,22 @@
+import type { Forum, ForumSummary, MembershipStatus } from '../forums/types';
+
+export interface ForumEvents {
+  /** To the whole forum: the fields that are the same for every member. */
+  'forum:updated': ForumSummary & Pick<Forum, 'joinCode' | 'ownerId'>;
+  /** To the moderators, when the join requests or the new lecturers change. */
+  'forum:requests': {
+    forumId: string;
+    forumName: string;
+    /** Present only if the change is a new request. */
+    requesterName?: string;
+  };
+  /** To the reader, whose other devices still count those posts as unread. */
+  'forum:read': { forumId: string; lastReadSequence: number; unreadCount: number };
+  /** To the member. The two statuses are equal if only the member's rights changed. */
+  'membership:changed': {
+    forumId: string;
+    forumName: string;
+    status: MembershipStatus;
+    previousStatus: MembershipStatus;
+  };
+}

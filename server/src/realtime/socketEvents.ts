@@ -1,0 +1,3 @@
+import type { SocketEvent } from './defineSocketEvent';
+
+export const allSocketEvents: SocketEvent[] = [];

@@ -1,0 +1,68 @@
+import type { ServerEventName, ServerEvents } from '@quadside/rules/realtime/events';
+import type { Logger } from 'pino';
+import type { Server as SocketServer } from 'socket.io';
+import { createCoalescer, type CoalescedTask } from './coalescer';
+
+const COALESCING_INTERVAL_MS = 500;
+
+type EmitEvent<Target> = <Name extends ServerEventName>(
+  target: Target,
+  name: Name,
+  payload: ServerEvents[Name],
+) => void;
+
+/** Inside a transaction, each call takes effect only after the commit. */
+export interface EventPublisher {
+  emitToUsers: EmitEvent<string[]>;
+  emitToForum: EmitEvent<string>;
+  subscribeToForum(userId: string, forumId: string): void;
+  unsubscribeFromForum(userId: string, forumId: string): void;
+  disconnectSessions(sessionIds: string[]): void;
+  /** Runs only the latest `publish` of `key`, at most once per interval, outside any transaction. */
+  coalesce(key: string, publish: CoalescedTask): void;
+  /** Resolves once every coalesced callback has run. */
+  flush(): Promise<void>;
+}
+
+export function getRoomName(type: 'user' | 'session' | 'forum', id: string): string {
+  return `${type}:${id}`;
+}
+
+export function createEventPublisher(
+  socketServer: SocketServer,
+  runAfterCommit: (callback: () => void) => void,
+  logger: Logger,
+): EventPublisher {
+  const coalescer = createCoalescer(COALESCING_INTERVAL_MS, (error) =>
+    logger.error({ err: error }, 'Coalesced event failed'),
+  );
+
+  function applyToRooms(
+    type: Parameters<typeof getRoomName>[0],
+    ids: string[],
+    operation: (sockets: ReturnType<SocketServer['in']>) => void,
+  ): void {
+    // Socket.IO treats an empty list of rooms as every socket.
+    if (ids.length === 0) return;
+    runAfterCommit(() => operation(socketServer.in(ids.map((id) => getRoomName(type, id)))));
+  }
+
+  return {
+    emitToUsers: (userIds, name, payload) =>
+      applyToRooms('user', userIds, (sockets) => sockets.emit<string>(name, payload)),
+    emitToForum: (forumId, name, payload) =>
+      applyToRooms('forum', [forumId], (sockets) => sockets.emit<string>(name, payload)),
+    subscribeToForum: (userId, forumId) =>
+      applyToRooms('user', [userId], (sockets) =>
+        sockets.socketsJoin(getRoomName('forum', forumId)),
+      ),
+    unsubscribeFromForum: (userId, forumId) =>
+      applyToRooms('user', [userId], (sockets) =>
+        sockets.socketsLeave(getRoomName('forum', forumId)),
+      ),
+    disconnectSessions: (sessionIds) =>
+      applyToRooms('session', sessionIds, (sockets) => sockets.disconnectSockets(true)),
+    coalesce: (key, publish) => runAfterCommit(() => coalescer.schedule(key, publish)),
+    flush: coalescer.flush,
+  };
+}

@@ -1,0 +1,3 @@
+import type { RealtimeHandlers } from './types';
+
+export const allRealtimeHandlers: RealtimeHandlers[] = [];
