@@ -7,6 +7,7 @@ import type { HttpClient } from './httpClient';
 import type { Images } from './images';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalFiles } from './localFiles';
+import type { Notifier } from './notifier';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
 import type { SocketClient } from './socketClient';
@@ -24,6 +25,7 @@ export interface PlatformServices {
   downloads: Downloads;
   sharing: Sharing;
   images: Images;
+  notifier: Notifier;
   DateTimeInput: DateTimeInput;
   /** Absent on a phone. */
   browserTab?: BrowserTab;

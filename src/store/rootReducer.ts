@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { baseApi } from './api/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { notificationsSlice } from './notificationsSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -16,6 +17,7 @@ const reducers = {
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
   pendingLink: pendingLinkSlice.reducer,
+  notifications: notificationsSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   verification: verificationSlice.reducer,

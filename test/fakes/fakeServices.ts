@@ -5,6 +5,7 @@ import { FakeDateTimeInput, FakeImage } from './fakeComponents';
 import { createFakeDownloads, createFakeLocalFiles, createFakePickers } from './fakeFiles';
 import { createFakeSocketClient } from './fakeSocketClient';
 import { createMemoryStorage } from './fakeStorage';
+import { createRecordingNotifier } from './recordingNotifier';
 import { createScriptedServer } from './scriptedServer';
 
 function createMemoryTokenVault() {
@@ -47,6 +48,7 @@ export function createFakeServices() {
     downloads: createFakeDownloads(),
     sharing: { shareLink: jest.fn().mockResolvedValue('sheetOpened') },
     images: { Image: FakeImage, clearCache: jest.fn(async () => {}) },
+    notifier: createRecordingNotifier(),
     DateTimeInput: FakeDateTimeInput,
     defaultServerUrl: 'https://campus.example' as string | null,
     canChangeServer: true as boolean,

@@ -5,6 +5,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserDownloads } from './browserDownloads';
 import { BrowserImage } from './BrowserImage';
 import { browserLocalFiles } from './browserLocalFiles';
+import { createBrowserNotifier } from './browserNotifier';
 import { browserPickers } from './browserPickers';
 import { browserSharing } from './browserSharing';
 import { browserStorage } from './browserStorage';
@@ -23,6 +24,7 @@ export function createBrowserServices(): PlatformServices {
     downloads: browserDownloads,
     sharing: browserSharing,
     images: { Image: BrowserImage, clearCache: clearImageCache },
+    notifier: createBrowserNotifier(),
     DateTimeInput: BrowserDateTimeInput,
     browserTab,
   };

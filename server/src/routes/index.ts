@@ -7,6 +7,7 @@ import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
+import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
 import { surveyRoutes } from './surveys';
 
@@ -21,4 +22,5 @@ export const allRoutes: Route[] = [
   ...surveyRoutes,
   ...assignmentRoutes,
   ...messageRoutes,
+  ...notificationRoutes,
 ];

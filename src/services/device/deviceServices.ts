@@ -6,6 +6,7 @@ import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { deviceDownloads } from './deviceDownloads';
 import { deviceImages } from './deviceImages';
 import { deviceLocalFiles } from './deviceLocalFiles';
+import { createDeviceNotifier } from './deviceNotifier';
 import { deviceSharing } from './deviceSharing';
 import { keychainTokenVault } from './keychainTokenVault';
 import { pickFiles } from './pickFiles';
@@ -22,6 +23,7 @@ export function createDeviceServices(): PlatformServices {
     downloads: deviceDownloads,
     sharing: deviceSharing,
     images: deviceImages,
+    notifier: createDeviceNotifier(),
     DateTimeInput: DeviceDateTimeInput,
   };
 }

@@ -9,6 +9,7 @@ export const accountsMigration = {
       role text NOT NULL CHECK (role IN ('student', 'lecturer')),
       avatar_id uuid,
       language text NOT NULL DEFAULT 'en',
+      notification_toggles jsonb NOT NULL DEFAULT '{}',
       created_at timestamptz(3) NOT NULL,
       deletion_requested_at timestamptz(3)
     );

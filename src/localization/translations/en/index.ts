@@ -5,6 +5,7 @@ import common from './common.json';
 import events from './events.json';
 import files from './files.json';
 import forums from './forums.json';
+import notifications from './notifications.json';
 import posts from './posts.json';
 import surveys from './surveys.json';
 import ui from './ui.json';
@@ -19,5 +20,6 @@ export const englishNamespaces = {
   events,
   surveys,
   assignments,
+  notifications,
   errors: errorCatalogues.en,
 };

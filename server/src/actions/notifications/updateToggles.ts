@@ -1,0 +1,19 @@
+import type { NotificationToggles } from '@quadside/rules/notifications/types';
+import type { UserContext } from '../../context';
+import { defineStatement } from '../../db/statements';
+import { presentToggles, type TogglesRow } from '../../presenters/notifications';
+
+// Merging in SQL keeps both of two concurrent changes to different toggles.
+const mergeToggles = defineStatement<TogglesRow>(`
+  UPDATE users SET notification_toggles = notification_toggles || $2::jsonb
+  WHERE id = $1 AND deletion_requested_at IS NULL
+  RETURNING notification_toggles AS toggles
+`);
+
+export async function updateToggles(
+  { db, viewer }: UserContext,
+  changes: Partial<NotificationToggles>,
+): Promise<NotificationToggles> {
+  const [row] = await db.runStatement(mergeToggles, [viewer.id, changes]);
+  return presentToggles(row);
+}

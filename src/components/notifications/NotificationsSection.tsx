@@ -1,0 +1,82 @@
+import {
+  NOTIFICATION_CATEGORIES,
+  type NotificationCategory,
+} from '@quadside/rules/notifications/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/ServicesContext';
+import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import {
+  useGetNotificationTogglesQuery,
+  useUpdateNotificationTogglesMutation,
+} from '../../store/api/notificationsApi';
+import type { GlyphName } from '../ui/Icon';
+import { SettingsGroup } from '../ui/SettingsGroup';
+import { SettingsRow } from '../ui/SettingsRow';
+import { SwitchRow } from '../ui/SwitchRow';
+import { useNotificationPermission } from './useNotificationPermission';
+
+const CATEGORY_ICONS: Record<NotificationCategory, GlyphName> = {
+  messages: 'message-text-outline',
+  posts: 'text-box-outline',
+  comments: 'comment-outline',
+  grades: 'school-outline',
+  requests: 'account-plus-outline',
+  reminders: 'calendar-clock-outline',
+};
+
+export function NotificationsSection(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const { openSettings } = useServices().notifier;
+  const { status, denialMessage, requestPermission } = useNotificationPermission();
+  const { data: toggles, isError, refetch } = useGetNotificationTogglesQuery();
+  const [updateToggles] = useUpdateNotificationTogglesMutation();
+  const showError = useErrorSnackbar();
+  const isOffline = useIsOffline();
+
+  return (
+    <SettingsGroup title={t('title')} hint={t(openSettings ? 'hints.phone' : 'hints.browser')}>
+      {status === 'undetermined' && (
+        <SettingsRow
+          icon="bell-outline"
+          label={t('permission.turnOn')}
+          description={t('permission.notAsked')}
+          onPress={requestPermission}
+        />
+      )}
+      {(status === 'denied' || status === 'unsupported') && (
+        <SettingsRow
+          icon="bell-off-outline"
+          label={t('permission.off')}
+          description={status === 'denied' ? denialMessage : t('permission.unsupported')}
+          onPress={openSettings}
+        />
+      )}
+      {isError && !toggles ? (
+        <SettingsRow
+          icon="alert-circle-outline"
+          label={t('loadFailed')}
+          value={t('reload')}
+          onPress={refetch}
+        />
+      ) : (
+        NOTIFICATION_CATEGORIES.map((category) => (
+          <SwitchRow
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`categories.${category}`)}
+            description={category === 'reminders' ? t('reminderDescription') : undefined}
+            disabled={!toggles || isOffline}
+            value={toggles?.[category] ?? true}
+            onValueChange={(isOn) =>
+              updateToggles({ [category]: isOn })
+                .unwrap()
+                .catch(showError)
+            }
+          />
+        ))
+      )}
+    </SettingsGroup>
+  );
+}

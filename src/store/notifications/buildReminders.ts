@@ -1,0 +1,32 @@
+import { HOUR_MS } from '@quadside/rules/common/durations';
+import type { Language } from '@quadside/rules/common/languages';
+import type { UpcomingEvent } from '@quadside/rules/events/types';
+import type { i18n as I18n } from 'i18next';
+import type { Reminder } from '../../services/notifier';
+import { createDateFormatters } from '../../utils/dateFormatters';
+
+const REMINDER_LEAD_MS = HOUR_MS;
+
+/** `clockOffsetMs` is server time minus device time, so a wrong device clock shifts nothing. */
+export function buildReminders(
+  { t, language }: I18n,
+  events: UpcomingEvent[],
+  clockOffsetMs: number,
+): Reminder[] {
+  return events.map(({ postId, title, startsAt, location }) => {
+    const startTime = new Date(startsAt);
+    const time = createDateFormatters(t, language as Language, startTime).formatDayAndTime(
+      startTime,
+    );
+    return {
+      id: `reminder:${postId}`,
+      category: 'reminders',
+      title,
+      body: location
+        ? t('notifications:texts.reminderWithLocation', { time, location })
+        : t('notifications:texts.reminder', { time }),
+      path: `posts/${postId}`,
+      triggerAtMs: startTime.getTime() - REMINDER_LEAD_MS - clockOffsetMs,
+    };
+  });
+}
