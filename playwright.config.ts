@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
+    // It would download the whole app into every profile, and hide requests from page.route.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },

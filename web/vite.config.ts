@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import { subsetIconFont } from './build/subsetIconFont.ts';
 
 function resolvePath(relativePath: string): string {
@@ -18,12 +19,25 @@ const extensions = [
 // They also publish JSX in .js files, and import names that react-native-web does not export.
 const libraryOptions = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
 
+// The service worker lets the app open with no network. It caches no API response.
+const serviceWorkerOptions: Partial<VitePWAOptions> = {
+  manifest: false,
+  injectRegister: 'script-defer',
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,svg,ttf}', '**/*-latin-{wght,500}-*.woff2'],
+    maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,
+    // A new release applies from the next page load, even while other tabs stay open.
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
   base: '/app/',
   publicDir: resolvePath('public'),
   cacheDir: resolvePath('../.cache/vite'),
-  plugins: [react(), subsetIconFont(resolvePath('../src'))],
+  plugins: [react(), subsetIconFont(resolvePath('../src')), VitePWA(serviceWorkerOptions)],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),

@@ -1,19 +1,26 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/Snackbar';
-import { selectDraft, type Draft } from '../store/draftsSlice';
+import { draftReloaded, selectDraft, type Draft } from '../store/draftsSlice';
 import { discardDraft, saveDraft } from '../store/draftThunks';
+import { useActionListener } from './useActionListener';
 import { useAppStore } from './useAppStore';
 
 interface DraftHandle<Values> {
-  /** The draft as it was at mount. The hook does not subscribe to later changes. */
+  /** The draft as it was at mount. */
   restoredDraft: Draft<Values> | undefined;
   /** Persists the draft, or deletes it if `draft` is null. */
   storeDraft: (draft: Draft<Values> | null) => void;
 }
 
-/** `draftKey` must not change while the component is mounted. Without a key nothing is stored. */
-export function useDraft<Values>(draftKey: string | undefined): DraftHandle<Values> {
+/**
+ * `draftKey` must not change while the component is mounted. Without a key nothing is stored.
+ * `onReloaded` receives the draft after another browser tab has changed it, or null if it is gone.
+ */
+export function useDraft<Values>(
+  draftKey: string | undefined,
+  onReloaded?: (draft: Draft<Values> | null) => void,
+): DraftHandle<Values> {
   const { t } = useTranslation();
   const store = useAppStore();
   const showSnackbar = useSnackbar();
@@ -21,6 +28,10 @@ export function useDraft<Values>(draftKey: string | undefined): DraftHandle<Valu
   const [restoredDraft] = useState(() =>
     draftKey === undefined ? undefined : selectDraft(store.getState(), draftKey),
   );
+
+  useActionListener(draftReloaded, ({ payload }) => {
+    if (payload.draftKey === draftKey) onReloaded?.(payload.draft as Draft<Values> | null);
+  });
 
   const storeDraft = useCallback(
     (draft: Draft<Values> | null) => {

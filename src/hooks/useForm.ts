@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/Snackbar';
 import { useServices } from '../contexts/ServicesContext';
 import { toApiError, type ApiError } from '../services/apiError';
+import type { Draft } from '../store/draftsSlice';
 import { useDraft } from './useDraft';
 import { useErrorSnackbar } from './useErrorSnackbar';
 
@@ -51,7 +52,9 @@ export function useForm<Values extends FormikValues, Request>(
   const { createUuid } = useServices();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
-  const { restoredDraft, storeDraft } = useDraft<Values>(options.draftKey);
+  const { restoredDraft, storeDraft } = useDraft<Values>(options.draftKey, showReloadedDraft);
+  // Storing another tab's values again would overwrite what has been typed there since.
+  const [reloadedValues] = useState(() => new WeakSet<Values>());
   const [clientId, setClientId] = useState(() => restoredDraft?.clientId ?? createUuid());
   const [refusal, setRefusal] = useState<{ values: Values; messages: FieldMessages } | null>(null);
   // Formik's isSubmitting is state, so two presses before a render would both pass it.
@@ -66,8 +69,17 @@ export function useForm<Values extends FormikValues, Request>(
   const { values } = formik;
   const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
 
-  const syncDraft = useEffectEvent(() => storeDraft(isDirty ? { values, clientId } : null));
+  const syncDraft = useEffectEvent(() => {
+    if (!reloadedValues.has(values)) storeDraft(isDirty ? { values, clientId } : null);
+  });
   useEffect(() => syncDraft(), [values]);
+
+  function showReloadedDraft(draft: Draft<Values> | null): void {
+    const nextValues = { ...initialValues, ...draft?.values };
+    reloadedValues.add(nextValues);
+    formik.resetForm({ values: nextValues });
+    setClientId(draft?.clientId ?? createUuid());
+  }
 
   function getFieldName(requestPath: string): string {
     return fieldNames[requestPath] ?? requestPath;

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { uploadAttachment, type UploadError } from '../store/api/attachmentRequests';
 import type { LocalAttachment } from '../utils/draftAttachments';
 import { useAppDispatch } from './useAppStore';
+import { useIsOffline } from './useIsOffline';
 
 // Platforms queue requests beyond a few per host, and a queued upload would time out as idle.
 const MAX_CONCURRENT_UPLOADS = 2;
@@ -22,6 +23,7 @@ export function useUploadQueue(
   onUploaded: (attachment: LocalAttachment) => void,
 ): UploadQueue {
   const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
   const [states, setStates] = useState<Record<string, UploadState>>({});
   const [controllers] = useState(() => new Map<string, AbortController>());
 
@@ -57,6 +59,8 @@ export function useUploadQueue(
   useEffect(() => {
     const activeAttachments = pendingAttachments
       .filter(({ clientId }) => getUploadState(clientId).status !== 'failed')
+      // A file that is attached while offline waits for the connection. A retry starts at once.
+      .filter(({ clientId }) => !isOffline || clientId in states)
       // A retried upload must not displace one that is under way.
       .sort((a, b) => Number(controllers.has(b.clientId)) - Number(controllers.has(a.clientId)))
       .slice(0, MAX_CONCURRENT_UPLOADS);

@@ -5,7 +5,7 @@ import { usePalette } from '../contexts/AppearanceContext';
 import { useSessionExpiryNotice } from '../hooks/useSessionExpiryNotice';
 import type { Palette } from '../styles/palettes';
 import { AppStack } from './AppStack';
-import { linking } from './linking';
+import { useLinkingOptions } from './useLinkingOptions';
 
 function buildNavigationTheme(palette: Palette): Theme {
   return {
@@ -26,6 +26,7 @@ export function AppNavigation(): ReactElement {
   const { t } = useTranslation(['common', 'ui']);
   const palette = usePalette();
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
+  const linking = useLinkingOptions();
   useSessionExpiryNotice();
 
   function formatDocumentTitle(options: { title?: string } | undefined): string {

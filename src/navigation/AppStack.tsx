@@ -15,6 +15,7 @@ import { SideNavigation } from './SideNavigation';
 import { signedInScreens } from './signedInScreens';
 import { TabNavigator } from './TabNavigator';
 import type { AppStackParamList, ScreenDefinition } from './types';
+import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
 
@@ -47,11 +48,10 @@ function renderScreen({ name, component, path, options }: ScreenDefinition): Rea
 export function AppStack(): ReactElement {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasSidebar = useBreakpoint() === 'wide' && isSignedIn;
+  usePendingLink();
 
   return (
     <Stack.Navigator
-      // Opens a link that arrived while signed out as soon as the user has signed in.
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false }}
       layout={({ state, navigation, children }) => (
         <View style={styles.row}>

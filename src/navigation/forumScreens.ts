@@ -12,7 +12,7 @@ declare module './types' {
     Forum: { forumId: string; tab?: ForumTab };
     CreateForum: { type: ForumType };
     EditForum: { forumId: string };
-    JoinForum: undefined;
+    JoinForum: { joinCode?: string } | undefined;
     LeaveForum: { forumId: string };
   }
 }
@@ -21,6 +21,6 @@ export const forumScreens: ScreenDefinition[] = [
   { name: 'Forum', component: ForumScreen, path: 'forums/:forumId' },
   { name: 'CreateForum', component: CreateForumScreen, path: 'create/:type' },
   { name: 'EditForum', component: EditForumScreen, path: 'forums/:forumId/edit' },
-  { name: 'JoinForum', component: JoinForumScreen, path: 'join' },
+  { name: 'JoinForum', component: JoinForumScreen, path: 'join/:joinCode?' },
   { name: 'LeaveForum', component: LeaveForumScreen, path: 'forums/:forumId/leave' },
 ];

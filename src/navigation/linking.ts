@@ -30,3 +30,9 @@ export const linking: LinkingOptions<AppStackParamList> = {
     },
   },
 };
+
+/** True if `path` leads to a screen above the tabs. */
+export function requiresSignIn(path: string): boolean {
+  const routeName = linking.getStateFromPath?.(path, linking.config)?.routes.at(-1)?.name;
+  return signedInScreens.some(({ name }) => name === routeName);
+}

@@ -2,19 +2,21 @@ import type { Forum } from '@quadside/rules/forums/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LinkedText } from '../common/LinkedText';
 import { Dialog } from '../ui/Dialog';
 import { Menu } from '../ui/Menu';
-import { Text } from '../ui/Text';
 import { formatFacts } from './formatFacts';
 import { JoinCodeCard } from './JoinCodeCard';
+import { useShareInvitation } from './useShareInvitation';
 
 interface ForumMenuProps {
   forum: Forum;
 }
 
 export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
-  const { t } = useTranslation('forums');
+  const { t } = useTranslation(['forums', 'common']);
   const navigation = useAppNavigation();
+  const shareInvitation = useShareInvitation(forum);
   const [isAboutVisible, setIsAboutVisible] = useState(false);
 
   return (
@@ -27,6 +29,11 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
             icon: 'information-outline',
             label: t('menu.about'),
             onPress: () => setIsAboutVisible(true),
+          },
+          {
+            icon: 'share-variant-outline',
+            label: t('common:links.shareInvitation'),
+            onPress: shareInvitation,
           },
           {
             icon: 'logout',
@@ -46,7 +53,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
         )}
         onClose={() => setIsAboutVisible(false)}
       >
-        {forum.description !== '' && <Text selectable>{forum.description}</Text>}
+        {forum.description !== '' && <LinkedText selectable text={forum.description} />}
         <JoinCodeCard forum={forum} />
       </Dialog>
     </>

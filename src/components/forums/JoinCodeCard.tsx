@@ -1,15 +1,18 @@
 import type { Forum } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { useShareInvitation } from './useShareInvitation';
 
 interface JoinCodeCardProps {
   forum: Forum;
 }
 
 export function JoinCodeCard({ forum }: JoinCodeCardProps): ReactElement {
-  const { t } = useTranslation('forums');
+  const { t } = useTranslation(['forums', 'common']);
+  const shareInvitation = useShareInvitation(forum);
   return (
     <Card title={t('joinCode.label')}>
       <Text selectable variant="codeLarge">
@@ -18,6 +21,12 @@ export function JoinCodeCard({ forum }: JoinCodeCardProps): ReactElement {
       <Text variant="caption" tone="muted">
         {t(`joinCode.hint.${forum.visibility}`)}
       </Text>
+      <Button
+        variant="outline"
+        icon="share-variant-outline"
+        label={t('common:links.shareInvitation')}
+        onPress={shareInvitation}
+      />
     </Card>
   );
 }

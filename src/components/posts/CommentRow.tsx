@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useDeleteCommentMutation } from '../../store/api/commentsApi';
 import { radius, sizes, spacing } from '../../styles/scales';
-import { Text } from '../ui/Text';
+import { LinkedText } from '../common/LinkedText';
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
 
@@ -38,7 +38,7 @@ export const CommentRow = memo(function CommentRow({
   return (
     <View role="article" style={[styles.box, comment.id === editedCommentId && styles.editedBox]}>
       <Byline content={comment} isCompact menu={!editedCommentId && menu} />
-      <Text selectable>{comment.body}</Text>
+      <LinkedText selectable text={comment.body} />
     </View>
   );
 });

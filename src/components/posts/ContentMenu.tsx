@@ -13,6 +13,7 @@ interface ContentMenuProps {
   contentType: 'post' | 'comment';
   authorId: string;
   isModerator: boolean;
+  onShare?: () => void;
   onEdit: () => void;
   onDelete: () => Promise<unknown>;
 }
@@ -22,6 +23,7 @@ export function ContentMenu({
   contentType,
   authorId,
   isModerator,
+  onShare,
   onEdit,
   onDelete,
 }: ContentMenuProps): ReactElement {
@@ -41,6 +43,13 @@ export function ContentMenu({
   }
 
   const items: MenuItem[] = [];
+  if (onShare) {
+    items.push({
+      label: t('common:links.sharePost'),
+      icon: 'share-variant-outline',
+      onPress: onShare,
+    });
+  }
   if (canEditContent(viewer.id, authorId)) {
     items.push({ label: t(`${contentType}.edit`), icon: 'pencil-outline', onPress: onEdit });
   }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useShareLink } from '../../hooks/useShareLink';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useRemovePostMutation } from '../../store/api/postsApi';
 import { buildBottomBorder } from '../../styles/borders';
@@ -30,9 +31,10 @@ export function PostLayout({
   onPress,
   children,
 }: PostLayoutProps): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'common']);
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
+  const shareLink = useShareLink();
   const [removePost] = useRemovePostMutation();
 
   const menu = !post.deleted && (
@@ -40,6 +42,7 @@ export function PostLayout({
       contentType="post"
       authorId={post.author.id}
       isModerator={isModerator}
+      onShare={() => shareLink(t('common:links.postTitle'), `posts/${post.id}`)}
       onEdit={() => navigation.navigate('EditPost', { postId: post.id })}
       onDelete={() => removePost(post.id).unwrap()}
     />

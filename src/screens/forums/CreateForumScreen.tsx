@@ -8,18 +8,26 @@ import { useSnackbar } from '../../components/ui/Snackbar';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
-import { useCreateForumMutation } from '../../store/api/forumsApi';
+import { useCreateForumMutation, useUpdateForumMutation } from '../../store/api/forumsApi';
+
+const EDITABLE_FIELDS = ['name', 'courseCode', 'description', 'visibility'] as const;
 
 export function CreateForumScreen({ navigation, route }: ScreenProps<'CreateForum'>): ReactElement {
   const { t } = useTranslation('forums');
   const user = useCurrentUser();
   const showSnackbar = useSnackbar();
   const [createForum] = useCreateForumMutation();
+  const [updateForum] = useUpdateForumMutation();
   const type = route.params.type === 'class' ? 'class' : 'discussion';
   const title = t(`create.title.${type}`);
 
   async function saveForum(input: CreateForumInput): Promise<void> {
-    await createForum(input).unwrap();
+    const forum = await createForum(input).unwrap();
+    if (EDITABLE_FIELDS.some((field) => (input[field] ?? '') !== (forum[field] ?? ''))) {
+      // An earlier attempt was stored but its response was lost, and the form has changed since.
+      const { type, clientId, ...changes } = input;
+      await updateForum({ forumId: forum.id, ...changes }).unwrap();
+    }
     showSnackbar(t('create.done'));
   }
 

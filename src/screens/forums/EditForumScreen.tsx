@@ -2,6 +2,7 @@ import { canEditForum } from '@quadside/rules/forums/permissions';
 import type { CreateForumInput } from '@quadside/rules/forums/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideRestoredData } from '../../components/common/hideRestoredData';
 import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ForumForm } from '../../components/forums/ForumForm';
@@ -14,7 +15,7 @@ export function EditForumScreen({ route }: ScreenProps<'EditForum'>): ReactEleme
   const { t } = useTranslation(['forums', 'common']);
   const showSnackbar = useSnackbar();
   const { forumId } = route.params;
-  const query = useGetForumQuery(forumId, { refetchOnMountOrArgChange: false });
+  const query = hideRestoredData(useGetForumQuery(forumId, { refetchOnMountOrArgChange: false }));
   const [updateForum] = useUpdateForumMutation();
   const forum = getVisibleData(query);
   const parent: ScreenTarget = { name: 'Forum', params: { forumId, tab: 'settings' } };

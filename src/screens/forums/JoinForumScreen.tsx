@@ -13,12 +13,13 @@ import type { ScreenProps } from '../../navigation/types';
 import { useJoinForumMutation } from '../../store/api/membershipsApi';
 import { textVariants } from '../../styles/typography';
 
-export function JoinForumScreen({ navigation }: ScreenProps<'JoinForum'>): ReactElement {
-  const { t } = useTranslation('forums');
+export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>): ReactElement {
+  const { t } = useTranslation(['forums', 'common']);
   const isOffline = useIsOffline();
   const [joinForum, { data: membership }] = useJoinForumMutation();
+  const invitationCode = route.params?.joinCode;
   const form = useForm({
-    initialValues: { joinCode: '' },
+    initialValues: { joinCode: invitationCode ?? '' },
     schema: joinForumSchema,
     onSubmit: async (input) => {
       const { forumId, status } = await joinForum(input).unwrap();
@@ -48,9 +49,13 @@ export function JoinForumScreen({ navigation }: ScreenProps<'JoinForum'>): React
         form={form}
         name="joinCode"
         label={t('joinCode.label')}
-        hint={t('join.codeHint', { length: JOIN_CODE_LENGTH })}
+        hint={
+          invitationCode
+            ? t('common:links.invitationHint')
+            : t('join.codeHint', { length: JOIN_CODE_LENGTH })
+        }
         style={styles.code}
-        autoFocus
+        autoFocus={!invitationCode}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

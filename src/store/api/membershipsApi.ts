@@ -12,6 +12,7 @@ import type {
   OwnMembership,
 } from '@quadside/rules/forums/types';
 import type { HttpRequest } from '../../services/httpClient';
+import { forgetForum } from '../cache/cacheThunks';
 import { forumsApi, type ApiDispatch } from './forumsApi';
 import { pagedQueryOptions, patchPagedItem, removePagedItem, type Cursor } from './pagination';
 import { runOnSuccess } from './runOnSuccess';
@@ -82,6 +83,8 @@ const membershipsApi = forumsApi
       endOwnMembership: build.mutation<void, MemberKey & DeleteMemberQuery>({
         query: buildDeleteRequest,
         invalidatesTags: ['ForumList', 'OwnRequests'],
+        onQueryStarted: ({ forumId }, { dispatch, queryFulfilled }): Promise<void> =>
+          runOnSuccess(queryFulfilled, () => (dispatch as ApiDispatch)(forgetForum(forumId))),
       }),
       updateMember: build.mutation<Member, MemberKey & UpdateMemberInput>({
         query: ({ status, teaches, ...key }) => ({

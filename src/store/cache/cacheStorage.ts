@@ -30,6 +30,7 @@ export interface CacheStorage {
   /** Returns the queries of `owner`, and deletes those of other owners and app versions. */
   openCache(owner: StorageOwner): Promise<CachedQuery[]>;
   getQuery(cacheKey: string): CachedQuery | undefined;
+  listQueries(): [cacheKey: string, query: CachedQuery][];
   /** Null deletes the entry. Does nothing unless the cache is open. */
   setQuery(cacheKey: string, query: CachedQuery | null): void;
   /** Deletes every entry. */
@@ -109,6 +110,8 @@ export function createCacheStorage(storage: KeyValueStorage, appVersion: string)
       }),
 
     getQuery: (cacheKey) => entries.get(cacheKey)?.query,
+
+    listQueries: () => [...entries].map(([cacheKey, { query }]) => [cacheKey, query]),
 
     setQuery(cacheKey, query) {
       if (keyPrefix === null) return;

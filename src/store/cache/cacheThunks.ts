@@ -1,3 +1,4 @@
+import type { Post } from '@quadside/rules/posts/types';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { isUnavailable } from '../../services/apiError';
 import type { StorageOwner } from '../accountStorage';
@@ -55,5 +56,21 @@ export function syncCache(previous: QueryStates, current: QueryStates): AppThunk
       .filter((cacheKey) => !(cacheKey in current))
       .flatMap((cacheKey) => cacheStorage.getQuery(cacheKey) ?? []);
     if (droppedQueries.length > 0) dispatch(restoreQueries(droppedQueries));
+  };
+}
+
+/** Deletes the stored copies of a forum, of its feeds and of its posts, when a membership ends. */
+export function forgetForum(forumId: string): AppThunk<void> {
+  return (_dispatch, _getState, { cacheStorage }) => {
+    const queries = cacheStorage.listQueries();
+    const postIds = queries
+      .flatMap(([, { endpointName, value }]) => (endpointName === 'getPost' ? [value as Post] : []))
+      .filter((post) => post.forumId === forumId)
+      .map((post) => post.id);
+    for (const [cacheKey] of queries) {
+      // A cache key contains the query's argument.
+      const belongsToForum = [forumId, ...postIds].some((id) => cacheKey.includes(id));
+      if (belongsToForum) cacheStorage.setQuery(cacheKey, null);
+    }
   };
 }

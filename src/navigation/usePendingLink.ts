@@ -1,0 +1,32 @@
+import { getPathFromState, useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useActionListener } from '../hooks/useActionListener';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppSelector, useAppStore } from '../hooks/useAppStore';
+import { linkDeferred, pendingLinkCleared, selectPendingLink } from '../store/pendingLinkSlice';
+import { selectUser, sessionExpired } from '../store/sessionSlice';
+import { linking, requiresSignIn } from './linking';
+
+/** After a sign-in, opens the deferred link or the screen on which the last session expired. */
+export function usePendingLink(): void {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+  const openPath = useLinkTo();
+  const userId = useAppSelector((state) => selectUser(state)?.id);
+
+  useActionListener(sessionExpired, () => {
+    const state = navigation.getState();
+    const path = getPathFromState(state, linking.config);
+    const wasOpenedByLink = state.routes.at(-1)?.path !== undefined;
+    if (requiresSignIn(path)) {
+      store.dispatch(linkDeferred({ path, userId: wasOpenedByLink ? undefined : userId }));
+    }
+  });
+
+  useEffect(() => {
+    const link = selectPendingLink(store.getState());
+    if (userId === undefined || link === null) return;
+    store.dispatch(pendingLinkCleared());
+    if ((link.userId ?? userId) === userId && requiresSignIn(link.path)) openPath(link.path);
+  }, [openPath, store, userId]);
+}
