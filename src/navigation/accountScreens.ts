@@ -4,6 +4,7 @@ import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { createLazyScreen } from './createLazyScreen';
 import type { ScreenDefinition } from './types';
 
 declare module './types' {
@@ -14,6 +15,8 @@ declare module './types' {
     Code: undefined;
     ServerAddress: undefined;
     EditName: undefined;
+    ChangePassword: undefined;
+    DeleteAccount: undefined;
   }
 }
 
@@ -28,4 +31,18 @@ export const signedOutScreens: ScreenDefinition[] = [
 
 export const accountScreens: ScreenDefinition[] = [
   { name: 'EditName', component: EditNameScreen, path: 'profile/name' },
+  {
+    name: 'ChangePassword',
+    component: createLazyScreen(
+      async () => (await import('../screens/account/ChangePasswordScreen')).ChangePasswordScreen,
+    ),
+    path: 'profile/password',
+  },
+  {
+    name: 'DeleteAccount',
+    component: createLazyScreen(
+      async () => (await import('../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
+    ),
+    path: 'profile/delete',
+  },
 ];

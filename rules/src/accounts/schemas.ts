@@ -1,15 +1,21 @@
 import * as yup from 'yup';
 import { MAX_LENGTH, MIN_LENGTH } from '../common/limits';
 import {
+  createArraySchema,
   createEnumSchema,
   createMessage,
   createObjectSchema,
   createStringSchema,
   createTextSchema,
+  createUuidSchema,
   skipAbsent,
 } from '../common/schemas';
 import { CODE_LENGTH, isCompleteCode, normalizeCode } from './codes';
 import { USER_ROLES } from './types';
+
+export const DELETION_KEYWORD = 'DELETE';
+
+const MAX_SUCCESSOR_COUNT = 1_000;
 
 const htmlEmailSchema = yup.string().email();
 
@@ -71,5 +77,34 @@ export const resetPasswordSchema = createObjectSchema({
 });
 export type ResetPasswordInput = yup.InferType<typeof resetPasswordSchema>;
 
-export const updateAccountSchema = createObjectSchema({ name: nameSchema.optional() });
+export const changePasswordSchema = createObjectSchema({
+  currentPassword: createPasswordSchema(1),
+  password: newPasswordSchema,
+});
+export type ChangePasswordInput = yup.InferType<typeof changePasswordSchema>;
+
+export const updateAccountSchema = createObjectSchema({
+  name: nameSchema.optional(),
+  // The id of an uploaded picture, or null to remove the avatar.
+  avatarId: createUuidSchema().nullable().optional(),
+});
 export type UpdateAccountInput = yup.InferType<typeof updateAccountSchema>;
+
+export const deleteAccountSchema = createObjectSchema({
+  // An owned forum that is not listed passes to its earliest-joined member.
+  successors: createArraySchema(
+    createObjectSchema({ forumId: createUuidSchema(), userId: createUuidSchema() }),
+    MAX_SUCCESSOR_COUNT,
+    'tooManySuccessors',
+  ).optional(),
+});
+export type DeleteAccountInput = yup.InferType<typeof deleteAccountSchema>;
+
+/** Checked by the app only. */
+export const confirmDeletionSchema = createObjectSchema({
+  keyword: createStringSchema().test(
+    'keyword',
+    createMessage('deletionKeywordRequired', { keyword: DELETION_KEYWORD }),
+    (text) => text.trim() === DELETION_KEYWORD,
+  ),
+});

@@ -78,3 +78,11 @@ export interface LeavePreview {
   /** The answers that would be deleted with the forum; 0 unless isLastMember. */
   deletedAnswerCount: number;
 }
+
+export type ForumDeparture = Pick<ForumSummary, 'id' | 'type' | 'name'> & LeavePreview;
+
+/** What would happen if the viewer deleted their account now. */
+export interface DeletionPreview {
+  /** The forums that the viewer owns, or teaches alone. */
+  forums: ForumDeparture[];
+}

@@ -1,8 +1,8 @@
 import type { VerificationPurpose } from '@quadside/rules/accounts/types';
-import type { LOCK } from 'sequelize';
+import { Transaction, type LOCK } from 'sequelize';
 import type { Context, UserContext } from '../context';
 import type { UserRecord, VerificationRecord } from '../db/models/accounts';
-import { InvalidInputError } from '../errors';
+import { InvalidInputError, RequestError } from '../errors';
 import { hashToken } from '../services/tokens';
 
 export function findUserByEmail(
@@ -15,6 +15,24 @@ export function findUserByEmail(
 
 export function loadOwnUser({ db, viewer }: UserContext): Promise<UserRecord> {
   return db.models.User.findByPk(viewer.id, { rejectOnEmpty: true });
+}
+
+/**
+ * Throws a 401 if the account was deleted after the request was authenticated, and blocks its
+ * deletion until the commit. Take this lock before any forum's.
+ */
+export async function lockOwnUser({ db, viewer }: UserContext): Promise<UserRecord> {
+  const user = await db.models.User.findOne({
+    where: { id: viewer.id, deletionRequestedAt: null },
+    lock: Transaction.LOCK.NO_KEY_UPDATE,
+  });
+  if (!user) throw new RequestError(401, 'unauthenticated');
+  return user;
+}
+
+/** An avatar's random id is served only with its user's name, so it has the same audience. */
+export async function canReadAvatar({ db }: UserContext, userId: string): Promise<boolean> {
+  return (await db.models.User.count({ where: { id: userId, deletionRequestedAt: null } })) > 0;
 }
 
 /** Locks the verification that `ticket` identifies, which must have `purpose` if one is given. */

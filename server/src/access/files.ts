@@ -1,6 +1,7 @@
 import type { UserContext } from '../context';
 import type { AttachmentOwnerType, AttachmentRecord } from '../db/models/files';
 import { RequestError } from '../errors';
+import { canReadAvatar } from './accounts';
 import { canReadAnswerVersion } from './answers';
 import { canReadMessage } from './messages';
 import { canReadPost } from './posts';
@@ -8,6 +9,7 @@ import { canReadPost } from './posts';
 type CanReadOwner = (context: UserContext, ownerId: string) => Promise<boolean>;
 
 const readChecksByOwnerType: Record<AttachmentOwnerType, CanReadOwner> = {
+  avatar: canReadAvatar,
   post: canReadPost,
   answerVersion: canReadAnswerVersion,
   message: canReadMessage,

@@ -5,6 +5,8 @@ import { defineStatement } from './statements';
 export interface JobPayloads {
   deleteExpiredSessions: object;
   deleteExpiredVerifications: object;
+  eraseAccount: { userId: string };
+  enqueueIncompleteErasures: object;
   sendQueuedMail: { mailId: string; isUrgent: boolean };
   deleteAbandonedUploads: object;
   /** Also queued by a trigger on the attachments table. */

@@ -1,5 +1,6 @@
 import { deleteExpiredSessions } from '../actions/accounts/sessions';
 import { deleteExpiredVerifications } from '../actions/accounts/verifications';
+import { enqueueIncompleteErasures, eraseAccount } from '../actions/erasure/eraseAccount';
 import { sendQueuedMail } from '../actions/mail/mailQueue';
 import { deleteAbandonedUploads, deleteOrphanedContent } from '../actions/files/cleanup';
 import type { Context } from '../context';
@@ -11,6 +12,8 @@ export type JobHandler<Payload> = (context: Context, payload: Payload) => Promis
 export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } = {
   deleteExpiredSessions,
   deleteExpiredVerifications,
+  eraseAccount,
+  enqueueIncompleteErasures,
   sendQueuedMail,
   deleteAbandonedUploads,
   deleteOrphanedContent,
@@ -20,5 +23,6 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
 export const jobSchedules: Partial<Record<JobName, string>> = {
   deleteExpiredSessions: '17 3 * * *',
   deleteExpiredVerifications: '23 * * * *',
+  enqueueIncompleteErasures: '29 * * * *',
   deleteAbandonedUploads: '41 * * * *',
 };

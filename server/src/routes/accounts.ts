@@ -1,4 +1,6 @@
 import {
+  changePasswordSchema,
+  deleteAccountSchema,
   forgotPasswordSchema,
   resendCodeSchema,
   resetPasswordSchema,
@@ -8,13 +10,15 @@ import {
   verifyCodeSchema,
 } from '@quadside/rules/accounts/schemas';
 import { loadOwnUser } from '../access/accounts';
-import { resetPassword, startPasswordReset } from '../actions/accounts/passwords';
+import { deleteAccount } from '../actions/accounts/deleteAccount';
+import { changePassword, resetPassword, startPasswordReset } from '../actions/accounts/passwords';
 import { signIn, signOut } from '../actions/accounts/sessions';
 import { confirmSignUp, startSignUp } from '../actions/accounts/signUp';
 import { updateAccount } from '../actions/accounts/updateAccount';
 import { resendCode } from '../actions/accounts/verifications';
 import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute';
 import { presentOwnUser } from '../presenters/users';
+import { getDeletionPreview } from '../queries/forums/leavePreview';
 
 export const accountRoutes: Route[] = [
   definePublicRoute({
@@ -79,5 +83,25 @@ export const accountRoutes: Route[] = [
     summary: 'Edit the signed-in account',
     body: updateAccountSchema,
     handle: async (context, { body }) => presentOwnUser(await updateAccount(context, body)),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/password',
+    summary: 'Change the password, and sign out every other device',
+    body: changePasswordSchema,
+    handle: (context, { body }) => changePassword(context, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/deletion-preview',
+    summary: 'Get what deleting the account would do to its forums',
+    handle: getDeletionPreview,
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the signed-in account, hand over its forums and queue its erasure',
+    body: deleteAccountSchema,
+    handle: (context, { body }) => deleteAccount(context, body),
   }),
 ];

@@ -14,6 +14,16 @@ export function AccountDetailsSection(): ReactElement {
         label={t('profile.editName')}
         onPress={() => navigation.navigate('EditName')}
       />
+      <SettingsRow
+        icon="lock-outline"
+        label={t('changePassword.title')}
+        onPress={() => navigation.navigate('ChangePassword')}
+      />
+      <SettingsRow
+        icon="account-remove-outline"
+        label={t('deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </SettingsGroup>
   );
 }

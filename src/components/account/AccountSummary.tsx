@@ -3,18 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { spacing } from '../../styles/scales';
-import { Avatar } from '../ui/Avatar';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-
-const AVATAR_SIZE = 96;
+import { AvatarEditor } from './AvatarEditor';
 
 export function AccountSummary(): ReactElement {
   const { t } = useTranslation('accounts');
   const { name, email, role } = useCurrentUser();
   return (
     <View style={styles.summary}>
-      <Avatar name={name} size={AVATAR_SIZE} />
+      <AvatarEditor />
       <View style={styles.identity}>
         <Text variant="title" align="center">
           {name}

@@ -12,7 +12,7 @@ import { MemberList } from './MemberList';
 import { MemberRow } from './MemberRow';
 
 interface SuccessorFieldProps {
-  forum: Forum;
+  forum: Pick<Forum, 'id' | 'type'>;
   value: UserSummary;
   onChange: (successor: UserSummary) => void;
 }

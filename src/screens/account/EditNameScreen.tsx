@@ -9,15 +9,13 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
-import type { ScreenTarget } from '../../navigation/types';
 import { useUpdateAccountMutation } from '../../store/api/accountsApi';
-
-const PARENT_SCREEN: ScreenTarget = { name: 'Tabs', params: { screen: 'Account' } };
+import { ACCOUNT_TAB } from './accountTab';
 
 export function EditNameScreen(): ReactElement {
   const { t } = useTranslation(['accounts', 'common']);
   const { name } = useCurrentUser();
-  const goBack = useGoBack(PARENT_SCREEN);
+  const goBack = useGoBack(ACCOUNT_TAB);
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({
     initialValues: { name },
@@ -34,7 +32,7 @@ export function EditNameScreen(): ReactElement {
     <Screen
       variant="editor"
       title={t('profile.editName')}
-      parent={PARENT_SCREEN}
+      parent={ACCOUNT_TAB}
       scrollable
       actions={
         <Button

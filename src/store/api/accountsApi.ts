@@ -1,4 +1,6 @@
 import type {
+  ChangePasswordInput,
+  DeleteAccountInput,
   ForgotPasswordInput,
   ResetPasswordInput,
   SignInInput,
@@ -7,6 +9,7 @@ import type {
   VerifyCodeInput,
 } from '@quadside/rules/accounts/schemas';
 import type { SessionCredentials, User, VerificationTicket } from '@quadside/rules/accounts/types';
+import type { DeletionPreview } from '@quadside/rules/forums/types';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { userUpdated } from '../sessionSlice';
 import { baseApi } from './baseApi';
@@ -53,6 +56,17 @@ const accountsApi = baseApi.injectEndpoints({
       query: (data) => ({ url: '/me', method: 'PATCH', data }),
       onQueryStarted: updateSessionUser,
     }),
+    changePassword: build.mutation<unknown, ChangePasswordInput>({
+      query: (data) => ({ url: '/me/password', method: 'PUT', data }),
+    }),
+    getDeletionPreview: build.query<DeletionPreview, void>({
+      query: () => ({ url: '/me/deletion-preview' }),
+      // An irreversible decision must not rest on a cached copy.
+      keepUnusedDataFor: 0,
+    }),
+    deleteAccount: build.mutation<unknown, DeleteAccountInput>({
+      query: (data) => ({ url: '/me', method: 'DELETE', data }),
+    }),
   }),
 });
 
@@ -65,4 +79,7 @@ export const {
   useResetPasswordMutation,
   useGetAccountQuery,
   useUpdateAccountMutation,
+  useChangePasswordMutation,
+  useGetDeletionPreviewQuery,
+  useDeleteAccountMutation,
 } = accountsApi;

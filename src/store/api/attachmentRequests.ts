@@ -17,9 +17,9 @@ type UploadResult = { data: Attachment; error?: undefined } | { error: UploadErr
 
 interface UploadOptions {
   clientId: string;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** `progress` is from 0 to 1. */
-  onProgress: (progress: number) => void;
+  onProgress?: (progress: number) => void;
 }
 
 function sendFormData(
@@ -27,10 +27,10 @@ function sendFormData(
   { signal, onProgress }: UploadOptions,
 ): AppThunk<Promise<UploadResult>> {
   return async (dispatch) => {
-    if (signal.aborted) return { error: { kind: 'cancelled' } };
+    if (signal?.aborted) return { error: { kind: 'cancelled' } };
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
-    signal.addEventListener('abort', abortRequest);
+    signal?.addEventListener('abort', abortRequest);
     let idleTimer = setTimeout(abortRequest, TRANSFER_IDLE_TIMEOUT_MS);
 
     const result = await dispatch(
@@ -45,12 +45,12 @@ function sendFormData(
           const timeoutMs = progress < 1 ? TRANSFER_IDLE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS;
           clearTimeout(idleTimer);
           idleTimer = setTimeout(abortRequest, timeoutMs);
-          onProgress(progress);
+          onProgress?.(progress);
         },
       }),
     );
     clearTimeout(idleTimer);
-    const hasTimedOut = controller.signal.aborted && !signal.aborted;
+    const hasTimedOut = controller.signal.aborted && !signal?.aborted;
     return hasTimedOut ? { error: { kind: 'timeout' } } : result;
   };
 }

@@ -13,5 +13,5 @@ export const forumErrors = {
   requestAlreadyApproved: 'This request has already been approved',
   teacherRequiresLecturer: 'Only a lecturer can be a co-lecturer',
   lastMemberRemaining: 'Everyone else has just left, so leaving now would delete it all',
-  successorUnavailable: 'That person is no longer a member. Choose another owner',
+  successorUnavailable: 'That person is no longer in {{forumName}}. Choose another owner',
 };

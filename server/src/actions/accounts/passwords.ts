@@ -1,11 +1,12 @@
-import type { ResetPasswordInput } from '@quadside/rules/accounts/schemas';
+import type { ChangePasswordInput, ResetPasswordInput } from '@quadside/rules/accounts/schemas';
 import type { SessionCredentials, VerificationTicket } from '@quadside/rules/accounts/types';
 import { Transaction } from 'sequelize';
-import { findUserByEmail } from '../../access/accounts';
-import type { Context } from '../../context';
+import { findUserByEmail, loadOwnUser, lockOwnUser } from '../../access/accounts';
+import type { Context, UserContext } from '../../context';
 import type { UserRecord } from '../../db/models/accounts';
 import { defineStatement } from '../../db/statements';
-import { hashPassword } from '../../services/passwords';
+import { InvalidInputError } from '../../errors';
+import { hashPassword, verifyPassword } from '../../services/passwords';
 import { issueCredentials, revokeUserSessions } from './sessions';
 import { createCodeError, redeemCode, startVerification } from './verifications';
 
@@ -15,14 +16,15 @@ const revokeCodesStatement = defineStatement(`
   UPDATE verifications SET code_hash = NULL
   WHERE id IN (SELECT id FROM verifications WHERE email = $1 FOR UPDATE SKIP LOCKED)`);
 
-/** Revokes every session and mailed code that was issued under the previous password. */
+/** Revokes the mailed codes and the sessions, except `keptSessionId`, of the previous password. */
 async function replacePassword(
   context: Context,
   user: UserRecord,
   password: string,
+  keptSessionId?: string,
 ): Promise<void> {
   await user.update({ passwordHash: await hashPassword(password) });
-  await revokeUserSessions(context, user.id);
+  await revokeUserSessions(context, user.id, keptSessionId);
   await context.db.runStatement(revokeCodesStatement, [user.email]);
 }
 
@@ -39,5 +41,24 @@ export function resetPassword(
     if (!user) throw createCodeError('expiredCode');
     await replacePassword(context, user, input.password);
     return issueCredentials(context, user);
+  });
+}
+
+function createIncorrectPasswordError(): InvalidInputError {
+  return new InvalidInputError({ currentPassword: { code: 'incorrectPassword' } });
+}
+
+export async function changePassword(
+  context: UserContext,
+  { currentPassword, password }: ChangePasswordInput,
+): Promise<void> {
+  // Verified outside the transaction, so that guesses hold neither a lock nor a connection.
+  const { passwordHash } = await loadOwnUser(context);
+  if (!(await verifyPassword(currentPassword, passwordHash))) throw createIncorrectPasswordError();
+
+  await context.db.runTransaction(async () => {
+    const user = await lockOwnUser(context);
+    if (user.passwordHash !== passwordHash) throw createIncorrectPasswordError();
+    await replacePassword(context, user, password, context.viewer.sessionId);
   });
 }

@@ -57,8 +57,15 @@ export function signOut(context: UserContext): Promise<void> {
   return revokeSessions(context, { id: context.viewer.sessionId });
 }
 
-export function revokeUserSessions(context: Context, userId: string): Promise<void> {
-  return revokeSessions(context, { userId });
+export function revokeUserSessions(
+  context: Context,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  return revokeSessions(context, {
+    userId,
+    ...(keptSessionId && { id: { [Op.ne]: keptSessionId } }),
+  });
 }
 
 export function deleteExpiredSessions(context: Context): Promise<void> {

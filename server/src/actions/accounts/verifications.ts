@@ -57,7 +57,7 @@ async function issueCode(
   const content = isEligible
     ? presentCodeMail(context, purpose, code)
     : presentNoticeMail(context, purpose);
-  await enqueueMail(context, { ...content, to: email, userId: user?.id, isUrgent: true });
+  await enqueueMail(context, { ...content, to: email, isUrgent: true });
 }
 
 export async function startVerification(

@@ -1,10 +1,9 @@
 import { canCreateForum, canEditForum, canMakePublic } from '@quadside/rules/forums/permissions';
 import type { CreateForumInput, UpdateForumInput } from '@quadside/rules/forums/schemas';
 import type { ForumType } from '@quadside/rules/forums/types';
-import { Transaction } from 'sequelize';
+import { lockOwnUser } from '../../access/accounts';
 import { lockForumAsMember } from '../../access/forums';
 import type { UserContext } from '../../context';
-import type { ForumRecord } from '../../db/models/forums';
 import { InvalidInputError, RequestError } from '../../errors';
 import { generateUnusedJoinCode } from './joinCodes';
 import { activateMembership, findOrBuildMembership } from './membershipTransitions';
@@ -16,15 +15,6 @@ function parseCourseCode(type: ForumType, courseCode: string | null): string | n
   return courseCode || null;
 }
 
-async function findForumByClientId(
-  { db, viewer }: UserContext,
-  clientId: string,
-): Promise<ForumRecord | null> {
-  // The lock makes a concurrent retry wait for the first attempt and then find its forum.
-  await db.models.User.findByPk(viewer.id, { lock: Transaction.LOCK.NO_KEY_UPDATE });
-  return db.models.Forum.findOne({ where: { creatorId: viewer.id, clientId } });
-}
-
 /** Returns the id of the new forum, or of the one already created with `input.clientId`. */
 export async function createForum(context: UserContext, input: CreateForumInput): Promise<string> {
   const { db, viewer, now } = context;
@@ -33,7 +23,10 @@ export async function createForum(context: UserContext, input: CreateForumInput)
   const courseCode = parseCourseCode(type, input.courseCode ?? null);
 
   return db.runTransaction(async () => {
-    const existingForum = clientId && (await findForumByClientId(context, clientId));
+    // The lock also makes a concurrent retry wait for the first attempt and then find its forum.
+    await lockOwnUser(context);
+    const existingForum =
+      clientId && (await db.models.Forum.findOne({ where: { creatorId: viewer.id, clientId } }));
     if (existingForum) return existingForum.id;
 
     const forum = await db.models.Forum.create({

@@ -96,7 +96,10 @@ async function loadSuccessor(
   const successor = await context.db.models.Membership.findOne({
     where: { forumId: forum.id, userId, status: 'active', role: 'member' },
   });
-  if (!successor) throw new InvalidInputError({ successorId: { code: 'successorUnavailable' } });
+  if (!successor) {
+    const values = { forumName: forum.name };
+    throw new InvalidInputError({ successorId: { code: 'successorUnavailable', values } });
+  }
   return successor;
 }
 

@@ -11,6 +11,7 @@ import type {
   UpdateMemberInput,
 } from '@quadside/rules/forums/schemas';
 import type { CurrentStatus, MembershipRights, OwnMembership } from '@quadside/rules/forums/types';
+import { lockOwnUser } from '../../access/accounts';
 import { lockForum, lockForumAsMember } from '../../access/forums';
 import type { UserContext } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
@@ -46,6 +47,7 @@ export function joinForum(
   { joinCode, forumId }: JoinForumInput,
 ): Promise<OwnMembership> {
   return context.db.runTransaction(async () => {
+    await lockOwnUser(context);
     const forum = await lockForum(context, joinCode ? { joinCode } : { id: forumId });
     if (!forum && joinCode) {
       const code = 'joinCodeUnknown';

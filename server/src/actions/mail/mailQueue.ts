@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
 import { decryptText, deriveKey, encryptText } from '../../services/encryption';
 import { isPermanentRefusal, type Mail } from '../../services/mailer';
+import { hashToken } from '../../services/tokens';
 
 // The queue's own exponential backoff would hold mail for hours after a long outage has ended.
 const RETRY_DELAY_MS = 20 * SECOND_MS;
@@ -12,8 +13,6 @@ const URGENT_PRIORITY = -10;
 const BULK_PRIORITY = 10;
 
 interface MailRequest extends Mail {
-  /** The recipient's account, if there is one. */
-  userId?: string;
   /** Set when the recipient is waiting for the mail. */
   isUrgent?: boolean;
 }
@@ -32,12 +31,16 @@ function scheduleDelivery({ db }: Context, job: MailJob, delayMs: number): Promi
 /** Queues a mail in the caller's transaction. It is stored encrypted because it may hold a code. */
 export function enqueueMail(
   context: Context,
-  { userId, isUrgent = false, ...mail }: MailRequest,
+  { isUrgent = false, ...mail }: MailRequest,
 ): Promise<void> {
   const { db, now } = context;
   const encryptedContent = encryptText(getMailKey(context), JSON.stringify(mail));
   return db.runTransaction(async () => {
-    const { id } = await db.models.QueuedMail.create({ userId, encryptedContent, createdAt: now });
+    const { id } = await db.models.QueuedMail.create({
+      recipientHash: hashToken(mail.to),
+      encryptedContent,
+      createdAt: now,
+    });
     await scheduleDelivery(context, { mailId: id, isUrgent }, 0);
   });
 }

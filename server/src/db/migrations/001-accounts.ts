@@ -11,9 +11,12 @@ export const accountsMigration = {
       language text NOT NULL DEFAULT 'en',
       notification_toggles jsonb NOT NULL DEFAULT '{}',
       created_at timestamptz(3) NOT NULL,
-      deletion_requested_at timestamptz(3)
+      deletion_requested_at timestamptz(3),
+      erased_at timestamptz(3)
     );
     CREATE UNIQUE INDEX ON users (email) WHERE deletion_requested_at IS NULL;
+    CREATE INDEX ON users (deletion_requested_at)
+      WHERE deletion_requested_at IS NOT NULL AND erased_at IS NULL;
 
     CREATE TABLE sessions (
       id uuid PRIMARY KEY,

@@ -3,10 +3,10 @@ export const mailMigration = {
   sql: `
     CREATE TABLE queued_mails (
       id uuid PRIMARY KEY,
-      user_id uuid REFERENCES users ON DELETE CASCADE,
+      recipient_hash text NOT NULL,
       encrypted_content bytea NOT NULL,
       created_at timestamptz(3) NOT NULL
     );
-    CREATE INDEX ON queued_mails (user_id);
+    CREATE INDEX ON queued_mails (recipient_hash);
   `,
 };

@@ -13,6 +13,8 @@ export interface UserRecord extends RecordOf<UserRecord> {
   language: Language;
   createdAt: Date;
   deletionRequestedAt: Date | null;
+  /** When the final run of the erasure job completed. */
+  erasedAt: Date | null;
 }
 
 interface SessionRecord extends RecordOf<SessionRecord> {
@@ -54,6 +56,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       language: DataTypes.TEXT,
       createdAt: DataTypes.DATE,
       deletionRequestedAt: DataTypes.DATE,
+      erasedAt: DataTypes.DATE,
     }),
     Session: sequelize.define<SessionRecord>('session', {
       id: createIdColumn(),

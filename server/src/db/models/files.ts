@@ -2,7 +2,7 @@ import type { Attachment } from '@quadside/rules/files/types';
 import { DataTypes, type CreationOptional, type ModelStatic, type Sequelize } from 'sequelize';
 import { createIdColumn, type RecordOf } from './columns';
 
-export type AttachmentOwnerType = 'post' | 'answerVersion' | 'message';
+export type AttachmentOwnerType = 'avatar' | 'post' | 'answerVersion' | 'message';
 
 export interface AttachmentRecord extends RecordOf<AttachmentRecord> {
   /** Also the content's key in the file store. */

@@ -3,7 +3,8 @@ import { createIdColumn, type RecordOf } from './columns';
 
 interface QueuedMailRecord extends RecordOf<QueuedMailRecord> {
   id: CreationOptional<string>;
-  userId: string | null;
+  /** Lets erasure find mail by address, including mail from before the account existed. */
+  recipientHash: string;
   /** The recipient, subject and text as JSON. */
   encryptedContent: Buffer;
   createdAt: Date;
@@ -19,7 +20,7 @@ export function defineMailModels(sequelize: Sequelize): MailModels {
       'queuedMail',
       {
         id: createIdColumn(),
-        userId: DataTypes.UUID,
+        recipientHash: DataTypes.TEXT,
         encryptedContent: DataTypes.BLOB,
         createdAt: DataTypes.DATE,
       },

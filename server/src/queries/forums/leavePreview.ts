@@ -1,4 +1,4 @@
-import type { LeavePreview } from '@quadside/rules/forums/types';
+import type { DeletionPreview, ForumDeparture, LeavePreview } from '@quadside/rules/forums/types';
 import { loadActiveMembership } from '../../access/forums';
 import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
@@ -48,4 +48,22 @@ export async function getLeavePreview(
     isLastTeacher: teaches && teacherCount === 1,
     deletedAnswerCount: isLastMember ? await countForumAnswers(context, forumId) : 0,
   };
+}
+
+const selectManagedForumsStatement = defineStatement<Omit<ForumDeparture, keyof LeavePreview>>(`
+  SELECT forums.id, forums.type, forums.name
+  FROM memberships JOIN forums ON forums.id = memberships.forum_id
+  WHERE memberships.user_id = $1 AND (memberships.role = 'owner' OR memberships.teaches)
+  ORDER BY forums.search_text, forums.id`);
+
+export async function getDeletionPreview(context: UserContext): Promise<DeletionPreview> {
+  const { db, viewer } = context;
+  const forums: ForumDeparture[] = [];
+  for (const forum of await db.runStatement(selectManagedForumsStatement, [viewer.id])) {
+    const preview = await getLeavePreview(context, forum.id);
+    if (preview.successor || preview.isLastMember || preview.isLastTeacher) {
+      forums.push({ ...forum, ...preview });
+    }
+  }
+  return { forums };
 }

@@ -1,0 +1,3 @@
+import type { ScreenTarget } from '../../navigation/types';
+
+export const ACCOUNT_TAB: ScreenTarget = { name: 'Tabs', params: { screen: 'Account' } };
