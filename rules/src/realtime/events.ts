@@ -1,14 +1,15 @@
 import type { ErrorBody } from '../errors/types';
 import type { AssignmentEvents } from './assignments';
 import type { ForumEvents } from './forums';
+import type { MessageClientEvents, MessageEvents } from './messages';
 import type { PostEvents } from './posts';
 
 /** The payload of each event that the server emits, by name. */
-export type ServerEvents = AssignmentEvents & ForumEvents & PostEvents;
+export type ServerEvents = AssignmentEvents & ForumEvents & MessageEvents & PostEvents;
 export type ServerEventName = keyof ServerEvents;
 
 /** The input and the acknowledged result of each event that a client emits, by name. */
-export type ClientEvents = Record<string, { input: unknown; result: object }>;
+export type ClientEvents = MessageClientEvents;
 export type ClientEventName = keyof ClientEvents;
 
 /** The `error` of an acknowledgement, and the `data` of a handshake error. */

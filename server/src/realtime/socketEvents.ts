@@ -1,3 +1,4 @@
 import type { SocketEvent } from './defineSocketEvent';
+import { messageSocketEvents } from './messages';
 
-export const allSocketEvents: SocketEvent[] = [];
+export const allSocketEvents: SocketEvent[] = [...messageSocketEvents];

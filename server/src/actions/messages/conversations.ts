@@ -41,18 +41,27 @@ export async function openConversation(
   });
 }
 
+const READ_STATE_COLUMNS = `
+  conversation_id AS "conversationId", user_id AS "userId",
+  last_read_sequence AS "lastReadSequence", unread_count AS "unreadCount"`;
+
 // Counts only the messages after the new position, of which there are usually none.
-const updateReadStateStatement = defineStatement<ConversationReadState>(`
-  UPDATE conversation_members
-  SET last_read_sequence = greatest(last_read_sequence, $3),
-      unread_count = CASE WHEN $3 <= last_read_sequence THEN unread_count ELSE (
-        SELECT count(*) FROM messages
-        WHERE conversation_id = $2 AND sequence > $3 AND sender_id <> $1
-          AND deletion_number IS NULL
-      ) END
-  WHERE conversation_id = $2 AND user_id = $1
-  RETURNING conversation_id AS "conversationId", user_id AS "userId",
-            last_read_sequence AS "lastReadSequence", unread_count AS "unreadCount"`);
+const advanceReadStateStatement = defineStatement<
+  ConversationReadState & { hasAdvanced: boolean }
+>(`
+  WITH advanced AS (
+    UPDATE conversation_members
+    SET last_read_sequence = $3, unread_count = (
+      SELECT count(*) FROM messages
+      WHERE conversation_id = $2 AND sequence > $3 AND sender_id <> $1 AND deletion_number IS NULL
+    )
+    WHERE conversation_id = $2 AND user_id = $1 AND last_read_sequence < $3
+    RETURNING *
+  )
+  SELECT ${READ_STATE_COLUMNS}, true AS "hasAdvanced" FROM advanced
+  UNION ALL
+  SELECT ${READ_STATE_COLUMNS}, false FROM conversation_members
+  WHERE conversation_id = $2 AND user_id = $1 AND last_read_sequence >= $3`);
 
 /** Marks the messages up to `sequence` as read. The read position never moves back. */
 export function markConversationRead(
@@ -60,15 +69,19 @@ export function markConversationRead(
   conversationId: string,
   sequence = Infinity,
 ): Promise<ConversationReadState> {
-  const { db, viewer } = context;
+  const { db, events, viewer } = context;
   return db.runTransaction(async () => {
     const conversation = await lockConversation(context, viewer.id, conversationId);
-    const [readState] = await db.runStatement(updateReadStateStatement, [
+    const [row] = await db.runStatement(advanceReadStateStatement, [
       viewer.id,
       conversationId,
       Math.min(sequence, conversation.lastChangeNumber),
     ]);
-    if (!readState) throw new RequestError(404, 'notFound');
+    if (!row) throw new RequestError(404, 'notFound');
+    const { hasAdvanced, ...readState } = row;
+    if (hasAdvanced) {
+      events.emitToUsers([viewer.id, conversation.otherUserId], 'conversation:read', readState);
+    }
     return readState;
   });
 }

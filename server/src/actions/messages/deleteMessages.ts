@@ -4,7 +4,7 @@ import { loadMessageAccess, lockConversation } from '../../access/messages';
 import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
-import type { MessageRow } from '../../presenters/messages';
+import { presentMessage, type MessageRow } from '../../presenters/messages';
 import { getMessage, MESSAGE_COLUMNS } from '../../queries/messages/messages';
 
 interface SentMessages {
@@ -42,16 +42,22 @@ function replaceWithTombstones(
   context: Context,
   { senderId, conversationId, messageIds }: SentMessages,
 ): Promise<void> {
-  const { db } = context;
+  const { db, events } = context;
   return db.runTransaction(async () => {
     const conversation = await lockConversation(context, senderId, conversationId);
-    await db.runStatement(markDeletedStatement, [
+    const [lastRow] = await db.runStatement(markDeletedStatement, [
       conversation.otherUserId,
       conversationId,
       messageIds,
       conversation.lastChangeNumber,
     ]);
+    if (!lastRow) return;
     await db.models.AttachmentLink.destroy({ where: { ownerId: messageIds } });
+    // One event covers a batch: the gap before its change number makes clients catch up.
+    events.emitToUsers([senderId, conversation.otherUserId], 'message:deleted', {
+      ...presentMessage(lastRow),
+      recipientUnreadCount: lastRow.recipientUnreadCount,
+    });
   });
 }
 

@@ -10,6 +10,7 @@ import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentMessage, type MessageRow } from '../../presenters/messages';
+import { presentUserSummary } from '../../presenters/users';
 import { getMessage, MESSAGE_COLUMNS } from '../../queries/messages/messages';
 import { claimAttachments } from '../files/claimAttachments';
 
@@ -53,7 +54,7 @@ async function storeMessage(
   conversationId: string,
   { text = '', attachmentIds = [], clientId }: NewMessage,
 ): Promise<Message> {
-  const { db, now, viewer } = context;
+  const { db, events, now, viewer } = context;
   const hasAttachments = attachmentIds.length > 0;
   const identityValues = [viewer.id, conversationId, clientId];
   const insertValues = [...identityValues, randomUUID(), text, hasAttachments, now];
@@ -72,6 +73,11 @@ async function storeMessage(
     await claimAttachments(context, { type: 'message', id: message.id }, attachmentIds);
     message = await getMessage(context, message.id);
   }
+  events.emitToUsers([viewer.id, insertedRow.recipientId], 'message:new', {
+    ...message,
+    sender: presentUserSummary(context, viewer),
+    recipientUnreadCount: insertedRow.recipientUnreadCount,
+  });
   return message;
 }
 
