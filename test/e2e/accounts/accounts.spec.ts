@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { requestSignIn, takeCode } from '../../support/accounts';
 import { createStudent, generateEmail, TEST_PASSWORD } from '../../support/users';
+import { readBrowserStorage } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 function getField(page: Page, name: string) {
@@ -9,10 +10,6 @@ function getField(page: Page, name: string) {
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
-}
-
-async function readBrowserStorage(page: Page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 test('a newcomer signs up, closes the app to read the code, and reaches Home', async ({

@@ -1,13 +1,7 @@
-import type { Page } from '@playwright/test';
 import { createClass } from '../../support/forums';
-import { createLecturer, createStudent, TEST_PASSWORD, type TestUser } from '../../support/users';
+import { createLecturer, createStudent } from '../../support/users';
+import { submitSignIn } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-
-async function submitSignIn(page: Page, user: TestUser) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
 
 test('a link survives signing in, and the next user starts on Home', async ({
   server,
