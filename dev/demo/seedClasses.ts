@@ -6,6 +6,7 @@ import { uploadGraphImage, uploadPdf } from './demoFiles';
 import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
 import { seedStudyGroup } from './seedEvents';
+import { seedClosedSurvey, seedOpenSurvey } from './seedSurveys';
 
 export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
   const { mara, ...students } = users;
@@ -28,10 +29,12 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
     attachmentIds: [await uploadGraphImage(users.noor)],
   });
   await seedStudyGroup(users, forumId);
+  await seedOpenSurvey(users, forumId);
   await seedOpenAssignment(users, forumId);
 }
 
-export async function seedDatabasesClass({ mara, jun, olena, tom }: DemoUsers): Promise<void> {
+export async function seedDatabasesClass(users: DemoUsers): Promise<void> {
+  const { mara, jun, olena, tom } = users;
   const forumId = await createForum(mara.getContext(TERM_START_HOURS_AGO), {
     type: 'class',
     name: 'Databases',
@@ -41,6 +44,7 @@ export async function seedDatabasesClass({ mara, jun, olena, tom }: DemoUsers): 
   await addMembers(forumId, mara, [jun, olena]);
   const { joinCode } = await getForum(mara.getContext(0), forumId);
   await joinForum(tom.getContext(3), { joinCode });
+  await seedClosedSurvey(users, forumId);
   await createPost(mara.getContext(50), forumId, {
     kind: 'info',
     body: 'Next week’s lab moves to room 1.12. Bring a laptop with PostgreSQL on it.',

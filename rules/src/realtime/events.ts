@@ -3,9 +3,14 @@ import type { AssignmentEvents } from './assignments';
 import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
 import type { PostEvents } from './posts';
+import type { SurveyEvents } from './surveys';
 
 /** The payload of each event that the server emits, by name. */
-export type ServerEvents = AssignmentEvents & ForumEvents & MessageEvents & PostEvents;
+export type ServerEvents = AssignmentEvents &
+  ForumEvents &
+  MessageEvents &
+  PostEvents &
+  SurveyEvents;
 export type ServerEventName = keyof ServerEvents;
 
 /** The input and the acknowledged result of each event that a client emits, by name. */

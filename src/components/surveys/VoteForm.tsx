@@ -2,13 +2,15 @@ import type { Survey } from '@quadside/rules/surveys/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
+import { useCastVoteMutation } from '../../store/api/surveysApi';
 import { spacing } from '../../styles/scales';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { useSnackbar } from '../ui/Snackbar';
+import { applyVote } from './applyVote';
 import { OptionRow } from './OptionRow';
 import { SurveyFooter } from './SurveyFooter';
-import { useVote } from './useVote';
 
 interface VoteFormProps {
   postId: string;
@@ -20,7 +22,17 @@ export function VoteForm({ postId, survey: savedSurvey }: VoteFormProps): ReactE
   const { t } = useTranslation(['surveys', 'common', 'errors']);
   const showSnackbar = useSnackbar();
   const [draftIds, setDraftIds] = useState<string[] | null>(null);
-  const { survey, isPending, submitVote } = useVote(postId, savedSurvey, discardDraft);
+  const [castVote] = useCastVoteMutation();
+  const {
+    value: survey,
+    isPending,
+    submitInput: submitVote,
+  } = useOptimisticUpdate({
+    savedValue: savedSurvey,
+    applyInput: applyVote,
+    sendInput: (optionIds) => castVote({ postId, optionIds }),
+    onSaved: discardDraft,
+  });
   const { options, multiple, closed } = survey;
   const hasVoted = savedSurvey.myOptionIds.length > 0;
   const acceptsDraft = multiple && !closed;

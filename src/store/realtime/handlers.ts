@@ -1,3 +1,4 @@
+import { surveyHandlers } from './surveyHandlers';
 import type { RealtimeHandlers } from './types';
 
-export const allRealtimeHandlers: RealtimeHandlers[] = [];
+export const allRealtimeHandlers: RealtimeHandlers[] = [surveyHandlers];

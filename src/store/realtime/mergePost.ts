@@ -1,11 +1,13 @@
 import type { Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
 import { mergeAssignment } from './mergeAssignment';
+import { mergeSurvey } from './mergeSurvey';
 
 /** Returns the kind's part of `received`, which may be removed, with the viewer's own state. */
 type MergeKindParts = (cached: Post, received: Post) => PostKindParts;
 
 /** Lists the kinds whose part differs between viewers. */
 const kindMergers: Partial<Record<PostKind, MergeKindParts>> = {
+  survey: mergeSurvey,
   assignment: mergeAssignment,
 };
 

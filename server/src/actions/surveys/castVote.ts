@@ -5,6 +5,7 @@ import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { InvalidInputError, RequestError } from '../../errors';
 import { getPost } from '../../queries/posts/posts';
+import { publishTally } from './publishTally';
 
 // Every voter needs the survey's row lock, so it is never held across a network round trip.
 const upsertVoteStatement = defineStatement<{ postId: string }>(`
@@ -31,16 +32,20 @@ export async function castVote(
   postId: string,
   optionIds: string[],
 ): Promise<Post> {
-  const { db, now, viewer } = context;
-  const survey = await loadSurveyAccess(context, postId);
-  if (isSurveyClosed(survey.closesAt, now)) throw new RequestError(409, 'surveyClosed');
+  const { db, events, now, viewer } = context;
+  const access = await loadSurveyAccess(context, postId);
+  if (isSurveyClosed(access.closesAt, now)) throw new RequestError(409, 'surveyClosed');
   const uniqueIds = [...new Set(optionIds)];
-  assertValidChoice(survey, uniqueIds);
+  assertValidChoice(access, uniqueIds);
 
-  const values = [viewer.id, postId, survey.revision, uniqueIds];
+  const values = [viewer.id, postId, access.revision, uniqueIds];
   const [storedVote] = await db.runStatement(upsertVoteStatement, values);
   // The survey was edited or removed after it was loaded, so the choice is validated again.
   if (!storedVote) return castVote(context, postId, optionIds);
 
-  return getPost(context, postId);
+  publishTally(context, postId);
+  const post = await getPost(context, postId);
+  const { forumId, survey } = post;
+  if (survey) events.emitToUsers([viewer.id], 'survey:voted', { forumId, postId, survey });
+  return post;
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
+import { publishTally } from './publishTally';
 
 // A survey is always locked before its votes, and several surveys in the order of their ids.
 const lockVotedSurveysStatement = defineStatement<{ postId: string }>(`
@@ -11,9 +12,11 @@ const lockVotedSurveysStatement = defineStatement<{ postId: string }>(`
 const deleteVotesStatement = defineStatement('DELETE FROM votes WHERE user_id = $1');
 
 /** Deletes every vote of `userId`, and subtracts each from its survey's tally. */
-export function eraseVotes({ db }: Context, userId: string): Promise<void> {
+export function eraseVotes(context: Context, userId: string): Promise<void> {
+  const { db } = context;
   return db.runTransaction(async () => {
-    await db.runStatement(lockVotedSurveysStatement, [userId]);
+    const surveys = await db.runStatement(lockVotedSurveysStatement, [userId]);
     await db.runStatement(deleteVotesStatement, [userId]);
+    for (const { postId } of surveys) publishTally(context, postId);
   });
 }
