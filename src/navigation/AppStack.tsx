@@ -20,6 +20,8 @@ import { usePendingLink } from './usePendingLink';
 const Stack = createNativeStackNavigator<AppStackParamList>();
 
 function getActiveTabName(state: NavigationState): string {
+  const topScreen = signedInScreens.find(({ name }) => name === state.routes.at(-1)?.name);
+  if (topScreen?.tabName) return topScreen.tabName;
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs');
   return (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Home';
 }
@@ -29,7 +31,13 @@ function fillPath(path: string, params: object = {}): string {
   return path.replace(/:(\w+)/g, (_match, name: string) => String(Reflect.get(params, name)));
 }
 
-function renderScreen({ name, component, path, options }: ScreenDefinition): ReactElement {
+function renderScreen({
+  name,
+  component,
+  path,
+  options,
+  handlesParamChanges,
+}: ScreenDefinition): ReactElement {
   return (
     <Stack.Screen
       key={name}
@@ -39,7 +47,9 @@ function renderScreen({ name, component, path, options }: ScreenDefinition): Rea
       // A link to another resource can reuse the open route. The key remounts the screen then, so
       // that its form state and draft never carry over.
       layout={({ route, children }) => (
-        <ScreenErrorBoundary key={fillPath(path, route.params)}>{children}</ScreenErrorBoundary>
+        <ScreenErrorBoundary key={handlesParamChanges ? path : fillPath(path, route.params)}>
+          {children}
+        </ScreenErrorBoundary>
       )}
     />
   );

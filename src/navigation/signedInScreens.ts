@@ -2,6 +2,7 @@ import { accountScreens } from './accountScreens';
 import { assignmentScreens } from './assignmentScreens';
 import { eventScreens } from './eventScreens';
 import { forumScreens } from './forumScreens';
+import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
 import type { ScreenDefinition } from './types';
 
@@ -12,4 +13,5 @@ export const signedInScreens: ScreenDefinition[] = [
   ...postScreens,
   ...eventScreens,
   ...assignmentScreens,
+  ...messageScreens,
 ];

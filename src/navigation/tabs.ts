@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { GlyphName } from '../components/ui/Icon';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { HomeScreen } from '../screens/forums/HomeScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { selectUnreadMessageCount } from '../store/api/conversationsApi';
 import type { StoreState } from '../store/rootReducer';
 import type { TabParamList } from './types';
 
@@ -24,6 +26,15 @@ export const tabs: TabDefinition[] = [
     labelKey: 'tabs.home',
     icon: 'home-outline',
     activeIcon: 'home',
+  },
+  {
+    name: 'Messages',
+    component: MessagesScreen,
+    path: 'messages',
+    labelKey: 'tabs.messages',
+    icon: 'message-text-outline',
+    activeIcon: 'message-text',
+    selectBadgeCount: selectUnreadMessageCount,
   },
   {
     name: 'Account',

@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-export type TabParamList = { Home: undefined; Account: undefined };
+export type TabParamList = { Home: undefined; Messages: undefined; Account: undefined };
 
 /** Params by screen name. Each area adds its own by declaration merging, which avoids a cycle. */
 export interface ScreenParams {
@@ -26,6 +26,10 @@ export type ScreenDefinition = {
     component: ComponentType<ScreenProps<Name>>;
     /** The link path below `/app/`, such as `forums/:forumId`. Other params go in the query. */
     path: string;
+    /** The sidebar tab to highlight. By default it is the tab that the screen was opened from. */
+    tabName?: keyof TabParamList;
+    /** Keeps the screen mounted when a path param changes. It must then reset its own state. */
+    handlesParamChanges?: boolean;
     options?: Pick<NativeStackNavigationOptions, 'animation'>;
   };
 }[ScreenName];

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { baseApi } from './api/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { outboxSlice } from './messages/outboxSlice';
 import { notificationsSlice } from './notificationsSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -18,6 +19,7 @@ const reducers = {
   drafts: draftsSlice.reducer,
   pendingLink: pendingLinkSlice.reducer,
   notifications: notificationsSlice.reducer,
+  outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
   verification: verificationSlice.reducer,

@@ -20,6 +20,10 @@ type DateInput = Date | string;
 export interface DateFormatters {
   /** "now", "5m", "2h", "6d", then "15 Jan". */
   formatAge(date: DateInput): string;
+  /** "Fri 15 Jan". */
+  formatDay(date: DateInput): string;
+  /** "23:59". */
+  formatTime(date: DateInput): string;
   /** "Fri 15 Jan, 23:59". */
   formatDayAndTime(date: DateInput): string;
   /** "Fri 15 Jan, 23:58:02". */
@@ -39,12 +43,14 @@ function getShortDistanceUnit(distanceMs: number): 'second' | 'minute' | 'hour' 
 export function createDateFormatters(t: TFunction, language: Language, now: Date): DateFormatters {
   const locale = DATE_LOCALES[language];
 
+  function formatDay(date: DateInput): string {
+    const pattern = t(isSameYear(date, now) ? 'dates.patterns.day' : 'dates.patterns.dayWithYear');
+    return format(date, pattern, { locale });
+  }
+
   function formatWithDay(date: DateInput, timePattern: string): string {
-    const dayPattern = t(
-      isSameYear(date, now) ? 'dates.patterns.day' : 'dates.patterns.dayWithYear',
-    );
     return t('dates.dayAndTime', {
-      day: format(date, dayPattern, { locale }),
+      day: formatDay(date),
       time: format(date, timePattern, { locale }),
     });
   }
@@ -88,6 +94,8 @@ export function createDateFormatters(t: TFunction, language: Language, now: Date
 
   return {
     formatAge,
+    formatDay,
+    formatTime: (date) => format(date, 'p', { locale }),
     formatDayAndTime,
     formatExactTime: (date) => formatWithDay(date, 'pp'),
     formatTimeRange,

@@ -1,21 +1,17 @@
 import { MAX_ATTACHMENT_COUNT } from '@quadside/rules/common/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
 import { spacing } from '../../styles/scales';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { AttachmentEditorRow } from './AttachmentEditorRow';
-
-const PICKER_BUTTONS = [
-  { source: 'files', icon: 'paperclip', labelKey: 'addFile' },
-  { source: 'photos', icon: 'image-outline', labelKey: 'addPhoto' },
-] as const;
+import { PICKER_BUTTONS } from './pickerButtons';
+import { PickerProblems } from './PickerProblems';
 
 interface AttachmentEditorProps {
   uploads: AttachmentUploads;
@@ -35,17 +31,7 @@ export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): Rea
         <AttachmentEditorRow key={attachment.clientId} attachment={attachment} uploads={uploads} />
       ))}
       <FieldError message={error} />
-      {picker.problems.length > 0 && (
-        <Banner
-          variant="box"
-          tone="error"
-          icon="alert-circle-outline"
-          message={picker.problems.join('\n')}
-        />
-      )}
-      {picker.isPermissionDenied && (
-        <Button variant="text" label={t('openSettings')} onPress={() => Linking.openSettings()} />
-      )}
+      <PickerProblems picker={picker} />
       <ButtonRow>
         {PICKER_BUTTONS.map(({ source, icon, labelKey }) => (
           <Button

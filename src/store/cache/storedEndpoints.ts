@@ -1,4 +1,5 @@
 import type { InfiniteData } from '@reduxjs/toolkit/query';
+import { trimThread } from '../messages/thread';
 
 const STORED_PAGE_COUNT = 2;
 
@@ -30,4 +31,8 @@ export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
   getPost: { maxKilobytes: 400 },
   listComments: { maxKilobytes: 400, trimData: trimPages },
   getOwnAnswer: { maxKilobytes: 200 },
+  listConversations: { maxKilobytes: 300, trimData: trimPages },
+  getConversation: { maxKilobytes: 100 },
+  getThread: { maxKilobytes: 1_100, trimData: trimThread },
+  getUnreadMessageCounts: { maxKilobytes: 20 },
 };

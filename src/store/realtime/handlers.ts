@@ -1,4 +1,5 @@
 import { surveyHandlers } from './surveyHandlers';
+import { messageHandlers } from './messageHandlers';
 import type { RealtimeHandlers } from './types';
 
-export const allRealtimeHandlers: RealtimeHandlers[] = [surveyHandlers];
+export const allRealtimeHandlers: RealtimeHandlers[] = [messageHandlers, surveyHandlers];

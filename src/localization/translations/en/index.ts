@@ -5,6 +5,7 @@ import common from './common.json';
 import events from './events.json';
 import files from './files.json';
 import forums from './forums.json';
+import messages from './messages.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
 import surveys from './surveys.json';
@@ -20,6 +21,7 @@ export const englishNamespaces = {
   events,
   surveys,
   assignments,
+  messages,
   notifications,
   errors: errorCatalogues.en,
 };

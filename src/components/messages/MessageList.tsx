@@ -1,0 +1,120 @@
+import type { Conversation, Message } from '@quadside/rules/messages/types';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Thread } from '../../store/messages/thread';
+import { spacing } from '../../styles/scales';
+import { getVisibleData, QueryContent, type QueryResult } from '../common/QueryContent';
+import { Button } from '../ui/Button';
+import { StatusBlock } from '../ui/StatusBlock';
+import { buildChatItems, getChatItemKey, type ChatItem } from './chatItems';
+import { MessageRow } from './MessageRow';
+import { OlderMessagesLoader } from './OlderMessagesLoader';
+import { OutboxRow } from './OutboxRow';
+import { useMarkAsRead } from './useMarkAsRead';
+import { useOutboxEntries } from './useOutboxEntries';
+
+/** Within this distance of the bottom, the list follows new messages. */
+const FOLLOW_DISTANCE = 60;
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
+const NO_MESSAGES: Message[] = [];
+
+interface MessageListProps {
+  conversation: Conversation;
+  threadQuery: QueryResult<Thread>;
+}
+
+function renderChatItem({ item }: { item: ChatItem }): ReactElement {
+  return 'entry' in item ? <OutboxRow {...item} /> : <MessageRow {...item} />;
+}
+
+export function MessageList({ conversation, threadQuery }: MessageListProps): ReactElement {
+  const { t } = useTranslation('messages');
+  const listRef = useRef<FlatList<ChatItem>>(null);
+  const thread = getVisibleData(threadQuery);
+  const messages = thread?.messages ?? NO_MESSAGES;
+  const outboxEntries = useOutboxEntries(conversation.id);
+  const items = useMemo(
+    () => buildChatItems(conversation, messages, outboxEntries),
+    [conversation, messages, outboxEntries],
+  );
+  const oldestMessageId = messages.at(-1)?.id;
+  const [reachedMessageId, setReachedMessageId] = useState<string>();
+  const [isAtBottom, setIsAtBottom] = useState(true);
+  useMarkAsRead(conversation, messages, isAtBottom);
+
+  function scrollToBottom(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  const previousOutboxSize = useRef(outboxEntries.length);
+  useEffect(() => {
+    if (outboxEntries.length > previousOutboxSize.current) scrollToBottom();
+    previousOutboxSize.current = outboxEntries.length;
+  }, [outboxEntries.length]);
+
+  if (items.length === 0) {
+    return (
+      <QueryContent query={threadQuery}>
+        {() => (
+          <StatusBlock
+            status="empty"
+            icon="message-text-outline"
+            title={t('chat.emptyTitle')}
+            message={t('chat.emptyMessage')}
+          />
+        )}
+      </QueryContent>
+    );
+  }
+
+  const { unreadCount } = conversation;
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={items}
+        keyExtractor={getChatItemKey}
+        renderItem={renderChatItem}
+        initialNumToRender={20}
+        windowSize={11}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.content}
+        onScroll={({ nativeEvent }) =>
+          setIsAtBottom(nativeEvent.contentOffset.y <= FOLLOW_DISTANCE)
+        }
+        onEndReached={() => setReachedMessageId(oldestMessageId)}
+        onEndReachedThreshold={1}
+        ListFooterComponent={
+          <QueryContent query={threadQuery}>
+            {({ hasOlderMessages }) =>
+              hasOlderMessages && (
+                <OlderMessagesLoader
+                  conversationId={conversation.id}
+                  isActive={reachedMessageId === oldestMessageId}
+                />
+              )
+            }
+          </QueryContent>
+        }
+      />
+      {!isAtBottom && (
+        <View style={styles.scrollButton}>
+          <Button
+            size="small"
+            icon="arrow-down"
+            label={unreadCount > 0 ? t('chat.newCount', { count: unreadCount }) : t('chat.latest')}
+            onPress={scrollToBottom}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.sm },
+  scrollButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+});

@@ -1,0 +1,55 @@
+import { MINUTE_MS } from '@quadside/rules/common/durations';
+import type { Conversation, Message } from '@quadside/rules/messages/types';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { OutboxEntry } from '../../store/messages/outboxSlice';
+
+/** One sender's messages that follow each other within this interval share a timestamp. */
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+
+export type MessageCaption = 'time' | 'sent' | 'read';
+
+export interface StoredMessageItem {
+  message: Message;
+  startsDay: boolean;
+  caption: MessageCaption | null;
+}
+
+export type ChatItem = StoredMessageItem | { entry: OutboxEntry };
+
+export function getChatItemKey(item: ChatItem): string {
+  return 'entry' in item ? item.entry.clientId : item.message.id;
+}
+
+function isLastInGroup(message: Message, nextMessage: Message | undefined): boolean {
+  if (nextMessage?.senderId !== message.senderId) return true;
+  return Date.parse(nextMessage.createdAt) - Date.parse(message.createdAt) > GROUP_INTERVAL_MS;
+}
+
+/** Returns the rows of a chat, newest first like `messages`. `outboxEntries` is oldest first. */
+export function buildChatItems(
+  { otherMember, otherLastReadSequence }: Conversation,
+  messages: Message[],
+  outboxEntries: OutboxEntry[],
+): ChatItem[] {
+  const ownMessages = messages.filter(({ senderId }) => senderId !== otherMember.id);
+  const lastOwnMessage = ownMessages.find(({ deleted }) => !deleted);
+
+  function getCaption(message: Message, nextMessage: Message | undefined): MessageCaption | null {
+    if (message !== lastOwnMessage) return isLastInGroup(message, nextMessage) ? 'time' : null;
+    return message.sequence <= otherLastReadSequence ? 'read' : 'sent';
+  }
+
+  const storedItems = messages.map((message, index) => {
+    const previousMessage = messages[index + 1];
+    return {
+      message,
+      startsDay: !previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt),
+      caption: getCaption(message, messages[index - 1]),
+    };
+  });
+  // An event or a catch-up can deliver a message before, or without, its acknowledgement.
+  const unsentItems = outboxEntries
+    .filter((entry) => !ownMessages.some(({ clientId }) => clientId === entry.clientId))
+    .map((entry) => ({ entry }));
+  return [...unsentItems.reverse(), ...storedItems];
+}

@@ -1,0 +1,37 @@
+import { selectDraft } from '../draftsSlice';
+import { discardDraft, saveDraft } from '../draftThunks';
+import type { MessageThunk } from './messageThunks';
+import { getOutboxDraftKey, type OutboxEntry } from './outboxSlice';
+
+/** Rejects if the storage write fails. The entry is then held in memory only. */
+export function saveOutboxEntry(entry: OutboxEntry): MessageThunk {
+  const { clientId } = entry;
+  return (dispatch) =>
+    dispatch(saveDraft(getOutboxDraftKey(clientId), { clientId, values: entry }));
+}
+
+// The two thunks below ignore storage failures: a stale stored entry is sent again after a
+// restart, and the server recognises its client id.
+
+/** Does nothing if the entry was discarded, or its session ended, in the meantime. */
+export function updateOutboxEntry(
+  clientId: string,
+  changes: Partial<OutboxEntry>,
+): MessageThunk<void> {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), getOutboxDraftKey(clientId));
+    if (draft === undefined) return;
+    const entry = { ...(draft.values as OutboxEntry), ...changes };
+    dispatch(saveOutboxEntry(entry)).catch(() => undefined);
+  };
+}
+
+export function discardOutboxEntry({ clientId, attachments }: OutboxEntry): MessageThunk<void> {
+  return (dispatch, _getState, { services }) => {
+    const localAttachments = attachments.filter(({ source }) => source === 'local');
+    void Promise.allSettled([
+      dispatch(discardDraft(getOutboxDraftKey(clientId))),
+      ...localAttachments.map(({ file }) => services.localFiles.deleteFile(file)),
+    ]);
+  };
+}
