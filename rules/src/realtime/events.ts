@@ -3,6 +3,7 @@ import type { AssignmentEvents } from './assignments';
 import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
 import type { PostEvents } from './posts';
+import type { RsvpEvents } from './rsvps';
 import type { SurveyEvents } from './surveys';
 
 /** The payload of each event that the server emits, by name. */
@@ -10,6 +11,7 @@ export type ServerEvents = AssignmentEvents &
   ForumEvents &
   MessageEvents &
   PostEvents &
+  RsvpEvents &
   SurveyEvents;
 export type ServerEventName = keyof ServerEvents;
 

@@ -32,8 +32,12 @@ export function EventSection({ post }: EventSectionProps): ReactElement | null {
           label={t(`timing.${state}`, { relativeTime })}
           value={formatTimeRange(startsAt, endsAt)}
         />
-        {location !== '' && <FactTile label={t('fields.location')} value={location} />}
       </FactTileRow>
+      {location !== '' && (
+        <FactTileRow>
+          <FactTile label={t('fields.location')} value={location} />
+        </FactTileRow>
+      )}
       {canRespondToEvent(event, now) && <RsvpCard going={going} onChange={sendRsvp} />}
       <EmbeddedStrip
         icon="account-multiple-outline"

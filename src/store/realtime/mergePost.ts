@@ -1,5 +1,6 @@
 import type { Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
 import { mergeAssignment } from './mergeAssignment';
+import { mergeEvent } from './mergeEvent';
 import { mergeSurvey } from './mergeSurvey';
 
 /** Returns the kind's part of `received`, which may be removed, with the viewer's own state. */
@@ -7,6 +8,7 @@ type MergeKindParts = (cached: Post, received: Post) => PostKindParts;
 
 /** Lists the kinds whose part differs between viewers. */
 const kindMergers: Partial<Record<PostKind, MergeKindParts>> = {
+  event: mergeEvent,
   survey: mergeSurvey,
   assignment: mergeAssignment,
 };

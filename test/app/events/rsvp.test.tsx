@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { createForumServices, FORUM, POST, pressControl } from '../posts/support';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -6,6 +6,7 @@ import { STUDENT } from '../support/users';
 import { buildEventPost } from './fixtures';
 
 const RSVP_ROUTE = `PUT /posts/${POST.id}/rsvp`;
+const POST_IDS = { forumId: FORUM.id, postId: POST.id };
 const GOING_POST = buildEventPost({ going: true, goingCount: 15 });
 
 function openEvent(post = buildEventPost(), path = `posts/${post.id}`) {
@@ -66,4 +67,27 @@ test('"Who’s going" lists the attendees', async () => {
   server.setResponse(`GET /posts/${POST.id}/attendees`, createPageResponse([attendee]));
   await pressControl(/Who’s going/);
   expect(screen.getByText('Noor Patel')).toBeOnTheScreen();
+});
+
+test('a live count changes only how many others are going', async () => {
+  const { socketClient } = await openEvent(GOING_POST);
+  await screen.findByText('You and 14 others');
+  act(() => socketClient.emit('rsvp:count', { ...POST_IDS, goingCount: 21 }));
+  expect(await screen.findByText('You and 20 others')).toBeOnTheScreen();
+});
+
+test('a response from another device is shown', async () => {
+  const { socketClient } = await openEvent();
+  await screen.findByText('14 people');
+  act(() => socketClient.emit('rsvp:changed', { ...POST_IDS, going: true, goingCount: 15 }));
+  expect(await screen.findByText('You and 14 others')).toBeOnTheScreen();
+});
+
+test('the viewer’s response survives a live edit of the event', async () => {
+  const { socketClient } = await openEvent(GOING_POST);
+  await screen.findByText('Library 3.02');
+  const post = buildEventPost({ location: 'Room 2.14', goingCount: 15 });
+  act(() => socketClient.emit('post:updated', { post, latestPostPreview: null }));
+  await screen.findByText('Room 2.14');
+  expect(screen.getByRole('radio', { name: 'Going' })).toBeChecked();
 });

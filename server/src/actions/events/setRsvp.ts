@@ -18,6 +18,18 @@ const upsertRsvpStatement = defineStatement(`
   SET going = excluded.going, responded_at = excluded.responded_at
   WHERE rsvps.going <> excluded.going`);
 
+function publishRsvp({ db, events, viewer }: UserContext, post: Post): void {
+  const { id: postId, forumId, event } = post;
+  if (!event) return;
+  const { going, goingCount } = event;
+  events.emitToUsers([viewer.id], 'rsvp:changed', { forumId, postId, going, goingCount });
+  events.coalesce(`goingCount:${postId}`, async () => {
+    const record = await db.models.Event.findByPk(postId);
+    if (!record) return;
+    events.emitToForum(forumId, 'rsvp:count', { forumId, postId, goingCount: record.goingCount });
+  });
+}
+
 export async function setRsvp(context: UserContext, postId: string, going: boolean): Promise<Post> {
   const { db, now, viewer } = context;
   const { forumId, deleted, event } = await getPost(context, postId);
@@ -26,5 +38,7 @@ export async function setRsvp(context: UserContext, postId: string, going: boole
   if (!canRespondToEvent(event, now)) throw new RequestError(409, 'eventEnded');
 
   await db.runStatement(upsertRsvpStatement, [viewer.id, postId, forumId, going, now]);
-  return getPost(context, postId);
+  const post = await getPost(context, postId);
+  publishRsvp(context, post);
+  return post;
 }
