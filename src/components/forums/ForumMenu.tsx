@@ -54,7 +54,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
         onClose={() => setIsAboutVisible(false)}
       >
         {forum.description !== '' && <LinkedText selectable text={forum.description} />}
-        <JoinCodeCard forum={forum} />
+        <JoinCodeCard forum={forum} hasShareButton={false} />
       </Dialog>
     </>
   );

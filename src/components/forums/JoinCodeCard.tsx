@@ -8,9 +8,11 @@ import { useShareInvitation } from './useShareInvitation';
 
 interface JoinCodeCardProps {
   forum: Forum;
+  /** Turn it off in a dialog, which would cover the "Link copied" snackbar. */
+  hasShareButton?: boolean;
 }
 
-export function JoinCodeCard({ forum }: JoinCodeCardProps): ReactElement {
+export function JoinCodeCard({ forum, hasShareButton = true }: JoinCodeCardProps): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const shareInvitation = useShareInvitation(forum);
   return (
@@ -21,12 +23,14 @@ export function JoinCodeCard({ forum }: JoinCodeCardProps): ReactElement {
       <Text variant="caption" tone="muted">
         {t(`joinCode.hint.${forum.visibility}`)}
       </Text>
-      <Button
-        variant="outline"
-        icon="share-variant-outline"
-        label={t('common:links.shareInvitation')}
-        onPress={shareInvitation}
-      />
+      {hasShareButton && (
+        <Button
+          variant="outline"
+          icon="share-variant-outline"
+          label={t('common:links.shareInvitation')}
+          onPress={shareInvitation}
+        />
+      )}
     </Card>
   );
 }

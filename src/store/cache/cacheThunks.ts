@@ -26,11 +26,21 @@ export function loadCache(owner: StorageOwner): AppThunk {
   };
 }
 
-function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
+function forgetComments(postId: string): AppThunk<void> {
   return (_dispatch, _getState, { cacheStorage }) => {
+    for (const [cacheKey, { endpointName, arg }] of cacheStorage.listQueries()) {
+      if (endpointName === 'listComments' && arg === postId) cacheStorage.setQuery(cacheKey, null);
+    }
+  };
+}
+
+function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
+  return (dispatch, _getState, { cacheStorage }) => {
     const { endpointName = '', originalArgs: arg, data, error, fulfilledTimeStamp } = query;
     const endpoint = storedEndpoints[endpointName];
+    if (endpointName === 'getForum' && isUnavailable(error)) dispatch(forgetForum(String(arg)));
     if (!endpoint || data === undefined) return;
+    if (endpointName === 'getPost' && (data as Post).deleted) dispatch(forgetComments(String(arg)));
     if (isUnavailable(error)) return cacheStorage.setQuery(cacheKey, null);
 
     const isRestored = fulfilledTimeStamp === RESTORED_TIMESTAMP;
@@ -68,8 +78,10 @@ export function forgetForum(forumId: string): AppThunk<void> {
       .filter((post) => post.forumId === forumId)
       .map((post) => post.id);
     for (const [cacheKey] of queries) {
-      // A cache key contains the query's argument.
-      const belongsToForum = [forumId, ...postIds].some((id) => cacheKey.includes(id));
+      // A cache key contains the query's argument as JSON.
+      const belongsToForum = [forumId, ...postIds].some((id) =>
+        cacheKey.includes(JSON.stringify(id)),
+      );
       if (belongsToForum) cacheStorage.setQuery(cacheKey, null);
     }
   };

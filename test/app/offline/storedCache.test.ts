@@ -14,8 +14,9 @@ import { createForumServices, FEED_URL, FORUM, POST } from '../posts/support';
 import { createTestStore } from '../support/createTestStore';
 import { STUDENT } from '../support/users';
 
-const { endOwnMembership, getPost, listComments, listPosts } = baseApi.endpoints;
+const { endOwnMembership, getForum, getPost, listComments, listPosts } = baseApi.endpoints;
 const FEED = { forumId: FORUM.id, filter: 'all' };
+const COMMENT = buildComment(POST);
 const DRAFT = { values: { body: 'Unsent post' }, clientId: 'client-1' };
 
 function waitForWrites() {
@@ -31,7 +32,7 @@ function selectPost(store: AppStore, postId = POST.id) {
 }
 
 async function createStoreWithPost() {
-  const services = createForumServices(POST, [buildComment(POST)]);
+  const services = createForumServices(POST, [COMMENT]);
   const store = await createTestStore(services, STUDENT);
   await store.dispatch(listPosts.initiate(FEED, { subscribe: false }));
   await store.dispatch(getPost.initiate(POST.id, { subscribe: false }));
@@ -104,7 +105,7 @@ test('a restored post is refetched even by a reader that accepts cached data', a
   expect(selectPost(restartedStore).body).toBe('Edited');
 });
 
-test('the text of a removed post leaves the storage', async () => {
+test('the text and comments of a removed post leave the storage', async () => {
   const { services } = await createStoreWithPost();
   const restartedStore = await createTestStore(services);
 
@@ -112,6 +113,7 @@ test('the text of a removed post leaves the storage', async () => {
   await waitForWrites();
 
   expect(readStoredText(services)).not.toContain(POST.body);
+  expect(readStoredText(services)).not.toContain(COMMENT.body);
 });
 
 test('a post that the server now refuses is not restored', async () => {
@@ -129,6 +131,16 @@ test('leaving a forum deletes its stored feed, posts and comments', async () => 
   services.server.setResponse(`DELETE /forums/${FORUM.id}/members/${STUDENT.id}`, { status: 204 });
 
   await store.dispatch(endOwnMembership.initiate({ forumId: FORUM.id, userId: STUDENT.id }));
+  await waitForWrites();
+
+  expect(readStoredText(services)).not.toContain(POST.id);
+});
+
+test('a forum that the server now refuses takes its stored posts with it', async () => {
+  const { services, store } = await createStoreWithPost();
+  services.server.setResponse(`GET /forums/${FORUM.id}`, createErrorResponse(404, 'notFound', ''));
+
+  await store.dispatch(getForum.initiate(FORUM.id));
   await waitForWrites();
 
   expect(readStoredText(services)).not.toContain(POST.id);
