@@ -3,9 +3,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { checkConnection } from '../store/api/sendRequest';
-import { selectIsOffline } from '../store/connectionSlice';
 import type { AppStore } from '../store/createAppStore';
-import { subscribeToSelector } from '../store/subscribeToSelector';
+import { subscribeToReconnection } from '../store/subscribeToReconnection';
 import { useAppStore } from './useAppStore';
 import { useIsOffline } from './useIsOffline';
 
@@ -14,9 +13,7 @@ const OFFLINE_POLL_INTERVAL_MS = 5_000;
 /** Drives RTK Query's `refetchOnReconnect` and `refetchOnFocus`. Returns an unsubscribe function. */
 function subscribeToRefetchEvents(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, actions) => {
-    const unsubscribeFromStore = subscribeToSelector(store, selectIsOffline, (isOffline) => {
-      dispatch(isOffline ? actions.onOffline() : actions.onOnline());
-    });
+    const unsubscribeFromStore = subscribeToReconnection(store, () => dispatch(actions.onOnline()));
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       dispatch(status === 'active' ? actions.onFocus() : actions.onFocusLost());
     });

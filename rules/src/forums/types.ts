@@ -41,6 +41,8 @@ export interface Forum extends ForumSummary {
   ownerId: string;
   createdAt: string;
   membership: MembershipRights & { lastReadSequence: number };
+  /** The sequence number of the latest post that `unreadCount` accounts for. */
+  lastPostSequence: number;
   unreadCount: number;
   /** One line of the latest live post, or null if there is none. */
   latestPostPreview: string | null;

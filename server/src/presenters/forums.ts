@@ -37,6 +37,7 @@ export function presentForum(row: ForumRow): Forum {
     ownerId: row.ownerId,
     createdAt: row.createdAt.toISOString(),
     membership,
+    lastPostSequence: row.lastPostSequence,
     unreadCount: row.unreadCount,
     latestPostPreview: row.latestPostPreview,
     requestCount: canModerate(membership) ? row.requestCount : 0,

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import pLimit from 'p-limit';
 import type { Socket } from 'socket.io';
 import type { ServerServices } from '../context';
 import { RequestError } from '../errors';
@@ -29,10 +30,12 @@ function serveSocket(services: ServerServices, socket: Socket, socketEvents: Soc
     socket.disconnect(true);
   });
 
+  // One event at a time keeps a burst in order, and keeps one socket from draining the pool.
+  const runInOrder = pLimit(1);
   socket.onAny(async (eventName: unknown, ...eventArguments: unknown[]) => {
     const event = socketEvents.find(({ name }) => name === eventName);
     const input = eventArguments.find((argument) => typeof argument !== 'function');
-    const reply = await handleClientEvent(services, socket, event, input);
+    const reply = await runInOrder(() => handleClientEvent(services, socket, event, input));
     const acknowledge = eventArguments.at(-1);
     if (typeof acknowledge === 'function') acknowledge(reply);
   });

@@ -68,9 +68,6 @@ export const forumRoutes: Route[] = [
     summary: 'Mark the posts up to a sequence number as read',
     params: idParamsSchema,
     body: markReadSchema,
-    async handle(context, { params, body }) {
-      await markForumRead(context, params.id, body.sequence);
-      return getForum(context, params.id);
-    },
+    handle: (context, { params, body }) => markForumRead(context, params.id, body.sequence),
   }),
 ];

@@ -3,17 +3,19 @@ import type {
   Assignment,
   VisibleAnswer,
 } from '@quadside/rules/assignments/types';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItem } from 'react-native';
+import { MANUAL_CATCH_UP, useCatchUp } from '../../hooks/useCatchUp';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useListAnswersInfiniteQuery } from '../../store/api/answersApi';
-import { getItemId } from '../../store/api/pagination';
+import { flattenPages, getItemId } from '../../store/api/pagination';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
 import { PagedList } from '../common/PagedList';
 import type { ButtonAction } from '../ui/Button';
 import { FactTile, FactTileRow } from '../ui/FactTile';
+import { NewItemsPill } from '../ui/NewItemsPill';
 import { StatusBlock } from '../ui/StatusBlock';
 import { AnswerRow } from './AnswerRow';
 
@@ -38,7 +40,19 @@ export function AnswerList({
 }: AnswerListProps): ReactElement {
   const { t } = useTranslation('assignments', { keyPrefix: 'answers' });
   const styles = useStyles(buildStyles);
-  const query = useListAnswersInfiniteQuery(postId);
+  const query = useListAnswersInfiniteQuery(postId, MANUAL_CATCH_UP);
+  const { refetch } = query;
+  const reloadAnswers = useCallback(() => refetch({ refetchCachedPages: true }), [refetch]);
+  useCatchUp(reloadAnswers);
+
+  // A new answer sorts between the rows being graded, so it waits unless there are none.
+  const rowCount = flattenPages(query.currentData).length;
+  const isListComplete = query.currentData !== undefined && !query.hasNextPage;
+  const newAnswerCount = isListComplete ? (statistics?.answerCount ?? 0) - rowCount : 0;
+  const hasFirstAnswers = rowCount === 0 && newAnswerCount > 0;
+  useEffect(() => {
+    if (hasFirstAnswers) void reloadAnswers();
+  }, [hasFirstAnswers, reloadAnswers]);
 
   const renderAnswer = useCallback<ListRenderItem<VisibleAnswer>>(
     ({ item }) => (
@@ -74,22 +88,29 @@ export function AnswerList({
   );
 
   return (
-    <PagedList
-      query={query}
-      keyExtractor={getItemId}
-      renderItem={renderAnswer}
-      onRefresh={onRefresh}
-      ListHeaderComponent={isGrader ? header : null}
-      empty={
-        <StatusBlock
-          status="empty"
-          icon="clipboard-text-outline"
-          title={t('emptyTitle')}
-          message={t('emptyMessage')}
-          action={emptyAction}
-        />
-      }
-    />
+    <NewItemsPill
+      icon="refresh"
+      label={t('newAnswers', { count: newAnswerCount })}
+      isVisible={rowCount > 0 && newAnswerCount > 0 && !query.isFetching}
+      onPress={reloadAnswers}
+    >
+      <PagedList
+        query={query}
+        keyExtractor={getItemId}
+        renderItem={renderAnswer}
+        onRefresh={onRefresh}
+        ListHeaderComponent={isGrader ? header : null}
+        empty={
+          <StatusBlock
+            status="empty"
+            icon="clipboard-text-outline"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={emptyAction}
+          />
+        }
+      />
+    </NewItemsPill>
   );
 }
 

@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 import { getVisibleData, type QueryResult } from './QueryContent';
 import { QueryError } from './QueryError';
 
-interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
+export interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
   isFetching: boolean;
   hasNextPage: boolean;
   isFetchNextPageError: boolean;

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useListForumsInfiniteQuery } from '../../store/api/forumsApi';
+import { useListOwnRequestsQuery } from '../../store/api/membershipsApi';
 import { flattenPages, getItemId } from '../../store/api/pagination';
 import { PagedList } from '../common/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -15,7 +16,6 @@ import { StatusBlock } from '../ui/StatusBlock';
 import { ForumRow } from './ForumRow';
 import { HomeActions } from './HomeActions';
 import { OwnRequestRow } from './OwnRequestRow';
-import { useOwnRequests } from './useOwnRequests';
 
 function NoForums(): ReactElement {
   const { t } = useTranslation('forums');
@@ -41,8 +41,10 @@ function NoForums(): ReactElement {
 export function OwnForumList(): ReactElement {
   const { t } = useTranslation('forums');
   const query = useListForumsInfiniteQuery(undefined, { refetchOnFocus: true });
-  const { requests, refetchRequests } = useOwnRequests(query.refetch);
+  const requestsQuery = useListOwnRequestsQuery(undefined, { refetchOnFocus: true });
   useRefetchOnReturn(query.refetch);
+  useRefetchOnReturn(requestsQuery.refetch);
+  const requests = requestsQuery.data?.items ?? [];
   const forums = flattenPages(query.data);
 
   function renderForum({ item: forum }: ListRenderItemInfo<Forum>): ReactElement {
@@ -60,7 +62,7 @@ export function OwnForumList(): ReactElement {
       query={query}
       keyExtractor={getItemId}
       renderItem={renderForum}
-      onRefresh={refetchRequests}
+      onRefresh={requestsQuery.refetch}
       skeleton={<SkeletonRows avatarShape="square" />}
       empty={requests.length === 0 ? <NoForums /> : null}
       ListHeaderComponent={

@@ -10,13 +10,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMarkForumReadMutation } from '../../store/api/forumsApi';
 import { getItemId } from '../../store/api/pagination';
-import { useListPostsInfiniteQuery } from '../../store/api/postsApi';
 import { PagedList } from '../common/PagedList';
 import { ChipRow } from '../ui/ChipRow';
 import { FloatingButton } from '../ui/FloatingButton';
+import { NewItemsPill } from '../ui/NewItemsPill';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusBlock } from '../ui/StatusBlock';
 import { FeedRow } from './FeedRow';
+import { useLiveFeed } from './useLiveFeed';
 
 interface PostFeedProps {
   forum: Forum;
@@ -29,7 +30,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   const isFocused = useIsFocused();
   const listRef = useRef<FlatList<Post>>(null);
   const [filter, setFilter] = useState<FeedFilter>('all');
-  const query = useListPostsInfiniteQuery({ forumId: forum.id, filter });
+  const { query, newPostCount, revealNewPosts } = useLiveFeed({ forumId: forum.id, filter });
   const [markForumRead] = useMarkForumReadMutation();
   const newestPost = query.currentData?.pages[0]?.items[0];
 
@@ -61,6 +62,11 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   const filteredKind = filter === 'files' ? 'media' : POST_KINDS.find((kind) => kind === filter);
   const canCreateMatch = canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
 
+  function showNewPosts(): void {
+    revealNewPosts();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function openComposer(): void {
     const kind = canCreateMatch ? filteredKind : undefined;
     navigation.navigate('Compose', { forumId: forum.id, kind });
@@ -74,28 +80,35 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
         value={filter}
         onChange={setFilter}
       />
-      <PagedList
-        key={filter}
-        ref={listRef}
-        query={query}
-        keyExtractor={getItemId}
-        renderItem={renderPost}
-        hasFloatingButton
-        skeleton={<SkeletonRows variant="feed" />}
-        empty={
-          <StatusBlock
-            status="empty"
-            icon={filter === 'files' ? 'paperclip' : 'post-outline'}
-            title={t(`filters.${filter}.emptyTitle`)}
-            message={t(`filters.${filter}.emptyMessage`)}
-            action={
-              canCreateMatch
-                ? { label: t('composer.start'), onPress: openComposer }
-                : { label: t('showAllPosts'), onPress: () => setFilter('all') }
-            }
-          />
-        }
-      />
+      <NewItemsPill
+        icon="arrow-up"
+        label={t('newPosts', { count: newPostCount })}
+        isVisible={newPostCount > 0}
+        onPress={showNewPosts}
+      >
+        <PagedList
+          key={filter}
+          ref={listRef}
+          query={query}
+          keyExtractor={getItemId}
+          renderItem={renderPost}
+          hasFloatingButton
+          skeleton={<SkeletonRows variant="feed" />}
+          empty={
+            <StatusBlock
+              status="empty"
+              icon={filter === 'files' ? 'paperclip' : 'post-outline'}
+              title={t(`filters.${filter}.emptyTitle`)}
+              message={t(`filters.${filter}.emptyMessage`)}
+              action={
+                canCreateMatch
+                  ? { label: t('composer.start'), onPress: openComposer }
+                  : { label: t('showAllPosts'), onPress: () => setFilter('all') }
+              }
+            />
+          }
+        />
+      </NewItemsPill>
       <FloatingButton label={t('composer.newTitle')} onPress={openComposer} />
     </>
   );

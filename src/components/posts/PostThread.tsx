@@ -2,6 +2,7 @@ import type { Comment, Post } from '@quadside/rules/posts/types';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ListRenderItem } from 'react-native';
+import { MANUAL_CATCH_UP, useCatchUp } from '../../hooks/useCatchUp';
 import { useScrollToLastItem } from '../../hooks/useScrollToLastItem';
 import { useListCommentsInfiniteQuery } from '../../store/api/commentsApi';
 import { getItemId } from '../../store/api/pagination';
@@ -23,7 +24,8 @@ interface PostThreadProps {
 /** A post, its comments and the entry bar. */
 export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): ReactElement {
   const { t } = useTranslation('posts');
-  const query = useListCommentsInfiniteQuery(post.id);
+  const query = useListCommentsInfiniteQuery(post.id, MANUAL_CATCH_UP);
+  useCatchUp(() => query.refetch({ refetchCachedPages: true }));
   const [editedComment, setEditedComment] = useState<Comment>();
   const { listProps, scrollToLastItem } = useScrollToLastItem<Comment>();
 

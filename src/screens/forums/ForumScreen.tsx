@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
@@ -12,17 +11,11 @@ import { StatusBlock } from '../../components/ui/StatusBlock';
 import type { ScreenProps } from '../../navigation/types';
 import { toApiError } from '../../services/apiError';
 import { useGetForumQuery } from '../../store/api/forumsApi';
-import { REQUEST_POLLING_INTERVAL_MS } from '../../store/api/membershipsApi';
 
 export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactElement {
   const { t } = useTranslation('forums');
   const { forumId, tab: requestedTab } = route.params;
-  const isWatchingRequests = useIsFocused() && requestedTab === 'settings';
-  const query = useGetForumQuery(forumId, {
-    refetchOnFocus: true,
-    pollingInterval: isWatchingRequests ? REQUEST_POLLING_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  });
+  const query = useGetForumQuery(forumId, { refetchOnFocus: true });
   const forum = getVisibleData(query);
 
   function renderContent(): ReactElement {

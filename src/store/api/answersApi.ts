@@ -12,8 +12,8 @@ import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
 import { cachePost, type CacheThunk } from './postsApi';
 import { runOnSuccess } from './runOnSuccess';
 
-const answersApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['AnswerStatistics', 'Post'] })
+export const answersApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['AnswerStatistics', 'OwnAnswer', 'Post'] })
   .injectEndpoints({
     endpoints: (build) => ({
       endAssignment: build.mutation<Post, string>({
@@ -23,6 +23,7 @@ const answersApi = baseApi
       }),
       getOwnAnswer: build.query<Answer, string>({
         query: (postId) => ({ url: `/posts/${postId}/answer` }),
+        providesTags: (_answer, _error, postId) => [{ type: 'OwnAnswer', id: postId }],
       }),
       handInAnswer: build.mutation<Answer, HandIn & { postId: string }>({
         query: ({ postId, ...data }) => ({ url: `/posts/${postId}/answer`, method: 'PUT', data }),

@@ -5,8 +5,8 @@ import { baseApi } from './baseApi';
 import {
   insertPagedItem,
   pagedQueryOptions,
-  patchPagedItem,
   removePagedItem,
+  replacePagedItem,
   type Cursor,
   type PagedData,
 } from './pagination';
@@ -26,40 +26,50 @@ const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEn
       query: ({ postId, ...data }) => ({ url: `/posts/${postId}/comments`, method: 'POST', data }),
       // The post has a new comment count or, after a refusal, may have been removed.
       invalidatesTags: (_comment, _error, { postId }) => [{ type: 'Post', id: postId }],
-      onQueryStarted: ({ postId }, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (comment) =>
-          dispatch(updateThread(postId, (thread) => insertPagedItem(thread, comment, 'end'))),
-        ),
+      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (comment) => dispatch(addComment(comment))),
     }),
     updateComment: build.mutation<Comment, Pick<Comment, 'id' | 'body'>>({
       query: ({ id, body }) => ({ url: `/comments/${id}`, method: 'PATCH', data: { body } }),
-      onQueryStarted: ({ id }, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (comment) =>
-          dispatch(
-            updateThread(comment.postId, (thread) => patchPagedItem(thread, hasId(id), comment)),
-          ),
-        ),
+      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, (comment) => dispatch(replaceComment(comment))),
     }),
     deleteComment: build.mutation<unknown, Comment>({
       query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),
       invalidatesTags: (_result, _error, { postId }) => [{ type: 'Post', id: postId }],
       onQueryStarted: ({ id, postId }, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, () =>
-          dispatch(updateThread(postId, (thread) => removePagedItem(thread, hasId(id)))),
-        ),
+        runOnSuccess(queryFulfilled, () => dispatch(removeComment(postId, id))),
     }),
   }),
 });
-
-function hasId(commentId: string): (comment: Comment) => boolean {
-  return ({ id }) => id === commentId;
-}
 
 function updateThread(postId: string, update: (thread: PagedData<Comment>) => void): CacheThunk {
   return patchCachedList(
     commentsApi.util.updateQueryData('listComments', postId, update),
     commentsApi.util.getRunningQueryThunk('listComments', postId),
   );
+}
+
+export function addComment(comment: Comment): CacheThunk {
+  return updateThread(comment.postId, (thread) => {
+    insertPagedItem(thread, comment, 'end');
+    // Simultaneous comments can arrive in either order.
+    thread.pages.at(-1)?.items.sort((first, second) => first.sequence - second.sequence);
+  });
+}
+
+export function replaceComment(comment: Comment): CacheThunk {
+  return updateThread(comment.postId, (thread) => replacePagedItem(thread, comment));
+}
+
+export function removeComment(postId: string, commentId: string): CacheThunk {
+  return updateThread(postId, (thread) => removePagedItem(thread, ({ id }) => id === commentId));
+}
+
+export function clearThread(postId: string): CacheThunk {
+  return updateThread(postId, (thread) => {
+    for (const page of thread.pages) page.items = [];
+  });
 }
 
 export const {

@@ -3,7 +3,8 @@ import type { CreateForumInput, UpdateForumInput } from '@quadside/rules/forums/
 import type { Forum, ForumSearchResult } from '@quadside/rules/forums/types';
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { baseApi } from './baseApi';
-import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
+import { flattenPages, pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
+import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
 
 export type ApiDispatch = BaseQueryApi['dispatch'];
@@ -58,6 +59,30 @@ export function cacheForum(dispatch: ApiDispatch, forum: Forum): void {
     updateQueryData('listForums', undefined, (forums) =>
       patchPagedItem(forums, ({ id }) => id === forum.id, forum),
     ),
+  );
+}
+
+/** Applies `update` once to a forum's own cache entry and to its row on Home. */
+export function updateCachedForum(forumId: string, update: (forum: Forum) => void): CacheThunk {
+  const { updateQueryData } = forumsApi.util;
+  return (dispatch) => {
+    dispatch(updateQueryData('getForum', forumId, update));
+    dispatch(
+      updateQueryData('listForums', undefined, (forums) => {
+        const forum = flattenPages(forums).find(({ id }) => id === forumId);
+        if (forum) update(forum);
+      }),
+    );
+  };
+}
+
+/** Like updateCachedForum, but repeats the idempotent `update` after any request in flight. */
+export function patchForum(forumId: string, update: (forum: Forum) => void): CacheThunk {
+  const { getRunningQueryThunk } = forumsApi.util;
+  return patchCachedList(
+    updateCachedForum(forumId, update),
+    getRunningQueryThunk('getForum', forumId),
+    getRunningQueryThunk('listForums', undefined),
   );
 }
 

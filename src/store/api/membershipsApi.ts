@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@quadside/rules/common/durations';
 import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
 import type {
   DeleteMemberQuery,
@@ -16,9 +15,6 @@ import { forgetForum } from '../cache/cacheThunks';
 import { forumsApi, type ApiDispatch } from './forumsApi';
 import { pagedQueryOptions, patchPagedItem, removePagedItem, type Cursor } from './pagination';
 import { runOnSuccess } from './runOnSuccess';
-
-/** How often a screen that waits for join requests, or for their approval, checks again. */
-export const REQUEST_POLLING_INTERVAL_MS = 10 * SECOND_MS;
 
 type MemberKey = Pick<Member, 'forumId' | 'userId'>;
 
@@ -47,7 +43,7 @@ function getMemberChangeTags(
   return types.map((type) => ({ type, id: forumId }));
 }
 
-const membershipsApi = forumsApi
+export const membershipsApi = forumsApi
   .enhanceEndpoints({ addTagTypes: ['OwnRequests', 'Members', 'NewLecturers'] })
   .injectEndpoints({
     endpoints: (build) => ({

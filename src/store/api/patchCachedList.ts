@@ -13,9 +13,16 @@ export type CacheThunk = ThunkAction<
  * Applies the idempotent `patch` now, and again after a request for the list that is in flight,
  * whose response would overwrite it.
  */
-export function patchCachedList(patch: CacheThunk, getRunningQuery: CacheThunk): CacheThunk {
-  return async (dispatch) => {
+export function patchCachedList(
+  patch: CacheThunk,
+  ...runningQueryGetters: CacheThunk[]
+): CacheThunk {
+  return (dispatch) => {
     dispatch(patch);
-    if (await dispatch(getRunningQuery)) dispatch(patch);
+    return Promise.all(
+      runningQueryGetters.map(async (getRunningQuery) => {
+        if (await dispatch(getRunningQuery)) dispatch(patch);
+      }),
+    );
   };
 }

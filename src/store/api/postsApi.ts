@@ -1,66 +1,71 @@
-import type { Page } from '@quadside/rules/common/pagination';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { FEED_FILTERS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
+import type { HttpRequest } from '../../services/httpClient';
 import { baseApi } from './baseApi';
 import {
-  flattenPages,
-  insertPagedItem,
-  pagedQueryOptions,
-  removePagedItem,
-  replacePagedItem,
-  type Cursor,
-  type PagedData,
-} from './pagination';
+  addFeedPost,
+  replaceFeedPost,
+  revealHeldBackPosts,
+  type Feed,
+  type FeedPage,
+} from './feedPages';
+import { flattenPages, pagedQueryOptions, type Cursor } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
 
 export type { CacheThunk };
 
-const postsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Feed', 'Post'] }).injectEndpoints({
-  endpoints: (build) => ({
-    listPosts: build.infiniteQuery<Page<Post>, { forumId: string; filter: FeedFilter }, Cursor>({
-      infiniteQueryOptions: pagedQueryOptions,
-      query: ({ queryArg: { forumId, filter }, pageParam }) => ({
-        url: `/forums/${forumId}/posts`,
-        params: { filter, cursor: pageParam },
-      }),
-      providesTags: (_pages, _error, { forumId }) => [{ type: 'Feed', id: forumId }],
-    }),
-    getPost: build.query<Post, string>({
-      query: (postId) => ({ url: `/posts/${postId}` }),
-      providesTags: (_post, _error, postId) => [{ type: 'Post', id: postId }],
-      onQueryStarted: (_postId, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post))),
-    }),
-    createPost: build.mutation<Post, NewPost & { forumId: string }>({
-      query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}/posts`, method: 'POST', data }),
-      // The refetch brings in what others posted while this post was being written.
-      invalidatesTags: (post) => (post ? [{ type: 'Feed', id: post.forumId }] : []),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post, { isNew: true }))),
-    }),
-    updatePost: build.mutation<Post, PostChanges & { postId: string }>({
-      query: ({ postId, ...data }) => ({ url: `/posts/${postId}`, method: 'PATCH', data }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
-    }),
-    removePost: build.mutation<Post, string>({
-      query: (postId) => ({ url: `/posts/${postId}`, method: 'DELETE' }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
-    }),
-  }),
-});
-
-function matchesFilter(post: Post, filter: FeedFilter): boolean {
-  return filter === 'files'
-    ? post.attachments.length > 0
-    : filter === 'all' || filter === post.kind;
+export interface FeedKey {
+  forumId: string;
+  filter: FeedFilter;
 }
 
-function patchFeeds(
+export function buildFeedRequest({ forumId, filter }: FeedKey, cursor: Cursor): HttpRequest {
+  return { url: `/forums/${forumId}/posts`, params: { filter, cursor } };
+}
+
+export const postsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['Feed', 'Post'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listPosts: build.infiniteQuery<FeedPage, FeedKey, Cursor>({
+        infiniteQueryOptions: pagedQueryOptions,
+        query: ({ queryArg, pageParam }) => buildFeedRequest(queryArg, pageParam),
+        providesTags: (_pages, _error, { forumId }) => [{ type: 'Feed', id: forumId }],
+      }),
+      getPost: build.query<Post, string>({
+        query: (postId) => ({ url: `/posts/${postId}` }),
+        providesTags: (_post, _error, postId) => [{ type: 'Post', id: postId }],
+        onQueryStarted: (_postId, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post))),
+      }),
+      createPost: build.mutation<Post, NewPost & { forumId: string }>({
+        query: ({ forumId, ...data }) => ({
+          url: `/forums/${forumId}/posts`,
+          method: 'POST',
+          data,
+        }),
+        // The refetch brings in what others posted while this post was being written.
+        invalidatesTags: (post) => (post ? [{ type: 'Feed', id: post.forumId }] : []),
+        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post, { isNew: true }))),
+      }),
+      updatePost: build.mutation<Post, PostChanges & { postId: string }>({
+        query: ({ postId, ...data }) => ({ url: `/posts/${postId}`, method: 'PATCH', data }),
+        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      }),
+      removePost: build.mutation<Post, string>({
+        query: (postId) => ({ url: `/posts/${postId}`, method: 'DELETE' }),
+        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      }),
+    }),
+  });
+
+export function patchFeeds(
   forumId: string,
-  update: (feed: PagedData<Post>, filter: FeedFilter) => void,
+  update: (feed: Feed, filter: FeedFilter) => void,
 ): CacheThunk {
   return (dispatch) => {
     for (const filter of FEED_FILTERS) {
@@ -73,15 +78,12 @@ function patchFeeds(
   };
 }
 
-function replaceFeedPost(feed: PagedData<Post>, filter: FeedFilter, post: Post): void {
-  if (matchesFilter(post, filter)) replacePagedItem(feed, post);
-  else removePagedItem(feed, ({ id }) => id === post.id);
-}
-
 function updateFeeds(post: Post, { isNew = false } = {}): CacheThunk {
   return patchFeeds(post.forumId, (feed, filter) => {
-    if (isNew && matchesFilter(post, filter)) insertPagedItem(feed, post, 'start');
-    else replaceFeedPost(feed, filter, post);
+    replaceFeedPost(feed, filter, post);
+    if (!isNew) return;
+    addFeedPost(feed, filter, post);
+    revealHeldBackPosts(feed);
   });
 }
 

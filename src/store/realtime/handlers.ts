@@ -1,9 +1,15 @@
 import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
+import { assignmentHandlers } from './assignmentHandlers';
+import { forumHandlers } from './forumHandlers';
+import { postHandlers } from './postHandlers';
 import type { RealtimeHandlers } from './types';
 
 export const allRealtimeHandlers: RealtimeHandlers[] = [
+  forumHandlers,
+  postHandlers,
+  assignmentHandlers,
   messageHandlers,
   rsvpHandlers,
   surveyHandlers,

@@ -20,6 +20,7 @@ export function buildForum(overrides: Partial<Forum> = {}): Forum {
     ownerId: LECTURER.id,
     createdAt: '2027-01-04T09:00:00.000Z',
     membership: { role: 'member', teaches: false, lastReadSequence: 0 },
+    lastPostSequence: 0,
     unreadCount: 0,
     latestPostPreview: null,
     requestCount: 0,

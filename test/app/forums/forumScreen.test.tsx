@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { emitEvent } from '../realtime/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -40,7 +41,7 @@ test('an owner who does not teach is not offered Approve as co-lecturer', async 
 });
 
 test('a request that arrives while Settings is open appears', async () => {
-  const { server } = await openSettings(TEACHING_OWNER, []);
+  const { server, socketClient } = await openSettings(TEACHING_OWNER, []);
   await screen.findByText('No requests');
 
   const forum = buildForum({ membership: TEACHING_OWNER, requestCount: 1 });
@@ -49,7 +50,7 @@ test('a request that arrives while Settings is open appears', async () => {
     `GET /${FORUM_PATH}/members`,
     createPageResponse([buildMember({ status: 'pending' })]),
   );
-  await advanceTime(10_000);
+  await emitEvent({ socketClient }, 'forum:requests', { forumId: FORUM_ID, forumName: forum.name });
 
   expect(await screen.findByText('Noor Patel')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { emitEvent } from '../realtime/emitEvent';
+import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { buildForum, createServicesWithForums, FORUM_ID, TEACHING_OWNER } from './fixtures';
 
@@ -34,7 +35,11 @@ test('a pending request turns into the class once it is approved', async () => {
 
   services.server.setResponse('GET /memberships/pending', createPageResponse([]));
   services.server.setResponse('GET /forums', createPageResponse([buildForum()]));
-  await advanceTime(10_000);
+  await emitEvent(services, 'membership:changed', {
+    ...PENDING_REQUEST,
+    previousStatus: 'pending',
+    status: 'active',
+  });
 
   expect(await screen.findByText('CS 201 · 184 members')).toBeOnTheScreen();
   expect(screen.queryByText('Request pending')).toBeNull();

@@ -7,6 +7,7 @@ import { InvalidInputError, RequestError } from '../../errors';
 import { presentUserSummary } from '../../presenters/users';
 import { listReadersWhoCanHandIn } from '../../queries/assignments/answerReaders';
 import { getHighestScore } from '../../queries/assignments/answerStatistics';
+import { publishPostChange } from '../posts/postEvents';
 import type { PostKindActions } from '../posts/postKindActions';
 
 function assertDueInFuture({ now }: Context, dueAt: Date): void {
@@ -72,6 +73,7 @@ export function endAssignment(context: UserContext, postId: string): Promise<voi
     const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
     if (hasDeadlinePassed(participation, context.now)) return;
     await assignment.update({ closedAt: context.now });
+    await publishPostChange(context, postId);
   });
 }
 

@@ -6,6 +6,7 @@ import type { UserContext } from '../../context';
 import { RequestError } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { getAnswer } from '../../queries/assignments/answers';
+import { publishAnswersChange, publishGrade } from './answerEvents';
 
 /** Grades the answer's latest version, unless the answer has changed since `input.revision`. */
 export async function gradeAnswer(
@@ -45,6 +46,8 @@ export async function gradeAnswer(
       graderId: viewer.id,
       gradedAt: now,
     });
+    await publishGrade(context, { postId, studentId }, { id: answerId, score });
+    publishAnswersChange(context, postId);
     return getAnswer(context, access, studentId);
   });
 }

@@ -11,6 +11,7 @@ import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { getAnswer } from '../../queries/assignments/answers';
 import { claimAttachments } from '../files/claimAttachments';
+import { publishAnswersChange } from './answerEvents';
 
 interface EarlierVersion {
   id: string;
@@ -55,6 +56,7 @@ async function addVersion(
     late: hasDeadlinePassed(participation, now),
     writtenAfterSeeingOthers: hasSeenOthers,
   });
+  publishAnswersChange(context, postId);
   if (attachmentIds.length === 0) return;
   await claimAttachments(
     context,

@@ -5,6 +5,7 @@ import { lockOwnUser } from '../../access/accounts';
 import { lockForumAsMember } from '../../access/forums';
 import type { UserContext } from '../../context';
 import { InvalidInputError, RequestError } from '../../errors';
+import { publishForumChange } from './forumEvents';
 import { generateUnusedJoinCode } from './joinCodes';
 import { activateMembership, findOrBuildMembership } from './membershipTransitions';
 
@@ -60,6 +61,7 @@ export function updateForum(
     }
     if (courseCode !== undefined) forum.courseCode = parseCourseCode(forum.type, courseCode);
     await forum.set(changes).save();
+    publishForumChange(context, forum);
   });
 }
 
@@ -68,5 +70,6 @@ export function renewJoinCode(context: UserContext, forumId: string): Promise<vo
     const { forum, membership } = await lockForumAsMember(context, forumId);
     if (!canEditForum(membership)) throw new RequestError(403, 'forbidden');
     await forum.update({ joinCode: await generateUnusedJoinCode(context) });
+    publishForumChange(context, forum);
   });
 }

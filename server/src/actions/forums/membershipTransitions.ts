@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { InvalidInputError } from '../../errors';
 import { findDefaultSuccessor } from '../../queries/forums/leavePreview';
+import { publishForumChange, publishMembershipChange, publishRequestsChange } from './forumEvents';
 
 // Every change of a membership's status goes through this module. The caller must have read
 // `forum` with lockForum in the current transaction, which keeps its counters exact.
@@ -29,17 +30,22 @@ function adjustCounter(forum: ForumRecord, status: MembershipStatus, delta: numb
 }
 
 async function applyTransition(
-  { events }: Context,
+  context: Context,
   forum: ForumRecord,
   membership: MembershipRecord,
   changes: MembershipChanges,
 ): Promise<void> {
-  adjustCounter(forum, membership.status, -1);
+  const previousStatus = membership.status;
+  const wasUnderReview = previousStatus === 'pending' || membership.isNewLecturer;
+  adjustCounter(forum, previousStatus, -1);
   adjustCounter(forum, changes.status, 1);
   await membership.set(changes).save();
   await forum.save();
-  if (changes.status === 'active') events.subscribeToForum(membership.userId, forum.id);
-  else events.unsubscribeFromForum(membership.userId, forum.id);
+
+  publishMembershipChange(context, forum, membership, previousStatus);
+  if (previousStatus === 'active' || changes.status === 'active')
+    publishForumChange(context, forum);
+  if (wasUnderReview) publishRequestsChange(context, forum);
 }
 
 export function requestMembership(
@@ -123,4 +129,6 @@ export async function leaveForum(
   await endMembership(context, forum, membership);
   await successor.update({ role: 'owner' });
   await forum.update({ ownerId: successor.userId });
+  publishMembershipChange(context, forum, successor);
+  publishForumChange(context, forum);
 }

@@ -10,13 +10,20 @@ import type {
   JoinForumInput,
   UpdateMemberInput,
 } from '@quadside/rules/forums/schemas';
-import type { CurrentStatus, MembershipRights, OwnMembership } from '@quadside/rules/forums/types';
+import type {
+  CurrentStatus,
+  Forum,
+  MembershipRights,
+  OwnMembership,
+} from '@quadside/rules/forums/types';
 import { lockOwnUser } from '../../access/accounts';
 import { lockForum, lockForumAsMember } from '../../access/forums';
 import type { UserContext } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { defineStatement } from '../../db/statements';
 import { InvalidInputError, RequestError } from '../../errors';
+import { getForum } from '../../queries/forums/forums';
+import { publishMembershipChange, publishRequestsChange } from './forumEvents';
 import {
   activateMembership,
   endMembership,
@@ -35,9 +42,13 @@ async function joinOrRequest(
   if (forum.visibility === 'public' && !membership.needsApproval) {
     const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
     await activateMembership(context, forum, membership, { isNewLecturer });
+    if (isNewLecturer) publishRequestsChange(context, forum);
     return 'active';
   }
-  if (membership.status !== 'pending') await requestMembership(context, forum, membership);
+  if (membership.status !== 'pending') {
+    await requestMembership(context, forum, membership);
+    publishRequestsChange(context, forum, context.viewer.name);
+  }
   return 'pending';
 }
 
@@ -98,7 +109,10 @@ export function updateMember(
       if (status !== 'active') throw new RequestError(409, 'approvalRequired');
       await activateMembership(context, forum, target);
     }
-    if (teaches !== undefined) await setTeaching(context, actor, target, teaches);
+    if (teaches === undefined) return;
+    await setTeaching(context, actor, target, teaches);
+    publishMembershipChange(context, forum, target);
+    publishRequestsChange(context, forum);
   });
 }
 
@@ -155,9 +169,17 @@ const markReadStatement = defineStatement(`
 
 /** Marks the posts up to `sequence` as read. The mark never moves back or past the last post. */
 export async function markForumRead(
-  { db, viewer, now }: UserContext,
+  context: UserContext,
   forumId: string,
   sequence: number,
-): Promise<void> {
+): Promise<Forum> {
+  const { db, events, viewer, now } = context;
   await db.runStatement(markReadStatement, [forumId, viewer.id, sequence, now]);
+  const forum = await getForum(context, forumId);
+  events.emitToUsers([viewer.id], 'forum:read', {
+    forumId,
+    lastReadSequence: forum.membership.lastReadSequence,
+    unreadCount: forum.unreadCount,
+  });
+  return forum;
 }

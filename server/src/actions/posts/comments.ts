@@ -11,7 +11,7 @@ import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
 
 // One statement, so that the lock on the post is never held across a network round trip.
-const insertCommentStatement = defineStatement<CommentRow>(`
+const insertCommentStatement = defineStatement<CommentRow & { commentCount: number }>(`
   WITH locked_post AS (
     SELECT id, last_comment_sequence FROM posts WHERE id = $2 AND NOT deleted FOR NO KEY UPDATE
   ), inserted_comment AS (
@@ -24,8 +24,9 @@ const insertCommentStatement = defineStatement<CommentRow>(`
     SET comment_count = comment_count + 1, last_comment_sequence = inserted_comment.sequence
     FROM inserted_comment
     WHERE posts.id = $2
+    RETURNING comment_count AS "commentCount"
   )
-  ${selectComments('inserted_comment')}`);
+  SELECT * FROM updated_post, (${selectComments('inserted_comment')}) AS comment`);
 
 const selectCommentByClientIdStatement = defineStatement<CommentRow>(`
   ${selectComments('comments')}
@@ -43,10 +44,19 @@ export async function createComment(
   { body, clientId }: NewComment,
 ): Promise<Comment> {
   const { db, now, viewer } = context;
-  await loadPostAccess(context, postId);
+  const { post } = await loadPostAccess(context, postId);
   const insertValues = [viewer.id, postId, randomUUID(), clientId, body, now];
   const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
-  if (insertedRow) return presentComment(context, insertedRow);
+  if (insertedRow) {
+    const comment = presentComment(context, insertedRow);
+    context.events.emitToForum(post.forumId, 'comment:created', {
+      forumId: post.forumId,
+      postAuthorId: post.authorId,
+      comment,
+      commentCount: insertedRow.commentCount,
+    });
+    return comment;
+  }
 
   // Nothing was inserted, so either clientId is repeated or the post is removed.
   const identityValues = [viewer.id, postId, clientId];
@@ -61,12 +71,14 @@ export async function updateComment(
   body: string,
 ): Promise<Comment> {
   const { db, now, viewer } = context;
-  const { comment } = await loadCommentAccess(context, commentId);
+  const { comment, post } = await loadCommentAccess(context, commentId);
   if (!canEditContent(viewer.id, comment.authorId)) throw new RequestError(403, 'forbidden');
 
   const [row] = await db.runStatement(updateCommentStatement, [viewer.id, commentId, body, now]);
   if (!row) throw new RequestError(404, 'notFound');
-  return presentComment(context, row);
+  const updatedComment = presentComment(context, row);
+  context.events.emitToForum(post.forumId, 'comment:updated', { comment: updatedComment });
+  return updatedComment;
 }
 
 export async function deleteComment(context: UserContext, commentId: string): Promise<void> {
@@ -80,5 +92,11 @@ export async function deleteComment(context: UserContext, commentId: string): Pr
     const postRecord = await lockPost(context, post.id);
     const deletedCount = await db.models.Comment.destroy({ where: { id: commentId } });
     await postRecord.update({ commentCount: postRecord.commentCount - deletedCount });
+    context.events.emitToForum(post.forumId, 'comment:deleted', {
+      forumId: post.forumId,
+      postId: post.id,
+      commentId,
+      commentCount: postRecord.commentCount,
+    });
   });
 }

@@ -14,12 +14,19 @@ import type { PostRecord } from '../../db/models/posts';
 import { InvalidInputError, RequestError } from '../../errors';
 import { getPost } from '../../queries/posts/posts';
 import { claimAttachments } from '../files/claimAttachments';
+import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
 /** Reads the written post back, and stores the preview of its new content. */
 async function updatePreview(context: UserContext, record: PostRecord): Promise<Post> {
   const post = await getPost(context, record.id);
   await record.update({ preview: getPostPreview(post) });
+  return post;
+}
+
+async function finishChange(context: UserContext, record: PostRecord): Promise<Post> {
+  const post = await updatePreview(context, record);
+  await publishPostChange(context, post.id);
   return post;
 }
 
@@ -56,6 +63,7 @@ export function createPost(context: UserContext, forumId: string, input: NewPost
     });
     await postKindActions[kind]?.insert(context, { post: record, membership }, input);
     if (attachmentIds.length > 0) await setAttachments(context, record, attachmentIds);
+    await publishNewPost(context, record.id, forum.name);
     return updatePreview(context, record);
   });
 }
@@ -104,7 +112,7 @@ export async function updatePost(
       await postKindActions[record.kind]?.update(context, access, changes);
     }
     if (changes.attachmentIds) await setAttachments(context, record, changes.attachmentIds);
-    return updatePreview(context, record);
+    return finishChange(context, record);
   });
 }
 
@@ -124,6 +132,6 @@ export async function removePost(context: UserContext, postId: string): Promise<
     await db.models.Comment.destroy({ where: { postId } });
     await postKindActions[record.kind]?.remove(context, access);
     await setAttachments(context, record, []);
-    return updatePreview(context, record);
+    return finishChange(context, record);
   });
 }

@@ -37,7 +37,7 @@ const FORUM_COLUMNS = `
   forums.join_code AS "joinCode", forums.owner_id AS "ownerId", forums.created_at AS "createdAt",
   forums.request_count AS "requestCount", viewer_membership.role, viewer_membership.teaches,
   viewer_membership.last_read_sequence AS "lastReadSequence",
-  ${UNREAD_COUNT} AS "unreadCount",
+  forums.last_post_sequence AS "lastPostSequence", ${UNREAD_COUNT} AS "unreadCount",
   (SELECT posts.preview FROM posts WHERE posts.forum_id = forums.id AND NOT posts.deleted
    ORDER BY posts.sequence DESC LIMIT 1) AS "latestPostPreview",
   (SELECT count(*)::integer FROM memberships

@@ -16,18 +16,25 @@ const KIND_CASES_SQL = POST_KINDS.map(
   (kind) => `WHEN '${kind}' THEN (${postKindQueries[kind]?.sql ?? 'NULL::json'})`,
 ).join('\n');
 
-/** Selects the posts that the user `$1` may read. */
-const SELECT_POSTS_SQL = `
+const SELECT_ALL_POSTS_SQL = `
   SELECT ${selectAuthoredColumns('posts')}, posts.forum_id AS "forumId", posts.kind,
          posts.comment_count AS "commentCount", posts.deleted,
          CASE WHEN posts.has_attachments THEN ${buildAttachmentsSql('posts.id')} END
            AS attachments,
          CASE posts.kind ${KIND_CASES_SQL} END AS "kindRow"
-  FROM posts
+  FROM posts`;
+
+/** Selects the posts that the user `$1` may read. */
+const SELECT_POSTS_SQL = `${SELECT_ALL_POSTS_SQL}
   ${joinViewerMembership('posts.forum_id', '$1')}
   ${joinAuthor('posts')}`;
 
 const selectPostStatement = defineStatement<PostRow>(`${SELECT_POSTS_SQL} WHERE posts.id = $2`);
+
+const selectSharedPostStatement = defineStatement<PostRow>(`${SELECT_ALL_POSTS_SQL}
+  CROSS JOIN (SELECT $1::uuid AS user_id, 'member' AS role, false AS teaches) AS viewer_membership
+  ${joinAuthor('posts')}
+  WHERE posts.id = $2`);
 
 function getFilterSql(filter: FeedFilter): string {
   if (filter === 'all') return 'true';
@@ -56,6 +63,14 @@ export async function getPost(context: UserContext, postId: string): Promise<Pos
   if (row) return presentPostWithKind(context, row);
   await loadPostAccess(context, postId);
   throw new RequestError(404, 'notFound');
+}
+
+/** Returns a post as it looks to a member with no rights, answer or vote, which all members may see. */
+export async function getSharedPost(context: UserContext, postId: string): Promise<Post> {
+  const viewer = { ...context.viewer, id: KEY_BOUNDS.minUuid };
+  const [row] = await context.db.runStatement(selectSharedPostStatement, [viewer.id, postId]);
+  if (!row) throw new RequestError(404, 'notFound');
+  return presentPostWithKind({ ...context, viewer }, row);
 }
 
 /** Lists a forum's posts, newest first. */

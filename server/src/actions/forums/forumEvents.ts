@@ -1,0 +1,48 @@
+import type { MembershipStatus } from '@quadside/rules/forums/types';
+import type { Context } from '../../context';
+import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
+import { defineStatement } from '../../db/statements';
+import { presentForumSummary } from '../../presenters/forums';
+
+const selectModeratorsStatement = defineStatement<{ userId: string }>(`
+  SELECT owner_id AS "userId" FROM forums WHERE id = $1
+  UNION SELECT user_id FROM memberships WHERE forum_id = $1 AND teaches`);
+
+/** Coalesced, because a lecture hall that joins at once changes the member count hundreds of times. */
+export function publishForumChange({ events }: Context, forum: ForumRecord): void {
+  const { id, joinCode, ownerId } = forum;
+  const payload = { ...presentForumSummary(forum), joinCode, ownerId };
+  events.coalesce(`forum:${id}`, () => events.emitToForum(id, 'forum:updated', payload));
+}
+
+/** Tells the moderators that the people to review changed. Pass `requesterName` for a new request. */
+export function publishRequestsChange(
+  { db, events }: Context,
+  { id: forumId, name: forumName }: ForumRecord,
+  requesterName?: string,
+): void {
+  // With one key, an approval could replace the announcement of a new request.
+  const keyPrefix = requesterName === undefined ? 'requests' : 'newRequest';
+  events.coalesce(`${keyPrefix}:${forumId}`, async () => {
+    const moderators = await db.runStatement(selectModeratorsStatement, [forumId]);
+    const moderatorIds = moderators.map(({ userId }) => userId);
+    events.emitToUsers(moderatorIds, 'forum:requests', { forumId, forumName, requesterName });
+  });
+}
+
+/** Moves the member's sockets into or out of the forum's room, and tells the member. */
+export function publishMembershipChange(
+  { events }: Context,
+  { id: forumId, name: forumName }: ForumRecord,
+  { userId, status }: MembershipRecord,
+  previousStatus: MembershipStatus = status,
+): void {
+  if (status === 'active') events.subscribeToForum(userId, forumId);
+  else events.unsubscribeFromForum(userId, forumId);
+  events.emitToUsers([userId], 'membership:changed', {
+    forumId,
+    forumName,
+    status,
+    previousStatus,
+  });
+}

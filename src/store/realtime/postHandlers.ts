@@ -1,0 +1,50 @@
+import type { Post } from '@quadside/rules/posts/types';
+import { addComment, clearThread, removeComment, replaceComment } from '../api/commentsApi';
+import { addFeedPost } from '../api/feedPages';
+import { forumsApi } from '../api/forumsApi';
+import { patchFeeds, patchPost } from '../api/postsApi';
+import { selectUser } from '../sessionSlice';
+import { personalizeAssignment } from './mergeAssignment';
+import { mergePost } from './mergePost';
+import type { RealtimeHandlers, RealtimeThunk } from './types';
+
+function combineThunks(...thunks: RealtimeThunk[]): RealtimeThunk {
+  return (dispatch) => thunks.forEach((thunk) => dispatch(thunk));
+}
+
+function receiveNewPost(sharedPost: Post): RealtimeThunk {
+  return (dispatch, getState) => {
+    const post = { ...sharedPost };
+    if (post.assignment) {
+      const selectForum = forumsApi.endpoints.getForum.select(post.forumId);
+      // StoreState lacks the tag types that each resource adds to the API.
+      const { data: forum } = selectForum(getState() as never);
+      const isAuthor = post.author.id === selectUser(getState())?.id;
+      const isGrader = isAuthor || forum?.membership.teaches === true;
+      post.assignment = personalizeAssignment(post.assignment, { isGrader, myAnswer: null });
+    }
+    dispatch(patchFeeds(post.forumId, (feed, filter) => addFeedPost(feed, filter, post)));
+  };
+}
+
+function receivePostChange(post: Post): RealtimeThunk {
+  // An edit that arrives after the removal must not restore the text.
+  return patchPost(post, (cached) => (cached.deleted ? undefined : mergePost(cached, post)));
+}
+
+function setCommentCount(forumId: string, postId: string, commentCount: number): RealtimeThunk {
+  return patchPost({ id: postId, forumId }, (post) => {
+    post.commentCount = commentCount;
+  });
+}
+
+export const postHandlers: RealtimeHandlers = {
+  'post:created': ({ post }) => receiveNewPost(post),
+  'post:updated': ({ post }) => receivePostChange(post),
+  'post:removed': ({ post }) => combineThunks(receivePostChange(post), clearThread(post.id)),
+  'comment:created': ({ forumId, comment, commentCount }) =>
+    combineThunks(addComment(comment), setCommentCount(forumId, comment.postId, commentCount)),
+  'comment:updated': ({ comment }) => replaceComment(comment),
+  'comment:deleted': ({ forumId, postId, commentId, commentCount }) =>
+    combineThunks(removeComment(postId, commentId), setCommentCount(forumId, postId, commentCount)),
+};

@@ -1,0 +1,65 @@
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { createSocketClient } from '../../../src/services/socketClient';
+import { createStudent } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
+import { setUpTestServer } from '../setUpTestServer';
+
+const server = await setUpTestServer();
+const handshakeErrors: Error[] = [];
+server.services.socketServer.use((_socket, next) => next(handshakeErrors.shift()));
+
+async function connectAppClient() {
+  const student = await createStudent(server);
+  const client = createSocketClient();
+  const listener = {
+    onConnect: vi.fn(),
+    onDisconnect: vi.fn(),
+    onTokenRefused: vi.fn(),
+    onEvent: vi.fn(),
+  };
+  client.connect({ serverUrl: server.url, token: student.token, language: 'en' }, listener);
+  onTestFinished(client.disconnect);
+  await waitUntil('the client connects', () => listener.onConnect.mock.calls.length);
+  return { student, client, listener };
+}
+
+function sendUnknownEvent(client: ReturnType<typeof createSocketClient>) {
+  return client.send('unknown' as never, {} as never);
+}
+
+it('connects after a handshake error that is not about the token', async () => {
+  handshakeErrors.push(new Error('The database is down'));
+  const { listener } = await connectAppClient();
+  expect(handshakeErrors).toEqual([]);
+  expect(listener.onTokenRefused).not.toHaveBeenCalled();
+});
+
+it('reports a refused token after its session is revoked', async () => {
+  const { student, listener } = await connectAppClient();
+  await student.post('/auth/signout');
+  await waitUntil('the token is refused', () => listener.onTokenRefused.mock.calls.length);
+  expect(listener.onConnect).toHaveBeenCalledOnce();
+});
+
+it('returns a refusal as a server error', async () => {
+  const { client } = await connectAppClient();
+  expect(await sendUnknownEvent(client)).toMatchObject({ error: { kind: 'server', status: 404 } });
+});
+
+it('returns an offline error when the connection drops before the acknowledgement', async () => {
+  const { client } = await connectAppClient();
+  const result = sendUnknownEvent(client);
+  server.services.socketServer.disconnectSockets(true);
+  expect(await result).toEqual({ error: { kind: 'offline' } });
+});
+
+it('times out without an acknowledgement, and drops the connection', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const { client, listener } = await connectAppClient();
+  for (const socket of server.services.socketServer.sockets.sockets.values()) socket.offAny();
+  const result = sendUnknownEvent(client);
+  vi.advanceTimersByTime(15_000);
+  await waitUntil('the client disconnects', () => listener.onDisconnect.mock.calls.length);
+  expect(await result).toEqual({ error: { kind: 'timeout' } });
+});
