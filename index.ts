@@ -2,10 +2,13 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { version } from './package.json';
 import { App } from './src/App';
+import { createI18n } from './src/localization/createI18n';
 import type { AppServices } from './src/services/appServices';
+import { defineBackgroundTask } from './src/services/device/backgroundTask';
 import { createDeviceServices } from './src/services/device/deviceServices';
 import { createHttpClient } from './src/services/httpClient';
 import { createSocketClient } from './src/services/socketClient';
+import { refreshNotifications } from './src/store/notifications/refreshNotifications';
 
 const services: AppServices = {
   ...createDeviceServices(),
@@ -17,4 +20,5 @@ const services: AppServices = {
   appVersion: version,
 };
 
+defineBackgroundTask(() => refreshNotifications(services, createI18n()));
 registerRootComponent(() => createElement(App, { services }));

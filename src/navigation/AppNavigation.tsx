@@ -2,9 +2,12 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePalette } from '../contexts/AppearanceContext';
+import { useAppSelector } from '../hooks/useAppStore';
 import { useSessionExpiryNotice } from '../hooks/useSessionExpiryNotice';
+import { selectIsSignedIn } from '../store/sessionSlice';
 import type { Palette } from '../styles/palettes';
 import { AppStack } from './AppStack';
+import { NotificationController } from './NotificationController';
 import { useLinkingOptions } from './useLinkingOptions';
 
 function buildNavigationTheme(palette: Palette): Theme {
@@ -27,6 +30,7 @@ export function AppNavigation(): ReactElement {
   const palette = usePalette();
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const linking = useLinkingOptions();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   useSessionExpiryNotice();
 
   function formatDocumentTitle(options: { title?: string } | undefined): string {
@@ -41,6 +45,7 @@ export function AppNavigation(): ReactElement {
       documentTitle={{ formatter: formatDocumentTitle }}
     >
       <AppStack />
+      {isSignedIn && <NotificationController />}
     </NavigationContainer>
   );
 }

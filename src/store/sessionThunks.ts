@@ -48,6 +48,7 @@ export function clearSessionData(): AppThunk {
       cacheDeletion,
       services.tokenVault.deleteToken(),
       services.images.clearCache(),
+      services.notifier.unregisterDevice(),
     ]);
   };
 }

@@ -2,6 +2,7 @@ import type { ErrorBody } from '../errors/types';
 import type { AssignmentEvents } from './assignments';
 import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
+import type { NotificationEvents } from './notifications';
 import type { PostEvents } from './posts';
 import type { RsvpEvents } from './rsvps';
 import type { SurveyEvents } from './surveys';
@@ -10,6 +11,7 @@ import type { SurveyEvents } from './surveys';
 export type ServerEvents = AssignmentEvents &
   ForumEvents &
   MessageEvents &
+  NotificationEvents &
   PostEvents &
   RsvpEvents &
   SurveyEvents;

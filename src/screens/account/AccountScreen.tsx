@@ -6,6 +6,7 @@ import { AccountSummary } from '../../components/account/AccountSummary';
 import { AppearanceSection } from '../../components/account/AppearanceSection';
 import { SignOutSection } from '../../components/account/SignOutSection';
 import { Screen } from '../../components/common/Screen';
+import { NotificationsSection } from '../../components/notifications/NotificationsSection';
 import { Text } from '../../components/ui/Text';
 import { useServices } from '../../contexts/ServicesContext';
 import { useGetAccountQuery } from '../../store/api/accountsApi';
@@ -21,6 +22,7 @@ export function AccountScreen(): ReactElement {
     <Screen variant="tab" title={t('common:tabs.profile')} scrollable contentStyle={styles.content}>
       <AccountSummary />
       <AccountDetailsSection />
+      <NotificationsSection />
       <AppearanceSection />
       <SignOutSection />
       <Text variant="small" tone="muted" align="center">

@@ -75,6 +75,13 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 }
 
 export function createDeviceNotifier(): Notifier {
+  // An update takes several native calls, so overlapping ones could leave a stale reminder.
+  let latestUpdate = Promise.resolve();
+  function enqueueUpdate(runUpdate: () => Promise<void>): Promise<void> {
+    latestUpdate = latestUpdate.then(runUpdate, runUpdate);
+    return latestUpdate;
+  }
+
   return {
     getPermission: async () =>
       PERMISSION_STATUSES[(await notifee.getNotificationSettings()).authorizationStatus],
@@ -99,12 +106,13 @@ export function createDeviceNotifier(): Notifier {
     },
 
     async unregisterDevice() {
-      await Promise.all([notifee.cancelAllNotifications(), unregisterBackgroundTask()]);
+      await enqueueUpdate(() => notifee.cancelAllNotifications());
+      await unregisterBackgroundTask();
     },
 
     onNotification: createTapSubscriber(),
     showNotification,
     dismissNotification: (id) => notifee.cancelDisplayedNotification(id),
-    replaceReminders,
+    replaceReminders: (reminders) => enqueueUpdate(() => replaceReminders(reminders)),
   };
 }

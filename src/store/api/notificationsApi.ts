@@ -3,24 +3,31 @@ import { baseApi } from './baseApi';
 
 export const TOGGLES_PATH = '/me/notification-toggles';
 
-const notificationsApi = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    getNotificationToggles: build.query<NotificationToggles, void>({
-      query: () => ({ url: TOGGLES_PATH }),
+export const notificationsApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['NotificationToggles'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getNotificationToggles: build.query<NotificationToggles, void>({
+        query: () => ({ url: TOGGLES_PATH }),
+        providesTags: ['NotificationToggles'],
+      }),
+      updateNotificationToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
+        query: (data) => ({ url: TOGGLES_PATH, method: 'PATCH', data }),
+        async onQueryStarted(changes, { dispatch, queryFulfilled }): Promise<void> {
+          const patch = dispatch(patchToggles(changes));
+          await queryFulfilled.catch(patch.undo);
+        },
+      }),
     }),
-    updateNotificationToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
-      query: (data) => ({ url: TOGGLES_PATH, method: 'PATCH', data }),
-      async onQueryStarted(changes, { dispatch, queryFulfilled }): Promise<void> {
-        const patch = dispatch(
-          notificationsApi.util.updateQueryData('getNotificationToggles', undefined, (toggles) => {
-            Object.assign(toggles, changes);
-          }),
-        );
-        await queryFulfilled.catch(patch.undo);
-      },
-    }),
-  }),
-});
+  });
+
+export function patchToggles(
+  changes: Partial<NotificationToggles>,
+): ReturnType<typeof baseApi.util.updateQueryData> {
+  return notificationsApi.util.updateQueryData('getNotificationToggles', undefined, (toggles) => {
+    Object.assign(toggles, changes);
+  });
+}
 
 export const { useGetNotificationTogglesQuery, useUpdateNotificationTogglesMutation } =
   notificationsApi;

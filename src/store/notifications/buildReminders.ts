@@ -9,22 +9,22 @@ const REMINDER_LEAD_MS = HOUR_MS;
 
 /** `clockOffsetMs` is server time minus device time, so a wrong device clock shifts nothing. */
 export function buildReminders(
-  { t, language }: I18n,
+  i18n: I18n,
   events: UpcomingEvent[],
   clockOffsetMs: number,
 ): Reminder[] {
+  const t = i18n.getFixedT(null, 'notifications');
   return events.map(({ postId, title, startsAt, location }) => {
     const startTime = new Date(startsAt);
-    const time = createDateFormatters(t, language as Language, startTime).formatDayAndTime(
-      startTime,
-    );
+    const formatters = createDateFormatters(i18n.t, i18n.language as Language, startTime);
+    const time = formatters.formatDayAndTime(startTime);
     return {
       id: `reminder:${postId}`,
       category: 'reminders',
       title,
       body: location
-        ? t('notifications:texts.reminderWithLocation', { time, location })
-        : t('notifications:texts.reminder', { time }),
+        ? t('texts.reminderWithLocation', { time, location })
+        : t('texts.reminder', { time }),
       path: `posts/${postId}`,
       triggerAtMs: startTime.getTime() - REMINDER_LEAD_MS - clockOffsetMs,
     };

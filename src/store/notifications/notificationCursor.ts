@@ -11,5 +11,6 @@ export async function saveNotificationCursor(
   storage: KeyValueStorage,
   serverTimeMs: number,
 ): Promise<void> {
-  await storage.setItem(CURSOR_KEY, String(serverTimeMs));
+  // If storage is full, the only consequence is a repeated notification.
+  await storage.setItem(CURSOR_KEY, String(serverTimeMs)).catch(() => {});
 }

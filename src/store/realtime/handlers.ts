@@ -3,6 +3,7 @@ import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
 import { assignmentHandlers } from './assignmentHandlers';
 import { forumHandlers } from './forumHandlers';
+import { notificationHandlers } from './notificationHandlers';
 import { postHandlers } from './postHandlers';
 import type { RealtimeHandlers } from './types';
 
@@ -13,4 +14,5 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   messageHandlers,
   rsvpHandlers,
   surveyHandlers,
+  notificationHandlers,
 ];

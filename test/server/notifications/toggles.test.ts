@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
@@ -42,3 +43,10 @@ test.each(['false', 0, null])(
     expect((await student.get(PATH)).body).toEqual(ALL_ON);
   },
 );
+
+test('the user’s other devices hear of a change', async () => {
+  const student = await createStudent(server);
+  const socket = await connectSocket(server, student);
+  await student.patch(PATH, { posts: false });
+  expect(await socket.waitForEvent('notifications:toggled')).toEqual({ posts: false });
+});

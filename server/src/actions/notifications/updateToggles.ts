@@ -11,9 +11,10 @@ const mergeToggles = defineStatement<TogglesRow>(`
 `);
 
 export async function updateToggles(
-  { db, viewer }: UserContext,
+  { db, events, viewer }: UserContext,
   changes: Partial<NotificationToggles>,
 ): Promise<NotificationToggles> {
   const [row] = await db.runStatement(mergeToggles, [viewer.id, changes]);
+  events.emitToUsers([viewer.id], 'notifications:toggled', changes);
   return presentToggles(row);
 }

@@ -1,0 +1,45 @@
+import {
+  getPathFromState,
+  NavigationContainerRefContext,
+  useLinkTo,
+} from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { useEventReminders } from '../components/notifications/useEventReminders';
+import { useNotifierSetup } from '../components/notifications/useNotifierSetup';
+import { useServices } from '../contexts/ServicesContext';
+import { useAppDispatch } from '../hooks/useAppStore';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { visiblePathChanged } from '../store/notificationsSlice';
+import { linking } from './linking';
+
+const PATH_PREFIX = '/app/';
+
+/** Connects notifications to navigation. Mount it after the navigator, for one session. */
+export function NotificationController(): null {
+  const { notifier } = useServices();
+  const dispatch = useAppDispatch();
+  const container = useContext(NavigationContainerRefContext);
+  const openPath = useLinkTo();
+  const isForeground = useIsForeground();
+
+  useNotifierSetup(isForeground);
+  useEventReminders();
+
+  useEffect(
+    () => notifier.onNotification((path) => openPath(PATH_PREFIX + path)),
+    [notifier, openPath],
+  );
+
+  useEffect(() => {
+    function reportVisiblePath(): void {
+      const state = isForeground ? container?.getRootState() : undefined;
+      const path = state ? getPathFromState(state, linking.config).slice(PATH_PREFIX.length) : null;
+      dispatch(visiblePathChanged(path));
+      if (path) void notifier.dismissNotification(path);
+    }
+    reportVisiblePath();
+    return container?.addListener('state', reportVisiblePath);
+  }, [container, dispatch, isForeground, notifier]);
+
+  return null;
+}

@@ -1,0 +1,70 @@
+import { HOUR_MS } from '@quadside/rules/common/durations';
+import { NOTIFICATION_CATEGORIES } from '@quadside/rules/notifications/types';
+import { act } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { FakeServices } from '../../fakes/fakeServices';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildForum, createServicesWithForums, FORUM_ID } from '../forums/fixtures';
+import { advanceTime } from '../support/renderApp';
+import { LECTURER } from '../support/users';
+
+export const TOGGLES_PATH = '/me/notification-toggles';
+
+const appStateListeners = new Set<(status: AppStateStatus) => void>();
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  });
+});
+
+export async function setAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  act(() => appStateListeners.forEach((listener) => listener(status)));
+  await advanceTime();
+}
+
+export async function emitEvent(services: FakeServices, name, payload) {
+  act(() => services.socketClient.emit(name, payload));
+  await advanceTime();
+}
+
+export function setUpcomingEvents(services: FakeServices, events: unknown[]) {
+  services.server.setResponse('GET /me/events', createPageResponse(events));
+}
+
+/** Services with the permission granted, for a member of one class. */
+export function createNotifyingServices(toggles = {}) {
+  const services = createServicesWithForums(buildForum());
+  const defaults = Object.fromEntries(NOTIFICATION_CATEGORIES.map((category) => [category, true]));
+  services.notifier.device.permission = 'granted';
+  services.server.setResponse(`GET ${TOGGLES_PATH}`, { body: { ...defaults, ...toggles } });
+  services.server.setResponse('GET /conversations', createPageResponse([]));
+  setUpcomingEvents(services, []);
+  return services;
+}
+
+export function buildUpcomingEvent(hourCount: number, postId: string = randomUUID()) {
+  const startsAt = new Date(Date.now() + hourCount * HOUR_MS).toISOString();
+  return { postId, forumId: FORUM_ID, title: 'Study group', location: 'Library 3.02', startsAt };
+}
+
+export function buildDelivery(overrides = {}) {
+  return {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    senderId: LECTURER.id,
+    sender: LECTURER,
+    sequence: 1,
+    changeNumber: 1,
+    text: 'See you at five',
+    attachments: [],
+    createdAt: new Date().toISOString(),
+    deleted: false,
+    recipientUnreadCount: 1,
+    ...overrides,
+  };
+}
