@@ -32,6 +32,11 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
     successor: forum.successor && (chosenSuccessors[forum.id] ?? forum.successor),
   }));
 
+  function wipeDevice(message: string): Promise<void> {
+    showSnackbar(message);
+    return dispatch(signOut());
+  }
+
   const form = useForm({
     initialValues: { keyword: '' },
     schema: confirmDeletionSchema,
@@ -41,12 +46,15 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
         successor ? [{ forumId: id, userId: successor.id }] : [],
       );
       await deleteAccount({ successors }).unwrap();
-      showSnackbar(t('deletion.done'));
-      await dispatch(signOut());
+      await wipeDevice(t('deletion.done'));
     },
-    onError() {
-      onFailure();
-      return false;
+    onError(error) {
+      // The deletion revokes the token, so a 401 can overtake its response or answer its retry.
+      const hasSessionEnded =
+        error.kind === 'cancelled' || (error.kind === 'server' && error.status === 401);
+      if (hasSessionEnded) void wipeDevice(t('deletion.unconfirmed'));
+      else onFailure();
+      return hasSessionEnded;
     },
   });
 

@@ -2,17 +2,24 @@ import { addDuration, HOUR_MS } from '@quadside/rules/common/durations';
 import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
+import { eraseSentMessages } from '../messages/deleteMessages';
+import { eraseVotes } from '../surveys/votes';
 import { eraseMail, eraseProfile } from './accounts';
 import { eraseAnswers } from './assignments';
 import type { ErasureStep } from './erasureStep';
 import { eraseFiles } from './files';
 import { eraseMemberships } from './forums';
+import { eraseNotificationToggles } from './notifications';
 
-/** The profile is last, because other steps find rows by its email address. */
+// The profile is last, because other steps find rows by its email address.
+// RSVPs need no step: a trigger deletes them when their membership ends.
 const ERASURE_STEPS: ErasureStep[] = [
+  (context, user) => eraseSentMessages(context, user.id),
+  (context, user) => eraseVotes(context, user.id),
   eraseAnswers,
   eraseMemberships,
   eraseFiles,
+  eraseNotificationToggles,
   eraseMail,
   eraseProfile,
 ];

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { NOTIFICATION_CATEGORIES } from '@quadside/rules/notifications/types';
+import { buildSignUp } from '../../support/accounts';
+import { requireSuccess } from '../../support/apiClient';
+import {
+  createAssignment,
+  createClassWithAssignment,
+  endAssignment,
+  gradeAnswer,
+  handInAnswer,
+  listAnswers,
+} from '../../support/assignments';
+import { createEvent, setRsvp } from '../../support/events';
+import { uploadFile } from '../../support/files';
+import { addMembers, createClass } from '../../support/forums';
+import { openConversation, sendMessage } from '../../support/messages';
+import { createComment, createPost } from '../../support/posts';
+import { setAvatar } from '../../support/profile';
+import { castVote, createSurvey } from '../../support/surveys';
+import type { TestServer } from '../../support/testServer';
+import { createUser, type TestUser } from '../../support/users';
+
+async function uploadText(user: TestUser, text: string) {
+  const { id } = await uploadFile(user, {
+    fileName: `${text}.txt`,
+    mimeType: 'text/plain',
+    content: text,
+  });
+  return { attachmentIds: [id] };
+}
+
+/** Leaves an unconfirmed sign-up from before the account existed, and a password reset. */
+async function createAccount(server: TestServer, marker: string) {
+  const identity = { name: `Zoë ${marker}`, email: `${marker}@uni.example`, role: 'lecturer' };
+  await requireSuccess(server.signedOut.post('/auth/signup', buildSignUp(identity)));
+  const user = await createUser(server, identity);
+  await requireSuccess(server.signedOut.post('/auth/password/forgot', identity));
+  await requireSuccess(
+    user.patch('/me/notification-toggles', { [NOTIFICATION_CATEGORIES[0]]: false }),
+  );
+  return user;
+}
+
+/** Creates a user who has used every feature. All text that must be erased contains `marker`. */
+export async function createActiveUser(server: TestServer) {
+  const marker = `private-${randomUUID().slice(0, 8)}`;
+  const user = await createAccount(server, marker);
+  const avatar = await setAvatar(user);
+  await uploadText(user, marker);
+
+  const { forum, post, lecturer, student } = await createClassWithAssignment(server);
+  await addMembers(lecturer, forum, user);
+  const answer = await handInAnswer(user, post, {
+    text: marker,
+    ...(await uploadText(user, marker)),
+  });
+  await gradeAnswer(lecturer, answer, { score: 60, feedback: `Well done, ${marker}` });
+  await handInAnswer(user, post, { text: marker, ...(await uploadText(user, marker)) });
+  await handInAnswer(student, post);
+  await endAssignment(lecturer, post);
+  await listAnswers(user, post);
+
+  const ownPost = await createPost(user, forum, await uploadText(user, 'Shared notes'));
+  await createComment(user, post);
+  const survey = await createSurvey(lecturer, forum);
+  await castVote(user, survey, 'Yes');
+  const event = await createEvent(lecturer, forum);
+  await setRsvp(user, event, true);
+
+  const conversation = await openConversation(user, student);
+  await sendMessage(student, conversation, 'See you at the lab');
+  await sendMessage(user, conversation, marker, await uploadText(user, marker));
+
+  const ownClass = await createClass(user);
+  await addMembers(user, ownClass, student);
+  const ownAssignment = await createAssignment(user, ownClass);
+  await gradeAnswer(user, await handInAnswer(student, ownAssignment), { score: 87 });
+
+  await server.waitForJobs();
+  return { user, marker, avatar, student, ownPost, ownAssignment, survey, event, conversation };
+}

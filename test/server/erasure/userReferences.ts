@@ -1,0 +1,28 @@
+// Every column that refers to a user is in one of these lists.
+
+/** Erasure leaves no row with the user's id in these columns. */
+export const ERASED_REFERENCES = [
+  'answer_readers.user_id',
+  'answers.student_id',
+  'attachment_links.owner_id',
+  'forums.creator_id',
+  'forums.owner_id',
+  'memberships.user_id',
+  'rsvps.user_id',
+  'sessions.user_id',
+  'votes.user_id',
+];
+
+/** These go on referring to the anonymised users row. */
+export const KEPT_REFERENCES = [
+  'users.id',
+  // Posts stay with their files, and so do comments and the grades given to others.
+  'posts.author_id',
+  'attachments.uploader_id',
+  'comments.author_id',
+  'grades.grader_id',
+  // The other person keeps the conversation, in which the user's messages are empty tombstones.
+  'conversation_members.user_id',
+  'conversation_members.other_user_id',
+  'messages.sender_id',
+];
