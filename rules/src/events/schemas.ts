@@ -1,4 +1,3 @@
-import type { InferType } from 'yup';
 import { isTimestamp } from '../common/formats';
 import { MAX_LENGTH } from '../common/limits';
 import {
