@@ -15,7 +15,7 @@ const GRAPH_SVG = `
           stroke-width="10" stroke-linecap="round"/>
   </svg>`;
 
-async function uploadFile(
+export async function uploadFile(
   user: DemoUser,
   fileName: string,
   mimeType: string,

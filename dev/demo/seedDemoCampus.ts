@@ -1,5 +1,6 @@
 import type { Context } from '../../server/src/context';
 import { createDemoUsers } from './demoUsers';
+import { seedAvatars } from './seedAvatars';
 import { seedAlgorithmsClass, seedDatabasesClass } from './seedClasses';
 import { seedDiscussionForums } from './seedForums';
 import { seedMessages } from './seedMessages';
@@ -9,6 +10,7 @@ export async function seedDemoCampus(context: Context): Promise<void> {
   if (await context.db.models.User.findOne()) return;
   await context.db.runTransaction(async () => {
     const users = await createDemoUsers(context);
+    await seedAvatars(users);
     await seedAlgorithmsClass(users);
     await seedDatabasesClass(users);
     await seedDiscussionForums(users);

@@ -6,7 +6,7 @@ export interface CachedImageProps {
   uri: string;
   /** Request headers, such as `Authorization`. */
   headers?: Record<string, string>;
-  /** Identifies immutable content, such as `${attachmentId}:thumbnail`. Omit it to cache nothing. */
+  /** Identifies immutable content, such as the path of a thumbnail. Omit it to cache nothing. */
   cacheKey?: string;
   /** The text for screen readers; empty for a decorative image. */
   alt: string;
