@@ -50,7 +50,7 @@ test('a second vote is sent only after the response to the first', async () => {
   await pressControl('No', 'radio');
   expect(server.getRequests(VOTE_ROUTE)).toHaveLength(1);
   respond({ body: VOTED_POST });
-  await advanceTime();
+  await advanceTime(500);
   expect(server.getRequests(VOTE_ROUTE)[1].body).toEqual({ optionIds: ['no'] });
 });
 
@@ -87,9 +87,8 @@ test('the results appear at the close time without a refresh', async () => {
 
 test('a live tally updates the results and keeps the viewer’s choice', async () => {
   const { socketClient } = await openFeed(VOTED_POST);
-  await act(async () =>
-    socketClient.emit('survey:tally', { ...POST_IDS, tally: buildTally(3, 7) }),
-  );
+  act(() => socketClient.emit('survey:tally', { ...POST_IDS, tally: buildTally(3, 7) }));
+  await advanceTime(500);
   expect(getRadio('Yes, 3 votes, 30%')).toBeChecked();
 });
 
@@ -97,26 +96,25 @@ test('a slow response does not replace a newer live tally', async () => {
   const { server, socketClient } = await openFeed();
   const respond = server.deferResponse(VOTE_ROUTE);
   await pressControl('Yes', 'radio');
-  await act(async () =>
-    socketClient.emit('survey:tally', { ...POST_IDS, tally: buildTally(3, 7) }),
-  );
+  act(() => socketClient.emit('survey:tally', { ...POST_IDS, tally: buildTally(3, 7) }));
+  await advanceTime(500);
   respond({ body: VOTED_POST });
-  await advanceTime();
+  await advanceTime(500);
   expect(getRadio('Yes, 3 votes, 30%')).toBeChecked();
 });
 
 test('a vote from another device appears', async () => {
   const { socketClient } = await openFeed();
-  await act(async () =>
-    socketClient.emit('survey:voted', { ...POST_IDS, survey: VOTED_POST.survey }),
-  );
+  act(() => socketClient.emit('survey:voted', { ...POST_IDS, survey: VOTED_POST.survey }));
+  await advanceTime(500);
   expect(getRadio('Yes, 3 votes, 75%')).toBeChecked();
 });
 
 test('a live edit keeps the viewer’s vote and results', async () => {
   const { socketClient } = await openFeed(VOTED_POST);
   const post = buildSurveyPost({ question: 'Friday at five?', hasVotes: true });
-  await act(async () => socketClient.emit('post:updated', { post, latestPostPreview: null }));
+  act(() => socketClient.emit('post:updated', { post, latestPostPreview: null }));
+  await advanceTime(500);
   expect(screen.getByText('Friday at five?')).toBeOnTheScreen();
   expect(getRadio('Yes, 3 votes, 75%')).toBeChecked();
 });
