@@ -3,23 +3,20 @@ import { baseApi } from './baseApi';
 
 export const TOGGLES_PATH = '/me/notification-toggles';
 
-export const notificationsApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['NotificationToggles'] })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      getNotificationToggles: build.query<NotificationToggles, void>({
-        query: () => ({ url: TOGGLES_PATH }),
-        providesTags: ['NotificationToggles'],
-      }),
-      updateNotificationToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
-        query: (data) => ({ url: TOGGLES_PATH, method: 'PATCH', data }),
-        async onQueryStarted(changes, { dispatch, queryFulfilled }): Promise<void> {
-          const patch = dispatch(patchToggles(changes));
-          await queryFulfilled.catch(patch.undo);
-        },
-      }),
+export const notificationsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getNotificationToggles: build.query<NotificationToggles, void>({
+      query: () => ({ url: TOGGLES_PATH }),
     }),
-  });
+    updateNotificationToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
+      query: (data) => ({ url: TOGGLES_PATH, method: 'PATCH', data }),
+      async onQueryStarted(changes, { dispatch, queryFulfilled }): Promise<void> {
+        const patch = dispatch(patchToggles(changes));
+        await queryFulfilled.catch(patch.undo);
+      },
+    }),
+  }),
+});
 
 export function patchToggles(
   changes: Partial<NotificationToggles>,

@@ -21,8 +21,8 @@ import type { RealtimeHandlers, RealtimeThunk } from './types';
 const selectToggles = notificationsApi.endpoints.getNotificationToggles.select();
 const selectUpcomingEvents = eventsApi.endpoints.listUpcomingEvents.select();
 
-// The store's type lacks the tag types that each resource adds to the API.
-type CacheState = Parameters<typeof selectToggles>[0] & Parameters<typeof selectUpcomingEvents>[0];
+// The store's type lacks the tag type that eventsApi adds.
+type EventsState = Parameters<typeof selectUpcomingEvents>[0];
 
 function isOnScreen(
   { path, relatedPath }: NotificationContent,
@@ -42,7 +42,7 @@ function announceChange<Change>(
   return async (_dispatch, getState, { services, i18n }) => {
     const state = getState();
     const user = selectUser(state);
-    const toggles = selectToggles(state as CacheState).data;
+    const toggles = selectToggles(state).data;
     if (!user || !toggles || selectPermission(state) !== 'granted') return;
 
     const t = i18n.getFixedT(null, 'notifications');
@@ -61,16 +61,14 @@ function dismissNotification(path: string): RealtimeThunk {
 /** Only members who are going refetch, so an edit in a large forum causes few requests. */
 function refetchEventsIfAny(isAffected: (event: UpcomingEvent) => boolean): RealtimeThunk {
   return (dispatch, getState) => {
-    const { data: events, isSuccess } = selectUpcomingEvents(getState() as CacheState);
+    const { data: events, isSuccess } = selectUpcomingEvents(getState() as unknown as EventsState);
     if (isSuccess && !events.some(isAffected)) return;
     dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
   };
 }
 
 function catchUpNotifications(): RealtimeThunk {
-  return async (dispatch, _getState, { services, i18n }) => {
-    dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
-    dispatch(notificationsApi.util.invalidateTags(['NotificationToggles']));
+  return async (_dispatch, _getState, { services, i18n }) => {
     // In the foreground the unread counts show what was missed.
     if (AppState.currentState !== 'background') return;
     // After a failure the next connection or background task covers the same period.

@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@quadside/rules/common/durations';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signOut } from '../../../src/store/sessionThunks';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
@@ -68,6 +68,7 @@ test('an edit to another post causes no request', async () => {
 
 test.each([
   ['post:removed', { post: { ...post, deleted: true } }],
+  ['rsvp:changed', { forumId: FORUM_ID, postId: post.id, goingCount: 0, going: false }],
   ['membership:changed', { forumId: FORUM_ID, status: 'removed', previousStatus: 'active' }],
 ])('%s cancels the reminder', async (eventName, payload) => {
   const { services, device } = await launchWithReminder();
@@ -80,6 +81,16 @@ test('turning the toggle off cancels the reminder', async () => {
   const { services, device } = await launchWithReminder('profile');
   services.server.setResponse(`PATCH ${TOGGLES_PATH}`, { body: {} });
   fireEvent.press(screen.getByRole('switch', { name: /Event reminders/ }));
+  await advanceTime();
+  expect(device.reminders).toEqual([]);
+});
+
+test('a change during a lost connection is applied after reconnecting', async () => {
+  const { services, device } = await launchWithReminder();
+  act(() => services.socketClient.setReachable(false));
+  await advanceTime();
+  setUpcomingEvents(services, []);
+  act(() => services.socketClient.setReachable(true));
   await advanceTime();
   expect(device.reminders).toEqual([]);
 });
