@@ -90,6 +90,7 @@ export function AnswerList({
   return (
     <NewItemsPill
       icon="refresh"
+      edge="bottom"
       label={t('newAnswers', { count: newAnswerCount })}
       isVisible={rowCount > 0 && newAnswerCount > 0 && !query.isFetching}
       onPress={reloadAnswers}

@@ -9,6 +9,7 @@ import type { GlyphName } from './Icon';
 interface NewItemsPillProps extends ButtonAction {
   icon: GlyphName;
   isVisible: boolean;
+  edge?: 'top' | 'bottom';
   /** The list that the pill floats over. */
   children: ReactNode;
 }
@@ -16,13 +17,14 @@ interface NewItemsPillProps extends ButtonAction {
 /** Offers items that arrived while a list was being read, without moving any of its rows. */
 export function NewItemsPill({
   isVisible,
+  edge = 'top',
   children,
   ...buttonProps
 }: NewItemsPillProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.container}>
-      <View aria-live="polite" style={styles.overlay}>
+      <View aria-live="polite" style={[styles.overlay, styles[edge]]}>
         {isVisible && <Button {...buttonProps} size="small" style={styles.pill} />}
       </View>
       {children}
@@ -33,5 +35,7 @@ export function NewItemsPill({
 const buildStyles = defineStyles((palette) => ({
   container: { flex: 1 },
   overlay: { position: 'absolute', zIndex: 1, alignSelf: 'center' },
+  top: { top: 0 },
+  bottom: { bottom: spacing.sm },
   pill: { margin: spacing.sm, boxShadow: palette.shadow },
 }));

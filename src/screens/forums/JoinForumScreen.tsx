@@ -1,5 +1,6 @@
 import { JOIN_CODE_LENGTH } from '@quadside/rules/forums/joinCodes';
 import { joinForumSchema } from '@quadside/rules/forums/schemas';
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useForm } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
+import { useGetForumQuery } from '../../store/api/forumsApi';
 import { useJoinForumMutation } from '../../store/api/membershipsApi';
 import { textVariants } from '../../styles/typography';
 
@@ -17,6 +19,11 @@ export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>)
   const { t } = useTranslation(['forums', 'common']);
   const isOffline = useIsOffline();
   const [joinForum, { data: membership }] = useJoinForumMutation();
+  // Refused while the request is pending, and refetched when the membership changes.
+  const forumQuery = useGetForumQuery(
+    membership?.status === 'pending' ? membership.forumId : skipToken,
+  );
+  const isApproved = forumQuery.isSuccess;
   const invitationCode = route.params?.joinCode;
   const form = useForm({
     initialValues: { joinCode: invitationCode ?? '' },
@@ -32,9 +39,11 @@ export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>)
       <Screen title={t('join.title')}>
         <StatusBlock
           status="empty"
-          icon="clock-outline"
-          title={t('requestPending')}
-          message={t('join.pendingMessage', { forumName: membership.forumName })}
+          icon={isApproved ? 'check-circle-outline' : 'clock-outline'}
+          title={t(isApproved ? 'join.approvedTitle' : 'requestPending')}
+          message={t(isApproved ? 'join.approvedMessage' : 'join.pendingMessage', {
+            forumName: membership.forumName,
+          })}
           action={{
             label: t('join.backToHome'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
