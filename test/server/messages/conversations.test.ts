@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { requireSuccess } from '../../support/apiClient';
 import { addMembers, leaveForum } from '../../support/forums';
 import {
   getConversation,
@@ -113,3 +114,12 @@ test.each([
     expect((await student.sendRequest(method, path, body)).status).toBe(404);
   },
 );
+
+test('a member who deletes their account is shown as "Deleted user" and cannot be messaged', async () => {
+  await requireSuccess(recipient.delete('/me'));
+  expect(await getConversation(sender, conversation)).toMatchObject({
+    otherMember: { name: 'Deleted user' },
+    canSend: false,
+  });
+  expect((await sender.get('/contacts')).body.items).toEqual([]);
+});
