@@ -12,7 +12,7 @@ import { MessageRow } from './MessageRow';
 import { OlderMessagesLoader } from './OlderMessagesLoader';
 import { OutboxRow } from './OutboxRow';
 import { useMarkAsRead } from './useMarkAsRead';
-import { useOutboxEntries } from './useOutboxEntries';
+import { useUndeliveredEntries } from './useUndeliveredEntries';
 
 /** Within this distance of the bottom, the list follows new messages. */
 const FOLLOW_DISTANCE = 60;
@@ -33,7 +33,7 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
   const listRef = useRef<FlatList<ChatItem>>(null);
   const thread = getVisibleData(threadQuery);
   const messages = thread?.messages ?? NO_MESSAGES;
-  const outboxEntries = useOutboxEntries(conversation.id);
+  const outboxEntries = useUndeliveredEntries(conversation, messages);
   const items = useMemo(
     () => buildChatItems(conversation, messages, outboxEntries),
     [conversation, messages, outboxEntries],

@@ -31,8 +31,9 @@ export function buildChatItems(
   messages: Message[],
   outboxEntries: OutboxEntry[],
 ): ChatItem[] {
-  const ownMessages = messages.filter(({ senderId }) => senderId !== otherMember.id);
-  const lastOwnMessage = ownMessages.find(({ deleted }) => !deleted);
+  const lastOwnMessage = messages.find(
+    ({ senderId, deleted }) => senderId !== otherMember.id && !deleted,
+  );
 
   function getCaption(message: Message, nextMessage: Message | undefined): MessageCaption | null {
     if (message !== lastOwnMessage) return isLastInGroup(message, nextMessage) ? 'time' : null;
@@ -47,9 +48,5 @@ export function buildChatItems(
       caption: getCaption(message, messages[index - 1]),
     };
   });
-  // An event or a catch-up can deliver a message before, or without, its acknowledgement.
-  const unsentItems = outboxEntries
-    .filter((entry) => !ownMessages.some(({ clientId }) => clientId === entry.clientId))
-    .map((entry) => ({ entry }));
-  return [...unsentItems.reverse(), ...storedItems];
+  return [...outboxEntries.map((entry) => ({ entry })).reverse(), ...storedItems];
 }

@@ -15,10 +15,10 @@ export function useMarkAsRead(
   const isScreenFocused = useIsFocused();
   const isAppActive = useAppSelector((state) => state.api.config.focused);
   const isConnected = useAppSelector(selectIsSocketConnected);
-  const { id, otherMember, lastReadSequence } = conversation;
-  const sequence = messages.find(({ senderId }) => senderId === otherMember.id)?.sequence ?? 0;
+  const { id, unreadCount, lastReadSequence } = conversation;
+  const sequence = messages[0]?.sequence ?? 0;
   const isOnScreen = isNewestVisible && isScreenFocused && isAppActive;
-  const shouldMark = isOnScreen && isConnected && sequence > lastReadSequence;
+  const shouldMark = isOnScreen && isConnected && unreadCount > 0 && sequence > lastReadSequence;
 
   useEffect(() => {
     if (shouldMark) void dispatch(markConversationRead(id, sequence));

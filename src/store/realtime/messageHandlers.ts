@@ -18,7 +18,7 @@ function receiveChange({ recipientUnreadCount, ...message }: MessageChange): Rea
 }
 
 export const messageHandlers: RealtimeHandlers = {
-  'message:new': receiveChange,
+  'message:new': ({ sender: _sender, ...change }) => receiveChange(change),
   'message:deleted': receiveChange,
   'conversation:read': receiveReadState,
   connected: () => (dispatch) => {

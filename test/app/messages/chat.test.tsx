@@ -83,6 +83,20 @@ test('a message is shown once when its event arrives before its ack', async () =
   expect(screen.getAllByText('Library at five?')).toHaveLength(1);
 });
 
+test('a delivered message leaves the outbox although its send was reported as failed', async () => {
+  const chat = createFakeChat();
+  chat.respondToSend.mockImplementation((input) => {
+    chat.emitChange(chat.storeOwnMessage(input));
+    return { error: { kind: 'timeout' } };
+  });
+  const { storage } = await renderChat(chat);
+
+  await sendMessage('Library at five?');
+
+  expect(screen.queryByText(/Not sent/)).toBeNull();
+  expect([...storage.entries.keys()].join()).not.toContain('outbox:');
+});
+
 test('a failed message says "Not sent" until a tap sends it', async () => {
   const chat = createFakeChat();
   chat.respondToSend.mockReturnValueOnce(createRefusal(503, 'unavailable', 'Try again later'));
@@ -141,9 +155,10 @@ test('a file that the server no longer has is uploaded again', async () => {
 
 test('an open chat reports each new message as read', async () => {
   const chat = createFakeChat();
-  chat.storeMessage('First');
   const { socketClient } = await renderChat(chat);
 
+  act(() => chat.emitChange(chat.storeMessage('First'), 1));
+  await advanceTime();
   act(() => chat.emitChange(chat.storeMessage('Second'), 1));
   await advanceTime();
 
