@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@quadside/rules/common/durations';
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import { EventType } from 'react-native-notify-kit';
+import notifee, { AndroidImportance, EventType } from 'react-native-notify-kit';
 import { createDeviceNotifier } from '../../../src/services/device/deviceNotifier';
 
 jest.mock('expo-background-task', () => ({
@@ -105,6 +105,15 @@ describe('reminders', () => {
     ]);
     expect(pendingTriggers.size).toBe(0);
   });
+});
+
+test('each category has an Android channel, and only urgent ones interrupt', async () => {
+  const createChannels = jest.spyOn(notifee, 'createChannels');
+  await createDeviceNotifier().registerDevice({ messages: 'Messages', posts: 'Posts' } as never);
+  expect(createChannels.mock.calls[0][0]).toMatchObject([
+    { id: 'messages', name: 'Messages', importance: AndroidImportance.HIGH },
+    { id: 'posts', name: 'Posts', importance: AndroidImportance.DEFAULT },
+  ]);
 });
 
 test('the background task is registered only during a session', async () => {

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
 import { buildAuthor, buildComment, buildPost } from '../posts/fixtures';
+import { emitEvent } from '../realtime/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
-import { buildDelivery, createNotifyingServices, emitEvent, setAppState } from './support';
+import { buildDelivery, createNotifyingServices, setAppState } from './support';
 
 const forum = { forumId: FORUM_ID, forumName: 'Algorithms' };
 const post = buildPost({ forumId: FORUM_ID });

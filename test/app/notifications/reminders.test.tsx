@@ -4,13 +4,13 @@ import { signOut } from '../../../src/store/sessionThunks';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
 import { buildPost } from '../posts/fixtures';
+import { emitEvent } from '../realtime/emitEvent';
 import { createTestStore } from '../support/createTestStore';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import {
   buildUpcomingEvent,
   createNotifyingServices,
-  emitEvent,
   setUpcomingEvents,
   TOGGLES_PATH,
 } from './support';

@@ -27,11 +27,6 @@ export async function setAppState(status: AppStateStatus) {
   await advanceTime();
 }
 
-export async function emitEvent(services: FakeServices, name, payload) {
-  act(() => services.socketClient.emit(name, payload));
-  await advanceTime();
-}
-
 export function setUpcomingEvents(services: FakeServices, events: unknown[]) {
   services.server.setResponse('GET /me/events', createPageResponse(events));
 }
