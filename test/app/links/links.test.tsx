@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import type { FakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM, POST, pressControl, typeText } from '../posts/support';
+import { createForumServices, FORUM, POST, pressControl } from '../posts/support';
+import { getTestToken } from '../support/createTestStore';
 import { renderApp } from '../support/renderApp';
+import { submitSignIn } from '../support/submitSignIn';
 import { LECTURER, STUDENT } from '../support/users';
 
 const POST_ROUTE = `GET /posts/${POST.id}`;
@@ -11,16 +12,12 @@ const POST_URL = `https://campus.example/app/posts/${POST.id}`;
 
 function createServicesWithExpiredToken() {
   const services = createForumServices();
-  services.server.setResponse(POST_ROUTE, createErrorResponse(401, 'unauthenticated', 'Sign in'));
+  services.server.setResponse(POST_ROUTE, ({ config }) =>
+    config.headers.Authorization === `Bearer ${getTestToken(STUDENT)}`
+      ? createErrorResponse(401, 'unauthenticated', 'Sign in')
+      : { body: POST },
+  );
   return services;
-}
-
-async function submitSignIn({ server }: FakeServices, user = STUDENT) {
-  server.setResponse(POST_ROUTE, { body: POST });
-  server.setResponse('POST /auth/signin', { body: { token: 'next', user } });
-  await typeText('Email', user.email);
-  await typeText('Password', 'correct horse battery');
-  await pressControl('Sign in');
 }
 
 test('a link opened with an expired token survives signing in', async () => {
@@ -50,7 +47,7 @@ test('a shared URL that reaches the running app survives signing in', async () =
   const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
   handleUrl({ url: POST_URL });
-  await submitSignIn(services);
+  await submitSignIn(services, STUDENT);
 
   expect(screen.getByText(POST.body)).toBeOnTheScreen();
 });

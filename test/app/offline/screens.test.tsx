@@ -1,8 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { buildForum, createServicesWithForums, TEACHING_OWNER } from '../forums/fixtures';
+import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
 import { createForumServices, POST, pressControl, typeText } from '../posts/support';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
+
+test('a chat is readable after a launch with no connection', async () => {
+  const { services, storeMessage, setOnline } = createFakeChat();
+  const { text } = storeMessage('Office hours are at two');
+  await renderApp({ services, user: STUDENT, path: CHAT_PATH });
+  await advanceTime(1_000);
+  screen.unmount();
+  setOnline(false);
+
+  await renderApp({ services, path: CHAT_PATH });
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
 
 test('a request that times out offers a retry', async () => {
   const services = createForumServices();

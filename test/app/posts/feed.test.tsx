@@ -56,9 +56,10 @@ test('the feed drops the part of a post that the server no longer sends', async 
   expect(screen.queryByText(/Quiz 1|answer/i)).toBeNull();
 });
 
-test('a member has no menu on the post of another', async () => {
+test('a member can neither edit nor delete the post of another', async () => {
   await openFeed();
-  expect(screen.queryByRole('button', { name: 'Post options' })).toBeNull();
+  await pressControl('Post options');
+  expect(screen.getByRole('menuitem')).toHaveAccessibleName(/Share post/);
 });
 
 test('a post that the owner deletes becomes "Post removed"', async () => {

@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildForum } from '../forums/fixtures';
+import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
+import { buildUpcomingEvent, setUpcomingEvents, TOGGLES_PATH } from '../notifications/support';
+import { pressControl, typeText } from '../posts/support';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { submitSignIn } from '../support/submitSignIn';
+import { LECTURER, STUDENT } from '../support/users';
+
+test('the next user gets no draft, queued message, reminder or late response of the last', async () => {
+  const { services } = createFakeChat();
+  const { server, socketClient, notifier, storage } = services;
+  notifier.device.permission = 'granted';
+  server.setResponse(`GET ${TOGGLES_PATH}`, { body: { reminders: true } });
+  setUpcomingEvents(services, [buildUpcomingEvent(5, 'post-1')]);
+  const respondWithForums = server.deferResponse('GET /forums');
+  socketClient.setReachable(false);
+  await renderApp({ services, user: STUDENT, path: CHAT_PATH });
+  await typeText('Message', 'Secret message');
+  await pressControl('Send');
+  await typeText('Message', 'Secret draft');
+  await pressControl('Back');
+  await pressControl('Home', 'tab');
+  await pressControl('Profile', 'tab');
+  expect(notifier.device.reminders).toHaveLength(1);
+
+  await pressControl('Sign out');
+  expect(screen.getByText('Delete your 2 unsent drafts?')).toBeOnTheScreen();
+  await pressControl('Delete and sign out');
+  expect(notifier.device.reminders).toEqual([]);
+  server.setResponse('GET /forums', createPageResponse([]));
+  await submitSignIn(services, LECTURER);
+  act(() => socketClient.setReachable(true));
+  respondWithForums(createPageResponse([buildForum({ name: 'Secret forum' })]));
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.queryByText(/Secret/)).toBeNull();
+  expect(socketClient.getSentEvents('message:send')).toEqual([]);
+  expect([...storage.entries].join()).not.toContain('Secret');
+});
