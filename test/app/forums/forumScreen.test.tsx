@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { emitEvent } from '../realtime/emitEvent';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
   buildForum,

@@ -44,6 +44,7 @@ test('acceptance 3: private join approval', async ({ server, openApp }) => {
   await lecturerPage.getByRole('button', { name: 'Approve' }).click();
   await expect(lecturerPage.getByText('No requests')).toBeVisible();
 
+  await expect(studentPage.getByRole('heading', { name: 'Request approved' })).toBeVisible();
   await studentPage.getByRole('button', { name: 'Back to Home' }).click();
   await expect(studentPage.getByRole('button', { name: /^Algorithms/ })).toContainText('2 members');
   await expect(studentPage.getByText('Request pending')).toHaveCount(0);
