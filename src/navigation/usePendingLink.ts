@@ -16,6 +16,8 @@ export function usePendingLink(): void {
 
   useActionListener(sessionExpired, () => {
     const state = navigation.getState();
+    // The root has no state until the first link or navigation.
+    if (state === undefined) return;
     const path = getPathFromState(state, linking.config);
     const wasOpenedByLink = state.routes.at(-1)?.path !== undefined;
     if (requiresSignIn(path)) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { createForumServices, FORUM, POST, pressControl } from '../posts/support';
@@ -40,6 +40,17 @@ test.each([
   await submitSignIn(services, user);
 
   expect(screen.queryAllByLabelText('Add a comment')).toHaveLength(expectedCount);
+});
+
+test('a token that has expired at launch leads to Home without an error', async () => {
+  const logError = jest.spyOn(console, 'error');
+  const services = await renderApp({ user: STUDENT });
+
+  act(() => services.socketClient.refuseToken());
+  await submitSignIn(services, STUDENT);
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(logError).not.toHaveBeenCalled();
 });
 
 test('a shared URL that reaches the running app survives signing in', async () => {
