@@ -89,6 +89,16 @@ describe('client events', () => {
     expect(await socket.send(name, {})).toMatchObject({ error: { status: 404, code: 'notFound' } });
   });
 
+  it('checks the token again for each event', async () => {
+    const student = await createStudent(server);
+    const socket = await connectSocket(server, student);
+    await server.db.models.Session.update(
+      { lastUsedAt: new Date(0) },
+      { where: { userId: student.id } },
+    );
+    expect(await socket.send('message:send', {})).toMatchObject({ error: { status: 401 } });
+  });
+
   it('keeps serving after an event that asks for no acknowledgement', async () => {
     const { socket, send } = await connectSocket(server, await createStudent(server));
     socket.emit('unknown', 'not a callback');
