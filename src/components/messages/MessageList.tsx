@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@quadside/rules/messages/types';
+import type { Conversation } from '@quadside/rules/messages/types';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -17,7 +17,7 @@ import { useUndeliveredEntries } from './useUndeliveredEntries';
 /** Within this distance of the bottom, the list follows new messages. */
 const FOLLOW_DISTANCE = 60;
 const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
-const NO_MESSAGES: Message[] = [];
+const EMPTY_THREAD: Thread = { messages: [], changeNumber: 0, hasOlderMessages: false };
 
 interface MessageListProps {
   conversation: Conversation;
@@ -31,12 +31,12 @@ function renderChatItem({ item }: { item: ChatItem }): ReactElement {
 export function MessageList({ conversation, threadQuery }: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
   const listRef = useRef<FlatList<ChatItem>>(null);
-  const thread = getVisibleData(threadQuery);
-  const messages = thread?.messages ?? NO_MESSAGES;
+  const thread = getVisibleData(threadQuery) ?? EMPTY_THREAD;
+  const { messages } = thread;
   const outboxEntries = useUndeliveredEntries(conversation, messages);
   const items = useMemo(
-    () => buildChatItems(conversation, messages, outboxEntries),
-    [conversation, messages, outboxEntries],
+    () => buildChatItems(conversation, thread, outboxEntries),
+    [conversation, thread, outboxEntries],
   );
   const oldestMessageId = messages.at(-1)?.id;
   const [reachedMessageId, setReachedMessageId] = useState<string>();

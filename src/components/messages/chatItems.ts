@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@quadside/rules/common/durations';
 import type { Conversation, Message } from '@quadside/rules/messages/types';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { OutboxEntry } from '../../store/messages/outboxSlice';
+import type { Thread } from '../../store/messages/thread';
 
 /** One sender's messages that follow each other within this interval share a timestamp. */
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
@@ -28,7 +29,7 @@ function isLastInGroup(message: Message, nextMessage: Message | undefined): bool
 /** Returns the rows of a chat, newest first like `messages`. `outboxEntries` is oldest first. */
 export function buildChatItems(
   { otherMember, otherLastReadSequence }: Conversation,
-  messages: Message[],
+  { messages, hasOlderMessages }: Thread,
   outboxEntries: OutboxEntry[],
 ): ChatItem[] {
   const lastOwnMessage = messages.find(
@@ -44,7 +45,9 @@ export function buildChatItems(
     const previousMessage = messages[index + 1];
     return {
       message,
-      startsDay: !previousMessage || !isSameDay(previousMessage.createdAt, message.createdAt),
+      startsDay: previousMessage
+        ? !isSameDay(previousMessage.createdAt, message.createdAt)
+        : !hasOlderMessages,
       caption: getCaption(message, messages[index - 1]),
     };
   });
