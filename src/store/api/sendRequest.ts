@@ -1,6 +1,6 @@
 import type { ApiResult, HttpRequest } from '../../services/httpClient';
 import type { AppThunk } from '../appThunk';
-import { connectionLost, serverResponded } from '../connectionSlice';
+import { connectionLost, selectIsOffline, serverResponded } from '../connectionSlice';
 import { selectServerUrl } from '../preferencesSlice';
 import { selectToken, sessionExpired } from '../sessionSlice';
 
@@ -13,6 +13,7 @@ export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiRes
     if (serverUrl === null) return { error: { kind: 'offline' } };
     const token = selectToken(getState());
     const context = { serverUrl, token, language: i18n.language };
+    const wasOffline = selectIsOffline(getState());
     const { result, clockOffsetMs } = await services.httpClient.send<Data>(request, context);
 
     // A response to an earlier session must neither reach nor sign out the current one.
@@ -20,7 +21,9 @@ export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiRes
 
     const { error } = result;
     if (error === undefined || error.kind === 'server') {
-      dispatch(serverResponded({ clockOffsetMs }));
+      // A response that was in flight when the connection was lost does not prove that it is back.
+      if (!wasOffline && selectIsOffline(getState())) void dispatch(checkConnection());
+      else dispatch(serverResponded({ clockOffsetMs }));
       if (error?.status === 401 && token !== null) dispatch(sessionExpired());
     } else if (error.kind === 'offline' || request.url === HEALTH_PATH) {
       dispatch(connectionLost());
