@@ -19,6 +19,9 @@ test.each([
   ['PUBLIC_URL', 'quadside.uni.example'],
   ['APP_SECRET', 'short'],
   ['PORT', 'eighty'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '1'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
 ])('an invalid %s is named', (name, value) => {
   expect(() => parseSettings({ ...validEnvironment, [name]: value })).toThrow(name);
 });
@@ -29,4 +32,9 @@ test('PUBLIC_URL loses its trailing slash', () => {
 
 test('the server listens on loopback by default', () => {
   expect(parseSettings(validEnvironment).HOST).toBe('127.0.0.1');
+});
+
+test('a list setting is split at commas and spaces', () => {
+  const settings = parseSettings({ ...validEnvironment, TRUSTED_PROXIES: 'Loopback, 10.0.0.0/8,' });
+  expect(settings.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8']);
 });

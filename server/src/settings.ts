@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import * as yup from 'yup';
+import { operationSettings } from './operationSettings';
 
 const ENV_FILE = '.env';
 
@@ -38,6 +39,7 @@ const settingsSchema = yup.object({
   HOST: yup.string().default('127.0.0.1'),
   PORT: createIntegerSetting(0, 65_535).default(3000),
   LOG_LEVEL: yup.string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...operationSettings,
 });
 
 export type Settings = yup.InferType<typeof settingsSchema>;

@@ -25,6 +25,7 @@ export function createApp(
   webApp: RequestHandler,
 ): Express {
   const app = express().disable('x-powered-by').disable('etag');
+  app.set('trust proxy', services.settings.TRUSTED_PROXIES);
   const parseJson = express.json({ limit: MAX_JSON_BYTES });
 
   app.use(xContentTypeOptions());
