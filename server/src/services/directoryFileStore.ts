@@ -1,12 +1,15 @@
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './fileStore';
 
+// Sharding by key prefix keeps each directory small.
+const SHARD_NAME_LENGTH = 2;
+
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
-  // Sharding by key prefix keeps each directory small.
-  const getFilePath = (key: string): string => path.resolve(rootDirectory, key.slice(0, 2), key);
+  const getFilePath = (key: string): string =>
+    path.resolve(rootDirectory, key.slice(0, SHARD_NAME_LENGTH), key);
   const deleteFile = (key: string): Promise<void> => rm(getFilePath(key), { force: true });
 
   return {
@@ -26,5 +29,11 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
       return file.createReadStream(range);
     },
     deleteFile,
+    async *listKeys() {
+      await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
+      for (const name of await readdir(rootDirectory)) {
+        if (name.length === SHARD_NAME_LENGTH) yield* await readdir(path.join(rootDirectory, name));
+      }
+    },
   };
 }

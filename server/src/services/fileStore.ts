@@ -15,4 +15,6 @@ export interface FileStore {
   readFile(key: string, range?: ByteRange): Promise<Readable>;
   /** Succeeds if `key` does not exist. */
   deleteFile(key: string): Promise<void>;
+  /** Yields every stored key, in no particular order. Staged uploads are not included. */
+  listKeys(): AsyncIterable<string>;
 }
