@@ -1,11 +1,12 @@
 import * as yup from 'yup';
 import type { ErrorCode, ErrorDetail } from '../errors/types';
-import { isTimestamp, isUuid } from './formats';
+import { isTimestamp, isUuid, UUID_PATTERN } from './formats';
 import { MAX_ATTACHMENT_COUNT } from './limits';
 import { countCharacters, isStorableText } from './text';
 
 // Each builder returns a required schema; chain .optional() or .nullable() to relax it.
 // validateInput runs the tests on the raw value and applies the transforms afterwards.
+// The jsonSchema metadata states a custom test for the OpenAPI description.
 
 /** Builds a yup message that stays structured until it is translated for display. */
 export function createMessage(code: ErrorCode, values?: ErrorDetail['values']): () => ErrorDetail {
@@ -43,12 +44,14 @@ export function createTextSchema(minLength: number, maxLength: number): yup.Stri
       createMessage('tooLong', { max: maxLength }),
       skipAbsent((text) => countCharacters(text) <= maxLength),
     )
+    .meta({ jsonSchema: { minLength, maxLength } })
     .transform((text: string | null) => text && text.trim());
 }
 
 export function createUuidSchema(): yup.StringSchema<string> {
   return createStringSchema()
     .test('uuid', invalidValueMessage, skipAbsent(isUuid))
+    .meta({ jsonSchema: { pattern: UUID_PATTERN.source } })
     .transform((id: string | null) => id && id.toLowerCase());
 }
 
@@ -56,6 +59,7 @@ export function createUuidSchema(): yup.StringSchema<string> {
 export function createTimestampSchema(): yup.StringSchema<string> {
   return createStringSchema()
     .test('timestamp', createMessage('invalidTimestamp'), skipAbsent(isTimestamp))
+    .meta({ jsonSchema: { format: 'date-time' } })
     .transform((timestamp: string | null) => timestamp && new Date(timestamp).toISOString());
 }
 

@@ -13,6 +13,8 @@ interface RouteDescription<Params, Query, Body> {
   params?: InputSchema<Params>;
   query?: InputSchema<Query>;
   body?: InputSchema<Body>;
+  /** For the API reference: the text fields of a multipart body that the handler parses itself. */
+  multipartFields?: InputSchema<unknown>;
   /** The success status. Defaults to 200, or 204 when the handler returns nothing. */
   status?: number;
   /** Set when the handler writes a non-JSON response itself. */

@@ -1,5 +1,5 @@
 import { idParamsSchema } from '@quadside/rules/common/schemas';
-import { signedLinkQuerySchema } from '@quadside/rules/files/schemas';
+import { signedLinkQuerySchema, uploadFieldsSchema } from '@quadside/rules/files/schemas';
 import { loadAttachment } from '../access/files';
 import { createSignedLink, loadSignedAttachment } from '../access/signedLinks';
 import { createAttachment } from '../actions/files/createAttachment';
@@ -14,6 +14,7 @@ export const fileRoutes: Route[] = [
     method: 'post',
     path: '/attachments',
     summary: 'Upload a file as multipart form data',
+    multipartFields: uploadFieldsSchema,
     status: 201,
     async handle(context, input) {
       return presentAttachment(
