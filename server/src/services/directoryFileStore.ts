@@ -1,4 +1,4 @@
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, statSync } from 'node:fs';
 import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -29,10 +29,16 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
       return file.createReadStream(range);
     },
     deleteFile,
-    async *listKeys() {
+    async *listFiles() {
       await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
       for (const name of await readdir(rootDirectory)) {
-        if (name.length === SHARD_NAME_LENGTH) yield* await readdir(path.join(rootDirectory, name));
+        if (name.length !== SHARD_NAME_LENGTH) continue;
+        const shardDirectory = path.join(rootDirectory, name);
+        for (const key of await readdir(shardDirectory)) {
+          // A running server may delete the file during the listing.
+          const stats = statSync(path.join(shardDirectory, key), { throwIfNoEntry: false });
+          if (stats) yield { key, sizeBytes: stats.size };
+        }
       }
     },
   };

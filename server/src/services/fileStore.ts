@@ -6,15 +6,20 @@ export interface ByteRange {
   end: number;
 }
 
+export interface StoredFile {
+  key: string;
+  sizeBytes: number;
+}
+
 /** Streaming storage for uploaded files, addressed by server-generated keys. */
 export interface FileStore {
   /** A local directory that holds each upload while it arrives and is inspected. */
   stagingDirectory: string;
   /** Resolves once the content is durable. A failed write leaves nothing under `key`. */
-  writeFile(key: string, content: Readable): Promise<void>;
+  writeFile(key: string, content: Readable, sizeBytes: number): Promise<void>;
   readFile(key: string, range?: ByteRange): Promise<Readable>;
   /** Succeeds if `key` does not exist. */
   deleteFile(key: string): Promise<void>;
-  /** Yields every stored key, in no particular order. Staged uploads are not included. */
-  listKeys(): AsyncIterable<string>;
+  /** Yields every stored file, in no particular order. Staged uploads are not included. */
+  listFiles(): AsyncIterable<StoredFile>;
 }

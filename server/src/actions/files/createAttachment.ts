@@ -20,7 +20,7 @@ async function computeSha256(filePath: string): Promise<string> {
 async function storeContent(
   { db, fileStore }: Context,
   attachmentId: string,
-  filePath: string,
+  { filePath, sizeBytes }: StagedUpload,
   thumbnail: Thumbnail | null,
 ): Promise<void> {
   // Queued first, so that a failure before the row is inserted leaves no content behind.
@@ -32,9 +32,14 @@ async function storeContent(
   );
   const file = await open(filePath);
   try {
-    await fileStore.writeFile(attachmentId, file.createReadStream());
+    await fileStore.writeFile(attachmentId, file.createReadStream(), sizeBytes);
     if (thumbnail) {
-      await fileStore.writeFile(getThumbnailKey(attachmentId), Readable.from(thumbnail.content));
+      const { content } = thumbnail;
+      await fileStore.writeFile(
+        getThumbnailKey(attachmentId),
+        Readable.from(content),
+        content.length,
+      );
     }
   } catch (error) {
     throw new RequestError(503, 'serviceUnavailable', { cause: error });
@@ -61,7 +66,7 @@ export async function createAttachment(
     });
   }
   const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
-  await storeContent(context, id, upload.filePath, thumbnail);
+  await storeContent(context, id, upload, thumbnail);
 
   const attributes = {
     id,
