@@ -136,12 +136,23 @@ export function moveConversationToTop(conversationId: string): RealtimeThunk {
   };
 }
 
-/** Reloads the unread counts and the list's first page, and passes that page to `onLoaded`. */
+function refetchUnreadCounts(): RealtimeThunk {
+  return async (dispatch) => {
+    await dispatch(util.getRunningQueryThunk('getUnreadMessageCounts', undefined));
+    await dispatch(endpoints.getUnreadMessageCounts.initiate(undefined, REFETCH_OPTIONS));
+  };
+}
+
+/**
+ * Reloads the unread counts and the list's first page, and passes that page to `onLoaded`. Each
+ * waits for its request in flight, during which RTK Query ignores a refetch.
+ */
 export function refetchConversations(
   onLoaded: (conversations: Conversation[]) => void,
 ): RealtimeThunk {
   return async (dispatch) => {
-    void dispatch(endpoints.getUnreadMessageCounts.initiate(undefined, REFETCH_OPTIONS));
+    void dispatch(refetchUnreadCounts());
+    await dispatch(util.getRunningQueryThunk('listConversations', undefined));
     const result = await dispatch(endpoints.listConversations.initiate(undefined, REFETCH_OPTIONS));
     onLoaded(result.isError ? [] : flattenPages(result.data));
   };

@@ -27,7 +27,10 @@ function matchesFilter(post: Post, filter: FeedFilter): boolean {
 
 // The functions below mutate the Immer draft that `updateQueryData` provides.
 
+/** Removal is final, so a response that predates it never restores a removed post. */
 export function replaceFeedPost(feed: Feed, filter: FeedFilter, post: Post): void {
+  const isRemoved = flattenPages(feed).some(({ id, deleted }) => id === post.id && deleted);
+  if (isRemoved && !post.deleted) return;
   if (matchesFilter(post, filter)) replacePagedItem(feed, post);
   else removePagedItem(feed, ({ id }) => id === post.id);
 }

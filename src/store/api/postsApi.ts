@@ -32,6 +32,8 @@ export const postsApi = baseApi
         infiniteQueryOptions: pagedQueryOptions,
         query: ({ queryArg, pageParam }) => buildFeedRequest(queryArg, pageParam),
         providesTags: (_pages, _error, { forumId }) => [{ type: 'Feed', id: forumId }],
+        onQueryStarted: (_feedKey, { dispatch, queryFulfilled }) =>
+          runOnSuccess(queryFulfilled, (feed) => dispatch(applyRemovals(flattenPages(feed)))),
       }),
       getPost: build.query<Post, string>({
         query: (postId) => ({ url: `/posts/${postId}` }),
@@ -106,6 +108,15 @@ export function patchPost(
         if (post) replaceFeedPost(feed, filter, update(post) ?? post);
       }),
     );
+  };
+}
+
+/** Replaces the own cache entry of each removed post in `posts`, whose event may have been lost. */
+export function applyRemovals(posts: Post[]): CacheThunk {
+  return (dispatch) => {
+    for (const post of posts) {
+      if (post.deleted) dispatch(postsApi.util.updateQueryData('getPost', post.id, () => post));
+    }
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Conversation } from '@quadside/rules/messages/types';
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 import { trimThread } from '../messages/thread';
 
@@ -19,6 +20,11 @@ function trimPages({ pages, pageParams }: Pages): Pages {
   };
 }
 
+/** Only the list shows the last message, and only the list learns of a missed deletion. */
+function omitLastMessage(conversation: Conversation): Conversation {
+  return { ...conversation, lastMessage: null };
+}
+
 /**
  * The endpoints whose responses survive a restart. Android's storage fails above about 2 MB a key
  * and 6 MB in all, so the budgets add up to at most 4 MB and leave the rest to drafts.
@@ -32,7 +38,7 @@ export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
   listComments: { maxKilobytes: 400, trimData: trimPages },
   getOwnAnswer: { maxKilobytes: 200 },
   listConversations: { maxKilobytes: 300, trimData: trimPages },
-  getConversation: { maxKilobytes: 100 },
+  getConversation: { maxKilobytes: 100, trimData: omitLastMessage },
   getThread: { maxKilobytes: 1_100, trimData: trimThread },
   getUnreadMessageCounts: { maxKilobytes: 20 },
 };

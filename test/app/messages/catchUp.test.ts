@@ -1,3 +1,7 @@
+import {
+  cacheConversation,
+  selectUnreadMessageCount,
+} from '../../../src/store/api/conversationsApi';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { STUDENT } from '../support/users';
 import { createFakeChat, HISTORY_ROUTE, launchClient, runPendingWork } from './fakeChat';
@@ -88,4 +92,34 @@ test('a message that is deleted while its page loads ends up deleted', async () 
   await runPendingWork();
 
   expect(client.getTexts()?.slice(0, 2)).toEqual(['', 'Message 1']);
+});
+
+test('a last message that is deleted during a gap leaves the stored conversation', async () => {
+  const chat = createFakeChat();
+  const message = chat.storeMessage('The door code is 4711');
+  const { store } = await launchClient(chat, STUDENT);
+  store.dispatch(cacheConversation({ ...chat.getConversation(), lastMessage: message }));
+
+  chat.setOnline(false);
+  chat.deleteMessage(message);
+  chat.setOnline(true);
+  await runPendingWork();
+
+  expect([...chat.services.storage.entries.values()].join()).not.toContain('door code');
+});
+
+test('reconnecting reloads the unread counts even if an earlier request still hangs', async () => {
+  const chat = createFakeChat();
+  const { server, socketClient } = chat.services;
+  const respond = server.deferResponse('GET /conversations/unread');
+  const { store } = await launchClient(chat, STUDENT);
+
+  socketClient.setReachable(false);
+  server.setResponse('GET /conversations/unread', { body: { unreadCounts: { other: 3 } } });
+  socketClient.setReachable(true);
+  await runPendingWork();
+  respond('timeout');
+  await runPendingWork();
+
+  expect(selectUnreadMessageCount(store.getState())).toBe(3);
 });

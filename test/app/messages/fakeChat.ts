@@ -99,6 +99,7 @@ export function createFakeChat() {
     storeMessage,
     storeOwnMessage,
     deleteMessage,
+    getConversation,
     storeMessages: (count: number) =>
       Array.from({ length: count }, (_value, index) => storeMessage(`Message ${index + 1}`)),
     emitChange(message: Message, recipientUnreadCount = 0) {

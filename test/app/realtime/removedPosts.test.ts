@@ -1,0 +1,104 @@
+import type { FeedFilter } from '@quadside/rules/posts/types';
+import { flattenPages } from '../../../src/store/api/pagination';
+import { postsApi } from '../../../src/store/api/postsApi';
+import { mergeLatestPosts } from '../../../src/store/realtime/mergeLatestPosts';
+import { startRealtime } from '../../../src/store/realtime/startRealtime';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { runPendingWork } from '../messages/fakeChat';
+import { buildPost } from '../posts/fixtures';
+import { createForumServices, FEED_URL, FORUM } from '../posts/support';
+import { createTestStore } from '../support/createTestStore';
+import { STUDENT } from '../support/users';
+
+const FEED_ROUTE = `GET ${FEED_URL}`;
+const attachments = [
+  { id: 'file-1', fileName: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 },
+];
+const OLDER_POST = buildPost({ forumId: FORUM.id, attachments });
+const POST = buildPost({ forumId: FORUM.id, sequence: 2, body: 'Exam solutions', attachments });
+const NEWER_POST = buildPost({ forumId: FORUM.id, sequence: 3, attachments });
+const REMOVED_POST = { ...POST, body: '', attachments: [], deleted: true };
+
+async function loadFeed(filter: FeedFilter, posts = [POST]) {
+  const services = createForumServices(POST);
+  const feedKey = { forumId: FORUM.id, filter };
+  services.server.setResponse(FEED_ROUTE, createPageResponse(posts));
+  const store = await createTestStore(services, STUDENT);
+  startRealtime(store);
+  const feedQuery = store.dispatch(postsApi.endpoints.listPosts.initiate(feedKey));
+  await runPendingWork();
+  const selectFeed = postsApi.endpoints.listPosts.select(feedKey);
+  return {
+    ...services,
+    refetchFeed: feedQuery.refetch,
+    loadPost: () => store.dispatch(postsApi.endpoints.getPost.initiate(POST.id)),
+    catchUp: () => store.dispatch(mergeLatestPosts(feedKey, posts[0]!.sequence)),
+    emitRemoval: () =>
+      services.socketClient.emit('post:removed', { post: REMOVED_POST, latestPostPreview: null }),
+    getFeedPosts: () => flattenPages(selectFeed(store.getState()).data),
+  };
+}
+
+test('a catch-up response that predates a removal does not restore the post', async () => {
+  const client = await loadFeed('all');
+  const respond = client.server.deferResponse(FEED_ROUTE);
+
+  client.catchUp();
+  client.emitRemoval();
+  respond(createPageResponse([POST]));
+  await runPendingWork();
+
+  expect(client.getFeedPosts()).toEqual([REMOVED_POST]);
+});
+
+test('a post response that predates its removal does not restore it in the feed', async () => {
+  const client = await loadFeed('all');
+  const respond = client.server.deferResponse(`GET /posts/${POST.id}`);
+
+  client.loadPost();
+  client.emitRemoval();
+  respond({ body: POST });
+  await runPendingWork();
+
+  expect(client.getFeedPosts()).toEqual([REMOVED_POST]);
+});
+
+test('catching up drops a removed post from the Files feed, and keeps later pages', async () => {
+  const oldestPost = { ...OLDER_POST, id: 'oldest-post', sequence: 0 };
+  const client = await loadFeed('files', [POST, OLDER_POST, oldestPost]);
+  client.server.setResponse(FEED_ROUTE, createPageResponse([OLDER_POST], 'cursor'));
+
+  client.catchUp();
+  await runPendingWork();
+
+  expect(client.getFeedPosts()).toEqual([OLDER_POST, oldestPost]);
+});
+
+test('catching up keeps a post that is newer than the response', async () => {
+  const client = await loadFeed('files');
+  const respond = client.server.deferResponse(FEED_ROUTE);
+
+  client.catchUp();
+  client.socketClient.emit('post:created', { post: NEWER_POST, forumName: FORUM.name });
+  respond(createPageResponse([POST]));
+  await runPendingWork();
+
+  expect(client.getFeedPosts()).toEqual([NEWER_POST, POST]);
+});
+
+test.each(['catchUp', 'refetchFeed'] as const)(
+  'a removal that %s discovers also erases the stored copy of the opened post',
+  async (operation) => {
+    const client = await loadFeed('all');
+    const getStoredData = () => [...client.storage.entries.values()].join();
+    client.loadPost();
+    await runPendingWork();
+    expect(getStoredData()).toContain(POST.body);
+
+    client.server.setResponse(FEED_ROUTE, createPageResponse([REMOVED_POST]));
+    client[operation]();
+    await runPendingWork();
+
+    expect(getStoredData()).not.toContain(POST.body);
+  },
+);
