@@ -3,6 +3,7 @@ import type { Language } from '@quadside/rules/common/languages';
 import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 import type { Database } from './db/database';
+import type { Limiter } from './limits/limiter';
 import type { Clock } from './services/clock';
 import type { EventPublisher } from './services/eventPublisher';
 import type { FileStore } from './services/fileStore';
@@ -15,6 +16,7 @@ export interface ServerServices {
   db: Database;
   clock: Clock;
   logger: Logger;
+  limiter: Limiter;
   mailer: Mailer;
   fileStore: FileStore;
   socketServer: SocketServer;

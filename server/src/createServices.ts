@@ -1,6 +1,8 @@
 import { Server as SocketServer } from 'socket.io';
 import type { ServerServices } from './context';
 import { createDatabase } from './db/database';
+import { createLimiter } from './limits/limiter';
+import { getLimits } from './limits/limits';
 import { systemClock } from './services/clock';
 import { createDirectoryFileStore } from './services/directoryFileStore';
 import { createEventPublisher } from './services/eventPublisher';
@@ -17,6 +19,7 @@ export function createServices(settings: Settings): ServerServices {
     db,
     clock: systemClock,
     logger,
+    limiter: createLimiter(db, settings.APP_SECRET, getLimits(settings)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     fileStore: createDirectoryFileStore(settings.FILES_DIR),
     socketServer,

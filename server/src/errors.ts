@@ -4,6 +4,7 @@ interface RequestErrorOptions {
   values?: ErrorDetail['values'];
   fields?: FieldErrors;
   details?: unknown;
+  retryAfterSeconds?: number;
   cause?: unknown;
 }
 

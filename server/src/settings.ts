@@ -36,6 +36,8 @@ const settingsSchema = yup.object({
     .transform((url: string) => url.replace(/\/+$/, '')),
   APP_SECRET: yup.string().required(NOT_SET).min(32, '${path} must have at least 32 characters'),
   FILES_DIR: yup.string().required(NOT_SET),
+  STORAGE_QUOTA_MB: createIntegerSetting(1, 100_000_000).default(10_240),
+  WRITES_PER_MINUTE: createIntegerSetting(60, 100_000_000).default(1_200),
   HOST: yup.string().default('127.0.0.1'),
   PORT: createIntegerSetting(0, 65_535).default(3000),
   LOG_LEVEL: yup.string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -10,9 +10,11 @@ import { createServices } from '../../server/src/createServices';
 import type { JobName } from '../../server/src/db/jobQueue';
 import { createWebAppHandler } from '../../server/src/http/webApp';
 import { jobHandlers } from '../../server/src/jobs/handlers';
+import { createLimiter } from '../../server/src/limits/limiter';
 import { parseSettings, type Environment } from '../../server/src/settings';
 import { createAdjustableClock } from '../fakes/adjustableClock';
 import { createApiClient } from './apiClient';
+import { overrideLimits, type LimitOverrides } from './limits';
 import { cloneTemplateDatabase } from './templateDatabase';
 import { waitUntil } from './waitUntil';
 
@@ -20,6 +22,7 @@ export const TEST_WEB_DIRECTORY = path.resolve('.cache/test-web');
 
 interface TestServerOptions {
   environment?: Environment;
+  limits?: LimitOverrides;
   services?: Partial<ServerServices>;
 }
 
@@ -44,6 +47,10 @@ export async function startTestServer(options: TestServerOptions = {}) {
   });
   const clock = createAdjustableClock();
   const services = { ...createServices(settings), clock, ...options.services };
+  if (options.limits) {
+    const limits = overrideLimits(settings, options.limits);
+    services.limiter = createLimiter(services.db, settings.APP_SECRET, limits);
+  }
   const recordStatements = createStatementRecorder(services.db);
   const server = await createServer(services, createWebAppHandler(TEST_WEB_DIRECTORY));
 

@@ -18,4 +18,6 @@ export interface ErrorBody {
   fields?: Record<string, string>;
   /** Data that the client needs to resolve the error; its shape depends on `code`. */
   details?: unknown;
+  /** Set when the status is 429, and equal to the Retry-After header. */
+  retryAfterSeconds?: number;
 }

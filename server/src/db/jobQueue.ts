@@ -5,6 +5,7 @@ import { defineStatement } from './statements';
 export interface JobPayloads {
   deleteExpiredSessions: object;
   deleteExpiredVerifications: object;
+  deleteExpiredRateLimits: object;
   eraseAccount: { userId: string };
   enqueueIncompleteErasures: object;
   sendQueuedMail: { mailId: string; isUrgent: boolean };

@@ -70,6 +70,9 @@ export function defineRoute<Params, Query, Body>(
     isPublic: false,
     async handleRequest(context, request, response) {
       const userContext = await authenticateToken(context, getBearerToken(request));
+      if (definition.method !== 'get') {
+        await context.limiter.rates.writesByUser.consume(userContext.viewer.id);
+      }
       await runHandler(definition, userContext, request, response);
     },
   };

@@ -11,6 +11,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     // A partly sent body must not look complete to the client.
     if (response.headersSent) return void response.destroy();
+    const { retryAfterSeconds } = requestError.options;
+    if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
     response
       .status(requestError.status)
       .type('json')

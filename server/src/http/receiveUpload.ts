@@ -4,7 +4,7 @@ import { uploadFieldsSchema } from '@quadside/rules/files/schemas';
 import { TRANSFER_IDLE_TIMEOUT_MS } from '@quadside/rules/files/timeouts';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
-import type { Context } from '../context';
+import type { Context, UserContext } from '../context';
 import { InvalidInputError, RequestError } from '../errors';
 import { parseInput } from '../parseInput';
 import {
@@ -23,6 +23,11 @@ const MULTIPART_LIMITS = {
 
 // Leaves room for the text fields and the part headers.
 const MAX_REQUEST_BYTES = MAX_ATTACHMENT_BYTES + 256 * 1024;
+
+interface Exchange {
+  request: Request;
+  response: Response;
+}
 
 function createTooLargeError(): RequestError {
   const values = { maxMegabytes: MAX_ATTACHMENT_MEGABYTES };
@@ -62,10 +67,9 @@ async function parseMultipart(
   return { ...fields, filePath: file.path, mimeType: file.mimetype, sizeBytes: file.size };
 }
 
-/** Streams the multipart field `file` to a temporary file that exists while `handleUpload` runs. */
-export async function receiveUpload<Result>(
+async function stageUpload<Result>(
   { clock, fileStore, now }: Context,
-  { request, response }: { request: Request; response: Response },
+  { request, response }: Exchange,
   handleUpload: (upload: StagedUpload) => Promise<Result>,
 ): Promise<Result> {
   // Without keep-alive, an early response closes the socket and the client sees a broken pipe.
@@ -83,4 +87,14 @@ export async function receiveUpload<Result>(
     // A transfer can take minutes, by which the request's start time would skew the app's clock.
     response.setHeader('Date', clock.getCurrentTime().toUTCString());
   }
+}
+
+/** Streams the multipart field `file` to a temporary file that exists while `handleUpload` runs. */
+export function receiveUpload<Result>(
+  context: UserContext,
+  exchange: Exchange,
+  handleUpload: (upload: StagedUpload) => Promise<Result>,
+): Promise<Result> {
+  const { limiter, viewer } = context;
+  return limiter.runUpload(viewer.id, () => stageUpload(context, exchange, handleUpload));
 }

@@ -5,6 +5,7 @@ import { sendQueuedMail } from '../actions/mail/mailQueue';
 import { deleteAbandonedUploads, deleteOrphanedContent } from '../actions/files/cleanup';
 import type { Context } from '../context';
 import type { JobName, JobPayloads } from '../db/jobQueue';
+import { deleteExpiredRateLimits } from '../limits/attempts';
 
 export type JobHandler<Payload> = (context: Context, payload: Payload) => Promise<void>;
 
@@ -12,6 +13,7 @@ export type JobHandler<Payload> = (context: Context, payload: Payload) => Promis
 export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } = {
   deleteExpiredSessions,
   deleteExpiredVerifications,
+  deleteExpiredRateLimits,
   eraseAccount,
   enqueueIncompleteErasures,
   sendQueuedMail,
@@ -23,6 +25,7 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
 export const jobSchedules: Partial<Record<JobName, string>> = {
   deleteExpiredSessions: '17 3 * * *',
   deleteExpiredVerifications: '23 * * * *',
+  deleteExpiredRateLimits: '26 * * * *',
   enqueueIncompleteErasures: '29 * * * *',
   deleteAbandonedUploads: '41 * * * *',
 };

@@ -18,7 +18,7 @@ export function convertToRequestError(error: unknown): RequestError {
 }
 
 export function presentError({ code, options }: RequestError, language: Language): ErrorBody {
-  const { values, fields, details } = options;
+  const { values, fields, details, retryAfterSeconds } = options;
   return {
     code,
     message: translateError(language, { code, values }),
@@ -28,5 +28,6 @@ export function presentError({ code, options }: RequestError, language: Language
         Object.entries(fields).map(([path, detail]) => [path, translateError(language, detail)]),
       ),
     details,
+    retryAfterSeconds,
   };
 }

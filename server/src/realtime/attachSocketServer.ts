@@ -1,10 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
-import pLimit from 'p-limit';
 import type { Socket } from 'socket.io';
 import type { ServerServices } from '../context';
 import { RequestError } from '../errors';
 import type { SocketEvent } from './defineSocketEvent';
 import { joinRooms, loadSubscriptions } from './rooms';
+import { assertCanConnect, createEventQueue } from './socketLimits';
 import { authenticateSocket, reportSocketError } from './socketSession';
 
 // Fits the longest message even when every character is an escaped surrogate pair.
@@ -16,12 +16,8 @@ async function handleClientEvent(
   event: SocketEvent | undefined,
   input: unknown,
 ): Promise<object> {
-  try {
-    if (!event) throw new RequestError(404, 'notFound');
-    return await event.handle(await authenticateSocket(services, socket), input);
-  } catch (error) {
-    return { error: reportSocketError(services, socket, error) };
-  }
+  if (!event) throw new RequestError(404, 'notFound');
+  return event.handle(await authenticateSocket(services, socket), input);
 }
 
 function serveSocket(services: ServerServices, socket: Socket, socketEvents: SocketEvent[]): void {
@@ -30,12 +26,13 @@ function serveSocket(services: ServerServices, socket: Socket, socketEvents: Soc
     socket.disconnect(true);
   });
 
-  // One event at a time keeps a burst in order, and keeps one socket from draining the pool.
-  const runInOrder = pLimit(1);
+  const runInOrder = createEventQueue(services, socket.data.userId);
   socket.onAny(async (eventName: unknown, ...eventArguments: unknown[]) => {
     const event = socketEvents.find(({ name }) => name === eventName);
     const input = eventArguments.find((argument) => typeof argument !== 'function');
-    const reply = await runInOrder(() => handleClientEvent(services, socket, event, input));
+    const reply = await runInOrder(() => handleClientEvent(services, socket, event, input)).catch(
+      (error: unknown) => ({ error: reportSocketError(services, socket, error) }),
+    );
     const acknowledge = eventArguments.at(-1);
     if (typeof acknowledge === 'function') acknowledge(reply);
   });
@@ -53,6 +50,7 @@ export function attachSocketServer(
     .use(async (socket, next) => {
       try {
         const { viewer } = await authenticateSocket(services, socket);
+        await assertCanConnect(services, viewer.id);
         socket.data = await loadSubscriptions(services, viewer.sessionId);
         next();
       } catch (error) {

@@ -17,6 +17,7 @@ import { confirmSignUp, startSignUp } from '../actions/accounts/signUp';
 import { updateAccount } from '../actions/accounts/updateAccount';
 import { resendCode } from '../actions/accounts/verifications';
 import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute';
+import { limitMail, limitSignedOutGuess, limitViewerGuess } from '../limits/attempts';
 import { presentOwnUser } from '../presenters/users';
 import { getDeletionPreview } from '../queries/forums/leavePreview';
 
@@ -27,28 +28,31 @@ export const accountRoutes: Route[] = [
     summary: 'Start a sign-up and mail its code',
     body: signUpSchema,
     status: 201,
-    handle: (context, { body }) => startSignUp(context, body),
+    handle: (context, input) => limitMail(context, input, () => startSignUp(context, input.body)),
   }),
   definePublicRoute({
     method: 'post',
     path: '/auth/verify',
     summary: 'Confirm a sign-up with its code, and sign in',
     body: verifyCodeSchema,
-    handle: (context, { body }) => confirmSignUp(context, body),
+    handle: (context, input) =>
+      limitSignedOutGuess(context, 'code', input, () => confirmSignUp(context, input.body)),
   }),
   definePublicRoute({
     method: 'post',
     path: '/auth/resend',
     summary: 'Replace the code of a sign-up or password reset',
     body: resendCodeSchema,
-    handle: (context, { body }) => resendCode(context, body.ticket),
+    handle: (context, input) =>
+      limitMail(context, input, () => resendCode(context, input.body.ticket)),
   }),
   definePublicRoute({
     method: 'post',
     path: '/auth/signin',
     summary: 'Sign in with a password',
     body: signInSchema,
-    handle: (context, { body }) => signIn(context, body),
+    handle: (context, input) =>
+      limitSignedOutGuess(context, 'password', input, () => signIn(context, input.body)),
   }),
   defineRoute({
     method: 'post',
@@ -62,14 +66,16 @@ export const accountRoutes: Route[] = [
     summary: 'Start a password reset and mail its code',
     body: forgotPasswordSchema,
     status: 201,
-    handle: (context, { body }) => startPasswordReset(context, body.email),
+    handle: (context, input) =>
+      limitMail(context, input, () => startPasswordReset(context, input.body.email)),
   }),
   definePublicRoute({
     method: 'post',
     path: '/auth/password/reset',
     summary: 'Set a new password with a mailed code, and sign out every other device',
     body: resetPasswordSchema,
-    handle: (context, { body }) => resetPassword(context, body),
+    handle: (context, input) =>
+      limitSignedOutGuess(context, 'code', input, () => resetPassword(context, input.body)),
   }),
   defineRoute({
     method: 'get',
@@ -89,7 +95,8 @@ export const accountRoutes: Route[] = [
     path: '/me/password',
     summary: 'Change the password, and sign out every other device',
     body: changePasswordSchema,
-    handle: (context, { body }) => changePassword(context, body),
+    handle: (context, { body }) =>
+      limitViewerGuess(context, 'password', () => changePassword(context, body)),
   }),
   defineRoute({
     method: 'get',

@@ -14,6 +14,7 @@ import {
   updateMember,
 } from '../actions/forums/memberships';
 import { defineRoute, type Route } from '../http/defineRoute';
+import { limitViewerGuess } from '../limits/attempts';
 import { listOwnRequests } from '../queries/forums/forums';
 import { getLeavePreview } from '../queries/forums/leavePreview';
 import { getMember, listMembers, listNewLecturers } from '../queries/forums/members';
@@ -25,7 +26,10 @@ export const membershipRoutes: Route[] = [
     summary: 'Join a forum, or ask to, by its code or by the id of a public one',
     body: joinForumSchema,
     status: 201,
-    handle: (context, { body }) => joinForum(context, body),
+    handle: (context, { body }) =>
+      body.joinCode
+        ? limitViewerGuess(context, 'joinCode', () => joinForum(context, body))
+        : joinForum(context, body),
   }),
   defineRoute({
     method: 'get',

@@ -4,6 +4,7 @@ import { commonErrors } from './common';
 import { eventErrors } from './events';
 import { fileErrors } from './files';
 import { forumErrors } from './forums';
+import { limitErrors } from './limits';
 import { messageErrors } from './messages';
 import { postErrors } from './posts';
 import { surveyErrors } from './surveys';
@@ -15,6 +16,7 @@ export const englishErrors = {
   ...eventErrors,
   ...fileErrors,
   ...forumErrors,
+  ...limitErrors,
   ...messageErrors,
   ...postErrors,
   ...surveyErrors,

@@ -7,6 +7,7 @@ import type { Context, UserContext } from '../../context';
 import { enqueueJob } from '../../db/jobQueue';
 import type { AttachmentRecord } from '../../db/models/files';
 import { RequestError } from '../../errors';
+import { assertWithinStorageQuota } from '../../limits/storageQuota';
 import { classifyUpload } from '../../services/contentTypes';
 import type { StagedUpload } from '../../services/stagedUploads';
 import { createThumbnail, getThumbnailKey, type Thumbnail } from '../../services/thumbnails';
@@ -65,6 +66,7 @@ export async function createAttachment(
       fields: { file: { code: 'fileIsExecutable' } },
     });
   }
+  await assertWithinStorageQuota(context, upload.sizeBytes);
   const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
   await storeContent(context, id, upload, thumbnail);
 

@@ -7,6 +7,7 @@ import { assignmentsMigration } from './006-assignments';
 import { eventsMigration } from './007-events';
 import { surveysMigration } from './008-surveys';
 import { messagesMigration } from './009-messages';
+import { rateLimitsMigration } from './010-rate-limits';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -19,4 +20,5 @@ export const migrations: { name: string; sql: string }[] = [
   eventsMigration,
   surveysMigration,
   messagesMigration,
+  rateLimitsMigration,
 ];
