@@ -31,8 +31,11 @@ export const linking: LinkingOptions<AppStackParamList> = {
   },
 };
 
-/** True if `path` leads to a screen above the tabs. */
-export function requiresSignIn(path: string): boolean {
-  const routeName = linking.getStateFromPath?.(path, linking.config)?.routes.at(-1)?.name;
-  return signedInScreens.some(({ name }) => name === routeName);
+/** True if `path` leads to a signed-in screen other than Home, where a sign-in ends anyway. */
+export function isDeferrablePath(path: string): boolean {
+  const state = linking.getStateFromPath?.(path, linking.config);
+  const routeName = state && findFocusedRoute(state)?.name;
+  return (
+    routeName !== 'Home' && [...tabs, ...signedInScreens].some(({ name }) => name === routeName)
+  );
 }

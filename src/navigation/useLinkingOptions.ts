@@ -4,7 +4,7 @@ import { useAppStore } from '../hooks/useAppStore';
 import { useServerUrl } from '../hooks/useServerUrl';
 import { linkDeferred } from '../store/pendingLinkSlice';
 import { selectIsSignedIn } from '../store/sessionSlice';
-import { linking, requiresSignIn } from './linking';
+import { linking, isDeferrablePath } from './linking';
 import type { AppStackParamList } from './types';
 
 /** Also accepts the server's own URLs, and defers a link that arrives while signed out. */
@@ -17,7 +17,7 @@ export function useLinkingOptions(): LinkingOptions<AppStackParamList> {
       ...linking,
       prefixes: [...linking.prefixes, ...(serverUrl ? [serverUrl] : [])],
       getStateFromPath(path, config) {
-        if (selectIsSignedIn(store.getState()) || !requiresSignIn(path)) {
+        if (selectIsSignedIn(store.getState()) || !isDeferrablePath(path)) {
           return linking.getStateFromPath?.(path, config);
         }
         store.dispatch(linkDeferred({ path: path.startsWith('/') ? path : `/${path}` }));

@@ -5,7 +5,7 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector, useAppStore } from '../hooks/useAppStore';
 import { linkDeferred, pendingLinkCleared, selectPendingLink } from '../store/pendingLinkSlice';
 import { selectUser, sessionExpired } from '../store/sessionSlice';
-import { linking, requiresSignIn } from './linking';
+import { linking, isDeferrablePath } from './linking';
 
 /** After a sign-in, opens the deferred link or the screen on which the last session expired. */
 export function usePendingLink(): void {
@@ -20,7 +20,7 @@ export function usePendingLink(): void {
     if (state === undefined) return;
     const path = getPathFromState(state, linking.config);
     const wasOpenedByLink = state.routes.at(-1)?.path !== undefined;
-    if (requiresSignIn(path)) {
+    if (isDeferrablePath(path)) {
       store.dispatch(linkDeferred({ path, userId: wasOpenedByLink ? undefined : userId }));
     }
   });
@@ -29,6 +29,6 @@ export function usePendingLink(): void {
     const link = selectPendingLink(store.getState());
     if (userId === undefined || link === null) return;
     store.dispatch(pendingLinkCleared());
-    if ((link.userId ?? userId) === userId && requiresSignIn(link.path)) openPath(link.path);
+    if ((link.userId ?? userId) === userId && isDeferrablePath(link.path)) openPath(link.path);
   }, [openPath, store, userId]);
 }
