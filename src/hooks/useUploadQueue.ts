@@ -1,11 +1,16 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { isRetryable } from '../services/apiError';
 import { uploadAttachment, type UploadError } from '../store/api/attachmentRequests';
 import type { LocalAttachment } from '../utils/draftAttachments';
 import { useAppDispatch } from './useAppStore';
+import { useCatchUp } from './useCatchUp';
 import { useIsOffline } from './useIsOffline';
 
 // Platforms queue requests beyond a few per host, and a queued upload would time out as idle.
 const MAX_CONCURRENT_UPLOADS = 2;
+
+// A proxy that cuts off a large file looks like a lost connection, and would do so forever.
+const MAX_AUTOMATIC_RETRIES = 5;
 
 export type UploadState =
   | { status: 'waiting' }
@@ -17,7 +22,14 @@ interface UploadQueue {
   retryUpload: (clientId: string) => void;
 }
 
-/** Uploads `pendingAttachments` in order. Removing one from the list cancels its upload. */
+function isInterrupted(state: UploadState): boolean {
+  return state.status === 'failed' && state.error.kind !== 'unreadable' && isRetryable(state.error);
+}
+
+/**
+ * Uploads `pendingAttachments` in order. Removing one from the list cancels its upload. An
+ * interrupted upload starts again when the server is reachable.
+ */
 export function useUploadQueue(
   pendingAttachments: LocalAttachment[],
   onUploaded: (attachment: LocalAttachment) => void,
@@ -26,6 +38,7 @@ export function useUploadQueue(
   const isOffline = useIsOffline();
   const [states, setStates] = useState<Record<string, UploadState>>({});
   const [controllers] = useState(() => new Map<string, AbortController>());
+  const [automaticRetryCounts] = useState(() => new Map<string, number>());
 
   function getUploadState(clientId: string): UploadState {
     return states[clientId] ?? { status: 'waiting' };
@@ -34,6 +47,19 @@ export function useUploadQueue(
   function setUploadState(clientId: string, state: UploadState): void {
     setStates((current) => ({ ...current, [clientId]: state }));
   }
+
+  function retryUpload(clientId: string): void {
+    setUploadState(clientId, { status: 'waiting' });
+  }
+
+  useCatchUp(() => {
+    for (const { clientId } of pendingAttachments) {
+      const retryCount = automaticRetryCounts.get(clientId) ?? 0;
+      if (!isInterrupted(getUploadState(clientId)) || retryCount >= MAX_AUTOMATIC_RETRIES) continue;
+      automaticRetryCounts.set(clientId, retryCount + 1);
+      retryUpload(clientId);
+    }
+  });
 
   const reportUploaded = useEffectEvent(onUploaded);
 
@@ -81,8 +107,5 @@ export function useUploadQueue(
     };
   }, [controllers]);
 
-  return {
-    getUploadState,
-    retryUpload: (clientId) => setUploadState(clientId, { status: 'waiting' }),
-  };
+  return { getUploadState, retryUpload };
 }

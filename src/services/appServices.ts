@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { TextInputKeyPressEvent } from 'react-native';
 import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInput } from './dateTimeInput';
@@ -29,6 +30,8 @@ export interface PlatformServices {
   DateTimeInput: DateTimeInput;
   /** Absent on a phone. */
   browserTab?: BrowserTab;
+  /** Whether a key press sends a chat message. Absent on a phone. */
+  isSendShortcut?: (event: TextInputKeyPressEvent) => boolean;
 }
 
 export interface SignInFooterProps {

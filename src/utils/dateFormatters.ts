@@ -8,7 +8,6 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { TFunction } from 'i18next';
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB };
@@ -34,10 +33,11 @@ export interface DateFormatters {
   formatRelativeTime(date: DateInput): string;
 }
 
-/** Hours start at two, because "1 hour" would also stand for 119 minutes. */
-function getShortDistanceUnit(distanceMs: number): 'second' | 'minute' | 'hour' {
+/** Hours and days start at two, because "1 hour" would also stand for 119 minutes. */
+function getDistanceUnit(distanceMs: number): 'second' | 'minute' | 'hour' | 'day' {
   if (distanceMs < MINUTE_MS) return 'second';
-  return distanceMs < 2 * HOUR_MS ? 'minute' : 'hour';
+  if (distanceMs < 2 * HOUR_MS) return 'minute';
+  return distanceMs < 2 * DAY_MS ? 'hour' : 'day';
 }
 
 export function createDateFormatters(t: TFunction, language: Language, now: Date): DateFormatters {
@@ -82,14 +82,14 @@ export function createDateFormatters(t: TFunction, language: Language, now: Date
 
   function formatRelativeTime(date: DateInput): string {
     const distanceMs = Math.abs(new Date(date).getTime() - now.getTime());
-    const options = { addSuffix: true, locale };
-    // Days are calendar days, so that the count agrees with the date shown beside it.
-    if (distanceMs >= 2 * DAY_MS) {
-      return formatDistanceStrict(startOfDay(date), startOfDay(now), options);
-    }
-    // Rounding down never overstates the time left before a near deadline.
-    const unit = getShortDistanceUnit(distanceMs);
-    return formatDistanceStrict(date, now, { ...options, unit, roundingMethod: 'floor' });
+    const unit = getDistanceUnit(distanceMs);
+    // Rounding down never overstates the time left before a deadline.
+    return formatDistanceStrict(date, now, {
+      addSuffix: true,
+      locale,
+      unit,
+      roundingMethod: 'floor',
+    });
   }
 
   return {

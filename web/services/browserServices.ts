@@ -12,6 +12,7 @@ import { browserStorage } from './browserStorage';
 import { browserTab } from './browserTab';
 import { browserTokenVault } from './browserTokenVault';
 import { clearImageCache } from './imageCache';
+import { isSendShortcut } from './isSendShortcut';
 
 export function createBrowserServices(): PlatformServices {
   return {
@@ -27,5 +28,6 @@ export function createBrowserServices(): PlatformServices {
     notifier: createBrowserNotifier(),
     DateTimeInput: BrowserDateTimeInput,
     browserTab,
+    isSendShortcut,
   };
 }

@@ -6,6 +6,7 @@ import { RequestError } from '../errors';
 import {
   ASSIGNMENT_ACCESS_COLUMNS,
   ASSIGNMENT_ACCESS_TABLES,
+  assertGrader,
   loadAssignmentAccess,
   lockAssignmentShared,
   type AssignmentAccess,
@@ -46,7 +47,8 @@ async function registerClassmateRead(
 ): Promise<AnswersRefusal | null> {
   const { db, viewer, now } = context;
   const refusal = getAnswersRefusal(participation, now);
-  if (refusal || hasSeenOthers) return refusal;
+  // A teacher may later be demoted and hand in. Only the assignment's author never can.
+  if (refusal || hasSeenOthers || participation.isAuthor) return refusal;
 
   // Checked again under the lock, so that a concurrent reopening refuses or names this reader.
   return db.runTransaction(async () => {
@@ -61,7 +63,7 @@ async function registerClassmateRead(
   });
 }
 
-/** Call before sending a student any part of a classmate's answer. */
+/** Call before sending the viewer any part of another member's answer. */
 export async function authorizeClassmateRead(
   context: UserContext,
   access: AssignmentAccess,
@@ -70,8 +72,12 @@ export async function authorizeClassmateRead(
   if (refusal) throw new RequestError(403, refusal);
 }
 
+async function authorizeAnswerRead(context: UserContext, access: AnswerAccess): Promise<void> {
+  if (access.studentId !== context.viewer.id) await authorizeClassmateRead(context, access);
+}
+
 /** Requires only active membership; the caller checks what the viewer may do with the answer. */
-export async function loadAnswerAccess(
+async function loadAnswerAccess(
   { db, viewer }: UserContext,
   answerId: string,
 ): Promise<AnswerAccess> {
@@ -86,7 +92,7 @@ export async function loadReadableAnswer(
   answerId: string,
 ): Promise<AnswerAccess> {
   const access = await loadAnswerAccess(context, answerId);
-  if (!hasFullAccess(context, access)) await authorizeClassmateRead(context, access);
+  await authorizeAnswerRead(context, access);
   return access;
 }
 
@@ -97,6 +103,18 @@ export async function loadAnswerWithHistory(
 ): Promise<AnswerAccess> {
   const access = await loadAnswerAccess(context, answerId);
   if (!hasFullAccess(context, access)) throw new RequestError(403, 'forbidden');
+  await authorizeAnswerRead(context, access);
+  return access;
+}
+
+/** Throws unless the viewer may grade the answer. */
+export async function loadAnswerAsGrader(
+  context: UserContext,
+  answerId: string,
+): Promise<AnswerAccess> {
+  const access = await loadAnswerAccess(context, answerId);
+  assertGrader(access);
+  await authorizeAnswerRead(context, access);
   return access;
 }
 
@@ -107,6 +125,7 @@ export async function canReadAnswerVersion(
   const { db, viewer } = context;
   const [row] = await db.runStatement(selectVersionAccessStatement, [viewer.id, versionId]);
   if (row?.status !== 'active') return false;
-  if (hasFullAccess(context, row)) return true;
-  return row.isLatest && (await registerClassmateRead(context, row)) === null;
+  if (row.studentId === viewer.id) return true;
+  const isVisibleVersion = row.isLatest || hasFullAccess(context, row);
+  return isVisibleVersion && (await registerClassmateRead(context, row)) === null;
 }

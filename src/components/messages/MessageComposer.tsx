@@ -2,6 +2,7 @@ import { MAX_ATTACHMENT_COUNT, MAX_LENGTH } from '@quadside/rules/common/limits'
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
@@ -28,6 +29,7 @@ export const MessageComposer = memo(function MessageComposer({
   canSend,
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation(['messages', 'files', 'errors']);
+  const { isSendShortcut } = useServices();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
@@ -66,6 +68,7 @@ export const MessageComposer = memo(function MessageComposer({
             : undefined
         }
         onChangeText={(text) => updateContent({ text })}
+        isSendShortcut={isSendShortcut}
         onSend={() => submitContent(sendMessage)}
       >
         {!canSend && (

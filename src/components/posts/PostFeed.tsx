@@ -59,6 +59,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
     [isModerator],
   );
 
+  const filters = FEED_FILTERS.filter((value) => value !== 'assignment' || forum.type === 'class');
   const filteredKind = filter === 'files' ? 'media' : POST_KINDS.find((kind) => kind === filter);
   const canCreateMatch = canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
 
@@ -76,7 +77,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
     <>
       <ChipRow
         label={t('filtersLabel')}
-        options={FEED_FILTERS.map((value) => ({ value, label: t(`filters.${value}.label`) }))}
+        options={filters.map((value) => ({ value, label: t(`filters.${value}.label`) }))}
         value={filter}
         onChange={setFilter}
       />

@@ -1,7 +1,7 @@
 import { countCharacters } from '@quadside/rules/common/text';
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 
 import { spacing } from '../../styles/scales';
 import type { ButtonAction } from './Button';
@@ -17,6 +17,8 @@ interface EntryBarProps {
   value: string;
   onChangeText: (text: string) => void;
   onSend: () => void;
+  /** Identifies a key press that sends the text instead of editing it. */
+  isSendShortcut?: (event: TextInputKeyPressEvent) => boolean;
   sendLabel?: string;
   sending?: boolean;
   /** Disables sending. The text stays editable. */
@@ -37,6 +39,7 @@ export function EntryBar({
   value,
   onChangeText,
   onSend,
+  isSendShortcut,
   sendLabel,
   sending = false,
   disabled = false,
@@ -51,6 +54,12 @@ export function EntryBar({
   const messagesId = useId();
   const characterCount = countCharacters(value);
   const isSendable = (allowEmpty || characterCount > 0) && characterCount <= maxCharacters;
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isSendShortcut?.(event)) return;
+    event.preventDefault();
+    if (isSendable && !disabled && !sending) onSend();
+  }
 
   return (
     <PageFooter style={styles.bar}>
@@ -67,6 +76,7 @@ export function EntryBar({
           placeholder={label}
           value={value}
           onChangeText={onChangeText}
+          onKeyPress={handleKeyPress}
           invalid={Boolean(error)}
           boxStyle={styles.box}
           style={styles.input}

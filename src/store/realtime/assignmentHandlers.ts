@@ -1,5 +1,7 @@
+import { isFullAnswer } from '@quadside/rules/assignments/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
 import { answersApi } from '../api/answersApi';
+import { flattenPages } from '../api/pagination';
 import { patchPost } from '../api/postsApi';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 
@@ -14,8 +16,37 @@ function receiveGrade({ forumId, postId, answer }: ServerEvents['answer:graded']
   };
 }
 
+/** Reloads one answer if a cached copy is older. The response also updates its row in the list. */
+function refreshAnswer({
+  postId,
+  answerId,
+  revision,
+}: ServerEvents['answer:updated']): RealtimeThunk {
+  const { endpoints, util } = answersApi;
+  return async (dispatch, getState) => {
+    // A response that is in flight may predate the event.
+    await dispatch(util.getRunningQueryThunk('listAnswers', postId));
+    await dispatch(util.getRunningQueryThunk('getAnswer', answerId));
+    // StoreState lacks the tag types that answersApi adds.
+    const state = getState() as never;
+    const rows = flattenPages(endpoints.listAnswers.select(postId)(state).data);
+    const cachedCopies = [
+      rows.find(({ id }) => id === answerId),
+      endpoints.getAnswer.select(answerId)(state).data,
+    ];
+    if (
+      cachedCopies.some((copy) => copy && isFullAnswer(copy) && (copy.revision ?? 0) < revision)
+    ) {
+      await dispatch(
+        endpoints.getAnswer.initiate(answerId, { forceRefetch: true, subscribe: false }),
+      );
+    }
+  };
+}
+
 export const assignmentHandlers: RealtimeHandlers = {
   'answer:graded': receiveGrade,
+  'answer:updated': refreshAnswer,
   'assignment:answers': ({ postId }) =>
     answersApi.util.invalidateTags([{ type: 'AnswerStatistics', id: postId }]),
 };

@@ -171,6 +171,46 @@ describe('uploading', () => {
   });
 });
 
+describe('when the server is reachable again', () => {
+  async function reconnect() {
+    services.server.setResponse('GET /health', { body: {} });
+    await advanceTime(5_000);
+    await advanceTime(0);
+  }
+
+  beforeEach(() => pickFiles([{}]));
+
+  test('an upload that was cut off resumes', async () => {
+    await finishUpload(0, 'offline');
+    await reconnect();
+    await finishUpload(1);
+    expect(screen.getByRole('button', { name: 'Post' })).toBeEnabled();
+  });
+
+  test('an upload that failed at an offline launch resumes', async () => {
+    await restartApp();
+    await finishUpload(1, 'offline');
+    await reconnect();
+    expect(getUploads()).toHaveLength(3);
+  });
+
+  test('a refused upload is not sent again', async () => {
+    await pickFiles([{}]);
+    await finishUpload(0, createErrorResponse(415, 'fileIsExecutable', 'No programs'));
+    await finishUpload(1, 'offline');
+    await reconnect();
+    expect(getUploads()).toHaveLength(3);
+  });
+
+  test('an upload that is always cut off resumes five times', async () => {
+    for (let index = 0; index < 6; index++) {
+      await finishUpload(index, 'offline');
+      await reconnect();
+    }
+    expect(getUploads()).toHaveLength(6);
+  });
+});
+
 describe('a draft', () => {
   test('restarts an interrupted upload after a restart', async () => {
     await pickFiles([{}]);

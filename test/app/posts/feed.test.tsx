@@ -72,3 +72,11 @@ test('a post that the owner deletes becomes "Post removed"', async () => {
   expect(await screen.findByText('Post removed')).toBeOnTheScreen();
   expect(screen.queryByText(POST.body)).toBeNull();
 });
+
+test.each([
+  ['class', 1],
+  ['discussion', 0],
+] as const)('the feed of a %s has %d Assignment chips', async (type, expectedCount) => {
+  await openFeed(createForumServices(POST, [], { ...FORUM, type }));
+  expect(screen.queryAllByRole('radio', { name: 'Assignment' })).toHaveLength(expectedCount);
+});

@@ -58,7 +58,9 @@ test('a picked photo is posted upright, compressed and without GPS tags', async 
   expect(metadata.exif).toBeUndefined();
 });
 
-test('a slow upload that is cut off offers Retry, which sends every byte', async ({ openApp }) => {
+test('a slow upload that is cut off offers Retry, then resumes with every byte', async ({
+  openApp,
+}) => {
   const content = Buffer.from(randomBytes(1_500_000).toString('hex'));
   const page = await openApp(student, `/forums/${forum.id}/compose`);
   const session = await page.context().newCDPSession(page);
@@ -74,8 +76,8 @@ test('a slow upload that is cut off offers Retry, which sends every byte', async
   await expect(page.getByText(/Uploading · [1-9]\d?% of 2.9 MB/)).toBeVisible();
   await setUploadThroughput(UNLIMITED_THROUGHPUT);
   await expect(page.getByText('Upload failed')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry uploading data.txt' })).toBeVisible();
   unsubscribe(REQUEST_CHANNEL, cutOffLargeRequest);
-  await page.getByRole('button', { name: 'Retry uploading data.txt' }).click();
 
   expect((await publishFile(page)).equals(content)).toBe(true);
 });

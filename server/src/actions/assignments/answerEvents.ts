@@ -19,12 +19,26 @@ const selectAssignmentStatement = defineStatement<Omit<GradeEvent, 'answer'>>(`
   ${joinViewerMembership('posts.forum_id', '$1')}
   WHERE posts.id = $2`);
 
+async function listGraderIds({ db }: Context, postId: string): Promise<string[]> {
+  const graders = await db.runStatement(selectGradersStatement, [postId]);
+  return graders.map(({ userId }) => userId);
+}
+
 /** Coalesced, because a whole class may hand in during the last minute. */
-export function publishAnswersChange({ db, events }: Context, postId: string): void {
+export function publishAnswersChange(context: Context, postId: string): void {
+  const { events } = context;
   events.coalesce(`answers:${postId}`, async () => {
-    const graders = await db.runStatement(selectGradersStatement, [postId]);
-    const graderIds = graders.map(({ userId }) => userId);
-    events.emitToUsers(graderIds, 'assignment:answers', { postId });
+    events.emitToUsers(await listGraderIds(context, postId), 'assignment:answers', { postId });
+  });
+}
+
+export function publishAnswerRevision(
+  context: Context,
+  payload: AssignmentEvents['answer:updated'],
+): void {
+  const { events } = context;
+  events.coalesce(`answer:${payload.answerId}`, async () => {
+    events.emitToUsers(await listGraderIds(context, payload.postId), 'answer:updated', payload);
   });
 }
 

@@ -1,12 +1,12 @@
 import { createGradeSchema, type GradeInput } from '@quadside/rules/assignments/schemas';
 import type { VisibleAnswer } from '@quadside/rules/assignments/types';
-import { loadAnswerAccess } from '../../access/answers';
+import { loadAnswerAsGrader } from '../../access/answers';
 import { assertGrader, loadAssignmentAccess, lockAssignmentShared } from '../../access/assignments';
 import type { UserContext } from '../../context';
 import { RequestError } from '../../errors';
 import { parseInput } from '../../parseInput';
 import { getAnswer } from '../../queries/assignments/answers';
-import { publishAnswersChange, publishGrade } from './answerEvents';
+import { publishAnswerRevision, publishAnswersChange, publishGrade } from './answerEvents';
 
 /** Grades the answer's latest version, unless the answer has changed since `input.revision`. */
 export async function gradeAnswer(
@@ -15,7 +15,7 @@ export async function gradeAnswer(
   input: GradeInput,
 ): Promise<VisibleAnswer> {
   const { db, viewer, now } = context;
-  const { postId, studentId } = await loadAnswerAccess(context, answerId);
+  const { postId, studentId } = await loadAnswerAsGrader(context, answerId);
 
   return db.runTransaction(async () => {
     // The maximum score is read under the lock, so it cannot drop below this score meanwhile.
@@ -47,6 +47,7 @@ export async function gradeAnswer(
       gradedAt: now,
     });
     await publishGrade(context, { postId, studentId }, { id: answerId, score });
+    publishAnswerRevision(context, { postId, answerId, revision: answer.revision });
     publishAnswersChange(context, postId);
     return getAnswer(context, access, studentId);
   });

@@ -11,7 +11,7 @@ import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { getAnswer } from '../../queries/assignments/answers';
 import { claimAttachments } from '../files/claimAttachments';
-import { publishAnswersChange } from './answerEvents';
+import { publishAnswerRevision, publishAnswersChange } from './answerEvents';
 
 interface EarlierVersion {
   id: string;
@@ -28,12 +28,16 @@ const selectVersionsStatement = defineStatement<EarlierVersion>(`
   FROM answers JOIN answer_versions ON answer_versions.answer_id = answers.id
   WHERE answers.post_id = $1 AND answers.student_id = $2`);
 
-const upsertAnswerStatement = defineStatement<{ answerId: string; versionNumber: number }>(`
+const upsertAnswerStatement = defineStatement<{
+  answerId: string;
+  versionNumber: number;
+  revision: number;
+}>(`
   INSERT INTO answers (id, post_id, student_id, latest_version_number, revision)
   VALUES (gen_random_uuid(), $1, $2, 1, 1)
   ON CONFLICT (post_id, student_id) DO UPDATE
     SET latest_version_number = answers.latest_version_number + 1, revision = answers.revision + 1
-  RETURNING id AS "answerId", latest_version_number AS "versionNumber"`);
+  RETURNING id AS "answerId", latest_version_number AS "versionNumber", revision`);
 
 async function addVersion(
   context: UserContext,
@@ -45,10 +49,12 @@ async function addVersion(
   const refusal = getHandInRefusal(participation, now);
   if (refusal) throw new RequestError(refusal === 'gradersDoNotHandIn' ? 403 : 409, refusal);
 
-  const [versionKey] = await db.runStatement(upsertAnswerStatement, [postId, viewer.id]);
-  if (!versionKey) throw new Error(`The answer upsert returned no row for postId ${postId}`);
+  const [answer] = await db.runStatement(upsertAnswerStatement, [postId, viewer.id]);
+  if (!answer) throw new Error(`The answer upsert returned no row for postId ${postId}`);
+  const { answerId, versionNumber, revision } = answer;
   const version = await db.models.AnswerVersion.create({
-    ...versionKey,
+    answerId,
+    versionNumber,
     clientId,
     text,
     attachmentCount: new Set(attachmentIds).size,
@@ -56,6 +62,7 @@ async function addVersion(
     late: hasDeadlinePassed(participation, now),
     writtenAfterSeeingOthers: hasSeenOthers,
   });
+  if (versionNumber > 1) publishAnswerRevision(context, { postId, answerId, revision });
   publishAnswersChange(context, postId);
   if (attachmentIds.length === 0) return;
   await claimAttachments(

@@ -1,4 +1,4 @@
-import { getAnswersRefusal, isGrader } from '@quadside/rules/assignments/permissions';
+import { getAnswersRefusal } from '@quadside/rules/assignments/permissions';
 import type { AnswerVersion, VisibleAnswer } from '@quadside/rules/assignments/types';
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
 import { authorizeClassmateRead, type AnswerAccess } from '../../access/answers';
@@ -90,7 +90,7 @@ export async function listAnswers(
     pageRequest.rowLimit,
   ]);
 
-  if (!isGrader(participation) && rows.some((row) => row.studentId !== context.viewer.id)) {
+  if (rows.some((row) => row.studentId !== context.viewer.id)) {
     await authorizeClassmateRead(context, access);
   }
   return buildPage(
