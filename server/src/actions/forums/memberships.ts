@@ -152,6 +152,8 @@ export function endOwnMembership(
       where: { forumId, userId: context.viewer.id },
     });
     if (!forum || !membership) throw new RequestError(404, 'notFound');
+    // A retry succeeds without an event, which would tell a former member the forum's current name.
+    if (membership.status === 'removed') return;
     assertExpectedStatus(membership, query);
     if (query.keepForum && isLastMember(forum, membership)) {
       throw new RequestError(409, 'lastMemberRemaining');

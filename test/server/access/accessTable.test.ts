@@ -1,0 +1,104 @@
+import { describe, expect, test } from 'vitest';
+import { allSocketEvents } from '../../../server/src/realtime/socketEvents';
+import { allRoutes } from '../../../server/src/routes';
+import { setUpTestServer } from '../setUpTestServer';
+import { createListeners } from './listeners';
+import { getEndpoint, sendSampleRequest, type AccessRow } from './requests';
+import { NON_MEMBER_ROLES, ROLES, SIGNED_IN_ROLES, type Role } from './roles';
+import { accessRows } from './rows';
+import { createScene } from './scene';
+import { findSecrets, listSecrets } from './secrets';
+import { takeSnapshot } from './snapshot';
+
+const server = await setUpTestServer();
+const scene = await createScene(server);
+const secrets = listSecrets(scene);
+const snapshot = await takeSnapshot(server);
+const listeners = createListeners(server, scene);
+await listeners.connectSockets();
+
+function sendAs(role: Role, [title, , buildRequest]: AccessRow) {
+  return sendSampleRequest(server, scene[role], title, buildRequest(scene, scene[role]));
+}
+
+/** Sends the row's request as each of `roles`, returns every effect, and restores the scene. */
+async function observeCalls(roles: Role[], row: AccessRow) {
+  const responses = await Promise.all(roles.map((role) => sendAs(role, row)));
+  const state = await snapshot.readState();
+  const events = await listeners.takeEvents();
+  await snapshot.restoreState(state);
+  await listeners.connectSockets();
+  return { responses, state, events };
+}
+
+function listEntitlements(role: Role) {
+  return Object.keys(secrets).filter((name) => secrets[name][0].includes(role));
+}
+
+function findLeaks(role: Role, payload: unknown, grantedSecret?: string) {
+  const entitlements = [...listEntitlements(role), grantedSecret];
+  return findSecrets(secrets, payload).filter((name) => !entitlements.includes(name));
+}
+
+test('every route and socket event has a row that some role is allowed', () => {
+  const endpoints = [
+    ...allRoutes.map(({ method, path }) => `${method.toUpperCase()} ${path}`),
+    ...allSocketEvents.map(({ name }) => `SOCKET ${name}`),
+  ];
+  const coveredEndpoints = accessRows
+    .filter(([, expected]) => Object.values(expected).includes('allowed'))
+    .map(([title]) => getEndpoint(title));
+
+  expect(new Set(coveredEndpoints)).toEqual(new Set(endpoints));
+});
+
+// A marker that matched nothing would make the leak checks below pass vacuously.
+test.each(SIGNED_IN_ROLES)('%s can read exactly the secrets meant for that role', async (role) => {
+  const readRows = accessRows.filter(
+    ([title, expected, , grantedSecret]) =>
+      title.startsWith('GET') && expected[role] === 'allowed' && !grantedSecret,
+  );
+  const responses = await Promise.all(readRows.map((row) => sendAs(role, row)));
+  await snapshot.restoreState();
+
+  expect(findSecrets(secrets, responses)).toEqual(listEntitlements(role));
+});
+
+for (const row of accessRows) {
+  const [title, expected, , grantedSecret] = row;
+  const allowedRoles = ROLES.filter((role) => expected[role] === 'allowed');
+  const refusedRoles = ROLES.filter((role) => expected[role] !== 'allowed');
+
+  describe(title, () => {
+    test.each(allowedRoles)('allows %s, and leaks nothing to anyone', async (caller) => {
+      const {
+        responses: [response],
+        events,
+      } = await observeCalls([caller], row);
+
+      expect(response.status, JSON.stringify(response.body.error)).toBeLessThan(300);
+      expect(findLeaks(caller, response, grantedSecret)).toEqual([]);
+      for (const { role, name, payload } of events) {
+        const description = `${name} sent to ${role}`;
+        const isCaller = role === caller;
+        expect(findLeaks(role, payload, isCaller ? grantedSecret : undefined), description).toEqual(
+          [],
+        );
+        if (!isCaller) expect(NON_MEMBER_ROLES, description).not.toContain(role);
+      }
+    });
+
+    if (refusedRoles.length === 0) return;
+
+    test(`refuses ${refusedRoles.join(', ')}, with no effect`, async () => {
+      const { responses, state, events } = await observeCalls(refusedRoles, row);
+
+      refusedRoles.forEach((role, index) => {
+        expect.soft(responses[index].status, role).toBe(expected[role]);
+        expect.soft(findLeaks(role, responses[index]), role).toEqual([]);
+      });
+      expect(state).toEqual(snapshot.state);
+      expect(events).toEqual([]);
+    });
+  });
+}

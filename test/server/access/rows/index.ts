@@ -1,0 +1,22 @@
+import type { AccessRow } from '../requests';
+import { accountRows } from './accounts';
+import { assignmentRows } from './assignments';
+import { eventRows } from './events';
+import { fileRows } from './files';
+import { forumRows } from './forums';
+import { messageRows } from './messages';
+import { operationRows } from './operations';
+import { postRows } from './posts';
+import { surveyRows } from './surveys';
+
+export const accessRows: AccessRow[] = [
+  ...operationRows,
+  ...accountRows,
+  ...forumRows,
+  ...postRows,
+  ...eventRows,
+  ...surveyRows,
+  ...assignmentRows,
+  ...fileRows,
+  ...messageRows,
+];

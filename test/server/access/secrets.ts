@@ -1,0 +1,95 @@
+import { MEMBER_ROLES, type Role } from './roles';
+import type { Scene } from './scene';
+
+/** A substring of any string, or a predicate on any object, at any depth of a payload. */
+type Marker = string | ((value: ReturnType<typeof JSON.parse>) => boolean);
+type Secret = [audience: readonly Role[], ...markers: Marker[]];
+
+const TALLY_KEYS = ['votes', 'percent', 'voterCount'];
+const ANSWER_DETAIL_KEYS = [
+  'score',
+  'feedback',
+  'gradedBy',
+  'gradedAt',
+  'late',
+  'submittedAt',
+  'revision',
+];
+
+/** Returns the text of a post, answer or message, and the ids and names of its files. */
+function getContentMarkers({ body, text, attachments = [] }: Scene['post']): Marker[] {
+  return [body ?? text, ...attachments.flatMap(({ id, fileName }) => [id, fileName])];
+}
+
+/** Returns what the scene holds that some role must never receive, with the roles that may. */
+export function listSecrets(scene: Scene): Record<string, Secret> {
+  const { forum, gradedAnswer } = scene;
+  return {
+    passwordHash: [[], '$argon2'],
+    deletedAccount: [[], scene.deleted.name, scene.deleted.email, scene.deletedAvatar.id],
+    studentEmail: [['student', 'teacher'], scene.student.email],
+    ownerEmail: [['owner', 'teacher'], scene.owner.email],
+    otherEmails: [['teacher'], scene.classmate.email, scene.applicant.email, scene.teacher.email],
+    formerMemberEmail: [['removed'], scene.removed.email],
+    strangerProfile: [['stranger'], scene.stranger.id, scene.stranger.email],
+
+    className: [[...MEMBER_ROLES, 'pending'], forum.name],
+    classDetails: [MEMBER_ROLES, forum.description, (value) => value.joinCode === forum.joinCode],
+    memberNames: [MEMBER_ROLES, scene.student.name, scene.teacher.name, scene.owner.name],
+    joinRequests: [['teacher', 'owner'], scene.applicant.name, (value) => value.requestCount > 0],
+
+    post: [MEMBER_ROLES, ...getContentMarkers(scene.post)],
+    comment: [MEMBER_ROLES, scene.comment.body],
+    deletedPost: [[], ...getContentMarkers(scene.deletedPost), scene.deletedPostComment.body],
+    event: [MEMBER_ROLES, scene.eventPost.event.title, scene.eventPost.event.location],
+    survey: [MEMBER_ROLES, scene.surveyPost.survey.question],
+    tally: [
+      ['student'],
+      (value) => TALLY_KEYS.some((key) => key in value),
+      (value) => value.myOptionIds?.length > 0,
+    ],
+
+    assignment: [MEMBER_ROLES, scene.openAssignment.assignment.title],
+    studentAnswer: [['student', 'teacher'], ...getContentMarkers(scene.studentAnswer)],
+    formerMemberAnswer: [['teacher'], ...getContentMarkers(scene.formerMemberAnswer)],
+    supersededAnswer: [['teacher'], ...getContentMarkers(scene.supersededAnswer)],
+    sharedAnswer: [MEMBER_ROLES, ...getContentMarkers(gradedAnswer)],
+    grade: [
+      ['teacher'],
+      gradedAnswer.feedback,
+      (value) => value.score === gradedAnswer.score,
+      (value) => value.id === gradedAnswer.id && ANSWER_DETAIL_KEYS.some((key) => key in value),
+    ],
+    lateAssignmentAnswer: [
+      ['student', 'teacher'],
+      ...getContentMarkers(scene.lateAssignmentAnswer),
+    ],
+    lecturerAssignmentAnswer: [
+      ['lecturer', 'teacher'],
+      ...getContentMarkers(scene.lecturerAssignmentAnswer),
+    ],
+
+    conversation: [['student'], scene.conversation.id, scene.receivedMessage.text],
+    sentMessage: [['student'], ...getContentMarkers(scene.sentMessage)],
+    deletedMessage: [[], ...getContentMarkers(scene.deletedMessage)],
+    formerConversation: [['removed'], scene.formerConversation.id, scene.formerMessage.text],
+    upload: [['student'], scene.upload.fileName],
+  };
+}
+
+function containsMarker(value: unknown, marker: Marker): boolean {
+  if (typeof value === 'string' || Buffer.isBuffer(value)) {
+    return typeof marker === 'string' && value.includes(marker);
+  }
+  if (typeof value !== 'object' || value === null) return false;
+  if (typeof marker === 'function' && marker(value)) return true;
+  const entries = value instanceof Headers ? [...value] : Object.entries(value);
+  return entries.flat().some((keyOrValue) => containsMarker(keyOrValue, marker));
+}
+
+/** Returns the names of the secrets that `payload` holds. */
+export function findSecrets(secrets: Record<string, Secret>, payload: unknown) {
+  return Object.entries(secrets)
+    .filter(([, [, ...markers]]) => markers.some((marker) => containsMarker(payload, marker)))
+    .map(([name]) => name);
+}
