@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 import type { Database } from './db/database';
 import type { Limiter } from './limits/limiter';
+import type { Cluster } from './realtime/cluster';
 import type { Clock } from './services/clock';
 import type { EventPublisher } from './services/eventPublisher';
 import type { FileStore } from './services/fileStore';
@@ -20,6 +21,7 @@ export interface ServerServices {
   mailer: Mailer;
   fileStore: FileStore;
   socketServer: SocketServer;
+  cluster: Cluster;
   events: EventPublisher;
 }
 

@@ -23,6 +23,7 @@ export async function createServer(
 ): Promise<RunningServer> {
   const { settings, db } = services;
   await migrateDatabase(db, settings.DATABASE_URL);
+  await services.cluster.start();
   const jobWorker = await startJobWorker(services);
 
   // Node's default requestTimeout would abort a slow upload that is still making progress.
@@ -41,6 +42,7 @@ export async function createServer(
       await services.socketServer.close();
       await jobWorker.stop();
       await services.events.flush();
+      await services.cluster.stop();
       await db.sequelize.close();
     },
   };

@@ -3,6 +3,7 @@ import type { ServerServices } from './context';
 import { createDatabase } from './db/database';
 import { createLimiter } from './limits/limiter';
 import { getLimits } from './limits/limits';
+import { createCluster } from './realtime/cluster';
 import { systemClock } from './services/clock';
 import { createDirectoryFileStore } from './services/directoryFileStore';
 import { createEventPublisher } from './services/eventPublisher';
@@ -14,6 +15,7 @@ export function createServices(settings: Settings): ServerServices {
   const db = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const logger = createLogger(settings.LOG_LEVEL);
   const socketServer = new SocketServer({ serveClient: false });
+  const cluster = createCluster(socketServer, settings.DATABASE_URL, logger);
   return {
     settings,
     db,
@@ -23,6 +25,7 @@ export function createServices(settings: Settings): ServerServices {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     fileStore: createDirectoryFileStore(settings.FILES_DIR),
     socketServer,
-    events: createEventPublisher(socketServer, db.runAfterCommit, logger),
+    cluster,
+    events: createEventPublisher(cluster, db.runAfterCommit, logger),
   };
 }

@@ -1,7 +1,9 @@
 import { ConnectionError, DatabaseError } from 'sequelize';
 
-// SQLSTATE classes 08 (connection), 40 (rollback), 53 (resources) and 57 (operator intervention).
-const TRANSIENT_CODE_PATTERN = /^((08|40|53|57)\w{3}|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/;
+// SQLSTATE classes 08 (connection), 40 (rollback), 53 (resources) and 57 (operator intervention),
+// and 25P03 (idle transaction timeout).
+const TRANSIENT_CODE_PATTERN =
+  /^((08|40|53|57)\w{3}|25P03|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/;
 // pg reports a lost connection with these messages and no code.
 const LOST_CONNECTION_PATTERN = /^Connection terminated|is not queryable$/;
 

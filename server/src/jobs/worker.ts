@@ -1,11 +1,24 @@
+import { EventEmitter } from 'node:events';
+import { SECOND_MS } from '@quadside/rules/common/durations';
 import { DEFAULT_LANGUAGE } from '@quadside/rules/common/languages';
-import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
+import type { Pool } from 'pg';
 import { createContext, type ServerServices } from '../context';
 import { createAuxiliaryPool } from '../db/auxiliaryPool';
+import { startRepeatingTask } from '../services/repeatingTask';
+import { recordWorkerHeartbeats, releaseAbandonedJobs } from './abandonedJobs';
 import { jobHandlers, jobSchedules, type JobHandler } from './handlers';
 
 const JOB_CONCURRENCY = 4;
 const QUEUE_POOL_SIZE = 4;
+const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
 
 export interface JobWorker {
   stop(): Promise<void>;
@@ -21,24 +34,64 @@ function createTaskList(services: ServerServices): TaskList {
   );
 }
 
-export async function startJobWorker(services: ServerServices): Promise<JobWorker> {
-  const { settings, logger } = services;
-  const pool = createAuxiliaryPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, logger);
-  const runner = await run({
+function startRunner(services: ServerServices, pool: Pool, events: WorkerEvents): Promise<Runner> {
+  return run({
     pgPool: pool,
+    events,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(services),
     parsedCronItems: parseCronItems(
       Object.entries(jobSchedules).map(([task, match]) => ({ task, match })),
     ),
     logger: new Logger(() => (level, message) => {
-      logger[level === 'error' ? 'error' : 'debug'](message);
+      services.logger[level === 'error' ? 'error' : 'debug'](message);
     }),
   });
+}
+
+/**
+ * A query that fails may leave a job locked under the runner's id, so the runner is then replaced.
+ * Its id stops sending heartbeats, and its jobs are released like those of a killed process.
+ */
+export async function startJobWorker(services: ServerServices): Promise<JobWorker> {
+  const { settings, logger } = services;
+  const pool = createAuxiliaryPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, logger);
+  const liveWorkerIds = new Set<string>();
+  let isRunning = true;
+  let hasFetchFailed = false;
+
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => {
+    const removeWorkerId = (): void => void liveWorkerIds.delete(workerPool.id);
+    liveWorkerIds.add(workerPool.id);
+    workerPool.promise.then(removeWorkerId, removeWorkerId);
+  });
+  events.on('worker:getJob:error', () => (hasFetchFailed = true));
+  // A runner stops by itself when it cannot record a job's result.
+  events.on('stop', () => (isRunning = false));
+  let runner = await startRunner(services, pool, events);
+
+  async function superviseRunner(): Promise<void> {
+    await recordWorkerHeartbeats(pool, [...liveWorkerIds]);
+    await releaseAbandonedJobs(pool);
+    // Not awaited, because the jobs in progress need heartbeats until they finish.
+    if (isRunning && hasFetchFailed) void runner.stop();
+    if (isRunning) return;
+    runner = await startRunner(services, pool, events);
+    isRunning = true;
+    hasFetchFailed = false;
+  }
+
+  const supervisor = startRepeatingTask(HEARTBEAT_INTERVAL_MS, superviseRunner, (error) =>
+    logger.warn({ err: error }, 'Job worker heartbeat failed'),
+  );
   return {
     async stop() {
-      await runner.stop();
+      await supervisor.stop();
+      if (isRunning) await runner.stop();
       await pool.end();
     },
   };

@@ -11,6 +11,14 @@ type EmitEvent<Target> = <Name extends ServerEventName>(
   payload: ServerEvents[Name],
 ) => void;
 
+type SocketSelection = ReturnType<SocketServer['in']>;
+
+export interface EventTransport {
+  /** Returns undefined while events cannot be delivered. Clients then catch up on their own. */
+  selectSockets(rooms: string[]): SocketSelection | undefined;
+  preparePayload(payload: unknown): unknown;
+}
+
 /** Inside a transaction, each call takes effect only after the commit. */
 export interface EventPublisher {
   emitToUsers: EmitEvent<string[]>;
@@ -29,7 +37,7 @@ export function getRoomName(type: 'user' | 'session' | 'forum', id: string): str
 }
 
 export function createEventPublisher(
-  socketServer: SocketServer,
+  transport: EventTransport,
   runAfterCommit: (callback: () => void) => void,
   logger: Logger,
 ): EventPublisher {
@@ -40,18 +48,25 @@ export function createEventPublisher(
   function applyToRooms(
     type: Parameters<typeof getRoomName>[0],
     ids: string[],
-    operation: (sockets: ReturnType<SocketServer['in']>) => void,
+    operation: (sockets: SocketSelection) => void,
   ): void {
     // Socket.IO treats an empty list of rooms as every socket.
     if (ids.length === 0) return;
-    runAfterCommit(() => operation(socketServer.in(ids.map((id) => getRoomName(type, id)))));
+    runAfterCommit(() => {
+      const sockets = transport.selectSockets(ids.map((id) => getRoomName(type, id)));
+      if (sockets) operation(sockets);
+    });
   }
 
   return {
     emitToUsers: (userIds, name, payload) =>
-      applyToRooms('user', userIds, (sockets) => sockets.emit<string>(name, payload)),
+      applyToRooms('user', userIds, (sockets) =>
+        sockets.emit<string>(name, transport.preparePayload(payload)),
+      ),
     emitToForum: (forumId, name, payload) =>
-      applyToRooms('forum', [forumId], (sockets) => sockets.emit<string>(name, payload)),
+      applyToRooms('forum', [forumId], (sockets) =>
+        sockets.emit<string>(name, transport.preparePayload(payload)),
+      ),
     subscribeToForum: (userId, forumId) =>
       applyToRooms('user', [userId], (sockets) =>
         sockets.socketsJoin(getRoomName('forum', forumId)),

@@ -8,6 +8,7 @@ import { eventsMigration } from './007-events';
 import { surveysMigration } from './008-surveys';
 import { messagesMigration } from './009-messages';
 import { rateLimitsMigration } from './010-rate-limits';
+import { clusterMigration } from './011-cluster';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -21,4 +22,5 @@ export const migrations: { name: string; sql: string }[] = [
   surveysMigration,
   messagesMigration,
   rateLimitsMigration,
+  clusterMigration,
 ];
