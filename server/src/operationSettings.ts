@@ -1,5 +1,8 @@
 import { isIP } from 'node:net';
+import { isOlderVersion } from '@quadside/rules/versions/comparison';
 import * as yup from 'yup';
+import { version } from '../../package.json';
+import { createIntegerSetting, createListSetting, createUrlSetting } from './settingSchemas';
 
 const NAMED_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -10,20 +13,27 @@ function isSubnet(text: string): boolean {
   return family !== 0 && Number(prefixLength) <= (family === 4 ? 32 : 128);
 }
 
-/** A lower-cased list, separated by commas or spaces. Empty when the variable is not set. */
-function createListSetting(
-  isValidItem: (item: string) => boolean,
-  itemDescription: string,
-): yup.Schema<string[]> {
-  return yup
-    .mixed<string[]>()
-    .transform((text: string) => text.toLowerCase().match(/[^\s,]+/g) ?? [])
-    .default([])
-    .test('items', `\${path} must be a comma-separated list of ${itemDescription}`, (items) =>
-      items.every(isValidItem),
-    );
-}
+const emailDomainsSetting = createListSetting(
+  (domain) => /^(\*\.)?[a-z\d-]+(\.[a-z\d-]+)+$/.test(domain),
+  'domains such as uni.example or *.uni.example',
+).transform((domains: string[]) => domains.map((domain) => domain.replace(/^@/, '')));
 
 export const operationSettings = {
   TRUSTED_PROXIES: createListSetting(isSubnet, 'IP addresses, CIDR ranges or "loopback"'),
+  METRICS_HOST: yup.string().default('127.0.0.1'),
+  METRICS_PORT: createIntegerSetting(1, 65_535),
+  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSetting(1, 600).default(20),
+  SIGN_UP_EMAIL_DOMAINS: emailDomainsSetting,
+  LECTURER_EMAIL_DOMAINS: emailDomainsSetting,
+  MINIMUM_APP_VERSION: yup
+    .string()
+    .matches(/^\d+\.\d+\.\d+$/, '${path} must be a version such as 1.2.0')
+    // A higher minimum would lock out the browser app that this server itself serves.
+    .test(
+      'released',
+      `\${path} must not exceed this server's version, ${version}`,
+      (minimumVersion) => !minimumVersion || !isOlderVersion(version, minimumVersion),
+    ),
+  ANDROID_UPDATE_URL: createUrlSetting('https'),
+  IOS_UPDATE_URL: createUrlSetting('https'),
 };

@@ -1,25 +1,9 @@
 import { existsSync } from 'node:fs';
 import * as yup from 'yup';
 import { operationSettings } from './operationSettings';
+import { createIntegerSetting, createUrlSetting } from './settingSchemas';
 
 const ENV_FILE = '.env';
-
-function createUrlSetting(...protocols: string[]): yup.StringSchema<string | undefined> {
-  return yup
-    .string()
-    .test(
-      'url',
-      `\${path} must be a URL that starts with ${protocols.join(':// or ')}://`,
-      (url) =>
-        url === undefined ||
-        (URL.canParse(url) && protocols.some((protocol) => url.startsWith(`${protocol}://`))),
-    );
-}
-
-function createIntegerSetting(min: number, max: number): yup.NumberSchema<number | undefined> {
-  const message = `\${path} must be an integer from ${min} to ${max}`;
-  return yup.number().typeError(message).integer(message).min(min, message).max(max, message);
-}
 
 const NOT_SET = '${path} is not set';
 

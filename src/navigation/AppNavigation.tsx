@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { usePalette } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useSessionExpiryNotice } from '../hooks/useSessionExpiryNotice';
+import { useUnmetVersionPolicy } from '../hooks/useUnmetVersionPolicy';
+import { UpdateRequiredScreen } from '../screens/updates/UpdateRequiredScreen';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import type { Palette } from '../styles/palettes';
 import { AppStack } from './AppStack';
@@ -31,6 +33,7 @@ export function AppNavigation(): ReactElement {
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const linking = useLinkingOptions();
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const unmetVersionPolicy = useUnmetVersionPolicy();
   useSessionExpiryNotice();
 
   function formatDocumentTitle(options: { title?: string } | undefined): string {
@@ -38,6 +41,7 @@ export function AppNavigation(): ReactElement {
     return options?.title ? t('documentTitle', { title: options.title, productName }) : productName;
   }
 
+  if (unmetVersionPolicy) return <UpdateRequiredScreen policy={unmetVersionPolicy} />;
   return (
     <NavigationContainer
       linking={linking}

@@ -1,9 +1,8 @@
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { Tone } from '../../styles/palettes';
 import { splitLinks } from '../../utils/splitLinks';
-import { useSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
 
 interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
@@ -20,8 +19,7 @@ export function LinkedText({
   linkTone = 'accent',
   ...textProps
 }: LinkedTextProps): ReactElement {
-  const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
+  const openLink = useOpenLink();
   const segments = useMemo(() => splitLinks(text, maxLength), [text, maxLength]);
 
   function renderLink(label: string, url: string, index: number): ReactElement {
@@ -32,7 +30,7 @@ export function LinkedText({
         variant={textProps.variant}
         tone={linkTone}
         style={styles.link}
-        onPress={() => Linking.openURL(url).catch(() => showSnackbar(t('links.openFailed')))}
+        onPress={() => openLink(url)}
       >
         {label}
       </Text>

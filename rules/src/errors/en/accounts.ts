@@ -1,5 +1,7 @@
 export const accountErrors = {
   invalidEmail: 'Enter an email address like name@university.edu',
+  emailDomainNotAllowed: 'Use your campus email address ({{domains}})',
+  lecturerDomainNotAllowed: 'Use your staff email address ({{domains}}), or sign up as a student',
   incorrectCredentials: 'That email and password don’t match',
   incorrectPassword: 'That isn’t your current password',
   avatarRequiresImage: 'Choose a JPEG, PNG or WebP picture',

@@ -10,6 +10,7 @@ import notifications from './notifications.json';
 import posts from './posts.json';
 import surveys from './surveys.json';
 import ui from './ui.json';
+import updates from './updates.json';
 
 export const englishNamespaces = {
   common,
@@ -23,5 +24,6 @@ export const englishNamespaces = {
   assignments,
   messages,
   notifications,
+  updates,
   errors: errorCatalogues.en,
 };
