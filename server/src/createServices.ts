@@ -5,7 +5,7 @@ import { createLimiter } from './limits/limiter';
 import { getLimits } from './limits/limits';
 import { createCluster } from './realtime/cluster';
 import { systemClock } from './services/clock';
-import { createDirectoryFileStore } from './services/directoryFileStore';
+import { createFileStore } from './services/createFileStore';
 import { createEventPublisher } from './services/eventPublisher';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
@@ -23,7 +23,7 @@ export function createServices(settings: Settings): ServerServices {
     logger,
     limiter: createLimiter(db, settings.APP_SECRET, getLimits(settings)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    fileStore: createDirectoryFileStore(settings.FILES_DIR),
+    fileStore: createFileStore(settings),
     socketServer,
     cluster,
     events: createEventPublisher(cluster, db.runAfterCommit, logger),

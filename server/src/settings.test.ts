@@ -41,3 +41,19 @@ test('a list setting is split at commas and spaces', () => {
   const settings = parseSettings({ ...validEnvironment, TRUSTED_PROXIES: 'Loopback, 10.0.0.0/8,' });
   expect(settings.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8']);
 });
+
+const s3Environment = {
+  S3_ENDPOINT: 'https://s3.uni.example',
+  S3_BUCKET: 'quadside',
+  S3_ACCESS_KEY_ID: 'access-key',
+  S3_SECRET_ACCESS_KEY: 'secret-key',
+};
+
+test.each(Object.keys(s3Environment))('incomplete S3 settings name the missing %s', (name) => {
+  expect(() => parseSettings({ ...validEnvironment, ...s3Environment, [name]: '' })).toThrow(name);
+});
+
+test('FILES_DIR has a default with S3', () => {
+  const settings = parseSettings({ ...validEnvironment, ...s3Environment, FILES_DIR: '' });
+  expect(settings.FILES_DIR).toMatch(/quadside$/);
+});

@@ -1,4 +1,6 @@
 import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import * as yup from 'yup';
 import { operationSettings } from './operationSettings';
 import { createIntegerSetting, createUrlSetting } from './settingSchemas';
@@ -6,6 +8,25 @@ import { createIntegerSetting, createUrlSetting } from './settingSchemas';
 const ENV_FILE = '.env';
 
 const NOT_SET = '${path} is not set';
+
+const REQUIRED_S3_SETTINGS = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+];
+
+/** An incomplete group is an error, because files would silently go to the local disk instead. */
+function requireWithS3(
+  schema: yup.StringSchema<string | undefined>,
+): yup.StringSchema<string | undefined> {
+  return schema.test(
+    's3',
+    `${NOT_SET}, but another S3 setting is`,
+    (value, { parent }) =>
+      Boolean(value) || REQUIRED_S3_SETTINGS.every((name) => !(parent as Environment)[name]),
+  );
+}
 
 const settingsSchema = yup.object({
   DATABASE_URL: createUrlSetting('postgres', 'postgresql').required(NOT_SET),
@@ -19,7 +40,20 @@ const settingsSchema = yup.object({
     .required(NOT_SET)
     .transform((url: string) => url.replace(/\/+$/, '')),
   APP_SECRET: yup.string().required(NOT_SET).min(32, '${path} must have at least 32 characters'),
-  FILES_DIR: yup.string().required(NOT_SET),
+  FILES_DIR: yup
+    .string()
+    .required(NOT_SET)
+    .when('S3_BUCKET', {
+      // With S3 the directory holds only the uploads in progress.
+      is: Boolean,
+      then: (schema) => schema.default(path.join(tmpdir(), 'quadside')),
+    }),
+  S3_ENDPOINT: requireWithS3(createUrlSetting('https', 'http')),
+  S3_BUCKET: requireWithS3(yup.string()),
+  S3_ACCESS_KEY_ID: requireWithS3(yup.string()),
+  S3_SECRET_ACCESS_KEY: requireWithS3(yup.string()),
+  S3_REGION: yup.string().default('us-east-1'),
+  S3_FORCE_PATH_STYLE: yup.boolean().typeError('${path} must be true or false').default(true),
   STORAGE_QUOTA_MB: createIntegerSetting(1, 100_000_000).default(10_240),
   WRITES_PER_MINUTE: createIntegerSetting(60, 100_000_000).default(1_200),
   HOST: yup.string().default('127.0.0.1'),

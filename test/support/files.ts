@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { buildPdf } from '../../dev/samplePdf';
 import { requireSuccess, type ApiClient } from './apiClient';
@@ -44,11 +44,15 @@ export function uploadFile(user: ApiClient, file: FileOverrides = {}) {
   return requireSuccess(user.post('/attachments', buildUploadForm(file)));
 }
 
-/** Returns the name of every file in the server's files directory, including partial uploads. */
+/** Returns the key of every stored file, and the name of every partial upload. */
 export async function listStoredFiles(server: TestServer) {
-  const entries = await readdir(server.filesDirectory, { recursive: true, withFileTypes: true });
-  return entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => entry.name)
-    .sort();
+  const { fileStore } = server.services;
+  await mkdir(fileStore.stagingDirectory, { recursive: true });
+  const entries = await readdir(fileStore.stagingDirectory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  const names = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+  for await (const { key } of fileStore.listFiles()) names.push(key);
+  return names.sort();
 }

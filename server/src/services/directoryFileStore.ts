@@ -3,6 +3,7 @@ import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './fileStore';
+import { getStagingDirectory } from './stagedUploads';
 
 // Sharding by key prefix keeps each directory small.
 const SHARD_NAME_LENGTH = 2;
@@ -13,7 +14,7 @@ export function createDirectoryFileStore(rootDirectory: string): FileStore {
   const deleteFile = (key: string): Promise<void> => rm(getFilePath(key), { force: true });
 
   return {
-    stagingDirectory: path.resolve(rootDirectory, 'staging'),
+    stagingDirectory: getStagingDirectory(rootDirectory),
     async writeFile(key, content) {
       const filePath = getFilePath(key);
       await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });

@@ -11,6 +11,10 @@ export interface StagedUpload {
   clientId?: string;
 }
 
+export function getStagingDirectory(filesDirectory: string): string {
+  return path.resolve(filesDirectory, 'staging');
+}
+
 async function createPrivateDirectory(directory: string): Promise<void> {
   await mkdir(directory, { recursive: true, mode: 0o700 });
 }
