@@ -62,6 +62,8 @@ const settingsSchema = yup.object({
   ...operationSettings,
 });
 
+export const SETTING_NAMES = Object.keys(settingsSchema.fields);
+
 export type Settings = yup.InferType<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
@@ -73,9 +75,8 @@ export function loadEnvironment(): Environment {
 
 /** Throws an error whose one-line message names every missing or invalid variable. */
 export function parseSettings(environment: Environment): Settings {
-  const names = Object.keys(settingsSchema.fields);
   const values = Object.fromEntries(
-    names.map((name) => [name, environment[name]?.trim() || undefined]),
+    SETTING_NAMES.map((name) => [name, environment[name]?.trim() || undefined]),
   );
   try {
     return settingsSchema.validateSync(values, { abortEarly: false });
