@@ -1,6 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { allSocketEvents } from '../../../server/src/realtime/socketEvents';
 import { allRoutes } from '../../../server/src/routes';
+import { removeMember } from '../../support/forums';
+import { connectSocket } from '../../support/sockets';
 import { setUpTestServer } from '../setUpTestServer';
 import { createListeners } from './listeners';
 import { getEndpoint, sendSampleRequest, type AccessRow } from './requests';
@@ -10,7 +12,7 @@ import { createScene } from './scene';
 import { findSecrets, listSecrets } from './secrets';
 import { takeSnapshot } from './snapshot';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ limits: { all: 1_000_000 } });
 const scene = await createScene(server);
 const secrets = listSecrets(scene);
 const snapshot = await takeSnapshot(server);
@@ -21,14 +23,18 @@ function sendAs(role: Role, [title, , buildRequest]: AccessRow) {
   return sendSampleRequest(server, scene[role], title, buildRequest(scene, scene[role]));
 }
 
-/** Sends the row's request as each of `roles`, returns every effect, and restores the scene. */
-async function observeCalls(roles: Role[], row: AccessRow) {
-  const responses = await Promise.all(roles.map((role) => sendAs(role, row)));
+/** Returns what is stored and what was emitted, and then restores the scene. */
+async function collectEffects() {
   const state = await snapshot.readState();
   const events = await listeners.takeEvents();
   await snapshot.restoreState(state);
   await listeners.connectSockets();
-  return { responses, state, events };
+  return { state, events };
+}
+
+async function observeCalls(roles: Role[], row: AccessRow) {
+  const responses = await Promise.all(roles.map((role) => sendAs(role, row)));
+  return { responses, ...(await collectEffects()) };
 }
 
 function listEntitlements(role: Role) {
@@ -62,6 +68,30 @@ test.each(SIGNED_IN_ROLES)('%s can read exactly the secrets meant for that role'
   await snapshot.restoreState();
 
   expect(findSecrets(secrets, responses)).toEqual(listEntitlements(role));
+});
+
+test('a socket that was open before its member’s removal receives nothing after it', async () => {
+  const removedClient = await connectSocket(server, scene.student);
+  const memberClient = await connectSocket(server, scene.classmate);
+  onTestFinished(async () => {
+    removedClient.close();
+    memberClient.close();
+    await collectEffects();
+  });
+  await removeMember(scene.teacher, scene.forum, scene.student);
+  const snapshotAfterRemoval = await takeSnapshot(server);
+
+  for (const row of accessRows) {
+    const [title, expected] = row;
+    if (title.startsWith('GET') || expected.teacher !== 'allowed') continue;
+    await sendAs('teacher', row);
+    await snapshotAfterRemoval.restoreState();
+  }
+
+  expect(await memberClient.collectEvents()).not.toEqual([]);
+  expect(await removedClient.collectEvents()).toMatchObject([
+    { name: 'membership:changed', payload: { status: 'removed' } },
+  ]);
 });
 
 for (const row of accessRows) {

@@ -71,8 +71,10 @@ async function updateAssignment(
 export function endAssignment(context: UserContext, postId: string): Promise<void> {
   return context.db.runTransaction(async () => {
     const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
-    if (hasDeadlinePassed(participation, context.now)) return;
-    await assignment.update({ closedAt: context.now });
+    // Read under the lock: a hand-in that arrived after context.now may have been accepted first.
+    const closedAt = context.clock.getCurrentTime();
+    if (hasDeadlinePassed(participation, closedAt)) return;
+    await assignment.update({ closedAt });
     await publishPostChange(context, postId);
   });
 }
