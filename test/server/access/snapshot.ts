@@ -4,13 +4,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { defineStatement } from '../../../server/src/db/statements';
 import type { TestServer } from '../../support/testServer';
 
-// rate_limits is left out because it counts refused attempts too.
+// Unlogged tables hold rate limit counts and heartbeats, which change without any accepted write.
 const SELECT_TABLES = `
-  SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS columns
-  FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
-  WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND is_generated = 'NEVER'
-    AND table_name <> 'rate_limits'
-  GROUP BY table_name`;
+  SELECT relname AS name, string_agg(quote_ident(attname), ', ') AS columns
+  FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+  WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relpersistence <> 'u'
+    AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+  GROUP BY relname`;
 
 async function listFilePaths({ filesDirectory, services }: TestServer) {
   const entries = await readdir(filesDirectory, { recursive: true, withFileTypes: true });
