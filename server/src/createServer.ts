@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { MINUTE_MS } from '@quadside/rules/common/durations';
 import type { RequestHandler } from 'express';
 import type { ServerServices } from './context';
 import { migrateDatabase } from './db/migrate';
@@ -9,6 +10,9 @@ import { startJobWorker } from './jobs/worker';
 import { attachSocketServer } from './realtime/attachSocketServer';
 import { allSocketEvents } from './realtime/socketEvents';
 import { allRoutes } from './routes';
+
+const HEADERS_TIMEOUT_MS = MINUTE_MS;
+const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export interface RunningServer {
   port: number;
@@ -28,9 +32,9 @@ export async function createServer(
 
   // Node's default requestTimeout would abort a slow upload that is still making progress.
   const httpServer = createHttpServer(
-    { requestTimeout: 0 },
+    { requestTimeout: 0, headersTimeout: HEADERS_TIMEOUT_MS },
     createApp(services, allRoutes, webApp),
-  );
+  ).setTimeout(IDLE_TIMEOUT_MS);
   attachSocketServer(services, httpServer, allSocketEvents);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
 

@@ -22,7 +22,7 @@ export function toApiError(error: unknown): ApiError {
 
 /** False if the server would refuse the same request again. */
 export function isRetryable(error: ApiError): boolean {
-  return error.kind !== 'server' || error.status >= 500;
+  return error.kind !== 'server' || error.status === 429 || error.status >= 500;
 }
 
 /** True if the resource is gone or hidden, in which case its cached copy must not be shown. */

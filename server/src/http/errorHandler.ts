@@ -1,16 +1,26 @@
-import type { ErrorRequestHandler } from 'express';
+import { finished } from 'node:stream/promises';
+import { TRANSFER_IDLE_TIMEOUT_MS } from '@quadside/rules/files/timeouts';
+import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { convertToRequestError, presentError } from '../presenters/errors';
 import { getRequestLanguage } from './requestHeaders';
 
+/** Resolves once the body has ended or the client has disconnected. */
+async function discardBody(request: Request): Promise<void> {
+  request.setTimeout(TRANSFER_IDLE_TIMEOUT_MS).resume();
+  await finished(request).catch(() => undefined);
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, _next) => {
+  return async (error: unknown, request, response, _next) => {
     const requestError = convertToRequestError(error);
     if (requestError.status >= 500) {
       logger.error({ err: requestError.cause ?? requestError }, 'Request failed');
     }
     // A partly sent body must not look complete to the client.
     if (response.headersSent) return void response.destroy();
+    // Without keep-alive, a response during an upload reaches the client as a broken pipe.
+    if (requestError.status === 429 && !response.shouldKeepAlive) await discardBody(request);
     const { retryAfterSeconds } = requestError.options;
     if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
     response

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@quadside/rules/common/durations';
 import type { ApiError } from '../../services/apiError';
 import {
   getAttachmentIds,
@@ -61,10 +62,15 @@ function sendEntry(entry: OutboxEntry): DeliveryStep {
   };
 }
 
-/** True if the connection or the session ended, which leaves the entry waiting for the next one. */
+/** True if the connection or session ended or the server is busy, which leaves the entry waiting. */
 function isInterruption(error: UploadError): boolean {
-  if (error.kind === 'server') return error.status === 401;
+  if (error.kind === 'server') return [401, 429, 503].includes(error.status);
   return error.kind === 'offline' || error.kind === 'cancelled';
+}
+
+function getRetryDelayMs(error: UploadError): number {
+  const retryAfterSeconds = error.kind === 'server' ? error.retryAfterSeconds : undefined;
+  return retryAfterSeconds === undefined ? RETRY_DELAY_MS : retryAfterSeconds * SECOND_MS;
 }
 
 /** The server deletes unclaimed uploads, so an entry that waited long uploads its files again. */
@@ -116,8 +122,8 @@ function sendWaitingEntries(conversationId: string): MessageThunk {
       const attachment = entry.attachments.find(needsUpload);
       const error = await dispatch(attachment ? uploadFile(entry, attachment) : sendEntry(entry));
       if (error && isInterruption(error)) {
-        // An upload can fail while the socket stays open, and then no reconnection follows.
-        setTimeout(() => dispatch(flushConversation(conversationId)), RETRY_DELAY_MS);
+        // A step can fail while the socket stays open, and then no reconnection follows.
+        setTimeout(() => dispatch(flushConversation(conversationId)), getRetryDelayMs(error));
         break;
       }
       if (error) dispatch(recordFailure(entry, error));

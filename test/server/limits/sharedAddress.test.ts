@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { buildSignUp } from '../../support/accounts';
+import { createApiClient, requireSuccess } from '../../support/apiClient';
+import { createClass } from '../../support/forums';
+import { createLecturer } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
+import { setUpTestServer } from '../setUpTestServer';
+import { countStatuses, sendConcurrently } from './helpers';
+
+const subjectsByRecipient = new Map();
+const server = await setUpTestServer({
+  services: {
+    mailer: { sendMail: async ({ to, subject }) => void subjectsByRecipient.set(to, subject) },
+  },
+});
+
+async function signUpStudent() {
+  const input = buildSignUp();
+  const { ticket } = await requireSuccess(server.signedOut.post('/auth/signup', input));
+  const subject = await waitUntil('the code is mailed', () => subjectsByRecipient.get(input.email));
+  const [code] = subject.match(/\d{6}/);
+  const { token } = await requireSuccess(server.signedOut.post('/auth/verify', { ticket, code }));
+  return createApiClient(server.url, token);
+}
+
+test(
+  '400 people sign up and join from the IP address of a limited code guesser',
+  { timeout: 180_000 },
+  async () => {
+    const { joinCode } = await createClass(await createLecturer(server));
+    const guesser = await signUpStudent();
+    const guesses = await sendConcurrently(20, () =>
+      guesser.post('/memberships', { joinCode: '222222' }),
+    );
+
+    const joins = [];
+    const signUpAndJoin = async () => (await signUpStudent()).post('/memberships', { joinCode });
+    while (joins.length < 400) joins.push(...(await sendConcurrently(40, signUpAndJoin)));
+
+    expect(countStatuses(guesses)).toEqual({ 404: 10, 429: 10 });
+    expect(countStatuses(joins)).toEqual({ 201: 400 });
+    expect((await guesser.post('/memberships', { joinCode })).status).toBe(429);
+  },
+);
