@@ -1,6 +1,6 @@
 // A layer may import the layers after it, never those before it.
 const SERVER_LAYERS = [
-  'routes',
+  'routes|admin',
   'http|realtime|jobs',
   'actions',
   'queries',

@@ -9,7 +9,7 @@ export default defineConfig({
     outDir: '../dist/server',
     emptyOutDir: true,
     sourcemap: true,
-    rolldownOptions: { input: { main: 'src/main.ts' } },
+    rolldownOptions: { input: { main: 'src/main.ts', admin: 'src/admin.ts' } },
   },
   // The rules workspace is TypeScript source, so Node cannot import it at run time.
   ssr: { noExternal: ['@quadside/rules'] },

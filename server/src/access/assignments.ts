@@ -20,6 +20,12 @@ export interface AssignmentAccessRow extends AssignmentAccess {
   status: MembershipStatus | null;
 }
 
+/** SQL for whether a user wrote the assignment in `posts` and has not been made a student since. */
+export function selectIsGradingAuthor(userIdSql: string): string {
+  return `(posts.author_id = ${userIdSql}
+    AND (SELECT role FROM users WHERE users.id = posts.author_id) = 'lecturer')`;
+}
+
 /** SQL for the Participation of one membership. Needs `posts` and `assignments` in scope. */
 export function selectParticipation(membershipAlias: string): string {
   return `json_build_object(
@@ -27,7 +33,7 @@ export function selectParticipation(membershipAlias: string): string {
     'closedAt', assignments.closed_at,
     'allowLate', assignments.allow_late,
     'isRemoved', posts.deleted,
-    'isAuthor', posts.author_id = ${membershipAlias}.user_id,
+    'isAuthor', ${selectIsGradingAuthor(`${membershipAlias}.user_id`)},
     'teaches', ${membershipAlias}.teaches,
     'hasAnswered', EXISTS (
       SELECT FROM answers AS own_answer

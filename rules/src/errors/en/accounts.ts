@@ -3,6 +3,7 @@ export const accountErrors = {
   emailDomainNotAllowed: 'Use your campus email address ({{domains}})',
   lecturerDomainNotAllowed: 'Use your staff email address ({{domains}}), or sign up as a student',
   incorrectCredentials: 'That email and password don’t match',
+  accountSuspended: 'This account is suspended. Contact your campus IT service',
   incorrectPassword: 'That isn’t your current password',
   avatarRequiresImage: 'Choose a JPEG, PNG or WebP picture',
   deletionKeywordRequired: 'Type {{keyword}} in capital letters',

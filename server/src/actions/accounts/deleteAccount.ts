@@ -1,30 +1,17 @@
 import type { DeleteAccountInput } from '@quadside/rules/accounts/schemas';
-import { CURRENT_STATUSES } from '@quadside/rules/forums/types';
 import { lockOwnUser } from '../../access/accounts';
-import { lockForum } from '../../access/forums';
 import type { UserContext } from '../../context';
 import { enqueueErasure } from '../erasure/eraseAccount';
-import { findOrBuildMembership, leaveForum } from '../forums/membershipTransitions';
+import { leaveForum, lockUserMemberships } from '../forums/membershipTransitions';
 import { revokeUserSessions } from './sessions';
 
 async function leaveAllForums(
   context: UserContext,
   { successors = [] }: DeleteAccountInput,
 ): Promise<void> {
-  const { db, viewer } = context;
   const successorIdsByForum = new Map(successors.map(({ forumId, userId }) => [forumId, userId]));
-  const memberships = await db.models.Membership.findAll({
-    attributes: ['forumId'],
-    where: { userId: viewer.id, status: CURRENT_STATUSES },
-    // Concurrent deletions lock the forums they share in the same order.
-    order: ['forumId'],
-  });
-  for (const { forumId } of memberships) {
-    const forum = await lockForum(context, { id: forumId });
-    if (!forum) continue;
-    // Read again under the lock, because the viewer may have just inherited the forum.
-    const membership = await findOrBuildMembership(context, forum, viewer.id);
-    await leaveForum(context, forum, membership, successorIdsByForum.get(forumId));
+  for await (const { forum, membership } of lockUserMemberships(context, context.viewer.id)) {
+    await leaveForum(context, forum, membership, successorIdsByForum.get(forum.id));
   }
 }
 

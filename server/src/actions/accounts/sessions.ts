@@ -6,7 +6,7 @@ import { findUserByEmail } from '../../access/accounts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../access/sessions';
 import type { Context, UserContext } from '../../context';
 import type { UserRecord } from '../../db/models/accounts';
-import { InvalidInputError } from '../../errors';
+import { InvalidInputError, RequestError } from '../../errors';
 import { presentOwnUser } from '../../presenters/users';
 import { verifyPassword } from '../../services/passwords';
 import { generateToken, hashToken } from '../../services/tokens';
@@ -18,10 +18,15 @@ export async function createSession({ db, now }: Context, userId: string): Promi
   return token;
 }
 
+/** Call only after verifying a password or a mailed code, because a refusal reveals a suspension. */
 export async function issueCredentials(
   context: Context,
   user: UserRecord,
 ): Promise<SessionCredentials> {
+  if (user.suspendedAt) {
+    const code = 'accountSuspended';
+    throw new RequestError(403, code, { fields: { password: { code } } });
+  }
   return { token: await createSession(context, user.id), user: presentOwnUser(user) };
 }
 

@@ -1,4 +1,5 @@
 import type { AssignmentEvents } from '@quadside/rules/realtime/assignments';
+import { selectIsGradingAuthor } from '../../access/assignments';
 import { joinViewerMembership } from '../../access/forums';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
@@ -10,7 +11,7 @@ const selectGradersStatement = defineStatement<{ userId: string }>(`
   WHERE posts.id = $1 AND memberships.teaches
   UNION
   SELECT author_id FROM posts ${joinViewerMembership('posts.forum_id', 'posts.author_id')}
-  WHERE posts.id = $1`);
+  WHERE posts.id = $1 AND ${selectIsGradingAuthor('viewer_membership.user_id')}`);
 
 const selectAssignmentStatement = defineStatement<Omit<GradeEvent, 'answer'>>(`
   SELECT posts.forum_id AS "forumId", posts.id AS "postId", assignments.title,

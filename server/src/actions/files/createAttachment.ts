@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { Readable } from 'node:stream';
@@ -8,15 +8,10 @@ import { enqueueJob } from '../../db/jobQueue';
 import type { AttachmentRecord } from '../../db/models/files';
 import { RequestError } from '../../errors';
 import { assertWithinStorageQuota } from '../../limits/storageQuota';
+import { computeSha256 } from '../../services/checksums';
 import { classifyUpload } from '../../services/contentTypes';
 import type { StagedUpload } from '../../services/stagedUploads';
 import { createThumbnail, getThumbnailKey, type Thumbnail } from '../../services/thumbnails';
-
-async function computeSha256(filePath: string): Promise<string> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(filePath)) hash.update(chunk);
-  return hash.digest('hex');
-}
 
 async function storeContent(
   { db, fileStore }: Context,
@@ -76,7 +71,7 @@ export async function createAttachment(
     fileName: upload.fileName,
     mimeType,
     sizeBytes: upload.sizeBytes,
-    sha256: await computeSha256(upload.filePath),
+    sha256: await computeSha256(createReadStream(upload.filePath)),
     isInline,
     image: thumbnail?.originalSize ?? null,
     createdAt: context.now,

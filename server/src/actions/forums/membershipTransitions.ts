@@ -1,5 +1,6 @@
-import type { MembershipStatus } from '@quadside/rules/forums/types';
+import { CURRENT_STATUSES, type MembershipStatus } from '@quadside/rules/forums/types';
 import type { InferAttributes } from 'sequelize';
+import { lockForum } from '../../access/forums';
 import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { InvalidInputError } from '../../errors';
@@ -10,6 +11,11 @@ import { publishForumChange, publishMembershipChange, publishRequestsChange } fr
 // `forum` with lockForum in the current transaction, which keeps its counters exact.
 
 type MembershipChanges = Partial<InferAttributes<MembershipRecord>> & { status: MembershipStatus };
+
+export interface LockedMembership {
+  forum: ForumRecord;
+  membership: MembershipRecord;
+}
 
 /** For a user who never joined, returns an unsaved record in the state of one who has left. */
 export async function findOrBuildMembership(
@@ -22,6 +28,24 @@ export async function findOrBuildMembership(
     defaults: { forumId: forum.id, userId, status: 'removed', joinedAt: now },
   });
   return membership;
+}
+
+/** Yields each membership and request of a user, after locking its forum. */
+export async function* lockUserMemberships(
+  context: Context,
+  userId: string,
+): AsyncGenerator<LockedMembership> {
+  const memberships = await context.db.models.Membership.findAll({
+    attributes: ['forumId'],
+    where: { userId, status: CURRENT_STATUSES },
+    // Concurrent callers lock the forums they share in the same order.
+    order: ['forumId'],
+  });
+  for (const { forumId } of memberships) {
+    const forum = await lockForum(context, { id: forumId });
+    // Read again under the lock, because the user may have just inherited the forum.
+    if (forum) yield { forum, membership: await findOrBuildMembership(context, forum, userId) };
+  }
 }
 
 function adjustCounter(forum: ForumRecord, status: MembershipStatus, delta: number): void {
@@ -89,6 +113,29 @@ export function endMembership(
   });
 }
 
+export async function changeTeaching(
+  context: Context,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+  teaches: boolean,
+): Promise<void> {
+  await membership.update({ teaches, isNewLecturer: false });
+  publishMembershipChange(context, forum, membership);
+  publishRequestsChange(context, forum);
+}
+
+/** The previous owner's membership must already have lost that role. */
+export async function grantOwnership(
+  context: Context,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+): Promise<void> {
+  await membership.update({ role: 'owner' });
+  await forum.update({ ownerId: membership.userId });
+  publishMembershipChange(context, forum, membership);
+  publishForumChange(context, forum);
+}
+
 export function isLastMember(forum: ForumRecord, membership: MembershipRecord): boolean {
   return membership.status === 'active' && forum.memberCount === 1;
 }
@@ -127,8 +174,5 @@ export async function leaveForum(
 
   const successor = await loadSuccessor(context, forum, successorId);
   await endMembership(context, forum, membership);
-  await successor.update({ role: 'owner' });
-  await forum.update({ ownerId: successor.userId });
-  publishMembershipChange(context, forum, successor);
-  publishForumChange(context, forum);
+  await grantOwnership(context, forum, successor);
 }

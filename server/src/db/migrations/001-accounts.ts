@@ -11,6 +11,7 @@ export const accountsMigration = {
       language text NOT NULL DEFAULT 'en',
       notification_toggles jsonb NOT NULL DEFAULT '{}',
       created_at timestamptz(3) NOT NULL,
+      suspended_at timestamptz(3),
       deletion_requested_at timestamptz(3),
       erased_at timestamptz(3)
     );

@@ -12,6 +12,7 @@ export interface UserRecord extends RecordOf<UserRecord> {
   avatarId: string | null;
   language: Language;
   createdAt: Date;
+  suspendedAt: Date | null;
   deletionRequestedAt: Date | null;
   /** When the final run of the erasure job completed. */
   erasedAt: Date | null;
@@ -55,6 +56,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
       avatarId: DataTypes.UUID,
       language: DataTypes.TEXT,
       createdAt: DataTypes.DATE,
+      suspendedAt: DataTypes.DATE,
       deletionRequestedAt: DataTypes.DATE,
       erasedAt: DataTypes.DATE,
     }),

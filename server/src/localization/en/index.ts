@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { admin } from './admin';
 
 /** Text that only the server produces: mail, exports and placeholders in replies. */
-export const englishTexts = { accounts };
+export const englishTexts = { accounts, admin };

@@ -1,4 +1,5 @@
 import type { AnswerStatistics } from '@quadside/rules/assignments/types';
+import { selectIsGradingAuthor } from '../../access/assignments';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
@@ -18,7 +19,7 @@ const selectStatisticsStatement = defineStatement<AnswerStatistics>(`
     SELECT count(*) AS member_count FROM (
       SELECT user_id FROM memberships
       WHERE forum_id = posts.forum_id AND status = 'active'
-        AND NOT teaches AND user_id <> posts.author_id
+        AND NOT teaches AND NOT ${selectIsGradingAuthor('user_id')}
       EXCEPT SELECT student_id FROM answers WHERE post_id = posts.id
     ) AS members
   ) AS missing
