@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@quadside/rules/common/durations';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Server as SocketServer } from 'socket.io';
 import { createAuxiliaryPool } from '../db/auxiliaryPool';
@@ -50,15 +51,18 @@ export async function openClusterConnection(
 ): Promise<ClusterConnection> {
   const registrationId = randomUUID();
   const pool = createAuxiliaryPool(databaseUrl, POOL_SIZE, logger);
-  // The adapter checks out the pool's only client to listen on, so heartbeats test that connection.
   const listener = await pool.connect();
-  listener.release();
+  // The adapter listens on the client that heartbeats test. Its errorHandler option would miss the
+  // failure of a large payload, so failures are observed here.
+  const adapterPool = {
+    connect: () => Promise.resolve(listener),
+    query: (sql: string, values?: unknown[]) => pool.query(sql, values).catch(abortAndRethrow),
+  } as Pool;
   socketServer.adapter(
-    createAdapter(pool, {
+    createAdapter(adapterPool, {
       payloadThreshold: PAYLOAD_THRESHOLD_BYTES,
       // The server_processes table replaces the adapter's own list of peers.
       heartbeatInterval: DAY_MS,
-      errorHandler: abortConnection,
     }),
   );
   const { adapter } = socketServer.sockets;
@@ -71,20 +75,22 @@ export async function openClusterConnection(
     void pool.end();
   }
 
+  function abortAndRethrow(error: Error): never {
+    abortConnection(error);
+    throw error;
+  }
+
   async function queryRegistration<Row extends object>(sql: string): Promise<Row> {
     try {
       const { rows } = await listener.query<Row>(sql, [registrationId]);
       if (!rows[0]) throw new Error(`Registration ${registrationId} has expired`);
       return rows[0];
     } catch (error) {
-      abortConnection(error as Error);
-      throw error;
+      return abortAndRethrow(error as Error);
     }
   }
 
   listener.on('error', abortConnection);
-  // The adapter does not pass the failure of a large payload to errorHandler.
-  pool.on('release', (error) => error && abortConnection(error));
   // Lets the adapter send LISTEN, so that the registration is queued behind it.
   await setImmediate();
   await queryRegistration(REGISTER_SQL);

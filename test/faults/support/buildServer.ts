@@ -1,0 +1,13 @@
+import path from 'node:path';
+import { build } from 'vite';
+
+export const TEST_SERVER_DIRECTORY = path.resolve('.cache/test-server');
+
+/** Global setup: builds the production server that the fault tests run. */
+export default async function buildServer() {
+  await build({
+    configFile: 'server/vite.config.ts',
+    logLevel: 'error',
+    build: { outDir: TEST_SERVER_DIRECTORY },
+  });
+}
