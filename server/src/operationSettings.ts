@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { isOlderVersion } from '@quadside/rules/versions/comparison';
 import * as yup from 'yup';
-import { version } from '../../package.json';
+import packageManifest from '../../package.json' with { type: 'json' };
 import { createIntegerSetting, createListSetting, createUrlSetting } from './settingSchemas';
 
 const NAMED_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -31,8 +31,9 @@ export const operationSettings = {
     // A higher minimum would lock out the browser app that this server itself serves.
     .test(
       'released',
-      `\${path} must not exceed this server's version, ${version}`,
-      (minimumVersion) => !minimumVersion || !isOlderVersion(version, minimumVersion),
+      `\${path} must not exceed this server's version, ${packageManifest.version}`,
+      (minimumVersion) =>
+        !minimumVersion || !isOlderVersion(packageManifest.version, minimumVersion),
     ),
   ANDROID_UPDATE_URL: createUrlSetting('https'),
   IOS_UPDATE_URL: createUrlSetting('https'),
