@@ -1,8 +1,11 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { createAttachment } from '../../server/src/actions/files/createAttachment';
+import {
+  createUploadDirectory,
+  deleteUploadDirectory,
+} from '../../server/src/services/stagedUploads';
 import { buildPdf } from '../samplePdf';
 import type { DemoUser } from './demoUsers';
 
@@ -21,12 +24,13 @@ export async function uploadFile(
   mimeType: string,
   content: Buffer,
 ): Promise<string> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'quadside-demo-'));
+  const context = user.getContext(0);
+  const directory = await createUploadDirectory(context.fileStore.stagingDirectory, context.now);
   const filePath = path.join(directory, fileName);
   await writeFile(filePath, content);
   const upload = { filePath, fileName, mimeType, sizeBytes: content.length };
-  const { id } = await createAttachment(user.getContext(0), upload);
-  await rm(directory, { recursive: true });
+  const { id } = await createAttachment(context, upload);
+  await deleteUploadDirectory(directory);
   return id;
 }
 

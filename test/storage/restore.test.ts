@@ -20,6 +20,9 @@ import { createForum } from '../support/forums';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { generateEmail, TEST_PASSWORD, type TestUser } from '../support/users';
 
+// Each running server process rewrites its own rows in these.
+const HEARTBEAT_TABLES = ['server_processes', 'job_workers'];
+
 const original = await startTestServer();
 const workingDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-restore-'));
 const restoredDatabaseName = `quadside_test_restored_${process.pid}`;
@@ -66,7 +69,8 @@ function connectToRestored(user: TestUser) {
 
 async function readAllTables(server: TestServer) {
   const tables = await server.selectRows(
-    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
+    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
+    [HEARTBEAT_TABLES],
   );
   const rowsByTable = {};
   for (const { name } of tables) {

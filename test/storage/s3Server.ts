@@ -65,6 +65,8 @@ export default async function startS3Server(project: TestProject) {
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const pendingLog = text(child.stderr);
+  // An interrupted run exits without calling the teardown.
+  process.once('exit', () => child.kill('SIGKILL'));
 
   async function stopS3Server() {
     if (child.kill('SIGKILL')) await once(child, 'exit');

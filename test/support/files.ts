@@ -1,6 +1,12 @@
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 import { buildPdf } from '../../dev/samplePdf';
+import type { FileStore } from '../../server/src/services/fileStore';
+import {
+  createUploadDirectory,
+  deleteUploadDirectory,
+} from '../../server/src/services/stagedUploads';
 import { requireSuccess, type ApiClient } from './apiClient';
 import type { TestServer } from './testServer';
 
@@ -42,6 +48,18 @@ export function buildUploadForm(file: FileOverrides = {}, fields: Record<string,
 /** Uploads `file`, by default the sample PDF, and returns the unclaimed attachment. */
 export function uploadFile(user: ApiClient, file: FileOverrides = {}) {
   return requireSuccess(user.post('/attachments', buildUploadForm(file)));
+}
+
+/** Stores `content` under `key` directly, without an attachment row. */
+export async function writeStoredFile(
+  fileStore: FileStore,
+  key: string,
+  content = Buffer.from('notes'),
+) {
+  const directory = await createUploadDirectory(fileStore.stagingDirectory, new Date());
+  const stagedPath = path.join(directory, 'content');
+  await writeFile(stagedPath, content);
+  await fileStore.writeFile(key, stagedPath).finally(() => deleteUploadDirectory(directory));
 }
 
 /** Returns the key of every stored file, and the name of every partial upload. */

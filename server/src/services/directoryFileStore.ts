@@ -1,35 +1,38 @@
-import { createWriteStream, statSync } from 'node:fs';
-import { mkdir, open, readdir, rm } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { chmod, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './fileStore';
 import { getStagingDirectory } from './stagedUploads';
 
 // Sharding by key prefix keeps each directory small.
 const SHARD_NAME_LENGTH = 2;
 
+async function flushToDisk(entryPath: string): Promise<void> {
+  const handle = await open(entryPath);
+  await handle.sync().finally(() => handle.close());
+}
+
 export function createDirectoryFileStore(rootDirectory: string): FileStore {
   const getFilePath = (key: string): string =>
     path.resolve(rootDirectory, key.slice(0, SHARD_NAME_LENGTH), key);
-  const deleteFile = (key: string): Promise<void> => rm(getFilePath(key), { force: true });
 
   return {
     stagingDirectory: getStagingDirectory(rootDirectory),
-    async writeFile(key, content) {
+    async writeFile(key, stagedPath) {
       const filePath = getFilePath(key);
-      await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
-      try {
-        await pipeline(content, createWriteStream(filePath, { flush: true, mode: 0o600 }));
-      } catch (error) {
-        await deleteFile(key);
-        throw error;
-      }
+      const shardDirectory = path.dirname(filePath);
+      const createdDirectory = await mkdir(shardDirectory, { recursive: true, mode: 0o700 });
+      if (createdDirectory) await flushToDisk(rootDirectory);
+      await chmod(stagedPath, 0o600);
+      await flushToDisk(stagedPath);
+      await rename(stagedPath, filePath);
+      await flushToDisk(shardDirectory);
     },
     async readFile(key, range) {
       const file = await open(getFilePath(key));
       return file.createReadStream(range);
     },
-    deleteFile,
+    deleteFile: (key) => rm(getFilePath(key), { force: true }),
     async *listFiles() {
       await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
       for (const name of await readdir(rootDirectory)) {

@@ -15,8 +15,11 @@ export interface StoredFile {
 export interface FileStore {
   /** A local directory that holds each upload while it arrives and is inspected. */
   stagingDirectory: string;
-  /** Resolves once the content is durable. A failed write leaves nothing under `key`. */
-  writeFile(key: string, content: Readable, sizeBytes: number): Promise<void>;
+  /**
+   * Stores the file at `stagedPath`, which must be inside `stagingDirectory` and may be moved.
+   * Resolves once the content is durable. A failed write leaves no partial content under `key`.
+   */
+  writeFile(key: string, stagedPath: string): Promise<void>;
   readFile(key: string, range?: ByteRange): Promise<Readable>;
   /** Succeeds if `key` does not exist. */
   deleteFile(key: string): Promise<void>;

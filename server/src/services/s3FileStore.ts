@@ -1,3 +1,4 @@
+import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import type { S3, S3ClientConfig } from '@aws-sdk/client-s3';
 import { SECOND_MS } from '@quadside/rules/common/durations';
@@ -54,9 +55,20 @@ export function createS3FileStore(options: S3FileStoreOptions): FileStore {
 
   return {
     stagingDirectory,
-    async writeFile(key, content, sizeBytes) {
+    async writeFile(key, stagedPath) {
       const client = await pendingClient;
-      await client.putObject({ Bucket: bucket, Key: key, Body: content, ContentLength: sizeBytes });
+      const file = await open(stagedPath);
+      try {
+        const { size } = await file.stat();
+        await client.putObject({
+          Bucket: bucket,
+          Key: key,
+          Body: file.createReadStream(),
+          ContentLength: size,
+        });
+      } finally {
+        await file.close();
+      }
     },
     async readFile(key, range) {
       const client = await pendingDownloadClient;

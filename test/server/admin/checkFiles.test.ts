@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Readable } from 'node:stream';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { checkStoredFiles } from '../../../server/src/queries/admin/storedFiles';
 import { getThumbnailKey } from '../../../server/src/services/thumbnails';
-import { createSamplePhoto, uploadFile } from '../../support/files';
+import { createSamplePhoto, uploadFile, writeStoredFile } from '../../support/files';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 import { runAdmin } from './runAdmin';
@@ -13,7 +12,7 @@ const { fileStore } = server.services;
 let photo: { id: string; sizeBytes: number };
 
 function writeZeros(key: string, sizeBytes: number) {
-  return fileStore.writeFile(key, Readable.from(Buffer.alloc(sizeBytes)), sizeBytes);
+  return writeStoredFile(fileStore, key, Buffer.alloc(sizeBytes));
 }
 
 async function deleteAllAttachments() {

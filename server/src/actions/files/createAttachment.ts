@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { open } from 'node:fs/promises';
-import { Readable } from 'node:stream';
+import { writeFile } from 'node:fs/promises';
 import { UNCLAIMED_LIFETIME_MS } from '@quadside/rules/files/timeouts';
 import type { Context, UserContext } from '../../context';
 import { enqueueJob } from '../../db/jobQueue';
@@ -16,7 +15,7 @@ import { createThumbnail, getThumbnailKey, type Thumbnail } from '../../services
 async function storeContent(
   { db, fileStore }: Context,
   attachmentId: string,
-  { filePath, sizeBytes }: StagedUpload,
+  filePath: string,
   thumbnail: Thumbnail | null,
 ): Promise<void> {
   // Queued first, so that a failure before the row is inserted leaves no content behind.
@@ -26,21 +25,15 @@ async function storeContent(
     { attachmentId },
     { delayMs: UNCLAIMED_LIFETIME_MS },
   );
-  const file = await open(filePath);
   try {
-    await fileStore.writeFile(attachmentId, file.createReadStream(), sizeBytes);
+    await fileStore.writeFile(attachmentId, filePath);
     if (thumbnail) {
-      const { content } = thumbnail;
-      await fileStore.writeFile(
-        getThumbnailKey(attachmentId),
-        Readable.from(content),
-        content.length,
-      );
+      const thumbnailPath = `${filePath}.thumbnail`;
+      await writeFile(thumbnailPath, thumbnail.content);
+      await fileStore.writeFile(getThumbnailKey(attachmentId), thumbnailPath);
     }
   } catch (error) {
     throw new RequestError(503, 'serviceUnavailable', { cause: error });
-  } finally {
-    await file.close();
   }
 }
 
@@ -63,7 +56,8 @@ export async function createAttachment(
   }
   await assertWithinStorageQuota(context, upload.sizeBytes);
   const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
-  await storeContent(context, id, upload, thumbnail);
+  const sha256 = await computeSha256(createReadStream(upload.filePath));
+  await storeContent(context, id, upload.filePath, thumbnail);
 
   const attributes = {
     id,
@@ -71,7 +65,7 @@ export async function createAttachment(
     fileName: upload.fileName,
     mimeType,
     sizeBytes: upload.sizeBytes,
-    sha256: await computeSha256(createReadStream(upload.filePath)),
+    sha256,
     isInline,
     image: thumbnail?.originalSize ?? null,
     createdAt: context.now,
