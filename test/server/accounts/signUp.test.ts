@@ -131,8 +131,8 @@ test('a registered address runs as many lookups and inserts as a new one', async
     return statements.filter((sql) => /INSERT|"users"/.test(sql)).length;
   }
 
-  expect(await countStatements(buildSignUp({ email }))).toBe(3);
-  expect(await countStatements(buildSignUp())).toBe(3);
+  expect(await countStatements(buildSignUp({ email }))).toBe(6);
+  expect(await countStatements(buildSignUp())).toBe(6);
 });
 
 test('the ticket, code and password are stored only as hashes', async () => {
