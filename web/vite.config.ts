@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { VitePWA, type VitePWAOptions } from 'vite-plugin-pwa';
 import { subsetIconFont } from './build/subsetIconFont.ts';
 
@@ -37,7 +38,12 @@ export default defineConfig(({ mode }) => ({
   base: '/app/',
   publicDir: resolvePath('public'),
   cacheDir: resolvePath('../.cache/vite'),
-  plugins: [react(), subsetIconFont(resolvePath('../src')), VitePWA(serviceWorkerOptions)],
+  plugins: [
+    react(),
+    subsetIconFont(resolvePath('../src')),
+    VitePWA(serviceWorkerOptions),
+    compression({ include: /assets\/.+\.(js|css|ttf)$/, algorithms: ['brotli', 'gzip'] }),
+  ],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode === 'development'),
@@ -48,6 +54,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: resolvePath('../dist/web'),
     emptyOutDir: true,
+    // The content policy allows no data: URL.
+    assetsInlineLimit: 0,
     // Uncompressed kB. At this size the gzipped script and fonts approach 800 kB.
     chunkSizeWarningLimit: 2_300,
     // Both warnings come from expo-modules-core code that never runs in a browser.

@@ -1,12 +1,15 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { MINUTE_MS } from '@quadside/rules/common/durations';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS, SECOND_MS } from '@quadside/rules/common/durations';
 import type { RequestHandler } from 'express';
 import type { ServerServices } from './context';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/createApp';
+import { trackConnections } from './http/trackConnections';
 import { startJobWorker } from './jobs/worker';
+import { startMonitoring } from './monitoring/startMonitoring';
 import { attachSocketServer } from './realtime/attachSocketServer';
 import { allSocketEvents } from './realtime/socketEvents';
 import { allRoutes } from './routes';
@@ -14,9 +17,12 @@ import { allRoutes } from './routes';
 const HEADERS_TIMEOUT_MS = MINUTE_MS;
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
+// Longer than proxies' usual 60 s, so that a proxy never reuses a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
+
 export interface RunningServer {
   port: number;
-  /** Stops the listener, the sockets and the job worker, then closes the database pool. */
+  /** Finishes requests under way, for up to SHUTDOWN_TIMEOUT_SECONDS, then releases everything. */
   stop(): Promise<void>;
 }
 
@@ -29,20 +35,35 @@ export async function createServer(
   await migrateDatabase(db, settings.DATABASE_URL);
   await services.cluster.start();
   const jobWorker = await startJobWorker(services);
+  const monitoring = await startMonitoring(services);
 
   // Node's default requestTimeout would abort a slow upload that is still making progress.
   const httpServer = createHttpServer(
-    { requestTimeout: 0, headersTimeout: HEADERS_TIMEOUT_MS },
-    createApp(services, allRoutes, webApp),
+    {
+      requestTimeout: 0,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      headersTimeout: HEADERS_TIMEOUT_MS,
+    },
+    createApp(services, allRoutes, webApp, monitoring.recordRequest),
   ).setTimeout(IDLE_TIMEOUT_MS);
-  attachSocketServer(services, httpServer, allSocketEvents);
+  const { drainSockets } = attachSocketServer(
+    services,
+    httpServer,
+    allSocketEvents,
+    monitoring.recordRequest,
+  );
+  const { drainRequests, destroyConnections } = trackConnections(httpServer);
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      httpServer.close();
-      httpServer.closeAllConnections();
+      await Promise.race([
+        Promise.all([drainRequests(), drainSockets()]),
+        sleep(settings.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS, undefined, { ref: false }),
+      ]);
+      destroyConnections();
+      monitoring.stop();
       await services.socketServer.close();
       await jobWorker.stop();
       await services.events.flush();

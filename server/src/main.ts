@@ -3,6 +3,7 @@ import { createServer } from './createServer';
 import { createServices } from './createServices';
 import { createWebAppHandler } from './http/webApp';
 import { loadEnvironment, parseSettings } from './settings';
+import { stopOnSignals } from './stopOnSignals';
 
 // Relative to dist/server/main.js, which is the file that runs.
 const WEB_DIRECTORY = fileURLToPath(new URL(/* @vite-ignore */ '../web', import.meta.url));
@@ -12,7 +13,7 @@ try {
   const services = createServices(settings);
   const server = await createServer(services, createWebAppHandler(WEB_DIRECTORY));
   services.logger.info({ host: settings.HOST, port: server.port }, 'Server is listening');
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  stopOnSignals(server, services);
 } catch (error) {
   process.stderr.write(`Quadside could not start: ${(error as Error).message}\n`);
   process.exit(1);

@@ -1,10 +1,12 @@
 import express, { type Express, type RequestHandler } from 'express';
-import { xContentTypeOptions } from 'helmet';
 import { createContext, type ServerServices } from '../context';
 import { RequestError } from '../errors';
+import type { RecordRequest } from '../monitoring/startMonitoring';
 import type { Route } from './defineRoute';
 import { createErrorHandler } from './errorHandler';
 import { getRequestLanguage } from './requestHeaders';
+import { createRequestLog } from './requestLog';
+import { createCommonHeaders, setDownloadPolicy } from './securityHeaders';
 
 // Fits the longest answer even when every character is an escaped surrogate pair.
 const MAX_JSON_BYTES = 256 * 1024;
@@ -23,15 +25,17 @@ export function createApp(
   services: ServerServices,
   routes: Route[],
   webApp: RequestHandler,
+  recordRequest: RecordRequest,
 ): Express {
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', services.settings.TRUSTED_PROXIES);
   const parseJson = express.json({ limit: MAX_JSON_BYTES });
 
-  app.use(xContentTypeOptions());
+  app.use(createRequestLog(recordRequest), createCommonHeaders(services.settings.PUBLIC_URL));
   for (const route of routes) {
-    const bodyParsers = route.body ? [parseJson] : [];
-    app[route.method](route.path, ...bodyParsers, createRouteHandler(services, route));
+    const middleware: RequestHandler[] = route.body ? [parseJson] : [];
+    if (route.responseMediaType) middleware.push(setDownloadPolicy);
+    app[route.method](route.path, ...middleware, createRouteHandler(services, route));
   }
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp);

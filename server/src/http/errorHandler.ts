@@ -4,6 +4,7 @@ import type { ErrorRequestHandler, Request } from 'express';
 import type { Logger } from 'pino';
 import { convertToRequestError, presentError } from '../presenters/errors';
 import { getRequestLanguage } from './requestHeaders';
+import { REQUEST_ID_HEADER } from './requestLog';
 
 /** Resolves once the body has ended or the client has disconnected. */
 async function discardBody(request: Request): Promise<void> {
@@ -15,7 +16,8 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return async (error: unknown, request, response, _next) => {
     const requestError = convertToRequestError(error);
     if (requestError.status >= 500) {
-      logger.error({ err: requestError.cause ?? requestError }, 'Request failed');
+      const requestId = response.getHeader(REQUEST_ID_HEADER);
+      logger.error({ requestId, err: requestError.cause ?? requestError }, 'Request failed');
     }
     // A partly sent body must not look complete to the client.
     if (response.headersSent) return void response.destroy();

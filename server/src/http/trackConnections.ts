@@ -10,23 +10,34 @@ interface ConnectionTracker {
 
 export function trackConnections(httpServer: Server): ConnectionTracker {
   const connections = new Set<Socket>();
-  const pendingResponses = new Set<ServerResponse>();
+  // Keyed by connection, because a pipelined response emits no event when its connection closes.
+  const pendingResponses = new Map<Socket, ServerResponse>();
 
   httpServer.on('connection', (connection) => {
-    connections.add(connection.on('close', () => connections.delete(connection)));
+    connections.add(connection);
+    connection.on('close', () => {
+      connections.delete(connection);
+      pendingResponses.delete(connection);
+    });
   });
-  httpServer.prependListener('request', (_request, response) => {
+  httpServer.prependListener('request', ({ socket: connection }, response) => {
     if (!httpServer.listening) response.shouldKeepAlive = false;
-    pendingResponses.add(response.on('close', () => pendingResponses.delete(response)));
+    pendingResponses.set(connection, response);
+    response.on('close', () => {
+      if (pendingResponses.get(connection) === response) pendingResponses.delete(connection);
+    });
   });
 
   return {
     async drainRequests() {
       httpServer.close();
-      for (const response of pendingResponses) response.shouldKeepAlive = false;
-      // A Set's iterator also visits the responses that are added while this loop waits.
-      for (const response of pendingResponses) {
-        await new Promise((resolve) => response.on('close', resolve));
+      for (const response of pendingResponses.values()) response.shouldKeepAlive = false;
+      // A Map's iterator also visits the entries that are added while this loop waits.
+      for (const [connection, response] of pendingResponses) {
+        await new Promise((resolve) => {
+          response.once('close', resolve);
+          connection.once('close', resolve);
+        });
       }
     },
     destroyConnections() {

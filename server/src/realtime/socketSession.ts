@@ -21,8 +21,9 @@ export function reportSocketError(
   { logger }: ServerServices,
   socket: Socket,
   error: unknown,
+  requestId?: string,
 ): SocketErrorBody {
   const requestError = convertToRequestError(error);
-  if (requestError.status >= 500) logger.error({ err: error }, 'Socket event failed');
+  if (requestError.status >= 500) logger.error({ requestId, err: error }, 'Socket event failed');
   return { status: requestError.status, ...presentError(requestError, getSocketLanguage(socket)) };
 }

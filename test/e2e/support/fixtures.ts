@@ -16,6 +16,13 @@ type OpenApp = (
   options?: BrowserContextOptions,
 ) => Promise<Page>;
 
+/** Runs in the page, so that a violation of the content policy fails the test. */
+function throwOnPolicyViolation() {
+  addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) => {
+    throw new Error(`${effectiveDirective} blocked ${blockedURI} in ${sourceFile}`);
+  });
+}
+
 export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
@@ -35,6 +42,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
       const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+      await context.addInitScript(throwOnPolicyViolation);
       const page = await context.newPage();
       await page.goto(`/app${path}`);
       return page;
