@@ -28,6 +28,7 @@ export async function startDeployment() {
   onTestFinished(smtpProxy.stop);
 
   const sharedEnvironment = {
+    DATABASE_POOL_SIZE: '4',
     SMTP_URL: smtpProxy.url,
     MAIL_FROM: 'quadside@uni.example',
     APP_SECRET: 'fault-test-secret-that-is-long-enough',
