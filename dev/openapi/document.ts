@@ -1,4 +1,3 @@
-import { STATUS_CODES } from 'node:http';
 import packageJson from '../../package.json';
 import type { Route } from '../../server/src/http/defineRoute';
 import { allRoutes } from '../../server/src/routes';
@@ -29,9 +28,9 @@ const ERROR_RESPONSE = {
 
 function describeSuccess(route: Route, schema: JsonSchema | null): object {
   const { status = 200, responseMediaType } = route;
-  if (!schema && !responseMediaType) return { 204: { description: STATUS_CODES[204] } };
+  if (!schema && !responseMediaType) return { 204: { description: 'Success, with no body.' } };
   const content = { [responseMediaType ?? 'application/json']: schema ? { schema } : {} };
-  return { [status]: { description: STATUS_CODES[status], content } };
+  return { [status]: { description: 'Success.', content } };
 }
 
 function describeOperation(route: Route, responseSchema: JsonSchema | null): object {
