@@ -5,7 +5,7 @@ import type { Outcomes, Role } from './roles';
 import type { Scene } from './scene';
 
 /** A well-formed request. The input of a socket event is its `body`. */
-export interface SampleRequest {
+interface SampleRequest {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: object;

@@ -1,5 +1,4 @@
 import { afterEach, expect, test } from 'vitest';
-import { requireSuccess } from '../../support/apiClient';
 import {
   createAssignment,
   endAssignment,
