@@ -33,9 +33,9 @@ export async function createServer(
 ): Promise<RunningServer> {
   const { settings, db } = services;
   await migrateDatabase(db, settings.DATABASE_URL);
+  const monitoring = await startMonitoring(services);
   await services.cluster.start();
   const jobWorker = await startJobWorker(services);
-  const monitoring = await startMonitoring(services);
 
   // Node's default requestTimeout would abort a slow upload that is still making progress.
   const httpServer = createHttpServer(
@@ -53,7 +53,13 @@ export async function createServer(
     monitoring.recordRequest,
   );
   const { drainRequests, destroyConnections } = trackConnections(httpServer);
-  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  try {
+    await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  } catch (error) {
+    // Exiting while registered would make the clients of every other process reconnect.
+    await services.cluster.stop();
+    throw error;
+  }
 
   return {
     port: (httpServer.address() as AddressInfo).port,
@@ -64,10 +70,10 @@ export async function createServer(
       ]);
       destroyConnections();
       monitoring.stop();
-      await services.socketServer.close();
       await jobWorker.stop();
       await services.events.flush();
       await services.cluster.stop();
+      await services.socketServer.close();
       await db.sequelize.close();
     },
   };
