@@ -1,8 +1,10 @@
+import type { Forum } from '@quadside/rules/forums/types';
 import type { Post } from '@quadside/rules/posts/types';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { isUnavailable } from '../../services/apiError';
 import type { StorageOwner } from '../accountStorage';
 import { baseApi } from '../api/baseApi';
+import { flattenPages, type PagedData } from '../api/pagination';
 import type { AppThunk } from '../appThunk';
 import type { CachedQuery } from './cacheStorage';
 import { storedEndpoints } from './storedEndpoints';
@@ -34,6 +36,18 @@ function forgetComments(postId: string): AppThunk<void> {
   };
 }
 
+/** No event reports a membership that ended while the app was closed or offline. */
+function forgetUnlistedForums(cacheKey: string, forumList: PagedData<Forum>): AppThunk<void> {
+  return (dispatch, _getState, { cacheStorage }) => {
+    if (forumList.pages.at(-1)?.nextCursor !== null) return;
+    const listedIds = new Set(flattenPages(forumList).map(({ id }) => id));
+    const storedList = cacheStorage.getQuery(cacheKey)?.value as PagedData<Forum> | undefined;
+    for (const { id } of flattenPages(storedList)) {
+      if (!listedIds.has(id)) dispatch(forgetForum(id));
+    }
+  };
+}
+
 function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
   return (dispatch, _getState, { cacheStorage }) => {
     const { endpointName = '', originalArgs: arg, data, error, fulfilledTimeStamp } = query;
@@ -45,6 +59,9 @@ function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
 
     const isRestored = fulfilledTimeStamp === RESTORED_TIMESTAMP;
     if (isRestored && data === cacheStorage.getQuery(cacheKey)?.value) return;
+    if (endpointName === 'listForums') {
+      dispatch(forgetUnlistedForums(cacheKey, data as PagedData<Forum>));
+    }
     cacheStorage.setQuery(cacheKey, {
       endpointName,
       arg,

@@ -1,4 +1,5 @@
 import type { FeedFilter } from '@quadside/rules/posts/types';
+import { forumsApi } from '../../../src/store/api/forumsApi';
 import { flattenPages } from '../../../src/store/api/pagination';
 import { postsApi } from '../../../src/store/api/postsApi';
 import { mergeLatestPosts } from '../../../src/store/realtime/mergeLatestPosts';
@@ -30,6 +31,9 @@ async function loadFeed(filter: FeedFilter, posts = [POST]) {
   const selectFeed = postsApi.endpoints.listPosts.select(feedKey);
   return {
     ...services,
+    getStoredData: () => [...services.storage.entries.values()].join(),
+    loadForums: () =>
+      store.dispatch(forumsApi.endpoints.listForums.initiate(undefined, { forceRefetch: true })),
     refetchFeed: feedQuery.refetch,
     loadPost: () => store.dispatch(postsApi.endpoints.getPost.initiate(POST.id)),
     catchUp: () => store.dispatch(mergeLatestPosts(feedKey, posts[0]!.sequence)),
@@ -90,15 +94,29 @@ test.each(['catchUp', 'refetchFeed'] as const)(
   'a removal that %s discovers also erases the stored copy of the opened post',
   async (operation) => {
     const client = await loadFeed('all');
-    const getStoredData = () => [...client.storage.entries.values()].join();
     client.loadPost();
     await runPendingWork();
-    expect(getStoredData()).toContain(POST.body);
+    expect(client.getStoredData()).toContain(POST.body);
 
     client.server.setResponse(FEED_ROUTE, createPageResponse([REMOVED_POST]));
     client[operation]();
     await runPendingWork();
 
-    expect(getStoredData()).not.toContain(POST.body);
+    expect(client.getStoredData()).not.toContain(POST.body);
   },
 );
+
+test.each([
+  ['is erased once the complete list of forums omits it', null, false],
+  ['is kept while it may be on a later page of the list', 'cursor', true],
+])('the stored feed of a forum %s', async (_description, nextCursor, isStored) => {
+  const client = await loadFeed('all');
+  client.server.setResponse('GET /forums', createPageResponse([FORUM]));
+  await client.loadForums();
+
+  client.server.setResponse('GET /forums', createPageResponse([], nextCursor));
+  await client.loadForums();
+  await runPendingWork();
+
+  expect(client.getStoredData().includes(POST.body)).toBe(isStored);
+});
