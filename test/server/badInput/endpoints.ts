@@ -18,6 +18,10 @@ export const inputEndpoints = [...routeEndpoints, ...socketEndpoints].filter(
   ({ schemas }) => schemas.length > 0,
 );
 
+export const pagedEndpoints = routeEndpoints.filter(({ schemas }) =>
+  schemas.some(({ schema }) => 'cursor' in schema.describe().fields),
+);
+
 export const multipartEndpoints = allRoutes.flatMap(({ method, path, multipartFields }) =>
   multipartFields ? [{ name: `${method.toUpperCase()} ${path}`, schema: multipartFields }] : [],
 );

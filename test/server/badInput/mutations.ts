@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import type { SchemaDescription, SchemaFieldDescription } from 'yup';
 import {
-  createCursorArbitrary,
   EXTREME_NUMBERS,
   EXTREME_TIMESTAMPS,
   headerArbitrary,
@@ -17,12 +16,12 @@ type Description = SchemaDescription & {
   innerType?: Description;
 };
 
-export interface Field {
+interface Field {
   path: FieldPath;
   description: Description;
 }
 
-export interface Mutation {
+interface Mutation {
   path: FieldPath;
   value: unknown;
 }
@@ -49,13 +48,11 @@ export function applyMutation(input: unknown, { path: [key, ...childPath], value
   return { ...(typeof input === 'object' && input), [key]: child };
 }
 
-function createStringArbitrary({ path, description }: Field, ids: string[]) {
-  const { oneOf, tests, meta } = description;
+function createStringArbitrary({ oneOf, tests, meta }: Description, ids: string[]) {
   const testNames = tests.map(({ name }) => name);
   if (oneOf.length > 0) return fc.constantFrom(...oneOf);
   if (testNames.includes('uuid')) return fc.constantFrom(...ids);
   if (testNames.includes('timestamp')) return fc.constantFrom(...EXTREME_TIMESTAMPS);
-  if (path.at(-1) === 'cursor') return createCursorArbitrary(ids);
 
   const textArbitrary = fc.string({
     unit: fc.constantFrom(...SPECIAL_TEXTS),
@@ -70,10 +67,9 @@ function createStringArbitrary({ path, description }: Field, ids: string[]) {
 }
 
 /** Values of the field's own type, most of which pass validation and so reach the action. */
-function createWellTypedArbitrary(field: Field, ids: string[]): fc.Arbitrary<unknown> {
-  const { type, tests, fields, innerType } = field.description;
-  const createChildArbitrary = (description: Description) =>
-    createWellTypedArbitrary({ path: [], description }, ids);
+function createWellTypedArbitrary(description: Description, ids: string[]): fc.Arbitrary<unknown> {
+  const { type, tests, fields, innerType } = description;
+  const createChildArbitrary = (child: Description) => createWellTypedArbitrary(child, ids);
 
   if (innerType) return fc.array(createChildArbitrary(innerType), { maxLength: 3 });
   if (fields) {
@@ -89,7 +85,7 @@ function createWellTypedArbitrary(field: Field, ids: string[]): fc.Arbitrary<unk
     const bounds = tests.flatMap(({ params }) => params?.min ?? params?.max ?? []);
     return fc.constantFrom(...bounds, ...EXTREME_NUMBERS);
   }
-  return createStringArbitrary(field, ids);
+  return createStringArbitrary(description, ids);
 }
 
 /** One or two changes to a valid request. `ids` are those of stored rows of every kind. */
@@ -97,7 +93,7 @@ export function createMutationsArbitrary(fields: Field[], ids: string[]) {
   const buildMutation = (path: FieldPath, value: fc.Arbitrary<unknown>) =>
     fc.record({ path: fc.constant(path), value });
   const wellTypedValues = fields.map((field) =>
-    buildMutation(field.path, createWellTypedArbitrary(field, ids)),
+    buildMutation(field.path, createWellTypedArbitrary(field.description, ids)),
   );
   const malformedValues = fields.map(({ path }) => buildMutation(path, malformedValueArbitrary));
   const undeclaredKeys = fields

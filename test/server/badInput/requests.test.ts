@@ -9,10 +9,11 @@ import { accessRows } from '../access/rows';
 import { createScene } from '../access/scene';
 import { takeSnapshot } from '../access/snapshot';
 import { setUpTestServer } from '../setUpTestServer';
-import { inputEndpoints, multipartEndpoints } from './endpoints';
+import { inputEndpoints, multipartEndpoints, pagedEndpoints } from './endpoints';
 import { applyMutation, createMutationsArbitrary, listFields } from './mutations';
 import { sendRawRequest, type RawRequest } from './transport';
 import { abortUpload, createUploadArbitrary, encodeUpload, listStagedUploads } from './uploads';
+import { FORGED_CURSORS } from './values';
 
 // For a deeper search, set these variables and run vitest with --testTimeout=0.
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
@@ -115,6 +116,13 @@ test.each(inputEndpoints)(
     return assertProperty(property, fields.length * RUNS_PER_FIELD);
   },
 );
+
+test.each(pagedEndpoints)('$name gives no server error for a forged cursor', async ({ name }) => {
+  const [validRequest] = listValidRequests(name);
+  for (const value of FORGED_CURSORS) {
+    await expectNoServerError(applyMutation(validRequest, { path: ['query', 'cursor'], value }));
+  }
+});
 
 describe.each(multipartEndpoints)('$name', ({ name, schema }) => {
   const validRequest = { ...listValidRequests(name)[0], ...encodeUpload(SAMPLE_PDF) };
