@@ -7,6 +7,7 @@ export interface Participation {
   dueAt: string;
   closedAt: string | null;
   allowLate: boolean;
+  holdScores: boolean;
   isRemoved: boolean;
   isAuthor: boolean;
   teaches: boolean;
@@ -54,5 +55,5 @@ export function canSeeAnswerDetails(participation: Participation, isOwnAnswer: b
 
 /** Whether the member may see an answer's score, feedback and grader. */
 export function canSeeGrade(participation: Participation, isOwnAnswer: boolean): boolean {
-  return canSeeAnswerDetails(participation, isOwnAnswer);
+  return isGrader(participation) || (isOwnAnswer && !participation.holdScores);
 }

@@ -24,6 +24,7 @@ export const newAssignmentSchema = createObjectSchema({
   dueAt: createTimestampSchema(),
   maxScore: maxScoreSchema,
   allowLate: createBooleanSchema().optional(),
+  holdScores: createBooleanSchema().optional(),
 });
 export type NewAssignment = InferType<typeof newAssignmentSchema>;
 

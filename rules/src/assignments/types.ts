@@ -24,6 +24,8 @@ export interface Assignment {
   closedAt: string | null;
   maxScore: number;
   allowLate: boolean;
+  /** While true, students receive nothing of their grades. */
+  holdScores: boolean;
   state: AssignmentState;
   /** When the assignment ends, or ended, for the viewer. */
   deadline: string;

@@ -32,6 +32,7 @@ export function selectParticipation(membershipAlias: string): string {
     'dueAt', assignments.due_at,
     'closedAt', assignments.closed_at,
     'allowLate', assignments.allow_late,
+    'holdScores', assignments.hold_scores,
     'isRemoved', posts.deleted,
     'isAuthor', ${selectIsGradingAuthor(`${membershipAlias}.user_id`)},
     'teaches', ${membershipAlias}.teaches,

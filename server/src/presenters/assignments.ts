@@ -31,6 +31,7 @@ export function presentAssignment(
     closedAt: closedAt && normalizeTimestamp(closedAt),
     maxScore,
     allowLate: participation.allowLate,
+    holdScores: participation.holdScores,
     state: hasDeadlinePassed(participation, now) ? 'ended' : 'open',
     deadline: getStudentDeadline(participation).toISOString(),
     isGrader: isGrader(participation),

@@ -19,6 +19,7 @@ export function buildAssignmentPost(overrides: Partial<Assignment> = {}) {
     closedAt: null,
     maxScore: 100,
     allowLate: false,
+    holdScores: false,
     state: 'open',
     deadline: dueAt,
     isGrader: false,

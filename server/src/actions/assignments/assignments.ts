@@ -29,11 +29,18 @@ async function assertNoHigherScore(
 async function insertAssignment(
   context: Context,
   postId: string,
-  { title, maxScore, allowLate = false, ...input }: NewAssignment,
+  { title, maxScore, allowLate = false, holdScores = false, ...input }: NewAssignment,
 ): Promise<void> {
   const dueAt = new Date(input.dueAt);
   assertDueInFuture(context, dueAt);
-  await context.db.models.Assignment.create({ postId, title, dueAt, maxScore, allowLate });
+  await context.db.models.Assignment.create({
+    postId,
+    title,
+    dueAt,
+    maxScore,
+    allowLate,
+    holdScores,
+  });
 }
 
 /** A new due time also undoes "End now". */

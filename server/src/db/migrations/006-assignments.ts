@@ -8,7 +8,8 @@ export const assignmentsMigration = {
       due_at timestamptz(3) NOT NULL,
       closed_at timestamptz(3),
       max_score integer NOT NULL CHECK (max_score > 0),
-      allow_late boolean NOT NULL DEFAULT false
+      allow_late boolean NOT NULL DEFAULT false,
+      hold_scores boolean NOT NULL DEFAULT false
     );
 
     CREATE TABLE answers (
@@ -56,5 +57,14 @@ export const assignmentsMigration = {
       PRIMARY KEY (post_id, user_id)
     );
     CREATE INDEX ON answer_readers (user_id, post_id);
+
+    -- When each student without an answer was last reminded by mail.
+    CREATE TABLE answer_reminders (
+      post_id uuid NOT NULL REFERENCES assignments ON DELETE CASCADE,
+      user_id uuid NOT NULL REFERENCES users,
+      reminded_at timestamptz(3) NOT NULL,
+      PRIMARY KEY (post_id, user_id)
+    );
+    CREATE INDEX ON answer_reminders (user_id, post_id);
   `,
 };

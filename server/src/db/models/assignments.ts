@@ -8,6 +8,7 @@ export interface AssignmentRecord extends RecordOf<AssignmentRecord> {
   closedAt: Date | null;
   maxScore: number;
   allowLate: boolean;
+  holdScores: boolean;
 }
 
 interface AnswerRecord extends RecordOf<AnswerRecord> {
@@ -62,6 +63,7 @@ export function defineAssignmentModels(sequelize: Sequelize): AssignmentModels {
       closedAt: DataTypes.DATE,
       maxScore: DataTypes.INTEGER,
       allowLate: DataTypes.BOOLEAN,
+      holdScores: DataTypes.BOOLEAN,
     }),
     Answer: sequelize.define<AnswerRecord>('answer', {
       id: createIdColumn(),
