@@ -9,6 +9,7 @@ import { surveysMigration } from './008-surveys';
 import { messagesMigration } from './009-messages';
 import { rateLimitsMigration } from './010-rate-limits';
 import { clusterMigration } from './011-cluster';
+import { rosterMigration } from './012-roster';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -23,4 +24,5 @@ export const migrations: { name: string; sql: string }[] = [
   messagesMigration,
   rateLimitsMigration,
   clusterMigration,
+  rosterMigration,
 ];
