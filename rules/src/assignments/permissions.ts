@@ -1,11 +1,10 @@
 import type { UserRole } from '../accounts/types';
 import type { ForumType } from '../forums/types';
-import type { AnswersRefusal, HandInRefusal } from './types';
+import type { AnswersRefusal, HandInRefusal, Schedule } from './types';
 
 /** The facts about one assignment and one active member that decide what the member may do. */
-export interface Participation {
-  dueAt: string;
-  closedAt: string | null;
+export interface Participation extends Schedule {
+  extension: Schedule | null;
   allowLate: boolean;
   holdScores: boolean;
   isRemoved: boolean;
@@ -23,13 +22,24 @@ export function isGrader({ teaches, isAuthor }: Participation): boolean {
   return teaches || isAuthor;
 }
 
-export function getStudentDeadline({ dueAt, closedAt }: Participation): Date {
+function getEndTime({ dueAt, closedAt }: Schedule): Date {
   return new Date(closedAt ?? dueAt);
 }
 
+/** An extension never shortens a student's time, so it applies only if it ends after the class's. */
+export function getEffectiveExtension(participation: Participation): Schedule | null {
+  const { extension } = participation;
+  return extension && getEndTime(extension) > getEndTime(participation) ? extension : null;
+}
+
+export function getStudentDeadline(participation: Participation): Date {
+  return getEndTime(getEffectiveExtension(participation) ?? participation);
+}
+
 export function hasDeadlinePassed(participation: Participation, now: Date): boolean {
+  const { closedAt } = getEffectiveExtension(participation) ?? participation;
   // A request that waited for the lock of "End now" has a `now` earlier than closedAt.
-  return participation.closedAt !== null || now >= getStudentDeadline(participation);
+  return closedAt !== null || now >= getStudentDeadline(participation);
 }
 
 /** Returns null if the member may hand in at `now`. */

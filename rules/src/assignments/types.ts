@@ -9,6 +9,13 @@ export type HandInRefusal = 'gradersDoNotHandIn' | 'assignmentRemoved' | 'assign
 /** Why a member cannot read other students' answers. Each value is also an error code. */
 export type AnswersRefusal = 'assignmentRemoved' | 'availableAfterDeadline';
 
+/** When an assignment, or one student's extension of it, ends. */
+export interface Schedule {
+  dueAt: string;
+  /** Set if a grader ended it before `dueAt`. */
+  closedAt: string | null;
+}
+
 export interface OwnAnswerSummary {
   submittedAt: string;
   late: boolean;
@@ -17,11 +24,9 @@ export interface OwnAnswerSummary {
 }
 
 /** The `assignment` part of a post, as of the server's clock at the time of the request. */
-export interface Assignment {
+export interface Assignment extends Schedule {
   /** Empty once the post is removed. */
   title: string;
-  dueAt: string;
-  closedAt: string | null;
   maxScore: number;
   allowLate: boolean;
   /** While true, students receive nothing of their grades. */
@@ -29,6 +34,8 @@ export interface Assignment {
   state: AssignmentState;
   /** When the assignment ends, or ended, for the viewer. */
   deadline: string;
+  /** The viewer's extension, which `state` and `deadline` already take into account. */
+  extension: Schedule | null;
   /** Whether the viewer may change and end the assignment, and read and grade every answer. */
   isGrader: boolean;
   /** Null if the viewer may hand in. */

@@ -31,6 +31,11 @@ export function selectParticipation(membershipAlias: string): string {
   return `json_build_object(
     'dueAt', assignments.due_at,
     'closedAt', assignments.closed_at,
+    'extension', (
+      SELECT json_build_object('dueAt', own_extension.due_at, 'closedAt', own_extension.closed_at)
+      FROM extensions AS own_extension
+      WHERE own_extension.post_id = posts.id AND own_extension.user_id = ${membershipAlias}.user_id
+    ),
     'allowLate', assignments.allow_late,
     'holdScores', assignments.hold_scores,
     'isRemoved', posts.deleted,

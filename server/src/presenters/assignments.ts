@@ -1,13 +1,14 @@
 import {
   canSeeGrade,
   getAnswersRefusal,
+  getEffectiveExtension,
   getHandInRefusal,
   getStudentDeadline,
   hasDeadlinePassed,
   isGrader,
   type Participation,
 } from '@quadside/rules/assignments/permissions';
-import type { Assignment, OwnAnswerSummary } from '@quadside/rules/assignments/types';
+import type { Assignment, OwnAnswerSummary, Schedule } from '@quadside/rules/assignments/types';
 import type { Context } from '../context';
 import { normalizeTimestamp } from './timestamps';
 
@@ -18,22 +19,31 @@ export interface AssignmentRow {
   myAnswer: OwnAnswerSummary | null;
 }
 
+function presentSchedule({ dueAt, closedAt }: Schedule): Schedule {
+  return { dueAt: normalizeTimestamp(dueAt), closedAt: closedAt && normalizeTimestamp(closedAt) };
+}
+
+export function presentExtension(participation: Participation): Schedule | null {
+  const extension = getEffectiveExtension(participation);
+  return extension && presentSchedule(extension);
+}
+
 /** A removed assignment remains only for those who still have answers to read. */
 export function presentAssignment(
   { now }: Context,
   { title, maxScore, participation, myAnswer }: AssignmentRow,
 ): Assignment | undefined {
-  const { isRemoved, dueAt, closedAt } = participation;
+  const { isRemoved } = participation;
   if (isRemoved && !isGrader(participation) && !myAnswer) return undefined;
   return {
     title,
-    dueAt: normalizeTimestamp(dueAt),
-    closedAt: closedAt && normalizeTimestamp(closedAt),
+    ...presentSchedule(participation),
     maxScore,
     allowLate: participation.allowLate,
     holdScores: participation.holdScores,
     state: hasDeadlinePassed(participation, now) ? 'ended' : 'open',
     deadline: getStudentDeadline(participation).toISOString(),
+    extension: presentExtension(participation),
     isGrader: isGrader(participation),
     handInRefusal: getHandInRefusal(participation, now),
     answersRefusal: getAnswersRefusal(participation, now),

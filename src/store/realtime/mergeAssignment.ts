@@ -1,6 +1,8 @@
 import {
   getAnswersRefusal,
+  getEffectiveExtension,
   getHandInRefusal,
+  getStudentDeadline,
   type Participation,
 } from '@quadside/rules/assignments/permissions';
 import type { Assignment } from '@quadside/rules/assignments/types';
@@ -9,20 +11,32 @@ import type { Post, PostKindParts } from '@quadside/rules/posts/types';
 /** Combines an assignment that was sent to the whole class with the viewer's own part in it. */
 export function personalizeAssignment(
   assignment: Assignment,
-  { isGrader, myAnswer }: Pick<Assignment, 'isGrader' | 'myAnswer'>,
+  {
+    isGrader,
+    myAnswer,
+    extension,
+    state: ownState,
+  }: Pick<Assignment, 'extension' | 'state' | 'isGrader' | 'myAnswer'>,
   isRemoved = false,
 ): Assignment {
   const participation: Participation = {
     ...assignment,
+    extension,
     isRemoved,
     isAuthor: false,
     teaches: isGrader,
     hasAnswered: myAnswer !== null,
   };
+  const effectiveExtension = getEffectiveExtension(participation);
+  const state = effectiveExtension && assignment.state === 'ended' ? ownState : assignment.state;
+  const deadline = getStudentDeadline(participation).toISOString();
   // The device's clock decides nothing: this time is on the server's side of the deadline.
-  const now = new Date(assignment.state === 'ended' ? assignment.deadline : 0);
+  const now = new Date(state === 'ended' ? deadline : 0);
   return {
     ...assignment,
+    state,
+    deadline,
+    extension: effectiveExtension,
     isGrader,
     myAnswer,
     handInRefusal: getHandInRefusal(participation, now),

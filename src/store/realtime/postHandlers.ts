@@ -21,7 +21,11 @@ function receiveNewPost(sharedPost: Post): RealtimeThunk {
       const { data: forum } = selectForum(getState() as never);
       const isAuthor = post.author.id === selectUser(getState())?.id;
       const isGrader = isAuthor || forum?.membership.teaches === true;
-      post.assignment = personalizeAssignment(post.assignment, { isGrader, myAnswer: null });
+      post.assignment = personalizeAssignment(post.assignment, {
+        ...post.assignment,
+        isGrader,
+        myAnswer: null,
+      });
     }
     dispatch(patchFeeds(post.forumId, (feed, filter) => addFeedPost(feed, filter, post)));
   };

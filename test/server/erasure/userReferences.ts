@@ -5,6 +5,8 @@ export const ERASED_REFERENCES = [
   'answer_readers.user_id',
   'answers.student_id',
   'attachment_links.owner_id',
+  'extension_requests.user_id',
+  'extensions.user_id',
   'forums.creator_id',
   'forums.owner_id',
   'memberships.user_id',

@@ -5,4 +5,6 @@ import type { DeletedUser } from './erasureStep';
 export async function eraseAnswers({ db }: Context, user: DeletedUser): Promise<void> {
   await db.models.Answer.destroy({ where: { studentId: user.id } });
   await db.models.AnswerReader.destroy({ where: { userId: user.id } });
+  await db.models.Extension.destroy({ where: { userId: user.id } });
+  await db.models.ExtensionRequest.destroy({ where: { userId: user.id } });
 }

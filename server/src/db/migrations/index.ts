@@ -10,6 +10,7 @@ import { messagesMigration } from './009-messages';
 import { rateLimitsMigration } from './010-rate-limits';
 import { clusterMigration } from './011-cluster';
 import { rosterMigration } from './012-roster';
+import { extensionsMigration } from './013-extensions';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -25,4 +26,5 @@ export const migrations: { name: string; sql: string }[] = [
   rateLimitsMigration,
   clusterMigration,
   rosterMigration,
+  extensionsMigration,
 ];

@@ -2,6 +2,7 @@ import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts';
 import { defineAssignmentModels, type AssignmentModels } from './assignments';
 import { defineEventModels, type EventModels } from './events';
+import { defineExtensionModels, type ExtensionModels } from './extensions';
 import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
@@ -15,6 +16,7 @@ export type Models = AccountModels &
   PostModels &
   EventModels &
   SurveyModels &
+  ExtensionModels &
   AssignmentModels;
 
 export function defineModels(sequelize: Sequelize): Models {
@@ -27,5 +29,6 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineEventModels(sequelize),
     ...defineSurveyModels(sequelize),
     ...defineAssignmentModels(sequelize),
+    ...defineExtensionModels(sequelize),
   };
 }
