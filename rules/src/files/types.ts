@@ -15,6 +15,14 @@ export interface SignedLink {
   expiresAt: string;
 }
 
+/** A signed path to a generated file, which needs no bearer token until `expiresAt`. */
+export interface DownloadLink {
+  url: string;
+  fileName: string;
+  mimeType: string;
+  expiresAt: string;
+}
+
 /** The `details` of an `attachmentUnavailable` error. */
 export interface UnavailableAttachments {
   attachmentIds: string[];

@@ -9,19 +9,23 @@ export const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
 // Updating last_used_at at most this often keeps reads free of writes.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
-const selectViewerStatement = defineStatement<Viewer & { lastUsedAt: Date }>(`
+type SessionRow = Viewer & { lastUsedAt: Date };
+
+const SELECT_SESSIONS = `
   SELECT users.id, users.name, users.role, users.avatar_id AS "avatarId",
          sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
-  FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE sessions.token_hash = $1 AND users.deletion_requested_at IS NULL`);
+  FROM sessions JOIN users ON users.id = sessions.user_id AND users.deletion_requested_at IS NULL`;
 
-/** Resolves a bearer token to its user, or throws a 401. */
-export async function authenticateToken(
-  context: Context,
-  token: string | undefined,
-): Promise<UserContext> {
+const selectByTokenStatement = defineStatement<SessionRow>(
+  `${SELECT_SESSIONS} WHERE sessions.token_hash = $1`,
+);
+
+const selectByIdStatement = defineStatement<SessionRow>(
+  `${SELECT_SESSIONS} WHERE sessions.id = $1`,
+);
+
+async function resumeSession(context: Context, row: SessionRow | undefined): Promise<UserContext> {
   const { db, now } = context;
-  const [row] = token ? await db.runStatement(selectViewerStatement, [hashToken(token)]) : [];
   if (!row || addDuration(row.lastUsedAt, SESSION_IDLE_TIMEOUT_MS) <= now) {
     throw new RequestError(401, 'unauthenticated');
   }
@@ -30,4 +34,23 @@ export async function authenticateToken(
     await db.models.Session.update({ lastUsedAt: now }, { where: { id: viewer.sessionId } });
   }
   return { ...context, viewer };
+}
+
+/** Resolves a bearer token to its user, or throws a 401. */
+export async function authenticateToken(
+  context: Context,
+  token: string | undefined,
+): Promise<UserContext> {
+  const { db } = context;
+  const [row] = token ? await db.runStatement(selectByTokenStatement, [hashToken(token)]) : [];
+  return resumeSession(context, row);
+}
+
+/** `sessionId` is not a secret, so the caller must have verified a signature over it. */
+export async function authenticateSessionId(
+  context: Context,
+  sessionId: string,
+): Promise<UserContext> {
+  const [row] = await context.db.runStatement(selectByIdStatement, [sessionId]);
+  return resumeSession(context, row);
 }

@@ -1,6 +1,7 @@
 import type { InputSchema } from '@quadside/rules/common/validation';
 import type { Request, Response } from 'express';
 import { authenticateToken } from '../access/sessions';
+import { authenticateDownloadLink } from '../access/signedLinks';
 import type { Context, UserContext } from '../context';
 import { parseInput } from '../parseInput';
 import { getBearerToken } from './requestHeaders';
@@ -73,6 +74,22 @@ export function defineRoute<Params, Query, Body>(
       if (definition.method !== 'get') {
         await context.limiter.rates.writesByUser.consume(userContext.viewer.id);
       }
+      await runHandler(definition, userContext, request, response);
+    },
+  };
+}
+
+/** Defines a GET route that takes a bearer token, or a URL from createDownloadLink. */
+export function defineDownloadRoute<Params, Query>(
+  definition: RouteDefinition<UserContext, Params, Query, unknown> & { method: 'get' },
+): Route {
+  return {
+    ...definition,
+    isPublic: false,
+    async handleRequest(context, request, response) {
+      const userContext = await ('signature' in request.query
+        ? authenticateDownloadLink(context, request.originalUrl)
+        : authenticateToken(context, getBearerToken(request)));
       await runHandler(definition, userContext, request, response);
     },
   };

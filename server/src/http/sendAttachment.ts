@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { AttachmentRecord } from '../db/models/files';
 import { RequestError } from '../errors';
 import type { ByteRange } from '../services/fileStore';
+import type { GeneratedFile } from '../services/generatedFile';
 import { getThumbnailKey, THUMBNAIL_MIME_TYPE } from '../services/thumbnails';
 
 // A media player stops reading while its buffer is full, and resumes with a range request.
@@ -81,4 +82,14 @@ export async function sendThumbnail(
   if (!attachment.image) throw new RequestError(404, 'notFound');
   const content = await openContent(context, getThumbnailKey(attachment.id));
   await sendContent(response.type(THUMBNAIL_MIME_TYPE), content);
+}
+
+export async function sendGeneratedFile(response: Response, file: GeneratedFile): Promise<void> {
+  const { stream, sizeBytes } = await file.generateContent();
+  response.writeHead(200, {
+    'Content-Type': file.mimeType,
+    'Content-Disposition': createContentDisposition(file.fileName),
+    'Content-Length': sizeBytes,
+  });
+  await sendContent(response, stream);
 }
