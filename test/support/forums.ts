@@ -46,6 +46,14 @@ export function leaveForum(member: TestUser, forum: TestForum) {
   return removeMember(member, forum, member);
 }
 
+export function archiveClass(teacher: TestUser, forum: TestForum) {
+  return requireSuccess(teacher.put(`/forums/${forum.id}/archive`));
+}
+
+export function restoreClass(teacher: TestUser, forum: TestForum) {
+  return requireSuccess(teacher.delete(`/forums/${forum.id}/archive`));
+}
+
 export function getForum(member: TestUser, forum: TestForum) {
   return requireSuccess(member.get(`/forums/${forum.id}`));
 }

@@ -31,6 +31,11 @@ export function canAppointTeachers(membership: MembershipRights): boolean {
   return membership.teaches;
 }
 
+/** Covers restoring it too. */
+export function canArchiveClass(membership: MembershipRights): boolean {
+  return membership.teaches;
+}
+
 export function canBecomeTeacher(userRole: UserRole): boolean {
   return userRole === 'lecturer';
 }

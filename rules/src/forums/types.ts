@@ -40,6 +40,8 @@ export interface Forum extends ForumSummary {
   joinCode: string;
   ownerId: string;
   createdAt: string;
+  /** Set while a class is archived, which makes it read-only. */
+  archivedAt: string | null;
   membership: MembershipRights & { lastReadSequence: number };
   /** The sequence number of the latest post that `unreadCount` accounts for. */
   lastPostSequence: number;

@@ -3,6 +3,8 @@ import type { Forum, ForumSummary, MembershipStatus } from '../forums/types';
 export interface ForumEvents {
   /** To the whole forum: the fields that are the same for every member. */
   'forum:updated': ForumSummary & Pick<Forum, 'joinCode' | 'ownerId'>;
+  /** To the whole class, when it is archived or restored. */
+  'forum:archive': { forumId: string; isArchived: boolean };
   /** To the moderators, when the join requests or the new lecturers change. */
   'forum:requests': {
     forumId: string;

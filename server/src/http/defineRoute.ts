@@ -1,5 +1,6 @@
 import type { InputSchema } from '@quadside/rules/common/validation';
 import type { Request, Response } from 'express';
+import { assertResourceWritable } from '../access/archive';
 import { authenticateToken } from '../access/sessions';
 import { authenticateDownloadLink } from '../access/signedLinks';
 import type { Context, UserContext } from '../context';
@@ -20,6 +21,8 @@ interface RouteDescription<Params, Query, Body> {
   status?: number;
   /** Set when the handler writes a non-JSON response itself. */
   responseMediaType?: string;
+  /** Exempts a route other than a GET from the refusal of writes in an archived class. */
+  allowedWhenArchived?: boolean;
 }
 
 interface RouteInput<Params, Query, Body> {
@@ -66,15 +69,23 @@ async function runHandler<RouteContext, Params, Query, Body>(
 export function defineRoute<Params, Query, Body>(
   definition: RouteDefinition<UserContext, Params, Query, Body>,
 ): Route {
+  const isWrite = definition.method !== 'get';
+  const guardedDefinition: typeof definition = {
+    ...definition,
+    async handle(context, input) {
+      if (isWrite && !definition.allowedWhenArchived) {
+        await assertResourceWritable(context, definition.path, input.params);
+      }
+      return definition.handle(context, input);
+    },
+  };
   return {
     ...definition,
     isPublic: false,
     async handleRequest(context, request, response) {
       const userContext = await authenticateToken(context, getBearerToken(request));
-      if (definition.method !== 'get') {
-        await context.limiter.rates.writesByUser.consume(userContext.viewer.id);
-      }
-      await runHandler(definition, userContext, request, response);
+      if (isWrite) await context.limiter.rates.writesByUser.consume(userContext.viewer.id);
+      await runHandler(guardedDefinition, userContext, request, response);
     },
   };
 }

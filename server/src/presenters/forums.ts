@@ -10,8 +10,10 @@ import type {
 import type { Context } from '../context';
 import { presentUserSummary, type UserSummaryRow } from './users';
 
-export interface ForumRow extends Omit<Forum, 'createdAt' | 'membership'>, MembershipRights {
+export interface ForumRow
+  extends Omit<Forum, 'createdAt' | 'archivedAt' | 'membership'>, MembershipRights {
   createdAt: Date;
+  archivedAt: Date | null;
   lastReadSequence: number;
 }
 
@@ -36,6 +38,7 @@ export function presentForum(row: ForumRow): Forum {
     joinCode: row.joinCode,
     ownerId: row.ownerId,
     createdAt: row.createdAt.toISOString(),
+    archivedAt: row.archivedAt?.toISOString() ?? null,
     membership,
     lastPostSequence: row.lastPostSequence,
     unreadCount: row.unreadCount,

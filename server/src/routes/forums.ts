@@ -68,6 +68,7 @@ export const forumRoutes: Route[] = [
     summary: 'Mark the posts up to a sequence number as read',
     params: idParamsSchema,
     body: markReadSchema,
+    allowedWhenArchived: true,
     handle: (context, { params, body }) => markForumRead(context, params.id, body.sequence),
   }),
 ];

@@ -1,5 +1,6 @@
 import type { Route } from '../http/defineRoute';
 import { accountRoutes } from './accounts';
+import { archiveRoutes } from './archive';
 import { assignmentRoutes } from './assignments';
 import { eventRoutes } from './events';
 import { fileRoutes } from './files';
@@ -16,6 +17,7 @@ export const allRoutes: Route[] = [
   ...accountRoutes,
   ...fileRoutes,
   ...forumRoutes,
+  ...archiveRoutes,
   ...membershipRoutes,
   ...postRoutes,
   ...eventRoutes,

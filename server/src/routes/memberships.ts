@@ -78,6 +78,7 @@ export const membershipRoutes: Route[] = [
     summary: 'Reject or withdraw a request, remove a member, or leave',
     params: memberParamsSchema,
     query: deleteMemberQuerySchema,
+    allowedWhenArchived: true,
     handle: (context, { params, query }) =>
       params.userId === context.viewer.id
         ? endOwnMembership(context, params.id, query)

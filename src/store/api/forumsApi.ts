@@ -44,6 +44,14 @@ export const forumsApi = baseApi
         query: (forumId) => ({ url: `/forums/${forumId}/join-code`, method: 'POST' }),
         onQueryStarted: cacheReturnedForum,
       }),
+      setClassArchived: build.mutation<Forum, { forumId: string; isArchived: boolean }>({
+        query: ({ forumId, isArchived }) => ({
+          url: `/forums/${forumId}/archive`,
+          method: isArchived ? 'PUT' : 'DELETE',
+        }),
+        onQueryStarted: cacheReturnedForum,
+        invalidatesTags: ['ForumList'],
+      }),
       markForumRead: build.mutation<Forum, { forumId: string; sequence: number }>({
         query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}/read`, method: 'PUT', data }),
         onQueryStarted: cacheReturnedForum,
@@ -100,5 +108,6 @@ export const {
   useMarkForumReadMutation,
   useRenewJoinCodeMutation,
   useSearchForumsInfiniteQuery,
+  useSetClassArchivedMutation,
   useUpdateForumMutation,
 } = forumsApi;

@@ -2,7 +2,7 @@ import type { Forum } from '@quadside/rules/forums/types';
 import { getPostPreview } from '@quadside/rules/posts/content';
 import type { Post } from '@quadside/rules/posts/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
-import { patchForum, updateCachedForum } from '../api/forumsApi';
+import { forumsApi, patchForum, updateCachedForum } from '../api/forumsApi';
 import { membershipsApi } from '../api/membershipsApi';
 import { postsApi } from '../api/postsApi';
 import { forgetForum } from '../cache/cacheThunks';
@@ -76,6 +76,8 @@ export const forumHandlers: RealtimeHandlers = {
   'membership:changed': applyMembershipChange,
   'forum:updated': (changes) =>
     patchForum(changes.id, (forum) => void Object.assign(forum, changes)),
+  'forum:archive': ({ forumId }) =>
+    forumsApi.util.invalidateTags(['ForumList', { type: 'Forum', id: forumId }]),
   'forum:requests': ({ forumId }) =>
     membershipsApi.util.invalidateTags([
       'ForumList',

@@ -19,6 +19,7 @@ export function buildForum(overrides: Partial<Forum> = {}): Forum {
     joinCode: 'K7QX4M',
     ownerId: LECTURER.id,
     createdAt: '2027-01-04T09:00:00.000Z',
+    archivedAt: null,
     membership: { role: 'member', teaches: false, lastReadSequence: 0 },
     lastPostSequence: 0,
     unreadCount: 0,

@@ -2,6 +2,8 @@ export const forumErrors = {
   classRequiresLecturer: 'Only lecturers can create a class',
   courseCodeRequiresClass: 'Only a class has a course code',
   publicClassRequiresTeacher: 'Only an owner who teaches this class can make it public',
+  classArchived: 'This class is archived, so it can’t be changed or joined',
+  archiveRequiresTeacher: 'Only a class can be archived or restored, by a lecturer who teaches it',
   joinCodeLength: 'A join code has {{length}} letters and digits',
   joinCodeCharacters: 'Join codes never contain 0, O, 1, I, L or symbols',
   joinCodeUnknown: 'No class or forum has this code. Check it, or ask for the current one',

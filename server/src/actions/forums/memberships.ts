@@ -17,6 +17,7 @@ import type {
   OwnMembership,
 } from '@quadside/rules/forums/types';
 import { lockOwnUser } from '../../access/accounts';
+import { assertNotArchived } from '../../access/archive';
 import { lockForum, lockForumAsMember } from '../../access/forums';
 import type { UserContext } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
@@ -39,6 +40,7 @@ async function joinOrRequest(
   membership: MembershipRecord,
 ): Promise<CurrentStatus> {
   if (membership.status === 'active') return 'active';
+  assertNotArchived(forum);
   if (forum.visibility === 'public' && !membership.needsApproval) {
     const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
     await activateMembership(context, forum, membership, { isNewLecturer });

@@ -28,6 +28,7 @@ export const forumsMigration = {
       request_count integer NOT NULL DEFAULT 0 CHECK (request_count >= 0),
       last_post_sequence integer NOT NULL DEFAULT 0,
       created_at timestamptz(3) NOT NULL,
+      archived_at timestamptz(3) CHECK (archived_at IS NULL OR type = 'class'),
       -- Also the sort key. The course code is repeated without separators: "cs201" finds "CS 201".
       search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(
         name || coalesce(' ' || course_code || ' ' || translate(course_code, ' -', ''), '')

@@ -22,6 +22,7 @@ export interface ForumRecord extends RecordOf<ForumRecord> {
   requestCount: CreationOptional<number>;
   lastPostSequence: CreationOptional<number>;
   createdAt: Date;
+  archivedAt: CreationOptional<Date | null>;
 }
 
 export interface MembershipRecord extends RecordOf<MembershipRecord> {
@@ -64,6 +65,7 @@ export function defineForumModels(sequelize: Sequelize): ForumModels {
         requestCount: DataTypes.INTEGER,
         lastPostSequence: DataTypes.INTEGER,
         createdAt: DataTypes.DATE,
+        archivedAt: DataTypes.DATE,
       },
       { tableName: 'forums' },
     ),

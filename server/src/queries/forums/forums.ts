@@ -36,7 +36,7 @@ const FORUM_COLUMNS = `
   ${SUMMARY_COLUMNS},
   forums.join_code AS "joinCode", forums.owner_id AS "ownerId", forums.created_at AS "createdAt",
   forums.request_count AS "requestCount", viewer_membership.role, viewer_membership.teaches,
-  viewer_membership.last_read_sequence AS "lastReadSequence",
+  forums.archived_at AS "archivedAt", viewer_membership.last_read_sequence AS "lastReadSequence",
   forums.last_post_sequence AS "lastPostSequence", ${UNREAD_COUNT} AS "unreadCount",
   (SELECT posts.preview FROM posts WHERE posts.forum_id = forums.id AND NOT posts.deleted
    ORDER BY posts.sequence DESC LIMIT 1) AS "latestPostPreview",
@@ -57,38 +57,41 @@ export async function getForum({ db, viewer }: UserContext, forumId: string): Pr
   return presentForum(row);
 }
 
-const selectOwnForumsStatement = defineStatement<ForumRow & SortableRow>(`
-  SELECT ${FORUM_COLUMNS}
+const SECTION_RANK = `
+  CASE WHEN forums.archived_at IS NOT NULL THEN 2 WHEN forums.type = 'class' THEN 0 ELSE 1 END`;
+
+const selectOwnForumsStatement = defineStatement<ForumRow & SortableRow & { sectionRank: number }>(`
+  SELECT ${FORUM_COLUMNS}, ${SECTION_RANK} AS "sectionRank"
   FROM forums ${joinViewerMembership('forums.id', '$1')}
-  WHERE (forums.type, forums.search_text, forums.id) > ($3, $4, $5)
-  ORDER BY forums.type, forums.search_text, forums.id
+  WHERE (${SECTION_RANK}, forums.search_text, forums.id) > ($3, $4, $5)
+  ORDER BY "sectionRank", forums.search_text, forums.id
   LIMIT $2`);
 
-/** Lists the viewer's classes and then their discussion forums, each by name. */
+/** Lists the viewer's classes, discussion forums and archived classes, each by name. */
 export async function listOwnForums(
   { db, viewer }: UserContext,
   query: PageQuery,
 ): Promise<Page<Forum>> {
-  const page = parsePageRequest(query, ['text', 'text', 'uuid']);
+  const page = parsePageRequest(query, ['integer', 'text', 'uuid']);
   const rows = await db.runStatement(selectOwnForumsStatement, [
     viewer.id,
     page.rowLimit,
-    ...(page.afterKey ?? ['', ...FIRST_NAME_KEY]),
+    ...(page.afterKey ?? [0, ...FIRST_NAME_KEY]),
   ]);
-  return buildPage(rows, page, (row) => [row.type, row.searchText, row.id], presentForum);
+  return buildPage(rows, page, (row) => [row.sectionRank, row.searchText, row.id], presentForum);
 }
 
 const searchForumsStatement = defineStatement<ForumSearchResult & SortableRow>(`
   SELECT ${SUMMARY_COLUMNS}, nullif(memberships.status, 'removed') AS "membershipStatus"
   FROM forums
   LEFT JOIN memberships ON memberships.forum_id = forums.id AND memberships.user_id = $1
-  WHERE forums.visibility = 'public'
+  WHERE forums.visibility = 'public' AND forums.archived_at IS NULL
     AND forums.search_text LIKE ALL ((SELECT build_search_patterns($2))::text[])
     AND (forums.search_text, forums.id) > ($4, $5)
   ORDER BY forums.search_text, forums.id
   LIMIT $3`);
 
-/** Lists the public forums whose name or course code contains every word of `query.q`. */
+/** Lists the joinable public forums whose name or course code contains every word of `query.q`. */
 export async function searchPublicForums(
   { db, viewer }: UserContext,
   query: ForumSearchQuery,

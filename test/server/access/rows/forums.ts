@@ -40,6 +40,8 @@ export const forumRows: AccessRow[] = [
     target('forum', { visibility: 'public' }),
   ],
   ['POST /forums/:id/join-code', OWNER, target('forum')],
+  ['PUT /forums/:id/archive', TEACHER, target('forum')],
+  ['DELETE /forums/:id/archive', TEACHER, target('forum')],
   ['PUT /forums/:id/read', MEMBERS, target('forum', { sequence: 1 })],
 
   [
