@@ -1,6 +1,8 @@
 import { addDays, endOfDay } from 'date-fns';
 import { gradeAnswer } from '../../server/src/actions/assignments/gradeAnswer';
 import { handInAnswer } from '../../server/src/actions/assignments/handInAnswer';
+import { grantExtension } from '../../server/src/actions/extensions/extensions';
+import { requestExtension } from '../../server/src/actions/extensions/requests';
 import { createComment } from '../../server/src/actions/posts/comments';
 import { createPost } from '../../server/src/actions/posts/posts';
 import { uploadPdf } from './demoFiles';
@@ -47,6 +49,11 @@ export async function seedOpenAssignment(users: DemoUsers, forumId: string): Pro
   });
   await createComment(mara.getContext(1), post.id, {
     body: 'Yes, but you may assume that there is no negative cycle.',
+  });
+  await grantExtension(mara.getContext(1), post.id, users.olena.id, { dueAt: getDueTime(8) });
+  await requestExtension(users.diego.getContext(0.75), post.id, {
+    dueAt: getDueTime(9),
+    reason: 'I’m away with the university rowing team until the day after it’s due.',
   });
   await handInAnswer(amira.getContext(0.5), post.id, {
     text: 'Exercises 1–5 are in the PDF.',

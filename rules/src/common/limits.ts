@@ -14,6 +14,7 @@ export const MAX_LENGTH = {
   messageText: 5_000,
   answerText: 20_000,
   feedback: 5_000,
+  extensionReason: 2_000,
   fileName: 255,
   searchQuery: 200,
 } as const;

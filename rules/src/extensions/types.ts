@@ -25,12 +25,8 @@ export interface StudentExtension {
   request: ExtensionRequest | null;
 }
 
-export interface ExtensionCounts {
-  activeCount: number;
+export interface ExtensionSummary {
+  /** The students whose extension has yet to end, by name. */
+  extendedStudents: UserSummary[];
   pendingRequestCount: number;
-}
-
-/** The `details` of the error `endingExtensionsNotConfirmed`. */
-export interface ActiveExtensionsDetails {
-  students: UserSummary[];
 }

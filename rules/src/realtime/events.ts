@@ -1,5 +1,6 @@
 import type { ErrorBody } from '../errors/types';
 import type { AssignmentEvents } from './assignments';
+import type { ExtensionEvents } from './extensions';
 import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
 import type { NotificationEvents } from './notifications';
@@ -9,6 +10,7 @@ import type { SurveyEvents } from './surveys';
 
 /** The payload of each event that the server emits, by name. */
 export type ServerEvents = AssignmentEvents &
+  ExtensionEvents &
   ForumEvents &
   MessageEvents &
   NotificationEvents &

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { archiveRoutes } from './archive';
 import { assignmentRoutes } from './assignments';
 import { eventRoutes } from './events';
+import { extensionRoutes } from './extensions';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { healthRoutes } from './health';
@@ -23,6 +24,7 @@ export const allRoutes: Route[] = [
   ...eventRoutes,
   ...surveyRoutes,
   ...assignmentRoutes,
+  ...extensionRoutes,
   ...messageRoutes,
   ...notificationRoutes,
 ];

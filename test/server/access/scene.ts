@@ -8,6 +8,7 @@ import {
   handInAnswer,
 } from '../../support/assignments';
 import { createEvent, setRsvp } from '../../support/events';
+import { requestExtension } from '../../support/extensions';
 import { createSamplePhoto, uploadFile } from '../../support/files';
 import {
   addCoLecturer,
@@ -104,6 +105,7 @@ async function createAssignments(users: Users, forum: TestForum) {
     lecturerAssignmentAnswer: await handIn(classmate, lecturerAssignment, 'seminar'),
   };
   await handInAnswer(student, lateAssignment);
+  await requestExtension(student, lecturerAssignment);
   await endAssignment(teacher, endedAssignment);
   await endAssignment(teacher, lateAssignment);
   const grade = { score: 87, feedback: 'The induction step is missing.' };
@@ -114,6 +116,7 @@ async function createAssignments(users: Users, forum: TestForum) {
     lateAssignment,
     lecturerAssignment,
     formerMemberAssignment: await createAssignment(removed, forum),
+    studentExtension: await requestExtension(student, openAssignment),
     ...answers,
     gradedAnswer: await gradeAnswer(teacher, answers.gradedAnswer, grade),
   };

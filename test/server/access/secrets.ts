@@ -60,6 +60,7 @@ export function listSecrets(scene: Scene): Record<string, Secret> {
       (value) => value.score === gradedAnswer.score,
       (value) => value.id === gradedAnswer.id && ANSWER_DETAIL_KEYS.some((key) => key in value),
     ],
+    extensionReason: [['student', 'teacher'], scene.studentExtension.request.reason],
     lateAssignmentAnswer: [
       ['student', 'teacher'],
       ...getContentMarkers(scene.lateAssignmentAnswer),

@@ -11,6 +11,7 @@ import {
   listAnswers,
 } from '../../support/assignments';
 import { createEvent, setRsvp } from '../../support/events';
+import { grantExtension, requestExtension } from '../../support/extensions';
 import { uploadFile } from '../../support/files';
 import { addMembers, createClass } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
@@ -57,6 +58,8 @@ export async function createActiveUser(server: TestServer) {
   await gradeAnswer(lecturer, answer, { score: 60, feedback: `Well done, ${marker}` });
   await handInAnswer(user, post, { text: marker, ...(await uploadText(user, marker)) });
   await handInAnswer(student, post);
+  await requestExtension(user, post, { reason: marker });
+  await grantExtension(lecturer, post, user);
   await endAssignment(lecturer, post);
   await listAnswers(user, post);
 

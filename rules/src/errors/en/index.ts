@@ -2,6 +2,7 @@ import { accountErrors } from './accounts';
 import { assignmentErrors } from './assignments';
 import { commonErrors } from './common';
 import { eventErrors } from './events';
+import { extensionErrors } from './extensions';
 import { fileErrors } from './files';
 import { forumErrors } from './forums';
 import { limitErrors } from './limits';
@@ -14,6 +15,7 @@ export const englishErrors = {
   ...accountErrors,
   ...assignmentErrors,
   ...eventErrors,
+  ...extensionErrors,
   ...fileErrors,
   ...forumErrors,
   ...limitErrors,

@@ -20,7 +20,7 @@ const selectAssignmentStatement = defineStatement<Omit<GradeEvent, 'answer'>>(`
   ${joinViewerMembership('posts.forum_id', '$1')}
   WHERE posts.id = $2`);
 
-async function listGraderIds({ db }: Context, postId: string): Promise<string[]> {
+export async function listGraderIds({ db }: Context, postId: string): Promise<string[]> {
   const graders = await db.runStatement(selectGradersStatement, [postId]);
   return graders.map(({ userId }) => userId);
 }

@@ -1,14 +1,13 @@
 import { hasDeadlinePassed } from '@quadside/rules/assignments/permissions';
 import type { AssignmentChanges, NewAssignment } from '@quadside/rules/assignments/schemas';
-import type { ReopeningDetails } from '@quadside/rules/assignments/types';
 import { lockAssignmentAsGrader } from '../../access/assignments';
 import type { Context, UserContext } from '../../context';
-import { InvalidInputError, RequestError } from '../../errors';
-import { presentUserSummary } from '../../presenters/users';
-import { listReadersWhoCanHandIn } from '../../queries/assignments/answerReaders';
+import { InvalidInputError } from '../../errors';
 import { getHighestScore } from '../../queries/assignments/answerStatistics';
+import { endExtensions } from '../extensions/extensions';
 import { publishPostChange } from '../posts/postEvents';
 import type { PostKindActions } from '../posts/postKindActions';
+import { guardReopening } from './reopening';
 
 function assertDueInFuture({ now }: Context, dueAt: Date): void {
   if (dueAt <= now) throw new InvalidInputError({ 'assignment.dueAt': { code: 'dueTimeInPast' } });
@@ -60,27 +59,17 @@ async function updateAssignment(
     assignment.set({ dueAt, closedAt: null });
   }
 
-  const readersBefore = await listReadersWhoCanHandIn(context, postId);
-  await assignment.save();
-  const readersAfter = await listReadersWhoCanHandIn(context, postId);
-
-  const confirmedIds = new Set(readersBefore.map(({ id }) => id));
-  const students = readersAfter
-    .filter(({ id }) => !confirmedIds.has(id))
-    .map((reader) => presentUserSummary(context, reader));
-  if (students.length > 0 && !confirmReopening) {
-    const details: ReopeningDetails = { students };
-    throw new RequestError(409, 'reopeningNotConfirmed', { details });
-  }
+  await guardReopening(context, { postId, confirmReopening }, () => assignment.save());
 }
 
-/** Does nothing if the assignment has already ended. */
+/** Ends the assignment and every extension of it. What has already ended keeps its time. */
 export function endAssignment(context: UserContext, postId: string): Promise<void> {
   return context.db.runTransaction(async () => {
     const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
     // Read under the lock: a hand-in that arrived after context.now may have been accepted first.
     const closedAt = context.clock.getCurrentTime();
-    if (hasDeadlinePassed(participation, closedAt)) return;
+    await endExtensions(context, assignment, closedAt);
+    if (hasDeadlinePassed({ ...participation, extension: null }, closedAt)) return;
     await assignment.update({ closedAt });
     await publishPostChange(context, postId);
   });

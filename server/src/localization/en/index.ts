@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
+import { extensions } from './extensions';
 
 /** Text that only the server produces: mail, exports and placeholders in replies. */
-export const englishTexts = { accounts, admin };
+export const englishTexts = { accounts, admin, extensions };

@@ -2,6 +2,7 @@ import type { AccessRow } from '../requests';
 import { accountRows } from './accounts';
 import { assignmentRows } from './assignments';
 import { eventRows } from './events';
+import { extensionRows } from './extensions';
 import { fileRows } from './files';
 import { forumRows } from './forums';
 import { messageRows } from './messages';
@@ -17,6 +18,7 @@ export const accessRows: AccessRow[] = [
   ...eventRows,
   ...surveyRows,
   ...assignmentRows,
+  ...extensionRows,
   ...fileRows,
   ...messageRows,
 ];
