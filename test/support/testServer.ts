@@ -59,6 +59,13 @@ export async function startTestServer(options: TestServerOptions = {}) {
     return rows;
   }
 
+  function waitForJobs() {
+    return waitUntil('no job is due', async () => {
+      const dueJobs = await selectRows('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
+      return dueJobs.length === 0;
+    });
+  }
+
   return {
     url,
     services,
@@ -69,8 +76,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** A client with no token. */
     signedOut: createApiClient(url),
     selectRows,
-    /** First lets earlier coalesced events finish, so that their statements are not recorded. */
+    /** First lets earlier jobs and coalesced events finish, so that they are not recorded. */
     async recordStatements(work: () => Promise<unknown>) {
+      await waitForJobs();
       await services.events.flush();
       return recordStatements(work);
     },
@@ -78,11 +86,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** Runs a job handler immediately, at the adjustable clock's time. */
     runJob: (name: JobName, payload = {}) =>
       jobHandlers[name](createContext(services, 'en'), payload as never),
-    waitForJobs: () =>
-      waitUntil('no job is due', async () => {
-        const dueJobs = await selectRows('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
-        return dueJobs.length === 0;
-      }),
+    waitForJobs,
     async stop() {
       await server.stop();
       await Promise.all([mailbox.stop(), database.drop(), rm(filesDirectory, { recursive: true })]);

@@ -1,5 +1,6 @@
 import type { UserRole } from '../accounts/types';
 import type { ForumType } from '../forums/types';
+import { isSealActive } from '../seals/permissions';
 import type { AnswersRefusal, HandInRefusal, Schedule } from './types';
 
 /** The facts about one assignment and one active member that decide what the member may do. */
@@ -11,6 +12,7 @@ export interface Participation extends Schedule {
   isAuthor: boolean;
   teaches: boolean;
   hasAnswered: boolean;
+  sealExpiresAt: string | null;
 }
 
 export function canCreateAssignment(userRole: UserRole, forumType: ForumType): boolean {
@@ -54,7 +56,8 @@ export function getHandInRefusal(participation: Participation, now: Date): HandI
 export function getAnswersRefusal(participation: Participation, now: Date): AnswersRefusal | null {
   if (isGrader(participation)) return null;
   if (participation.isRemoved) return 'assignmentRemoved';
-  const canHandIn = getHandInRefusal(participation, now) === null;
+  const canHandIn =
+    getHandInRefusal(participation, now) === null || isSealActive(participation.sealExpiresAt, now);
   return canHandIn ? 'availableAfterDeadline' : null;
 }
 

@@ -9,6 +9,7 @@ import {
   createObjectSchema,
   createTextSchema,
   createTimestampSchema,
+  createUuidSchema,
 } from '../common/schemas';
 import { countCharacters } from '../common/text';
 
@@ -39,15 +40,18 @@ export const assignmentChangesSchema = createObjectSchema({
 });
 export type AssignmentChanges = InferType<typeof assignmentChangesSchema>;
 
+export function hasAnswerContent(text: string | undefined, files: unknown): boolean {
+  return (Array.isArray(files) && files.length > 0) || countCharacters(text ?? '') > 0;
+}
+
 export const handInSchema = createObjectSchema({
   text: createTextSchema(0, MAX_LENGTH.answerText)
     .optional()
-    .test('hasContent', createMessage('answerEmpty'), (text, { parent }) => {
-      const { attachmentIds } = parent as { attachmentIds?: unknown };
-      const hasAttachments = Array.isArray(attachmentIds) && attachmentIds.length > 0;
-      return hasAttachments || countCharacters(text ?? '') > 0;
-    }),
+    .test('hasContent', createMessage('answerEmpty'), (text, { parent }) =>
+      hasAnswerContent(text, (parent as { attachmentIds?: unknown }).attachmentIds),
+    ),
   attachmentIds: attachmentIdsSchema,
+  sealId: createUuidSchema().optional(),
   clientId: clientIdSchema,
 });
 export type HandIn = InferType<typeof handInSchema>;

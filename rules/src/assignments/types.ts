@@ -43,6 +43,8 @@ export interface Assignment extends Schedule {
   /** Null if the viewer may read other students' answers. */
   answersRefusal: AnswersRefusal | null;
   myAnswer: OwnAnswerSummary | null;
+  /** Set while the viewer has sealed an answer and can still deliver its files. */
+  sealExpiresAt: string | null;
 }
 
 /** All that a student receives of a classmate's answer. */

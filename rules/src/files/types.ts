@@ -3,6 +3,8 @@ export interface Attachment {
   fileName: string;
   mimeType: string;
   sizeBytes: number;
+  /** Lower-case hexadecimal. */
+  sha256: string;
   /** Upright pixel dimensions. Null unless the file is a picture that has a thumbnail. */
   image: { width: number; height: number } | null;
 }

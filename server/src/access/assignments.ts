@@ -41,6 +41,10 @@ export function selectParticipation(membershipAlias: string): string {
     'isRemoved', posts.deleted,
     'isAuthor', ${selectIsGradingAuthor(`${membershipAlias}.user_id`)},
     'teaches', ${membershipAlias}.teaches,
+    'sealExpiresAt', (
+      SELECT own_seal.expires_at FROM answer_seals AS own_seal
+      WHERE own_seal.post_id = posts.id AND own_seal.student_id = ${membershipAlias}.user_id
+    ),
     'hasAnswered', EXISTS (
       SELECT FROM answers AS own_answer
       WHERE own_answer.post_id = posts.id AND own_answer.student_id = ${membershipAlias}.user_id

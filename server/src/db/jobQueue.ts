@@ -9,6 +9,7 @@ export interface JobPayloads {
   eraseAccount: { userId: string };
   enqueueIncompleteErasures: object;
   sendQueuedMail: { mailId: string; isUrgent: boolean };
+  mailReceipt: { versionId: string };
   deleteAbandonedUploads: object;
   /** Also queued by a trigger on the attachments table. */
   deleteOrphanedContent: { attachmentId: string };

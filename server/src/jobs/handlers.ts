@@ -1,5 +1,6 @@
 import { deleteExpiredSessions } from '../actions/accounts/sessions';
 import { deleteExpiredVerifications } from '../actions/accounts/verifications';
+import { mailReceipt } from '../actions/assignments/receipts';
 import { enqueueIncompleteErasures, eraseAccount } from '../actions/erasure/eraseAccount';
 import { sendQueuedMail } from '../actions/mail/mailQueue';
 import { deleteAbandonedUploads, deleteOrphanedContent } from '../actions/files/cleanup';
@@ -17,6 +18,7 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
   eraseAccount,
   enqueueIncompleteErasures,
   sendQueuedMail,
+  mailReceipt,
   deleteAbandonedUploads,
   deleteOrphanedContent,
 };

@@ -9,6 +9,7 @@ import {
   type Participation,
 } from '@quadside/rules/assignments/permissions';
 import type { Assignment, OwnAnswerSummary, Schedule } from '@quadside/rules/assignments/types';
+import { isSealActive } from '@quadside/rules/seals/permissions';
 import type { Context } from '../context';
 import { normalizeTimestamp } from './timestamps';
 
@@ -33,7 +34,7 @@ export function presentAssignment(
   { now }: Context,
   { title, maxScore, participation, myAnswer }: AssignmentRow,
 ): Assignment | undefined {
-  const { isRemoved } = participation;
+  const { isRemoved, sealExpiresAt } = participation;
   if (isRemoved && !isGrader(participation) && !myAnswer) return undefined;
   return {
     title,
@@ -47,6 +48,8 @@ export function presentAssignment(
     isGrader: isGrader(participation),
     handInRefusal: getHandInRefusal(participation, now),
     answersRefusal: getAnswersRefusal(participation, now),
+    sealExpiresAt:
+      sealExpiresAt && isSealActive(sealExpiresAt, now) ? normalizeTimestamp(sealExpiresAt) : null,
     myAnswer: myAnswer && {
       ...myAnswer,
       submittedAt: normalizeTimestamp(myAnswer.submittedAt),

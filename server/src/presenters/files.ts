@@ -2,6 +2,6 @@ import type { Attachment } from '@quadside/rules/files/types';
 import type { AttachmentRecord } from '../db/models/files';
 
 export function presentAttachment(attachment: AttachmentRecord): Attachment {
-  const { id, fileName, mimeType, sizeBytes, image } = attachment;
-  return { id, fileName, mimeType, sizeBytes, image };
+  const { id, fileName, mimeType, sizeBytes, sha256, image } = attachment;
+  return { id, fileName, mimeType, sizeBytes, sha256, image };
 }

@@ -11,6 +11,7 @@ import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
+import { sealRoutes } from './seals';
 import { surveyRoutes } from './surveys';
 
 export const allRoutes: Route[] = [
@@ -24,6 +25,7 @@ export const allRoutes: Route[] = [
   ...eventRoutes,
   ...surveyRoutes,
   ...assignmentRoutes,
+  ...sealRoutes,
   ...extensionRoutes,
   ...messageRoutes,
   ...notificationRoutes,

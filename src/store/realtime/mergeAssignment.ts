@@ -15,8 +15,9 @@ export function personalizeAssignment(
     isGrader,
     myAnswer,
     extension,
+    sealExpiresAt,
     state: ownState,
-  }: Pick<Assignment, 'extension' | 'state' | 'isGrader' | 'myAnswer'>,
+  }: Pick<Assignment, 'extension' | 'state' | 'isGrader' | 'myAnswer' | 'sealExpiresAt'>,
   isRemoved = false,
 ): Assignment {
   const participation: Participation = {
@@ -26,6 +27,7 @@ export function personalizeAssignment(
     isAuthor: false,
     teaches: isGrader,
     hasAnswered: myAnswer !== null,
+    sealExpiresAt,
   };
   const effectiveExtension = getEffectiveExtension(participation);
   const state = effectiveExtension && assignment.state === 'ended' ? ownState : assignment.state;
@@ -39,6 +41,7 @@ export function personalizeAssignment(
     extension: effectiveExtension,
     isGrader,
     myAnswer,
+    sealExpiresAt,
     handInRefusal: getHandInRefusal(participation, now),
     answersRefusal: getAnswersRefusal(participation, now),
   };

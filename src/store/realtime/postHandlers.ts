@@ -25,6 +25,7 @@ function receiveNewPost(sharedPost: Post): RealtimeThunk {
         ...post.assignment,
         isGrader,
         myAnswer: null,
+        sealExpiresAt: null,
       });
     }
     dispatch(patchFeeds(post.forumId, (feed, filter) => addFeedPost(feed, filter, post)));

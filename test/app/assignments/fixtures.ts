@@ -26,6 +26,7 @@ export function buildAssignmentPost(overrides: Partial<Assignment> = {}) {
     handInRefusal: null,
     answersRefusal: 'availableAfterDeadline',
     myAnswer: null,
+    sealExpiresAt: null,
     ...overrides,
   };
   return buildPost({ id: POST_ID, kind: 'assignment', assignment });

@@ -17,6 +17,7 @@ import { addMembers, createClass } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
 import { setAvatar } from '../../support/profile';
+import { sealAnswer } from '../../support/seals';
 import { castVote, createSurvey } from '../../support/surveys';
 import type { TestServer } from '../../support/testServer';
 import { createUser, type TestUser } from '../../support/users';
@@ -57,6 +58,7 @@ export async function createActiveUser(server: TestServer) {
   });
   await gradeAnswer(lecturer, answer, { score: 60, feedback: `Well done, ${marker}` });
   await handInAnswer(user, post, { text: marker, ...(await uploadText(user, marker)) });
+  await sealAnswer(user, post, { text: marker });
   await handInAnswer(student, post);
   await requestExtension(user, post, { reason: marker });
   await grantExtension(lecturer, post, user);

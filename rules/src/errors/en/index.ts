@@ -8,6 +8,7 @@ import { forumErrors } from './forums';
 import { limitErrors } from './limits';
 import { messageErrors } from './messages';
 import { postErrors } from './posts';
+import { sealErrors } from './seals';
 import { surveyErrors } from './surveys';
 
 export const englishErrors = {
@@ -21,5 +22,6 @@ export const englishErrors = {
   ...limitErrors,
   ...messageErrors,
   ...postErrors,
+  ...sealErrors,
   ...surveyErrors,
 };

@@ -1,27 +1,20 @@
 import { getHandInRefusal, hasDeadlinePassed } from '@quadside/rules/assignments/permissions';
 import type { HandIn } from '@quadside/rules/assignments/schemas';
 import type { VisibleAnswer } from '@quadside/rules/assignments/types';
-import {
-  loadAssignmentAccess,
-  lockAssignmentShared,
-  type AssignmentAccess,
-} from '../../access/assignments';
+import type { AssignmentAccess } from '../../access/assignments';
+import { assertNoHandInRefusal, lockAssignmentForHandIn } from '../../access/handIns';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
-import { RequestError } from '../../errors';
 import { getAnswer } from '../../queries/assignments/answers';
 import { claimAttachments } from '../files/claimAttachments';
 import { publishAnswerRevision, publishAnswersChange } from './answerEvents';
+import { enqueueReceipt } from './receipts';
+import { verifySeal } from './seals';
 
 interface EarlierVersion {
   id: string;
   clientId: string | null;
 }
-
-const lockMembershipStatement = defineStatement(`
-  SELECT FROM memberships JOIN posts ON posts.forum_id = memberships.forum_id
-  WHERE posts.id = $1 AND memberships.user_id = $2
-  FOR NO KEY UPDATE OF memberships`);
 
 const selectVersionsStatement = defineStatement<EarlierVersion>(`
   SELECT answer_versions.id, answer_versions.client_id AS "clientId"
@@ -42,12 +35,20 @@ const upsertAnswerStatement = defineStatement<{
 async function addVersion(
   context: UserContext,
   { postId, participation, hasSeenOthers }: AssignmentAccess,
-  { text = '', attachmentIds = [], clientId }: HandIn,
+  input: HandIn,
   earlierVersions: EarlierVersion[],
 ): Promise<void> {
   const { db, viewer, now } = context;
+  const { text = '', attachmentIds = [], clientId } = input;
+  const seal = await verifySeal(context, postId, input);
   const refusal = getHandInRefusal(participation, now);
-  if (refusal) throw new RequestError(refusal === 'gradersDoNotHandIn' ? 403 : 409, refusal);
+  assertNoHandInRefusal(seal && refusal === 'assignmentEnded' ? null : refusal);
+  const submittedAt = seal?.sealedAt ?? now;
+  const wasSealedOnTime = seal !== null && !seal.late;
+
+  if (participation.sealExpiresAt !== null) {
+    await db.models.AnswerSeal.destroy({ where: { postId, studentId: viewer.id } });
+  }
 
   const [answer] = await db.runStatement(upsertAnswerStatement, [postId, viewer.id]);
   if (!answer) throw new Error(`The answer upsert returned no row for postId ${postId}`);
@@ -58,12 +59,13 @@ async function addVersion(
     clientId,
     text,
     attachmentCount: new Set(attachmentIds).size,
-    submittedAt: now,
-    late: hasDeadlinePassed(participation, now),
+    submittedAt,
+    late: !wasSealedOnTime && hasDeadlinePassed(participation, submittedAt),
     writtenAfterSeeingOthers: hasSeenOthers,
   });
   if (versionNumber > 1) publishAnswerRevision(context, { postId, answerId, revision });
   publishAnswersChange(context, postId);
+  await enqueueReceipt(context, version.id);
   if (attachmentIds.length === 0) return;
   await claimAttachments(
     context,
@@ -81,11 +83,7 @@ export function handInAnswer(
 ): Promise<VisibleAnswer> {
   const { db, viewer } = context;
   return db.runTransaction(async () => {
-    // Serialises one student's hand-ins, including the first, when no answer row exists to lock.
-    await db.runStatement(lockMembershipStatement, [postId, viewer.id]);
-    await lockAssignmentShared(context, postId);
-    const access = await loadAssignmentAccess(context, postId);
-
+    const access = await lockAssignmentForHandIn(context, postId);
     const versions = await db.runStatement(selectVersionsStatement, [postId, viewer.id]);
     const isRetry = versions.some(({ clientId }) => clientId === input.clientId);
     if (!isRetry) await addVersion(context, access, input, versions);

@@ -4,6 +4,7 @@ import type { DeletedUser } from './erasureStep';
 /** Deleting an answer cascades to its versions, and from them to their grades and files. */
 export async function eraseAnswers({ db }: Context, user: DeletedUser): Promise<void> {
   await db.models.Answer.destroy({ where: { studentId: user.id } });
+  await db.models.AnswerSeal.destroy({ where: { studentId: user.id } });
   await db.models.AnswerReader.destroy({ where: { userId: user.id } });
   await db.models.Extension.destroy({ where: { userId: user.id } });
   await db.models.ExtensionRequest.destroy({ where: { userId: user.id } });

@@ -11,6 +11,7 @@ import { rateLimitsMigration } from './010-rate-limits';
 import { clusterMigration } from './011-cluster';
 import { rosterMigration } from './012-roster';
 import { extensionsMigration } from './013-extensions';
+import { sealsMigration } from './014-seals';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -27,4 +28,5 @@ export const migrations: { name: string; sql: string }[] = [
   clusterMigration,
   rosterMigration,
   extensionsMigration,
+  sealsMigration,
 ];

@@ -7,6 +7,7 @@ import { defineFileModels, type FileModels } from './files';
 import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
 import { defineMailModels, type MailModels } from './mail';
+import { defineSealModels, type SealModels } from './seals';
 import { defineSurveyModels, type SurveyModels } from './surveys';
 
 export type Models = AccountModels &
@@ -15,6 +16,7 @@ export type Models = AccountModels &
   FileModels &
   PostModels &
   EventModels &
+  SealModels &
   SurveyModels &
   ExtensionModels &
   AssignmentModels;
@@ -27,6 +29,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),
     ...defineEventModels(sequelize),
+    ...defineSealModels(sequelize),
     ...defineSurveyModels(sequelize),
     ...defineAssignmentModels(sequelize),
     ...defineExtensionModels(sequelize),

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
 import { extensions } from './extensions';
+import { receipts } from './receipts';
 
 /** Text that only the server produces: mail, exports and placeholders in replies. */
-export const englishTexts = { accounts, admin, extensions };
+export const englishTexts = { accounts, admin, extensions, receipts };

@@ -6,6 +6,7 @@ export function buildAttachmentsSql(ownerIdColumn: string): string {
       'fileName', attachments.file_name,
       'mimeType', attachments.mime_type,
       'sizeBytes', attachments.size_bytes,
+      'sha256', attachments.sha256,
       'image', attachments.image
     ) ORDER BY attachment_links.position), '[]')
     FROM attachment_links JOIN attachments ON attachments.id = attachment_links.attachment_id

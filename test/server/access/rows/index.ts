@@ -8,6 +8,7 @@ import { forumRows } from './forums';
 import { messageRows } from './messages';
 import { operationRows } from './operations';
 import { postRows } from './posts';
+import { sealRows } from './seals';
 import { surveyRows } from './surveys';
 
 export const accessRows: AccessRow[] = [
@@ -18,6 +19,7 @@ export const accessRows: AccessRow[] = [
   ...eventRows,
   ...surveyRows,
   ...assignmentRows,
+  ...sealRows,
   ...extensionRows,
   ...fileRows,
   ...messageRows,
