@@ -6,6 +6,7 @@ import { eventRoutes } from './events';
 import { extensionRoutes } from './extensions';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
+import { gradebookRoutes } from './gradebook';
 import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
@@ -27,6 +28,7 @@ export const allRoutes: Route[] = [
   ...assignmentRoutes,
   ...sealRoutes,
   ...extensionRoutes,
+  ...gradebookRoutes,
   ...messageRoutes,
   ...notificationRoutes,
 ];

@@ -30,6 +30,7 @@ describe('the answer of a demoted co-lecturer', () => {
     ['the list', ({ post }: Course) => `/posts/${post.id}/answers`],
     ['one answer', ({ answer }: Course) => `/answers/${answer.id}`],
     ['earlier versions', ({ answer }: Course) => `/answers/${answer.id}/versions`],
+    ['the ZIP', ({ post }: Course) => `/posts/${post.id}/answers.zip`],
     ['a file', ({ file }: Course) => `/attachments/${file.id}`],
   ])('is marked after they read %s', async (_description, getPath) => {
     const course = await createCoTaughtClass();

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { admin } from './admin';
 import { extensions } from './extensions';
 import { receipts } from './receipts';
+import { gradebook } from './gradebook';
 
 /** Text that only the server produces: mail, exports and placeholders in replies. */
-export const englishTexts = { accounts, admin, extensions, receipts };
+export const englishTexts = { accounts, admin, extensions, receipts, gradebook };

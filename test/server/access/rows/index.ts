@@ -5,6 +5,7 @@ import { eventRows } from './events';
 import { extensionRows } from './extensions';
 import { fileRows } from './files';
 import { forumRows } from './forums';
+import { gradebookRows } from './gradebook';
 import { messageRows } from './messages';
 import { operationRows } from './operations';
 import { postRows } from './posts';
@@ -21,6 +22,7 @@ export const accessRows: AccessRow[] = [
   ...assignmentRows,
   ...sealRows,
   ...extensionRows,
+  ...gradebookRows,
   ...fileRows,
   ...messageRows,
 ];
