@@ -99,7 +99,7 @@ test('a delivered message leaves the outbox although its send was reported as fa
 
 test('a failed message says "Not sent" until a tap sends it', async () => {
   const chat = createFakeChat();
-  chat.respondToSend.mockReturnValueOnce(createRefusal(503, 'unavailable', 'Try again later'));
+  chat.respondToSend.mockReturnValueOnce(createRefusal(500, 'internalError', 'Try again later'));
   await renderChat(chat);
   await sendMessage('See you there');
   expect(screen.getByText('Try again later')).toBeVisible();

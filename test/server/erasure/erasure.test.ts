@@ -89,6 +89,7 @@ describe('the erasure of a user who has used every feature', () => {
       created_at: expect.any(Date),
       deletion_requested_at: expect.any(Date),
       erased_at: null,
+      suspended_at: null,
       name: '',
       email: '',
       password_hash: '',

@@ -27,6 +27,10 @@ function sendUnknownEvent(client: ReturnType<typeof createSocketClient>) {
   return client.send('unknown' as never, {} as never);
 }
 
+function withholdAcknowledgements() {
+  for (const socket of server.services.socketServer.sockets.sockets.values()) socket.offAny();
+}
+
 it('connects after a handshake error that is not about the token', async () => {
   handshakeErrors.push(new Error('The database is down'));
   const { listener } = await connectAppClient();
@@ -48,6 +52,7 @@ it('returns a refusal as a server error', async () => {
 
 it('returns an offline error when the connection drops before the acknowledgement', async () => {
   const { client } = await connectAppClient();
+  withholdAcknowledgements();
   const result = sendUnknownEvent(client);
   server.services.socketServer.disconnectSockets(true);
   expect(await result).toEqual({ error: { kind: 'offline' } });
@@ -57,7 +62,7 @@ it('times out without an acknowledgement, and drops the connection', async () =>
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
   onTestFinished(() => void vi.useRealTimers());
   const { client, listener } = await connectAppClient();
-  for (const socket of server.services.socketServer.sockets.sockets.values()) socket.offAny();
+  withholdAcknowledgements();
   const result = sendUnknownEvent(client);
   vi.advanceTimersByTime(15_000);
   await waitUntil('the client disconnects', () => listener.onDisconnect.mock.calls.length);

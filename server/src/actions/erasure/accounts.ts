@@ -21,7 +21,14 @@ export async function eraseMail(
 /** Leaves an anonymous row as the author of the posts, comments and grades that stay. */
 export async function eraseProfile({ db }: Context, { id }: DeletedUser): Promise<void> {
   await db.models.User.update(
-    { name: '', email: '', passwordHash: '', avatarId: null, language: DEFAULT_LANGUAGE },
+    {
+      name: '',
+      email: '',
+      passwordHash: '',
+      avatarId: null,
+      suspendedAt: null,
+      language: DEFAULT_LANGUAGE,
+    },
     { where: { id } },
   );
 }
