@@ -1,5 +1,6 @@
 import type { Context } from '../../server/src/context';
 import { createDemoUsers } from './demoUsers';
+import { seedArchivedClass } from './seedArchivedClass';
 import { seedAvatars } from './seedAvatars';
 import { seedAlgorithmsClass, seedDatabasesClass } from './seedClasses';
 import { seedDiscussionForums } from './seedForums';
@@ -13,6 +14,7 @@ export async function seedDemoCampus(context: Context): Promise<void> {
     await seedAvatars(users);
     await seedAlgorithmsClass(users);
     await seedDatabasesClass(users);
+    await seedArchivedClass(users);
     await seedDiscussionForums(users);
     await seedMessages(users);
   });

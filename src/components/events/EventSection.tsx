@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSetRsvpMutation } from '../../store/api/eventsApi';
@@ -30,6 +31,7 @@ export function EventSection({ post }: EventSectionProps): ReactElement | null {
   const navigation = useAppNavigation();
   const { formatRelativeTime, formatTimeRange } = useDateFormatters();
   const now = useServerNow();
+  const isArchived = useIsArchived(post.forumId);
   const [setRsvp] = useSetRsvpMutation();
   const { value: event, submitInput: sendRsvp } = useOptimisticUpdate({
     savedValue: post.event,
@@ -54,7 +56,9 @@ export function EventSection({ post }: EventSectionProps): ReactElement | null {
           <FactTile label={t('fields.location')} value={location} />
         </FactTileRow>
       )}
-      {canRespondToEvent(event, now) && <RsvpCard going={going} onChange={sendRsvp} />}
+      {!isArchived && canRespondToEvent(event, now) && (
+        <RsvpCard going={going} onChange={sendRsvp} />
+      )}
       <EmbeddedStrip
         icon="account-multiple-outline"
         title={t(state === 'ended' ? 'attendees.endedTitle' : 'attendees.title')}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LinkedText } from '../common/LinkedText';
+import type { MenuItem } from '../ui/ActionMenu';
 import { Dialog } from '../ui/Dialog';
 import { Menu } from '../ui/Menu';
 import { formatFacts } from './formatFacts';
@@ -18,6 +19,11 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const shareInvitation = useShareInvitation(forum);
   const [isAboutVisible, setIsAboutVisible] = useState(false);
+  const invitationItem: MenuItem = {
+    icon: 'share-variant-outline',
+    label: t('common:links.shareInvitation'),
+    onPress: shareInvitation,
+  };
 
   return (
     <>
@@ -30,11 +36,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
             label: t('menu.about'),
             onPress: () => setIsAboutVisible(true),
           },
-          {
-            icon: 'share-variant-outline',
-            label: t('common:links.shareInvitation'),
-            onPress: shareInvitation,
-          },
+          ...(forum.archivedAt ? [] : [invitationItem]),
           {
             icon: 'logout',
             label: t(`leave.title.${forum.type}`),
@@ -54,7 +56,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
         onClose={() => setIsAboutVisible(false)}
       >
         {forum.description !== '' && <LinkedText selectable text={forum.description} />}
-        <JoinCodeCard forum={forum} hasShareButton={false} />
+        {!forum.archivedAt && <JoinCodeCard forum={forum} hasShareButton={false} />}
       </Dialog>
     </>
   );

@@ -16,13 +16,13 @@ interface ForumRowProps {
   forum: Forum;
 }
 
-/** Those who run a class always see its code; everyone else sees the latest post. */
+/** Those who run a class see its code while it can be joined; everyone else sees the latest post. */
 function ForumSubtitle({ forum }: ForumRowProps): ReactNode {
   const { t } = useTranslation('forums');
   const isModerator = canModerate(forum.membership);
   const runsClass = isModerator && forum.type === 'class';
   if (forum.latestPostPreview && !runsClass) return forum.latestPostPreview;
-  if (!isModerator) {
+  if (!isModerator || forum.archivedAt) {
     return formatFacts(forum.courseCode, t('memberCount', { count: forum.memberCount }));
   }
   return (
@@ -66,7 +66,7 @@ export const ForumRow = memo(function ForumRow({ forum }: ForumRowProps): ReactE
     <ListRow
       leading={<Avatar shape="square" name={forum.name} icon="forum-outline" />}
       title={forum.name}
-      titleAccessory={<ReviewPill forum={forum} />}
+      titleAccessory={!forum.archivedAt && <ReviewPill forum={forum} />}
       subtitle={<ForumSubtitle forum={forum} />}
       trailing={<Badge count={unreadCount} label={t('home.unreadCount', { count: unreadCount })} />}
       onPress={openForum}

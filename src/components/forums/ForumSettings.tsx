@@ -1,4 +1,8 @@
-import { canAppointTeachers, canEditForum } from '@quadside/rules/forums/permissions';
+import {
+  canAppointTeachers,
+  canArchiveClass,
+  canEditForum,
+} from '@quadside/rules/forums/permissions';
 import type { Forum } from '@quadside/rules/forums/types';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
 import { flattenPages } from '../../store/api/pagination';
 import { sizes, spacing } from '../../styles/scales';
+import { ArchiveClassSection } from '../archive/ArchiveClassSection';
 import { PagedList } from '../common/PagedList';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusBlock } from '../ui/StatusBlock';
@@ -46,6 +51,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
           <View style={styles.settings}>
             <JoinCodeCard forum={forum} />
             {canEditForum(membership) && <OwnerSettings forum={forum} />}
+            {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
           </View>
           {newLecturerCount > 0 && <NewLecturers forumId={forumId} />}
           <SectionHeader

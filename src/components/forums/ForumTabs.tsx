@@ -3,6 +3,8 @@ import type { Forum, Member } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
+import { ArchiveBanner } from '../archive/ArchiveBanner';
+import { ArchivedClassSettings } from '../archive/ArchivedClassSettings';
 import { PostFeed } from '../posts/PostFeed';
 import { Tabs } from '../ui/Tabs';
 import { ForumSettings } from './ForumSettings';
@@ -49,10 +51,16 @@ export function ForumTabs({
 
   return (
     <>
+      {forum.archivedAt && <ArchiveBanner />}
       <Tabs options={options} value={tab} onChange={onChangeTab} />
       {tab === 'posts' && <PostFeed forum={forum} />}
       {tab === 'members' && <MemberList forumId={forum.id} renderItem={renderMember} />}
-      {tab === 'settings' && <ForumSettings forum={forum} onRefresh={onRefresh} />}
+      {tab === 'settings' &&
+        (forum.archivedAt ? (
+          <ArchivedClassSettings forum={forum} />
+        ) : (
+          <ForumSettings forum={forum} onRefresh={onRefresh} />
+        ))}
     </>
   );
 }

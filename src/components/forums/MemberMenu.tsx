@@ -19,14 +19,15 @@ interface MemberMenuProps {
 export function MemberMenu({ forum, member }: MemberMenuProps): ReactElement {
   const { t } = useTranslation('forums');
   const { appointTeacher, revokeTeaching, removeFromForum } = useMemberActions(member);
-  const { membership } = forum;
+  const { membership, archivedAt } = forum;
   const { name } = member.user;
 
   const items: MenuItem[] = [];
-  if (!member.teaches && canAppointTeachers(membership) && canBecomeTeacher(member.userRole)) {
+  const canAppoint = canAppointTeachers(membership) && canBecomeTeacher(member.userRole);
+  if (!archivedAt && !member.teaches && canAppoint) {
     items.push({ icon: 'school-outline', label: t('members.appoint'), onPress: appointTeacher });
   }
-  if (member.teaches && canRevokeTeaching(membership, member)) {
+  if (!archivedAt && member.teaches && canRevokeTeaching(membership, member)) {
     items.push({ icon: 'account-outline', label: t('members.revoke'), onPress: revokeTeaching });
   }
   if (canRemoveMember(membership, member)) {

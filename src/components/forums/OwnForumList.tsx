@@ -1,5 +1,5 @@
 import { canCreateForum } from '@quadside/rules/forums/permissions';
-import type { Forum } from '@quadside/rules/forums/types';
+import type { Forum, ForumType } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
@@ -16,6 +16,10 @@ import { StatusBlock } from '../ui/StatusBlock';
 import { ForumRow } from './ForumRow';
 import { HomeActions } from './HomeActions';
 import { OwnRequestRow } from './OwnRequestRow';
+
+function getSection({ type, archivedAt }: Forum): ForumType | 'archived' {
+  return archivedAt ? 'archived' : type;
+}
 
 function NoForums(): ReactElement {
   const { t } = useTranslation('forums');
@@ -48,10 +52,11 @@ export function OwnForumList(): ReactElement {
   const forums = flattenPages(query.data);
 
   function renderForum({ item: forum }: ListRenderItemInfo<Forum>): ReactElement {
-    const startsSection = forums.find(({ type }) => type === forum.type)?.id === forum.id;
+    const section = getSection(forum);
+    const startsSection = forums.find((other) => getSection(other) === section)?.id === forum.id;
     return (
       <>
-        {startsSection && <SectionHeader title={t(`home.section.${forum.type}`)} />}
+        {startsSection && <SectionHeader title={t(`home.section.${section}`)} />}
         <ForumRow forum={forum} />
       </>
     );

@@ -11,6 +11,7 @@ import { ContentMenu } from './ContentMenu';
 interface CommentRowProps {
   comment: Comment;
   isModerator: boolean;
+  isReadOnly: boolean;
   /** While any comment is being edited there is no menu, so no second edit can replace that one. */
   editedCommentId: string | undefined;
   onEdit: (comment: Comment) => void;
@@ -19,6 +20,7 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({
   comment,
   isModerator,
+  isReadOnly,
   editedCommentId,
   onEdit,
 }: CommentRowProps): ReactElement {
@@ -30,6 +32,7 @@ export const CommentRow = memo(function CommentRow({
       contentType="comment"
       authorId={comment.author.id}
       isModerator={isModerator}
+      isReadOnly={isReadOnly}
       onEdit={() => onEdit(comment)}
       onDelete={() => deleteComment(comment).unwrap()}
     />

@@ -13,6 +13,7 @@ interface ContentMenuProps {
   contentType: 'post' | 'comment';
   authorId: string;
   isModerator: boolean;
+  isReadOnly: boolean;
   onShare?: () => void;
   onEdit: () => void;
   onDelete: () => Promise<unknown>;
@@ -23,6 +24,7 @@ export function ContentMenu({
   contentType,
   authorId,
   isModerator,
+  isReadOnly,
   onShare,
   onEdit,
   onDelete,
@@ -50,10 +52,10 @@ export function ContentMenu({
       onPress: onShare,
     });
   }
-  if (canEditContent(viewer.id, authorId)) {
+  if (!isReadOnly && canEditContent(viewer.id, authorId)) {
     items.push({ label: t(`${contentType}.edit`), icon: 'pencil-outline', onPress: onEdit });
   }
-  if (canDeleteContent(viewer.id, authorId, isModerator)) {
+  if (!isReadOnly && canDeleteContent(viewer.id, authorId, isModerator)) {
     items.push({
       label: t(`${contentType}.delete`),
       icon: 'trash-can-outline',

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useForm } from '../../hooks/useForm';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useCreateCommentMutation } from '../../store/api/commentsApi';
 import { CommentEntryBar } from './CommentEntryBar';
 
@@ -16,6 +17,7 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
   const { t } = useTranslation('posts');
   const { createUuid } = useServices();
   const [createComment] = useCreateCommentMutation();
+  const isClosed = useIsArchived(post.forumId) || post.deleted;
   const currentText = useRef('');
 
   async function sendComment(body: string, clientId: string): Promise<Comment> {
@@ -39,7 +41,7 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
     currentText.current = form.values.body;
   });
 
-  // After the post is removed, an unsent comment stays visible until its author clears it.
-  if (post.deleted && !form.isDirty) return null;
-  return <CommentEntryBar form={form} label={t('comment.add')} disabled={post.deleted} />;
+  // Once comments are closed, an unsent comment stays visible until its author clears it.
+  if (isClosed && !form.isDirty) return null;
+  return <CommentEntryBar form={form} label={t('comment.add')} disabled={isClosed} />;
 }

@@ -24,7 +24,7 @@ interface PostFeedProps {
 }
 
 export function PostFeed({ forum }: PostFeedProps): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'archive']);
   const navigation = useAppNavigation();
   const viewer = useCurrentUser();
   const isFocused = useIsFocused();
@@ -61,7 +61,11 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
 
   const filters = FEED_FILTERS.filter((value) => value !== 'assignment' || forum.type === 'class');
   const filteredKind = filter === 'files' ? 'media' : POST_KINDS.find((kind) => kind === filter);
-  const canCreateMatch = canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
+  const isArchived = Boolean(forum.archivedAt);
+  const canCreateMatch =
+    !isArchived && canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);
+  const showAllAction =
+    filter === 'all' ? undefined : { label: t('showAllPosts'), onPress: () => setFilter('all') };
 
   function showNewPosts(): void {
     revealNewPosts();
@@ -93,24 +97,24 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
           query={query}
           keyExtractor={getItemId}
           renderItem={renderPost}
-          hasFloatingButton
+          hasFloatingButton={!isArchived}
           skeleton={<SkeletonRows variant="feed" />}
           empty={
             <StatusBlock
               status="empty"
               icon={filter === 'files' ? 'paperclip' : 'post-outline'}
               title={t(`filters.${filter}.emptyTitle`)}
-              message={t(`filters.${filter}.emptyMessage`)}
+              message={t(isArchived ? 'archive:emptyFeed' : `filters.${filter}.emptyMessage`)}
               action={
                 canCreateMatch
                   ? { label: t('composer.start'), onPress: openComposer }
-                  : { label: t('showAllPosts'), onPress: () => setFilter('all') }
+                  : showAllAction
               }
             />
           }
         />
       </NewItemsPill>
-      <FloatingButton label={t('composer.newTitle')} onPress={openComposer} />
+      {!isArchived && <FloatingButton label={t('composer.newTitle')} onPress={openComposer} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useShareLink } from '../../hooks/useShareLink';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useRemovePostMutation } from '../../store/api/postsApi';
@@ -35,6 +36,7 @@ export function PostLayout({
   const styles = useStyles(buildStyles);
   const navigation = useAppNavigation();
   const shareLink = useShareLink();
+  const isArchived = useIsArchived(post.forumId);
   const [removePost] = useRemovePostMutation();
 
   const menu = !post.deleted && (
@@ -42,6 +44,7 @@ export function PostLayout({
       contentType="post"
       authorId={post.author.id}
       isModerator={isModerator}
+      isReadOnly={isArchived}
       onShare={() => shareLink(t('common:links.postTitle'), `posts/${post.id}`)}
       onEdit={() => navigation.navigate('EditPost', { postId: post.id })}
       onDelete={() => removePost(post.id).unwrap()}

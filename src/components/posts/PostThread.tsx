@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ListRenderItem } from 'react-native';
 import { MANUAL_CATCH_UP, useCatchUp } from '../../hooks/useCatchUp';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useScrollToLastItem } from '../../hooks/useScrollToLastItem';
 import { useListCommentsInfiniteQuery } from '../../store/api/commentsApi';
 import { getItemId } from '../../store/api/pagination';
@@ -23,7 +24,8 @@ interface PostThreadProps {
 
 /** A post, its comments and the entry bar. */
 export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'archive']);
+  const isArchived = useIsArchived(post.forumId);
   const query = useListCommentsInfiniteQuery(post.id, MANUAL_CATCH_UP);
   useCatchUp(() => query.refetch({ refetchCachedPages: true }));
   const [editedComment, setEditedComment] = useState<Comment>();
@@ -34,11 +36,12 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
       <CommentRow
         comment={item}
         isModerator={isModerator}
+        isReadOnly={isArchived}
         editedCommentId={editedComment?.id}
         onEdit={setEditedComment}
       />
     ),
-    [editedComment, isModerator],
+    [editedComment, isArchived, isModerator],
   );
 
   const fullPost = <FullPost post={post} isModerator={isModerator} />;
@@ -57,7 +60,7 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
           skeleton={<SkeletonRows count={2} />}
           empty={
             <Text tone="muted" style={styles.empty}>
-              {t('comment.empty')}
+              {t(isArchived ? 'archive:noComments' : 'comment.empty')}
             </Text>
           }
         />

@@ -16,7 +16,7 @@ export function SurveyEmbed({ post, onOpen }: SurveyEmbedProps): ReactElement | 
       <Text variant={post.body === '' ? 'body' : 'bodyBold'} onPress={onOpen}>
         {post.survey.question}
       </Text>
-      <VoteForm postId={post.id} survey={post.survey} />
+      <VoteForm forumId={post.forumId} postId={post.id} survey={post.survey} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function SurveySection({ post }: SurveySectionProps): ReactElement | null
           />
         }
       >
-        <VoteForm postId={post.id} survey={survey} />
+        <VoteForm forumId={post.forumId} postId={post.id} survey={survey} />
       </Card>
       {!closed && (
         <Text variant="caption" tone="muted">

@@ -2,6 +2,7 @@ import type { Survey } from '@quadside/rules/surveys/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useCastVoteMutation } from '../../store/api/surveysApi';
 import { spacing } from '../../styles/scales';
@@ -13,14 +14,16 @@ import { OptionRow } from './OptionRow';
 import { SurveyFooter } from './SurveyFooter';
 
 interface VoteFormProps {
+  forumId: string;
   postId: string;
   survey: Survey;
 }
 
 /** A single choice is sent at once. A multiple choice is collected, then sent with a button. */
-export function VoteForm({ postId, survey: savedSurvey }: VoteFormProps): ReactElement {
+export function VoteForm({ forumId, postId, survey: savedSurvey }: VoteFormProps): ReactElement {
   const { t } = useTranslation(['surveys', 'common', 'errors']);
   const showSnackbar = useSnackbar();
+  const isArchived = useIsArchived(forumId);
   const [draftIds, setDraftIds] = useState<string[] | null>(null);
   const [castVote] = useCastVoteMutation();
   const {
@@ -35,7 +38,7 @@ export function VoteForm({ postId, survey: savedSurvey }: VoteFormProps): ReactE
   });
   const { options, multiple, closed } = survey;
   const hasVoted = savedSurvey.myOptionIds.length > 0;
-  const acceptsDraft = multiple && !closed;
+  const acceptsDraft = multiple && !closed && !isArchived;
   const hasDraft = acceptsDraft && draftIds !== null;
   // An edit of the survey may have replaced the options that the draft refers to.
   const checkedIds = hasDraft
@@ -54,6 +57,7 @@ export function VoteForm({ postId, survey: savedSurvey }: VoteFormProps): ReactE
 
   function chooseOption(optionId: string): void {
     if (closed) showSnackbar(t('errors:surveyClosed'));
+    else if (isArchived) showSnackbar(t('errors:classArchived'));
     else if (multiple) toggleOption(optionId);
     else if (!checkedIds.includes(optionId)) void submitVote([optionId]);
   }

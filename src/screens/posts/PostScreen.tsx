@@ -2,6 +2,7 @@ import { canModerate } from '@quadside/rules/forums/permissions';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ArchiveBanner } from '../../components/archive/ArchiveBanner';
 import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { PostThread } from '../../components/posts/PostThread';
@@ -25,6 +26,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
       subtitle={forum?.name}
       parent={forumId ? { name: 'Forum', params: { forumId } } : undefined}
     >
+      {forum?.archivedAt && <ArchiveBanner />}
       <QueryContent query={query}>
         {(post) => (
           <PostThread

@@ -1,5 +1,6 @@
 import { errorCatalogues } from '@quadside/rules/errors/catalogues';
 import accounts from './accounts.json';
+import archive from './archive.json';
 import assignments from './assignments.json';
 import common from './common.json';
 import events from './events.json';
@@ -21,6 +22,7 @@ export const englishNamespaces = {
   files,
   events,
   surveys,
+  archive,
   assignments,
   messages,
   notifications,
