@@ -4,7 +4,8 @@ import type { Attachment } from '../files/types';
 type AssignmentState = 'open' | 'ended';
 
 /** Why a member cannot hand in. Each value is also an error code. */
-export type HandInRefusal = 'gradersDoNotHandIn' | 'assignmentRemoved' | 'assignmentEnded';
+export type HandInRefusal =
+  'gradersDoNotHandIn' | 'assignmentRemoved' | 'assignmentEnded' | 'classArchived';
 
 /** Why a member cannot read other students' answers. Each value is also an error code. */
 export type AnswersRefusal = 'assignmentRemoved' | 'availableAfterDeadline';

@@ -8,6 +8,7 @@ import { ClassmateAnswersLink } from './ClassmateAnswersLink';
 import { GraderControls } from './GraderControls';
 import { MyAnswerCard } from './MyAnswerCard';
 import { OrphanedDraftLink } from './OrphanedDraftLink';
+import { useAssignment } from './useAssignment';
 import { useRefetchAtDeadline } from './useRefetchAtDeadline';
 
 interface AssignmentSectionProps {
@@ -17,7 +18,8 @@ interface AssignmentSectionProps {
 export function AssignmentSection({ post }: AssignmentSectionProps): ReactElement {
   const { t } = useTranslation('assignments');
   const { formatDayAndTime, formatRelativeTime } = useDateFormatters();
-  const { id: postId, assignment, deleted: isRemoved } = post;
+  const { id: postId, deleted: isRemoved } = post;
+  const assignment = useAssignment(post);
   useRefetchAtDeadline(postId, assignment);
   if (!assignment) return <OrphanedDraftLink postId={postId} />;
 

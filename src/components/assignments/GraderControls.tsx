@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useEndAssignmentMutation, useGetAnswerStatisticsQuery } from '../../store/api/answersApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
@@ -24,6 +25,7 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
   const isOffline = useIsOffline();
+  const isArchived = useIsArchived(post.forumId);
   const postId = post.id;
   const [endAssignment, { isLoading: isEnding }] = useEndAssignmentMutation();
   const { currentData: statistics, refetch } = useGetAnswerStatisticsQuery(postId);
@@ -61,7 +63,7 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
         }
         onPress={() => navigation.navigate('Answers', { postId })}
       />
-      {!post.deleted && (
+      {!post.deleted && !isArchived && (
         <ButtonRow>
           <Button
             variant="outline"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerEditor } from '../../components/assignments/AnswerEditor';
 import { ReadOnlyAnswer } from '../../components/assignments/ReadOnlyAnswer';
+import { useAssignment } from '../../components/assignments/useAssignment';
 import { useRefetchAtDeadline } from '../../components/assignments/useRefetchAtDeadline';
 import {
   getVisibleData,
@@ -21,7 +22,7 @@ export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement
   const parent: ScreenTarget = { name: 'Post', params: { postId } };
   const postQuery = useGetPostQuery(postId, { refetchOnFocus: true });
   const post = getVisibleData(postQuery);
-  const assignment = post?.assignment;
+  const assignment = useAssignment(post);
   useRefetchAtDeadline(postId, assignment);
 
   const ownAnswerQuery = useGetOwnAnswerQuery(assignment?.myAnswer ? postId : skipToken);
