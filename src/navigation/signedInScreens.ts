@@ -1,6 +1,7 @@
 import { accountScreens } from './accountScreens';
 import { assignmentScreens } from './assignmentScreens';
 import { eventScreens } from './eventScreens';
+import { extensionScreens } from './extensionScreens';
 import { forumScreens } from './forumScreens';
 import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
@@ -13,5 +14,6 @@ export const signedInScreens: ScreenDefinition[] = [
   ...postScreens,
   ...eventScreens,
   ...assignmentScreens,
+  ...extensionScreens,
   ...messageScreens,
 ];

@@ -1,12 +1,10 @@
-import { addDuration, MINUTE_MS } from '@quadside/rules/common/durations';
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/useServerNow';
-import { DateTimeField } from '../common/DateTimeField';
 import { FormTextField } from '../common/FormTextField';
 import type { ComposerFieldsProps } from '../posts/postKindDefinition';
 import { SwitchRow } from '../ui/SwitchRow';
+import { DueTimeField } from './DueTimeField';
 import { SCORE_FIELD_PROPS } from './scoreFieldProps';
 
 export function AssignmentTitleField({ form }: ComposerFieldsProps): ReactElement {
@@ -23,25 +21,16 @@ export function AssignmentTitleField({ form }: ComposerFieldsProps): ReactElemen
 
 export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsProps): ReactElement {
   const { t } = useTranslation('assignments');
-  const now = useServerNow();
   const { dueAt, allowLate } = form.values.assignment;
-
-  // "Due 23:59" includes the whole of that minute.
-  function setDueMinute(minuteStart: Date | null): void {
-    const minuteEnd = minuteStart && addDuration(minuteStart, MINUTE_MS - 1).toISOString();
-    form.setValue('assignment.dueAt', minuteEnd);
-  }
 
   return (
     <>
-      <DateTimeField
+      <DueTimeField
         label={t('fields.dueAt')}
-        placeholder={t('fields.chooseDueAt')}
-        value={dueAt === null ? null : new Date(dueAt)}
-        minimumDate={now}
+        value={dueAt}
         hint={editedPost?.assignment?.state === 'ended' ? t('fields.reopenHint') : undefined}
         error={form.getError('assignment.dueAt')}
-        onChange={setDueMinute}
+        onChange={(value) => form.setValue('assignment.dueAt', value)}
       />
       <FormTextField
         {...SCORE_FIELD_PROPS}

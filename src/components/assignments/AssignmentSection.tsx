@@ -2,6 +2,9 @@ import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsArchived } from '../../hooks/useIsArchived';
+import { ExtensionNote } from '../extensions/ExtensionNote';
+import { OwnRequestLink } from '../extensions/OwnRequestLink';
 import { FactTile, FactTileRow } from '../ui/FactTile';
 import { Text } from '../ui/Text';
 import { ClassmateAnswersLink } from './ClassmateAnswersLink';
@@ -20,6 +23,7 @@ export function AssignmentSection({ post }: AssignmentSectionProps): ReactElemen
   const { formatDayAndTime, formatRelativeTime } = useDateFormatters();
   const { id: postId, deleted: isRemoved } = post;
   const assignment = useAssignment(post);
+  const isArchived = useIsArchived(post.forumId);
   useRefetchAtDeadline(postId, assignment);
   if (!assignment) return <OrphanedDraftLink postId={postId} />;
 
@@ -35,6 +39,7 @@ export function AssignmentSection({ post }: AssignmentSectionProps): ReactElemen
           <FactTile label={t('fields.maxScore')} value={String(maxScore)} />
         </FactTileRow>
       )}
+      {!isRemoved && <ExtensionNote assignment={assignment} />}
       {!isRemoved && allowLate && (
         <Text variant="caption" tone="muted">
           {t('lateAllowed')}
@@ -46,6 +51,9 @@ export function AssignmentSection({ post }: AssignmentSectionProps): ReactElemen
         <MyAnswerCard postId={postId} assignment={assignment} />
       )}
       {!isRemoved && !isGrader && <ClassmateAnswersLink postId={postId} assignment={assignment} />}
+      {!isRemoved && !isGrader && !isArchived && (
+        <OwnRequestLink postId={postId} assignment={assignment} />
+      )}
     </>
   );
 }

@@ -6,7 +6,9 @@ import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useIsArchived } from '../../hooks/useIsArchived';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useEndAssignmentMutation, useGetAnswerStatisticsQuery } from '../../store/api/answersApi';
+import { useGetExtensionSummaryQuery } from '../../store/api/extensionsApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
+import { ExtensionsLink } from '../extensions/ExtensionsLink';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { useConfirmation } from '../ui/Confirmation';
@@ -19,7 +21,7 @@ interface GraderControlsProps {
 }
 
 export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'extensions']);
   const navigation = useAppNavigation();
   const confirm = useConfirmation();
   const showSnackbar = useSnackbar();
@@ -29,15 +31,26 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
   const postId = post.id;
   const [endAssignment, { isLoading: isEnding }] = useEndAssignmentMutation();
   const { currentData: statistics, refetch } = useGetAnswerStatisticsQuery(postId);
+  const extensionsQuery = useGetExtensionSummaryQuery(postId);
+  const hasActiveExtensions = Boolean(extensionsQuery.currentData?.extendedStudents.length);
 
   // Whatever refreshes the post also refreshes its counts.
   const { requestId } = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
   useEffect(() => void refetch(), [requestId, refetch]);
 
   async function confirmEnding(): Promise<void> {
+    // The dialog names the students who lose their extension, so it never uses a cached list.
+    const summary = await extensionsQuery.refetch();
+    if (summary.error) return showError(summary.error);
+    const names = summary.data?.extendedStudents.map(({ name }) => name) ?? [];
+    const message = t(post.assignment?.allowLate ? 'end.messageWithLateAnswers' : 'end.message');
     const isConfirmed = await confirm({
       title: t('end.title'),
-      message: t(post.assignment?.allowLate ? 'end.messageWithLateAnswers' : 'end.message'),
+      message: t('extensions:endMessage', {
+        message,
+        count: names.length,
+        names: names.join(', '),
+      }),
       confirmLabel: t('end.action'),
       destructive: true,
     });
@@ -63,6 +76,7 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
         }
         onPress={() => navigation.navigate('Answers', { postId })}
       />
+      {!post.deleted && <ExtensionsLink postId={postId} summary={extensionsQuery.currentData} />}
       {!post.deleted && !isArchived && (
         <ButtonRow>
           <Button
@@ -70,7 +84,7 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
             label={t('edit')}
             onPress={() => navigation.navigate('EditPost', { postId })}
           />
-          {isOpen && (
+          {(isOpen || hasActiveExtensions) && (
             <Button
               variant="dangerOutline"
               label={t('end.action')}

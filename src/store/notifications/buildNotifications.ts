@@ -100,3 +100,26 @@ export const buildRequestNotification: EventBuilder<'forum:requests'> = (
     path: `forums/${forumId}?tab=settings`,
   };
 };
+
+export const buildExtensionDecisionNotification: EventBuilder<'extension:decided'> = (
+  { postId, title, decision },
+  { t },
+) => ({
+  category: 'requests',
+  title,
+  body: t(`texts.extension.${decision}`),
+  path: `posts/${postId}`,
+});
+
+export const buildExtensionRequestNotification: EventBuilder<'assignment:extensions'> = (
+  { postId, title, requesterName },
+  { t },
+) => {
+  if (requesterName === undefined) return null;
+  return {
+    category: 'requests',
+    title,
+    body: t('texts.extension.requested', { name: requesterName }),
+    path: `posts/${postId}/extensions`,
+  };
+};

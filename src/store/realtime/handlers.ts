@@ -2,6 +2,7 @@ import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
 import { assignmentHandlers } from './assignmentHandlers';
+import { extensionHandlers } from './extensionHandlers';
 import { forumHandlers } from './forumHandlers';
 import { notificationHandlers } from './notificationHandlers';
 import { postHandlers } from './postHandlers';
@@ -11,6 +12,7 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   forumHandlers,
   postHandlers,
   assignmentHandlers,
+  extensionHandlers,
   messageHandlers,
   rsvpHandlers,
   surveyHandlers,

@@ -5,6 +5,8 @@ import { notificationsApi, patchToggles } from '../api/notificationsApi';
 import {
   buildApprovalNotification,
   buildCommentNotification,
+  buildExtensionDecisionNotification,
+  buildExtensionRequestNotification,
   buildGradeNotification,
   buildMessageNotification,
   buildPostNotification,
@@ -84,6 +86,8 @@ export const notificationHandlers: RealtimeHandlers = {
   'post:created': (change) => announceChange(buildPostNotification, change, change.post.createdAt),
   'comment:created': (change) => announceChange(buildCommentNotification, change),
   'answer:graded': (change) => announceChange(buildGradeNotification, change),
+  'extension:decided': (change) => announceChange(buildExtensionDecisionNotification, change),
+  'assignment:extensions': (change) => announceChange(buildExtensionRequestNotification, change),
   'forum:requests': (change) => announceChange(buildRequestNotification, change),
   'membership:changed': (change) => (dispatch) => {
     dispatch(announceChange(buildApprovalNotification, change));

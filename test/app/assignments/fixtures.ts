@@ -22,6 +22,7 @@ export function buildAssignmentPost(overrides: Partial<Assignment> = {}) {
     holdScores: false,
     state: 'open',
     deadline: dueAt,
+    extension: null,
     isGrader: false,
     handInRefusal: null,
     answersRefusal: 'availableAfterDeadline',

@@ -4,6 +4,7 @@ import archive from './archive.json';
 import assignments from './assignments.json';
 import common from './common.json';
 import events from './events.json';
+import extensions from './extensions.json';
 import files from './files.json';
 import forums from './forums.json';
 import messages from './messages.json';
@@ -24,6 +25,7 @@ export const englishNamespaces = {
   surveys,
   archive,
   assignments,
+  extensions,
   messages,
   notifications,
   updates,

@@ -1,0 +1,30 @@
+import type { ExtensionSummary } from '@quadside/rules/extensions/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { EmbeddedStrip } from '../ui/EmbeddedStrip';
+
+interface ExtensionsLinkProps {
+  postId: string;
+  summary: ExtensionSummary | undefined;
+}
+
+export function ExtensionsLink({ postId, summary }: ExtensionsLinkProps): ReactElement {
+  const { t } = useTranslation('extensions');
+  const navigation = useAppNavigation();
+  const { pendingRequestCount = 0, extendedStudents = [] } = summary ?? {};
+  const hasRequests = pendingRequestCount > 0;
+  return (
+    <EmbeddedStrip
+      icon="clock-plus-outline"
+      title={t('title')}
+      subtitle={
+        hasRequests
+          ? t('summary.pending', { count: pendingRequestCount })
+          : t('summary.active', { count: extendedStudents.length })
+      }
+      subtitleTone={hasRequests ? 'warning' : 'muted'}
+      onPress={() => navigation.navigate('Extensions', { postId })}
+    />
+  );
+}

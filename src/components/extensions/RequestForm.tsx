@@ -1,0 +1,74 @@
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { newExtensionRequestSchema } from '@quadside/rules/extensions/schemas';
+import type { ExtensionRequest } from '@quadside/rules/extensions/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useForm } from '../../hooks/useForm';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRequestExtensionMutation } from '../../store/api/extensionsApi';
+import { DueTimeField } from '../assignments/DueTimeField';
+import { FormTextField } from '../common/FormTextField';
+import { Button } from '../ui/Button';
+import { useSnackbar } from '../ui/Snackbar';
+
+interface RequestFormProps {
+  postId: string;
+  /** The student's current deadline, once the post has loaded. */
+  deadline: string | undefined;
+  pendingRequest: ExtensionRequest | null;
+  onSent: () => void;
+}
+
+export function RequestForm({
+  postId,
+  deadline,
+  pendingRequest,
+  onSent,
+}: RequestFormProps): ReactElement {
+  const { t } = useTranslation('extensions');
+  const { formatDayAndTime } = useDateFormatters();
+  const showSnackbar = useSnackbar();
+  const isOffline = useIsOffline();
+  const [requestExtension] = useRequestExtensionMutation();
+  const [initialValues] = useState({
+    dueAt: pendingRequest?.dueAt ?? null,
+    reason: pendingRequest?.reason ?? '',
+  });
+  const form = useForm({
+    initialValues,
+    schema: newExtensionRequestSchema,
+    draftKey: `extension-request:${postId}`,
+    async onSubmit(request, { clientId }) {
+      await requestExtension({ ...request, postId, clientId }).unwrap();
+      showSnackbar(t('request.sent'));
+      onSent();
+    },
+  });
+
+  return (
+    <>
+      <DueTimeField
+        label={t('dueAt')}
+        value={form.values.dueAt}
+        hint={deadline && t('request.currentDueAt', { time: formatDayAndTime(deadline) })}
+        error={form.getError('dueAt')}
+        onChange={(dueAt) => form.setValue('dueAt', dueAt)}
+      />
+      <FormTextField
+        form={form}
+        name="reason"
+        label={t('request.reason')}
+        hint={t('request.reasonHint')}
+        maxCharacters={MAX_LENGTH.extensionReason}
+        multiline
+      />
+      <Button
+        label={t('request.send')}
+        loading={form.isSubmitting}
+        disabled={isOffline}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
