@@ -3,6 +3,7 @@ import { assignmentScreens } from './assignmentScreens';
 import { eventScreens } from './eventScreens';
 import { extensionScreens } from './extensionScreens';
 import { forumScreens } from './forumScreens';
+import { gradebookScreens } from './gradebookScreens';
 import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
 import type { ScreenDefinition } from './types';
@@ -15,5 +16,6 @@ export const signedInScreens: ScreenDefinition[] = [
   ...eventScreens,
   ...assignmentScreens,
   ...extensionScreens,
+  ...gradebookScreens,
   ...messageScreens,
 ];

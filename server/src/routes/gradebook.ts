@@ -42,6 +42,7 @@ export const gradebookRoutes: Route[] = [
     summary: 'Create a signed link to the gradebook as CSV',
     params: idParamsSchema,
     status: 201,
+    allowedWhenArchived: true,
     async handle(context, { params }) {
       const file = await prepareGradebookExport(context, params.id, csvFormat);
       return createDownloadLink(context, `/forums/${params.id}/gradebook.csv`, file);
@@ -64,6 +65,7 @@ export const gradebookRoutes: Route[] = [
     summary: 'Create a signed link to the gradebook as XLSX',
     params: idParamsSchema,
     status: 201,
+    allowedWhenArchived: true,
     async handle(context, { params }) {
       const file = await prepareGradebookExport(context, params.id, xlsxFormat);
       return createDownloadLink(context, `/forums/${params.id}/gradebook.xlsx`, file);
@@ -86,6 +88,7 @@ export const gradebookRoutes: Route[] = [
     summary: 'Create a signed link to all answers to an assignment as a ZIP',
     params: idParamsSchema,
     status: 201,
+    allowedWhenArchived: true,
     async handle(context, { params }) {
       const file = await prepareAnswersZip(context, params.id);
       return createDownloadLink(context, `/posts/${params.id}/answers.zip`, file);

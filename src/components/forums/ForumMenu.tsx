@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LinkedText } from '../common/LinkedText';
+import { useGradesMenuItems } from '../gradebook/useGradesMenuItems';
 import type { MenuItem } from '../ui/ActionMenu';
 import { Dialog } from '../ui/Dialog';
 import { Menu } from '../ui/Menu';
@@ -18,6 +19,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const navigation = useAppNavigation();
   const shareInvitation = useShareInvitation(forum);
+  const gradesItems = useGradesMenuItems(forum);
   const [isAboutVisible, setIsAboutVisible] = useState(false);
   const invitationItem: MenuItem = {
     icon: 'share-variant-outline',
@@ -31,6 +33,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
         title={forum.name}
         label={t(`menu.label.${forum.type}`)}
         items={[
+          ...gradesItems,
           {
             icon: 'information-outline',
             label: t('menu.about'),

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 
 type TriggerProps = Pick<
   ComponentProps<typeof IconButton>,
-  'label' | 'icon' | 'iconSize' | 'tone' | 'style'
+  'label' | 'icon' | 'iconSize' | 'tone' | 'style' | 'loading'
 >;
 
 interface MenuProps extends Partial<TriggerProps> {

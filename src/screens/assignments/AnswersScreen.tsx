@@ -8,6 +8,7 @@ import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGu
 import { AnswerSidePane } from '../../components/assignments/AnswerSidePane';
 import { getVisibleData } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { DownloadAnswersButton } from '../../components/gradebook/DownloadAnswersButton';
 import { Page } from '../../components/ui/Page';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -59,6 +60,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
           title={getTitle()}
           subtitle={assignment?.title}
           parent={parent}
+          actions={Boolean(statistics?.answerCount) && <DownloadAnswersButton postId={postId} />}
           fullWidth={hasSidePane}
         >
           <AnswersAccessGuard postQuery={postQuery} refusalAction={backAction}>

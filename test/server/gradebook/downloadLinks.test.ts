@@ -55,6 +55,6 @@ test('stops working when its creator no longer teaches', async () => {
 
 test('expires after five minutes', async () => {
   const { link } = await createLink();
-  server.clock.advanceTime(5 * MINUTE_MS);
+  server.clock.advanceBy(5 * MINUTE_MS);
   expect(await getStatus(link.url)).toBe(403);
 });

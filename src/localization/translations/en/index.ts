@@ -7,6 +7,7 @@ import events from './events.json';
 import extensions from './extensions.json';
 import files from './files.json';
 import forums from './forums.json';
+import gradebook from './gradebook.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
@@ -26,6 +27,7 @@ export const englishNamespaces = {
   archive,
   assignments,
   extensions,
+  gradebook,
   messages,
   notifications,
   updates,

@@ -1,0 +1,42 @@
+import type { OwnGrade } from '@quadside/rules/gradebook/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { Score } from '../assignments/Score';
+import { ListRow } from '../ui/ListRow';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+
+export function OwnGradeRow({ postId, isRemoved, assignment }: OwnGrade): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const navigation = useAppNavigation();
+  const { formatDayAndTime } = useDateFormatters();
+  const { title, myAnswer, maxScore, deadline, state } = assignment;
+
+  function describeTime(): string {
+    if (myAnswer) return t('own.handedInAt', { time: formatDayAndTime(myAnswer.submittedAt) });
+    return t(state === 'open' ? 'own.dueAt' : 'own.endedAt', { time: formatDayAndTime(deadline) });
+  }
+
+  function renderStatus(): ReactElement {
+    if (!myAnswer && state === 'open') return <StatusPill label={t('own.toDo')} />;
+    if (!myAnswer) return <StatusPill tone="warning" label={t('own.missing')} />;
+    if (myAnswer.score !== null) return <Score score={myAnswer.score} maxScore={maxScore} />;
+    return (
+      <Text variant="caption" tone="muted">
+        {t('own.noScore')}
+      </Text>
+    );
+  }
+
+  return (
+    <ListRow
+      title={isRemoved ? t('own.removedAssignment') : title}
+      titleAccessory={myAnswer?.late && <StatusPill tone="warning" label={t('cell.late')} />}
+      subtitle={describeTime()}
+      trailing={renderStatus()}
+      onPress={() => navigation.navigate(myAnswer ? 'MyAnswer' : 'Post', { postId })}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { defineStyles } from '../../hooks/useStyles';
+import { buildBottomBorder } from '../../styles/borders';
+import { sizes, spacing } from '../../styles/scales';
+
+const MIN_ROW_HEIGHT = 52;
+
+/** Shared by the headings and the rows, so that their columns line up. */
+export const buildTableStyles = defineStyles((palette) => ({
+  row: { flexDirection: 'row', minHeight: MIN_ROW_HEIGHT, ...buildBottomBorder(palette) },
+  headings: {
+    backgroundColor: palette.panel,
+    borderTopWidth: sizes.border,
+    borderTopColor: palette.border,
+  },
+  nameCell: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingStart: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+  cell: { justifyContent: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,26 @@
+import { createLazyScreen } from './createLazyScreen';
+import type { ScreenDefinition } from './types';
+
+declare module './types' {
+  interface ScreenParams {
+    Gradebook: { forumId: string };
+    MyGrades: { forumId: string };
+  }
+}
+
+export const gradebookScreens: ScreenDefinition[] = [
+  {
+    name: 'Gradebook',
+    path: 'forums/:forumId/gradebook',
+    component: createLazyScreen(
+      async () => (await import('../screens/gradebook/GradebookScreen')).GradebookScreen,
+    ),
+  },
+  {
+    name: 'MyGrades',
+    path: 'forums/:forumId/grades',
+    component: createLazyScreen(
+      async () => (await import('../screens/gradebook/MyGradesScreen')).MyGradesScreen,
+    ),
+  },
+];

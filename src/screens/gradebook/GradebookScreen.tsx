@@ -1,0 +1,79 @@
+import type { GradebookRow } from '@quadside/rules/gradebook/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/common/PagedList';
+import { Screen } from '../../components/common/Screen';
+import { SearchBar } from '../../components/forums/SearchBar';
+import { ColumnPager } from '../../components/gradebook/ColumnPager';
+import { ExportMenu } from '../../components/gradebook/ExportMenu';
+import { StudentScores } from '../../components/gradebook/StudentScores';
+import { TableHeadings } from '../../components/gradebook/TableHeadings';
+import { useVisibleColumns } from '../../components/gradebook/useVisibleColumns';
+import { StatusBlock } from '../../components/ui/StatusBlock';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { useSearchText } from '../../hooks/useSearchText';
+import type { ScreenProps, ScreenTarget } from '../../navigation/types';
+import { isUnavailable } from '../../services/apiError';
+import { useGetForumQuery } from '../../store/api/forumsApi';
+import { useGetGradebookInfiniteQuery } from '../../store/api/gradebookApi';
+
+function getRowKey({ student }: GradebookRow): string {
+  return student.id;
+}
+
+export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const { forumId } = route.params;
+  const parent: ScreenTarget = { name: 'Forum', params: { forumId } };
+  const goBack = useGoBack(parent);
+  const { fieldProps, searchText } = useSearchText();
+  const forum = useGetForumQuery(forumId).currentData;
+  const query = useGetGradebookInfiniteQuery({ forumId, searchText }, { refetchOnFocus: true });
+  useRefetchOnReturn(query.refetch);
+  // `data` outlasts a change of the search text, so the field and the headings stay mounted.
+  const assignments = isUnavailable(query.error) ? undefined : query.data?.pages[0]?.assignments;
+  const visibleColumns = useVisibleColumns(assignments);
+  const { columns } = visibleColumns;
+
+  const empty = searchText ? (
+    <StatusBlock
+      status="empty"
+      icon="magnify"
+      title={t('empty.noMatchTitle')}
+      message={t('empty.noMatchMessage')}
+    />
+  ) : (
+    <StatusBlock
+      status="empty"
+      icon="table-check"
+      title={t('empty.noStudentsTitle')}
+      message={t('empty.noStudentsMessage')}
+      action={{ label: t('empty.backToClass'), onPress: goBack }}
+    />
+  );
+
+  return (
+    <Screen
+      fullWidth
+      title={t('title')}
+      subtitle={forum?.name}
+      parent={parent}
+      actions={assignments && <ExportMenu forumId={forumId} />}
+    >
+      {assignments && (
+        <>
+          <SearchBar label={t('search')} {...fieldProps} />
+          <ColumnPager {...visibleColumns} />
+          <TableHeadings {...columns} />
+        </>
+      )}
+      <PagedList
+        query={query}
+        keyExtractor={getRowKey}
+        renderItem={({ item }) => <StudentScores row={item} columns={columns} />}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
