@@ -29,11 +29,13 @@ export function describeParameters(route: Route): object[] {
 
 function describeMultipartBody(fieldsSchema: InputSchema<unknown>): object {
   const { properties, required = [] } = convertInputSchema(fieldsSchema);
+  // A roster's pasted text replaces the file.
+  const requiredParts = properties && 'text' in properties ? [] : ['file'];
   const schema = {
     type: 'object',
     properties: { file: { type: 'string', format: 'binary' }, ...properties },
     // receiveUpload defaults fileName to the name of the file part.
-    required: ['file', ...required.filter((name) => name !== 'fileName')],
+    required: [...requiredParts, ...required.filter((name) => name !== 'fileName')],
   };
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }

@@ -7,3 +7,18 @@ export function parseInput<Value>(schema: InputSchema<Value>, input: unknown): V
   if (!result.isValid) throw new InvalidInputError(result.fieldErrors);
   return result.value;
 }
+
+/** Parses the JSON in the multipart field `fieldName`, and reports any error under that name. */
+export function parseJsonField<Value>(
+  fieldName: string,
+  schema: InputSchema<Value>,
+  json: string,
+): Value {
+  try {
+    return parseInput(schema, JSON.parse(json));
+  } catch (error) {
+    const { code, options } =
+      error instanceof InvalidInputError ? error : new InvalidInputError({});
+    throw new InvalidInputError({ [fieldName]: { code, values: options.values } });
+  }
+}

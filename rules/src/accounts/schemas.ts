@@ -19,7 +19,7 @@ const MAX_SUCCESSOR_COUNT = 1_000;
 
 const htmlEmailSchema = yup.string().email();
 
-function isEmailAddress(text: string): boolean {
+export function isEmailAddress(text: string): boolean {
   // The HTML rule accepts a domain without a dot, which is a typing mistake in practice.
   const hasDottedDomain = text.lastIndexOf('.') > text.indexOf('@');
   return hasDottedDomain && htmlEmailSchema.isValidSync(text.trim());

@@ -13,6 +13,7 @@ import { messageRoutes } from './messages';
 import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
 import { sealRoutes } from './seals';
+import { sheetRoutes } from './sheets';
 import { surveyRoutes } from './surveys';
 
 export const allRoutes: Route[] = [
@@ -24,6 +25,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...postRoutes,
   ...eventRoutes,
+  ...sheetRoutes,
   ...surveyRoutes,
   ...assignmentRoutes,
   ...sealRoutes,

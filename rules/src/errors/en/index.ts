@@ -9,6 +9,7 @@ import { limitErrors } from './limits';
 import { messageErrors } from './messages';
 import { postErrors } from './posts';
 import { sealErrors } from './seals';
+import { sheetErrors } from './sheets';
 import { surveyErrors } from './surveys';
 
 export const englishErrors = {
@@ -23,5 +24,6 @@ export const englishErrors = {
   ...messageErrors,
   ...postErrors,
   ...sealErrors,
+  ...sheetErrors,
   ...surveyErrors,
 };

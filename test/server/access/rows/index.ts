@@ -10,6 +10,7 @@ import { messageRows } from './messages';
 import { operationRows } from './operations';
 import { postRows } from './posts';
 import { sealRows } from './seals';
+import { sheetRows } from './sheets';
 import { surveyRows } from './surveys';
 
 export const accessRows: AccessRow[] = [
@@ -18,6 +19,7 @@ export const accessRows: AccessRow[] = [
   ...forumRows,
   ...postRows,
   ...eventRows,
+  ...sheetRows,
   ...surveyRows,
   ...assignmentRows,
   ...sealRows,

@@ -1,0 +1,21 @@
+export const sheetErrors = {
+  sheetRequired: 'Choose a file or paste addresses, but not both',
+  sheetEmpty: 'Nobody is listed here. In a workbook, the list has to be on the first sheet',
+  sheetUnreadable:
+    'This isn’t a CSV, TSV or XLSX file, or it is damaged. Save it again as CSV or XLSX',
+  sheetLegacyFormat:
+    'This is an old or password-protected Office file. Save it as CSV or XLSX, without a password',
+  sheetUnmatchedQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and try again',
+  sheetTooManyRows: 'A list can have at most {{max, number}} rows. Split it into several',
+  sheetTooLarge: 'This sheet has too many cells. Keep only the rows and columns you need',
+  sheetColumnMissing: 'The file has no such column',
+  invalidLoginDomain: 'Enter the part after the @, like uni.example',
+  rosterEmailMissing: 'No email address',
+  rosterEmailInvalid: 'This isn’t an email address',
+  rosterDomainMissing: 'This is a login without a domain. Enter your campus’s domain',
+  rosterDuplicate: 'Already listed in row {{rowNumber}}',
+  rosterStudentIdConflict: 'Row {{rowNumber}} gives the same student ID to another address',
+  rosterStudentIdInvalid: 'A student ID can have at most {{max}} characters',
+  rosterStudentIdRounded:
+    'The spreadsheet shortened this student ID to {{studentId}}. Format the column as text',
+};

@@ -1,0 +1,93 @@
+import { isEmailAddress } from '@quadside/rules/accounts/schemas';
+import type { Language } from '@quadside/rules/common/languages';
+import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { countCharacters } from '@quadside/rules/common/text';
+import type { ErrorDetail } from '@quadside/rules/errors/types';
+import { MAX_STUDENT_ID_LENGTH } from '@quadside/rules/sheets/limits';
+import type {
+  RosterColumns,
+  RosterPreview,
+  RosterProblem,
+  RosterProblemCode,
+  RosterRow,
+} from '@quadside/rules/sheets/types';
+import { InvalidInputError } from '../errors';
+import { translateError } from '../localization/translator';
+import { recognizeColumns } from './columns';
+import { completeAddress, isBareLogin, listPeople, type SheetPerson } from './people';
+import { assertRowCount, listColumns, SheetError, type Sheet } from './sheet';
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+
+type ProblemDetail = ErrorDetail & { code: RosterProblemCode };
+
+interface RosterOptions {
+  language: Language;
+  domain?: string;
+  columnOverrides?: Partial<RosterColumns>;
+}
+
+function findValueProblem(email: string, studentId: string): ProblemDetail | null {
+  if (!email) return { code: 'rosterEmailMissing' };
+  if (isBareLogin(email)) return { code: 'rosterDomainMissing' };
+  if (email.length > MAX_LENGTH.email || !isEmailAddress(email)) {
+    return { code: 'rosterEmailInvalid' };
+  }
+  if (countCharacters(studentId) > MAX_STUDENT_ID_LENGTH) {
+    return { code: 'rosterStudentIdInvalid', values: { max: MAX_STUDENT_ID_LENGTH } };
+  }
+  if (SCIENTIFIC_NOTATION_PATTERN.test(studentId)) {
+    return { code: 'rosterStudentIdRounded', values: { studentId } };
+  }
+  return null;
+}
+
+function describeRepetition(code: RosterProblemCode, rowNumber?: number): ProblemDetail | null {
+  return rowNumber === undefined ? null : { code, values: { rowNumber } };
+}
+
+function validatePeople(
+  people: SheetPerson[],
+  { language, domain }: RosterOptions,
+): Pick<RosterPreview, 'rows' | 'problems'> {
+  const rows: RosterRow[] = [];
+  const problems: RosterProblem[] = [];
+  const rowNumbersByEmail = new Map<string, number>();
+  const rowNumbersByStudentId = new Map<string, number>();
+  for (const { row, address, name, studentId } of people) {
+    const { rowNumber } = row;
+    const email = completeAddress(address, domain);
+    const problem =
+      findValueProblem(email, studentId) ??
+      describeRepetition('rosterDuplicate', rowNumbersByEmail.get(email)) ??
+      describeRepetition('rosterStudentIdConflict', rowNumbersByStudentId.get(studentId));
+    if (problem) {
+      const message = translateError(language, problem);
+      problems.push({ rowNumber, code: problem.code, message, value: email || name || studentId });
+      continue;
+    }
+    rowNumbersByEmail.set(email, rowNumber);
+    if (studentId) rowNumbersByStudentId.set(studentId, rowNumber);
+    const truncatedName = Array.from(name).slice(0, MAX_LENGTH.userName).join('');
+    rows.push({ email, name: truncatedName || null, studentId: studentId || null });
+  }
+  return { rows, problems };
+}
+
+export function buildRosterPreview(sheet: Sheet, options: RosterOptions): RosterPreview {
+  if (sheet.rows.length === 0) throw new SheetError('sheetEmpty');
+  const columns = { ...recognizeColumns(sheet), ...options.columnOverrides };
+  const columnIndexes = listColumns(sheet).map(({ index }) => index);
+  if (Object.values(columns).some((index) => index !== null && !columnIndexes.includes(index))) {
+    throw new InvalidInputError({ columns: { code: 'sheetColumnMissing' } });
+  }
+  const people = listPeople(sheet.rows, columns);
+  assertRowCount(people.length, 0);
+  const sampleRows = [...people.map(({ row }) => row), ...sheet.rows];
+  return {
+    ...validatePeople(people, options),
+    columns,
+    sheetColumns: listColumns({ headers: sheet.headers, rows: sampleRows }),
+    hasBareLogins: people.some(({ address }) => isBareLogin(address)),
+  };
+}
