@@ -5,6 +5,7 @@ import { baseApi } from './api/baseApi';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './messages/outboxSlice';
+import { unreadRevisionsSlice } from './messages/unreadRevisionsSlice';
 import { notificationsSlice } from './notificationsSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -22,6 +23,7 @@ const reducers = {
   outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
+  unreadRevisions: unreadRevisionsSlice.reducer,
   verification: verificationSlice.reducer,
 };
 

@@ -49,6 +49,8 @@ export interface ConversationReadState {
   userId: string;
   lastReadSequence: number;
   unreadCount: number;
+  /** Increases with each write of `unreadCount`, and so orders events that arrive out of order. */
+  unreadRevision: number;
 }
 
 /** The unread count of each of the viewer's conversations that has one, by conversation id. */
@@ -60,6 +62,8 @@ export interface UnreadMessageCounts {
 export interface MessageChange extends Message {
   /** The unread count, after this change, of the member who did not send the message. */
   recipientUnreadCount: number;
+  /** The `unreadRevision` of that count. */
+  recipientUnreadRevision: number;
 }
 
 /** The payload of `message:new`, which both members receive. */

@@ -20,8 +20,12 @@ export interface FeedKey {
   filter: FeedFilter;
 }
 
-export function buildFeedRequest({ forumId, filter }: FeedKey, cursor: Cursor): HttpRequest {
-  return { url: `/forums/${forumId}/posts`, params: { filter, cursor } };
+export function buildFeedRequest(
+  { forumId, filter }: FeedKey,
+  cursor: Cursor,
+  limit?: number,
+): HttpRequest {
+  return { url: `/forums/${forumId}/posts`, params: { filter, cursor, limit } };
 }
 
 export const postsApi = baseApi

@@ -19,6 +19,7 @@ import type { ThunkDependencies } from '../appThunk';
 import type { StoreState } from '../rootReducer';
 import { selectUser } from '../sessionSlice';
 import { applyLiveChange } from './thread';
+import { selectUnreadRevision, unreadRevisionReceived } from './unreadRevisionsSlice';
 
 export type MessageThunk<Result = Promise<void>> = ThunkAction<
   Result,
@@ -62,8 +63,21 @@ export function receiveMessage(message: Message): MessageThunk<void> {
   };
 }
 
+/** Ignores a count that is older than one already received. */
+export function receiveUnreadCount(
+  conversationId: string,
+  unreadCount: number,
+  revision: number,
+): MessageThunk<void> {
+  return (dispatch, getState) => {
+    if (revision < selectUnreadRevision(getState(), conversationId)) return;
+    dispatch(unreadRevisionReceived({ conversationId, revision }));
+    dispatch(setUnreadCount(conversationId, unreadCount));
+  };
+}
+
 export function receiveReadState(readState: ConversationReadState): MessageThunk<void> {
-  const { conversationId, userId, lastReadSequence, unreadCount } = readState;
+  const { conversationId, userId, lastReadSequence, unreadCount, unreadRevision } = readState;
   return (dispatch, getState) => {
     const isOwn = userId === selectUser(getState())?.id;
     const field = isOwn ? 'lastReadSequence' : 'otherLastReadSequence';
@@ -72,7 +86,7 @@ export function receiveReadState(readState: ConversationReadState): MessageThunk
         conversation[field] = Math.max(conversation[field], lastReadSequence);
       }),
     );
-    if (isOwn) dispatch(setUnreadCount(conversationId, unreadCount));
+    if (isOwn) dispatch(receiveUnreadCount(conversationId, unreadCount, unreadRevision));
   };
 }
 

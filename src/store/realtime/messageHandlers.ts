@@ -1,19 +1,25 @@
 import type { MessageChange } from '@quadside/rules/messages/types';
-import { setUnreadCount } from '../api/conversationsApi';
 import {
   receiveMessage,
   receiveReadState,
+  receiveUnreadCount,
   synchronizeConversations,
 } from '../messages/messageThunks';
 import { flushOutbox } from '../messages/outboxThunks';
 import { selectUser } from '../sessionSlice';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 
-function receiveChange({ recipientUnreadCount, ...message }: MessageChange): RealtimeThunk {
+function receiveChange({
+  recipientUnreadCount,
+  recipientUnreadRevision,
+  ...message
+}: MessageChange): RealtimeThunk {
   return (dispatch, getState) => {
     dispatch(receiveMessage(message));
-    const isRecipient = message.senderId !== selectUser(getState())?.id;
-    if (isRecipient) dispatch(setUnreadCount(message.conversationId, recipientUnreadCount));
+    if (message.senderId === selectUser(getState())?.id) return;
+    dispatch(
+      receiveUnreadCount(message.conversationId, recipientUnreadCount, recipientUnreadRevision),
+    );
   };
 }
 

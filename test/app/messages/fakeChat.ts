@@ -103,7 +103,11 @@ export function createFakeChat() {
     storeMessages: (count: number) =>
       Array.from({ length: count }, (_value, index) => storeMessage(`Message ${index + 1}`)),
     emitChange(message: Message, recipientUnreadCount = 0) {
-      const change = { ...message, recipientUnreadCount };
+      const change = {
+        ...message,
+        recipientUnreadCount,
+        recipientUnreadRevision: message.changeNumber,
+      };
       if (message.deleted) socketClient.emit('message:deleted', change);
       else socketClient.emit('message:new', { ...change, sender: LECTURER });
     },

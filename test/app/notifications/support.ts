@@ -60,6 +60,7 @@ export function buildDelivery(overrides = {}) {
     createdAt: new Date().toISOString(),
     deleted: false,
     recipientUnreadCount: 1,
+    recipientUnreadRevision: 1,
     ...overrides,
   };
 }

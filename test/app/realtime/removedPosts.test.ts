@@ -1,4 +1,4 @@
-import type { FeedFilter } from '@quadside/rules/posts/types';
+import type { FeedFilter, Post } from '@quadside/rules/posts/types';
 import { forumsApi } from '../../../src/store/api/forumsApi';
 import { flattenPages } from '../../../src/store/api/pagination';
 import { postsApi } from '../../../src/store/api/postsApi';
@@ -31,6 +31,10 @@ async function loadFeed(filter: FeedFilter, posts = [POST]) {
   const selectFeed = postsApi.endpoints.listPosts.select(feedKey);
   return {
     ...services,
+    setPages: (firstPosts: Post[], secondPosts: Post[]) =>
+      services.server.setResponse(FEED_ROUTE, ({ params }) =>
+        params.cursor ? createPageResponse(secondPosts) : createPageResponse(firstPosts, 'cursor'),
+      ),
     getStoredData: () => [...services.storage.entries.values()].join(),
     loadForums: () =>
       store.dispatch(forumsApi.endpoints.listForums.initiate(undefined, { forceRefetch: true })),
@@ -70,13 +74,30 @@ test('a post response that predates its removal does not restore it in the feed'
 test('catching up drops a removed post from the Files feed, and keeps later pages', async () => {
   const oldestPost = { ...OLDER_POST, id: 'oldest-post', sequence: 0 };
   const client = await loadFeed('files', [POST, OLDER_POST, oldestPost]);
-  client.server.setResponse(FEED_ROUTE, createPageResponse([OLDER_POST], 'cursor'));
+  client.setPages([OLDER_POST], [oldestPost]);
 
   client.catchUp();
   await runPendingWork();
 
   expect(client.getFeedPosts()).toEqual([OLDER_POST, oldestPost]);
 });
+
+test.each([
+  ['all', [REMOVED_POST, OLDER_POST]],
+  ['files', [OLDER_POST]],
+])(
+  'catching up applies a removal beyond the first page of the %s feed',
+  async (filter, olderPosts) => {
+    const client = await loadFeed(filter, [NEWER_POST, POST, OLDER_POST]);
+    client.setPages([NEWER_POST], olderPosts);
+
+    client.catchUp();
+    await runPendingWork();
+
+    expect(client.getFeedPosts()).toEqual([NEWER_POST, ...olderPosts]);
+    expect(client.getStoredData()).not.toContain(POST.body);
+  },
+);
 
 test('catching up keeps a post that is newer than the response', async () => {
   const client = await loadFeed('files');

@@ -35,6 +35,7 @@ test('a send is acknowledged and delivered to both members, with its files', asy
     ...message,
     sender: { id: sender.id, name: sender.name, avatarUrl: null },
     recipientUnreadCount: 1,
+    recipientUnreadRevision: 1,
   };
   expect(await recipientSocket.collectEvents('message:new')).toEqual([expectedDelivery]);
   expect(await senderSocket.collectEvents('message:new')).toEqual([expectedDelivery]);
@@ -83,7 +84,7 @@ test('a repeated deletion is announced once, with the recipient’s unread count
   const tombstone = await deleteMessage(sender, message);
   await deleteMessage(sender, message);
   expect(await recipientSocket.collectEvents('message:deleted')).toEqual([
-    { ...tombstone, recipientUnreadCount: 1 },
+    { ...tombstone, recipientUnreadCount: 1, recipientUnreadRevision: 3 },
   ]);
 });
 
@@ -109,4 +110,15 @@ test('a third member of the forum receives nothing of the conversation', async (
   await markConversationRead(recipient, conversation);
   await deleteMessage(sender, message);
   expect(JSON.stringify(await studentSocket.collectEvents())).not.toContain(conversation.id);
+});
+
+test('sends and reads take their unread revisions from one series', async () => {
+  await sendMessage(sender, conversation, 'First');
+  await markConversationRead(recipient, conversation);
+  await sendMessage(sender, conversation, 'Second');
+  expect(await recipientSocket.collectEvents()).toMatchObject([
+    { payload: { recipientUnreadRevision: 1 } },
+    { payload: { unreadRevision: 2 } },
+    { payload: { recipientUnreadRevision: 3 } },
+  ]);
 });

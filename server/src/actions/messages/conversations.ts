@@ -43,7 +43,8 @@ export async function openConversation(
 
 const READ_STATE_COLUMNS = `
   conversation_id AS "conversationId", user_id AS "userId",
-  last_read_sequence AS "lastReadSequence", unread_count AS "unreadCount"`;
+  last_read_sequence AS "lastReadSequence", unread_count AS "unreadCount",
+  unread_revision AS "unreadRevision"`;
 
 // Counts only the messages after the new position, of which there are usually none.
 const advanceReadStateStatement = defineStatement<
@@ -51,7 +52,7 @@ const advanceReadStateStatement = defineStatement<
 >(`
   WITH advanced AS (
     UPDATE conversation_members
-    SET last_read_sequence = $3, unread_count = (
+    SET last_read_sequence = $3, unread_revision = unread_revision + 1, unread_count = (
       SELECT count(*) FROM messages
       WHERE conversation_id = $2 AND sequence > $3 AND sender_id <> $1 AND deletion_number IS NULL
     )

@@ -14,7 +14,9 @@ interface SentMessages {
 }
 
 // Returns the message that took the last change number, or no row if all were already deleted.
-const markDeletedStatement = defineStatement<MessageRow & { recipientUnreadCount: number }>(`
+const markDeletedStatement = defineStatement<
+  MessageRow & { recipientUnreadCount: number; recipientUnreadRevision: number }
+>(`
   WITH deleted_messages AS (
     UPDATE messages SET text = '', has_attachments = false, deletion_number = $4 + live.position
     FROM (
@@ -28,10 +30,10 @@ const markDeletedStatement = defineStatement<MessageRow & { recipientUnreadCount
     WHERE id = $2
   ), recipient AS (
     UPDATE conversation_members
-    SET unread_count = unread_count
+    SET unread_revision = unread_revision + 1, unread_count = unread_count
       - (SELECT count(*) FROM deleted_messages WHERE sequence > last_read_sequence)
     WHERE conversation_id = $2 AND user_id = $1
-    RETURNING unread_count AS "recipientUnreadCount"
+    RETURNING unread_count AS "recipientUnreadCount", unread_revision AS "recipientUnreadRevision"
   )
   SELECT ${MESSAGE_COLUMNS}, recipient.* FROM deleted_messages AS messages, recipient
   ORDER BY deletion_number DESC
@@ -57,6 +59,7 @@ function replaceWithTombstones(
     events.emitToUsers([senderId, conversation.otherUserId], 'message:deleted', {
       ...presentMessage(lastRow),
       recipientUnreadCount: lastRow.recipientUnreadCount,
+      recipientUnreadRevision: lastRow.recipientUnreadRevision,
     });
   });
 }

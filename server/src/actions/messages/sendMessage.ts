@@ -17,6 +17,7 @@ import { claimAttachments } from '../files/claimAttachments';
 interface InsertedMessageRow extends MessageRow {
   recipientId: string;
   recipientUnreadCount: number;
+  recipientUnreadRevision: number;
 }
 
 // One statement checks access, numbers and stores the message, and updates both counters.
@@ -39,9 +40,11 @@ const insertMessageStatement = defineStatement<InsertedMessageRow>(`
     FROM inserted_message
     WHERE conversations.id = $2
   ), recipient AS (
-    UPDATE conversation_members SET unread_count = unread_count + 1
+    UPDATE conversation_members
+    SET unread_count = unread_count + 1, unread_revision = unread_revision + 1
     WHERE conversation_id = (SELECT conversation_id FROM inserted_message) AND user_id <> $1
-    RETURNING user_id AS "recipientId", unread_count AS "recipientUnreadCount"
+    RETURNING user_id AS "recipientId", unread_count AS "recipientUnreadCount",
+              unread_revision AS "recipientUnreadRevision"
   )
   SELECT ${MESSAGE_COLUMNS}, recipient.* FROM inserted_message AS messages, recipient`);
 
@@ -77,6 +80,7 @@ async function storeMessage(
     ...message,
     sender: presentUserSummary(context, viewer),
     recipientUnreadCount: insertedRow.recipientUnreadCount,
+    recipientUnreadRevision: insertedRow.recipientUnreadRevision,
   });
   return message;
 }

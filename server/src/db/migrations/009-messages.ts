@@ -16,6 +16,7 @@ export const messagesMigration = {
       has_opened boolean NOT NULL DEFAULT false,
       last_read_sequence integer NOT NULL DEFAULT 0,
       unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
+      unread_revision integer NOT NULL DEFAULT 0,
       PRIMARY KEY (conversation_id, user_id),
       UNIQUE (user_id, other_user_id)
     ) WITH (fillfactor = 80);
