@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isRetryable } from '../services/apiError';
-import { uploadAttachment, type UploadError } from '../store/api/attachmentRequests';
+import { isResumable } from '../services/apiError';
+import { joinUpload, type UploadError } from '../store/api/attachmentRequests';
 import type { LocalAttachment } from '../utils/draftAttachments';
 import { useAppDispatch } from './useAppStore';
 import { useCatchUp } from './useCatchUp';
@@ -17,13 +17,13 @@ export type UploadState =
   | { status: 'uploading'; progress: number }
   | { status: 'failed'; error: UploadError };
 
-interface UploadQueue {
+export interface UploadQueue {
   getUploadState: (clientId: string) => UploadState;
   retryUpload: (clientId: string) => void;
 }
 
-function isInterrupted(state: UploadState): boolean {
-  return state.status === 'failed' && state.error.kind !== 'unreadable' && isRetryable(state.error);
+export function isInterrupted(state: UploadState): boolean {
+  return state.status === 'failed' && state.error.kind !== 'unreadable' && isResumable(state.error);
 }
 
 /**
@@ -74,7 +74,7 @@ export function useUploadQueue(
     controllers.set(clientId, controller);
     onProgress(0);
 
-    const result = await dispatch(uploadAttachment(file, { clientId, signal, onProgress }));
+    const result = await dispatch(joinUpload(file, { clientId, signal, onProgress }));
     if (signal.aborted) return;
     // axios throttles progress events, so one can still arrive after the result.
     controller.abort();

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingHandInsProvider } from '../components/handIns/PendingHandInsProvider';
 import { usePalette } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useSessionExpiryNotice } from '../hooks/useSessionExpiryNotice';
@@ -48,7 +49,9 @@ export function AppNavigation(): ReactElement {
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
     >
-      <AppStack />
+      <PendingHandInsProvider>
+        <AppStack />
+      </PendingHandInsProvider>
       {isSignedIn && <NotificationController />}
     </NavigationContainer>
   );

@@ -25,6 +25,11 @@ export function isRetryable(error: ApiError): boolean {
   return error.kind !== 'server' || error.status === 429 || error.status >= 500;
 }
 
+/** True if the same request can succeed later, if necessary after signing in again. */
+export function isResumable(error: ApiError): boolean {
+  return isRetryable(error) || (error.kind === 'server' && error.status === 401);
+}
+
 /** True if the resource is gone or hidden, in which case its cached copy must not be shown. */
 export function isUnavailable(error: unknown): boolean {
   const apiError = toApiError(error);

@@ -13,6 +13,8 @@ export interface LocalFiles {
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   /** Returns a URI that `Images.Image` can show. Rejects if the copy no longer exists. */
   getPreviewUri(file: LocalFile): Promise<string>;
+  /** Returns lower-case hexadecimal. Rejects if the copy no longer exists. */
+  computeSha256(file: LocalFile): Promise<string>;
   /** Does nothing if the copy no longer exists. */
   deleteFile(file: LocalFile): Promise<void>;
   deleteAllFiles(): Promise<void>;

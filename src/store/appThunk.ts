@@ -7,6 +7,7 @@ import type { DraftsState } from './draftsSlice';
 import type { DraftStorage } from './draftStorage';
 import type { PreferencesState } from './preferencesSlice';
 import type { SessionState } from './sessionSlice';
+import type { SharedTransfers } from './sharedTransfers';
 
 /** The state that thunks read. It omits the API cache, whose type depends on those thunks. */
 interface CoreState {
@@ -21,6 +22,7 @@ export interface ThunkDependencies {
   i18n: I18n;
   draftStorage: DraftStorage;
   cacheStorage: CacheStorage;
+  sharedTransfers: SharedTransfers;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

@@ -17,6 +17,7 @@ import { createDraftStorage } from './draftStorage';
 import { createRootReducer, type StoreState } from './rootReducer';
 import { sessionEnded, sessionExpired } from './sessionSlice';
 import { clearSessionData, restoreSession } from './sessionThunks';
+import { createSharedTransfers } from './sharedTransfers';
 import { applyStorageChange } from './tabThunks';
 
 export type StoreDispatch = ThunkDispatch<StoreState, ThunkDependencies, UnknownAction>;
@@ -30,6 +31,7 @@ export async function createAppStore(services: AppServices, i18n: I18n): Promise
     i18n,
     draftStorage: createDraftStorage(services.storage, cacheStorage.clearCache),
     cacheStorage,
+    sharedTransfers: createSharedTransfers(),
   };
 
   const listeners = createListenerMiddleware<StoreState, StoreDispatch>();

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Download, Downloads } from '../../src/services/downloads';
 import type { LocalFile, LocalFiles } from '../../src/services/localFiles';
 import type { Pickers, PickResult, RejectedFile } from '../../src/services/pickers';
@@ -15,6 +15,7 @@ export function createFakeLocalFiles() {
     appendToFormData: async (formData, fieldName, file) =>
       formData.append(fieldName, getFileUri(file)),
     getPreviewUri: async (file) => getFileUri(file),
+    computeSha256: async (file) => createHash('sha256').update(getFileUri(file)).digest('hex'),
     deleteFile: async (file) => void storedFiles.delete(file.id),
     deleteAllFiles: async () => storedFiles.clear(),
   };

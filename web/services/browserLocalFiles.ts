@@ -38,6 +38,12 @@ export const browserLocalFiles: LocalFiles = {
     return url;
   },
 
+  async computeSha256(file) {
+    const blob = await readBlob(file);
+    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await blob.arrayBuffer()));
+    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+
   async deleteFile(file) {
     await del(file.id, fileStore);
     revokePreviewUrl(file.id);

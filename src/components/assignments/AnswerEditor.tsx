@@ -9,16 +9,18 @@ import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenTarget } from '../../navigation/types';
-import { getAttachmentIds } from '../../utils/draftAttachments';
+import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
+import { getAttachmentId, needsUpload } from '../../utils/draftAttachments';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 import { AttachmentEditor } from '../files/AttachmentEditor';
+import { useStartPendingHandIn } from '../handIns/useStartPendingHandIn';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { useConfirmation } from '../ui/Confirmation';
 import { useSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
-import { createAnswerValues, getAnswerDraftKey, matchesAnswer } from './answerDraft';
+import { createAnswerValues, matchesAnswer } from './answerDraft';
 import { AnswerReceipt } from './AnswerReceipt';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { EarlierVersions } from './EarlierVersions';
@@ -46,13 +48,19 @@ export function AnswerEditor({
   const confirm = useConfirmation();
   const showSnackbar = useSnackbar();
   const sendAnswer = useHandIn(post, assignment);
+  const startPendingHandIn = useStartPendingHandIn(post);
 
   const form = useForm({
     initialValues: createAnswerValues(answer),
     schema: handInSchema,
-    toRequest: ({ text, attachments }) => ({ text, attachmentIds: getAttachmentIds(attachments) }),
+    toRequest: ({ text, attachments }) => ({
+      text,
+      // A file that is still uploading counts as content. Such a request is validated, not sent.
+      attachmentIds: attachments.map((file) => getAttachmentId(file) ?? file.clientId),
+    }),
     draftKey: getAnswerDraftKey(post.id),
     async onSubmit(request, draft): Promise<void> {
+      if (draft.values.attachments.some(needsUpload)) return startPendingHandIn(draft.values);
       await sendAnswer(request, draft);
       uploads.deleteLocalCopies();
       showSnackbar(t('editor.submitted'));
@@ -98,7 +106,7 @@ export function AnswerEditor({
           size="small"
           label={t(answer ? 'editor.resubmit' : 'editor.submit')}
           loading={form.isSubmitting}
-          disabled={isOffline || !uploads.isComplete || !hasChanges}
+          disabled={isOffline || !hasChanges}
           onPress={isLate ? confirmLateSubmission : form.submit}
         />
       }

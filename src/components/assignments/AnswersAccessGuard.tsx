@@ -25,7 +25,9 @@ export function AnswersAccessGuard({
     if (assignment?.answersRefusal === null) return children(assignment);
     const refusal = assignment?.answersRefusal ?? 'assignmentRemoved';
     const explanation = t(
-      assignment?.state === 'open' ? 'classmates.lockedMessage' : 'classmates.afterLateAnswer',
+      assignment?.state === 'open' || assignment?.sealExpiresAt
+        ? 'classmates.lockedMessage'
+        : 'classmates.afterLateAnswer',
     );
     return (
       <StatusBlock

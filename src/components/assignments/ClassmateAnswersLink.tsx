@@ -12,7 +12,7 @@ interface ClassmateAnswersLinkProps {
 
 export function ClassmateAnswersLink({
   postId,
-  assignment: { answersRefusal, state },
+  assignment: { answersRefusal, state, sealExpiresAt },
 }: ClassmateAnswersLinkProps): ReactElement {
   const { t } = useTranslation(['assignments', 'errors']);
   const navigation = useAppNavigation();
@@ -25,7 +25,7 @@ export function ClassmateAnswersLink({
     >
       {answersRefusal && state === 'ended' && (
         <Text variant="caption" tone="muted">
-          {t('classmates.afterLateAnswer')}
+          {t(sealExpiresAt ? 'classmates.afterUpload' : 'classmates.afterLateAnswer')}
         </Text>
       )}
     </EmbeddedStrip>

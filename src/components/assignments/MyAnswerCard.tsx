@@ -2,7 +2,10 @@ import type { Assignment } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { selectPendingHandIn } from '../../store/handIns/pendingHandIns';
+import { PendingHandInCard } from '../handIns/PendingHandInCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { StatusPill } from '../ui/StatusPill';
@@ -35,6 +38,7 @@ export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactEl
   const { formatExactTime } = useDateFormatters();
   const navigation = useAppNavigation();
   const hasDraft = useHasAnswerDraft(postId);
+  const pendingHandIn = useAppSelector((state) => selectPendingHandIn(state, postId));
   const { myAnswer, maxScore, state, handInRefusal } = assignment;
   const action = getAction(assignment, hasDraft);
 
@@ -48,6 +52,7 @@ export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactEl
     return <StatusPill tone="success" label={t('status.handedIn')} />;
   }
 
+  if (pendingHandIn) return <PendingHandInCard handIn={pendingHandIn} />;
   return (
     <Card title={t('myAnswer.title')} titleAccessory={renderStatus()}>
       {myAnswer && (

@@ -6,11 +6,12 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { selectDraft } from '../../store/draftsSlice';
 import { discardDraft } from '../../store/draftThunks';
+import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
 import { Card } from '../ui/Card';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-import { getAnswerDraftKey, matchesAnswer, type AnswerValues } from './answerDraft';
+import { matchesAnswer, type AnswerValues } from './answerDraft';
 import { DiscardDraftButton } from './DiscardDraftButton';
 
 interface UnsentDraftCardProps {

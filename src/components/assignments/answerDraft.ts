@@ -1,6 +1,7 @@
 import type { Answer } from '@quadside/rules/assignments/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectHasDraft } from '../../store/draftsSlice';
+import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
 import {
   createDraftAttachments,
   getAttachmentId,
@@ -10,10 +11,6 @@ import {
 export interface AnswerValues {
   text: string;
   attachments: DraftAttachment[];
-}
-
-export function getAnswerDraftKey(postId: string): string {
-  return `answer:${postId}`;
 }
 
 export function useHasAnswerDraft(postId: string): boolean {

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useHandInAnswerMutation } from '../../store/api/answersApi';
 import { cachePost } from '../../store/api/postsApi';
+import { summarizeOwnAnswer } from '../../utils/summarizeOwnAnswer';
 import { matchesAnswer, type AnswerValues } from './answerDraft';
 
 type SendAnswer = (
@@ -25,8 +26,7 @@ export function useHandIn(post: Post, assignment: Assignment): SendAnswer {
       // An earlier attempt was stored but its response was lost, and the draft has changed since.
       answer = await handInAnswer({ ...input, clientId: createUuid() }).unwrap();
     }
-    const { submittedAt, late, score, attachments } = answer;
-    const myAnswer = { submittedAt, late, score, attachmentCount: attachments.length };
+    const myAnswer = summarizeOwnAnswer(answer);
     dispatch(cachePost({ ...post, assignment: { ...assignment, myAnswer } }));
   };
 }

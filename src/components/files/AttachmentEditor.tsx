@@ -28,7 +28,13 @@ export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): Rea
     <View style={styles.editor}>
       <Text variant="label">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
       {uploads.attachments.map((attachment) => (
-        <AttachmentEditorRow key={attachment.clientId} attachment={attachment} uploads={uploads} />
+        <AttachmentEditorRow
+          key={attachment.clientId}
+          attachment={attachment}
+          uploadState={uploads.getUploadState(attachment)}
+          onRetry={() => uploads.retryUpload(attachment)}
+          onRemove={() => uploads.removeAttachment(attachment)}
+        />
       ))}
       <FieldError message={error} />
       <PickerProblems picker={picker} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
+import type { UploadState } from '../../hooks/useUploadQueue';
 import type { UploadError } from '../../store/api/attachmentRequests';
 import type { DraftAttachment } from '../../utils/draftAttachments';
 import { formatFileSize } from '../../utils/formatFileSize';
@@ -14,7 +14,10 @@ import { getFileIcon } from './getFileIcon';
 
 interface AttachmentEditorRowProps {
   attachment: DraftAttachment;
-  uploads: AttachmentUploads;
+  /** Null for a file that the server has. */
+  uploadState: UploadState | null;
+  onRetry: () => void;
+  onRemove?: () => void;
 }
 
 function isRetryable(error: UploadError): boolean {
@@ -24,12 +27,13 @@ function isRetryable(error: UploadError): boolean {
 
 export function AttachmentEditorRow({
   attachment,
-  uploads,
+  uploadState: state,
+  onRetry,
+  onRemove,
 }: AttachmentEditorRowProps): ReactElement {
   const { t } = useTranslation('files');
   const { t: translateCommon } = useTranslation();
   const { fileName, sizeBytes } = attachment.file;
-  const state = uploads.getUploadState(attachment);
   const hasFailed = state?.status === 'failed';
 
   function getStatusText(): string {
@@ -60,16 +64,18 @@ export function AttachmentEditorRow({
               variant="text"
               label={translateCommon('actions.retry')}
               aria-label={t('upload.retry', { fileName })}
-              onPress={() => uploads.retryUpload(attachment)}
+              onPress={onRetry}
             />
           )}
-          <IconButton
-            icon="close"
-            iconSize={20}
-            tone="muted"
-            label={t(state === null || hasFailed ? 'remove' : 'upload.cancel', { fileName })}
-            onPress={() => uploads.removeAttachment(attachment)}
-          />
+          {onRemove && (
+            <IconButton
+              icon="close"
+              iconSize={20}
+              tone="muted"
+              label={t(state === null || hasFailed ? 'remove' : 'upload.cancel', { fileName })}
+              onPress={onRemove}
+            />
+          )}
         </>
       }
     >

@@ -85,7 +85,9 @@ export const MessageComposer = memo(function MessageComposer({
               <AttachmentEditorRow
                 key={attachment.clientId}
                 attachment={attachment}
-                uploads={uploads}
+                uploadState={uploads.getUploadState(attachment)}
+                onRetry={() => uploads.retryUpload(attachment)}
+                onRemove={() => uploads.removeAttachment(attachment)}
               />
             ))}
           </ScrollView>

@@ -12,9 +12,12 @@ import {
   type QueryResult,
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { PendingAnswer } from '../../components/handIns/PendingAnswer';
+import { useAppSelector } from '../../hooks/useAppStore';
 import type { ScreenProps, ScreenTarget } from '../../navigation/types';
 import { useGetOwnAnswerQuery } from '../../store/api/answersApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
+import { selectPendingHandIn } from '../../store/handIns/pendingHandIns';
 
 export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement {
   const { t } = useTranslation('assignments');
@@ -24,6 +27,7 @@ export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement
   const post = getVisibleData(postQuery);
   const assignment = useAssignment(post);
   useRefetchAtDeadline(postId, assignment);
+  const pendingHandIn = useAppSelector((state) => selectPendingHandIn(state, postId));
 
   const ownAnswerQuery = useGetOwnAnswerQuery(assignment?.myAnswer ? postId : skipToken);
   // The post alone shows that nothing has been handed in.
@@ -32,7 +36,7 @@ export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement
     : { ...postQuery, currentData: post && null };
   const answer = getVisibleData(answerQuery);
 
-  if (post && assignment?.handInRefusal === null && answer !== undefined) {
+  if (!pendingHandIn && post && assignment?.handInRefusal === null && answer !== undefined) {
     return <AnswerEditor post={post} assignment={assignment} answer={answer} parent={parent} />;
   }
   return (
@@ -43,11 +47,15 @@ export function MyAnswerScreen({ route }: ScreenProps<'MyAnswer'>): ReactElement
       subtitle={assignment?.title}
       parent={parent}
     >
-      <QueryContent query={answerQuery}>
-        {(loadedAnswer) => (
-          <ReadOnlyAnswer postId={postId} assignment={assignment} answer={loadedAnswer} />
-        )}
-      </QueryContent>
+      {pendingHandIn ? (
+        <PendingAnswer handIn={pendingHandIn} />
+      ) : (
+        <QueryContent query={answerQuery}>
+          {(loadedAnswer) => (
+            <ReadOnlyAnswer postId={postId} assignment={assignment} answer={loadedAnswer} />
+          )}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

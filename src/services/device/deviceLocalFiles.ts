@@ -1,4 +1,11 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, stat } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  hash,
+  mkdir,
+  stat,
+} from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
 import type { LocalFile, LocalFiles } from '../localFiles';
 import { convertPathToUri, convertUriToPath, deletePath } from './fileSystem';
@@ -41,6 +48,7 @@ export const deviceLocalFiles: LocalFiles = {
     formData.append(fieldName, part as unknown as Blob);
   },
   getPreviewUri: getFileUri,
+  computeSha256: (file) => hash(getPath(file.id), 'sha256'),
   deleteFile: (file) => deletePath(getPath(file.id)),
   deleteAllFiles: () => deletePath(STORAGE_DIRECTORY),
 };

@@ -74,6 +74,17 @@ export function uploadAttachment(
   };
 }
 
+/** Like uploadAttachment, but joins an upload with the same `clientId` that is under way. */
+export function joinUpload(
+  file: LocalFile,
+  { clientId, ...subscriber }: Required<UploadOptions>,
+): AppThunk<Promise<UploadResult>> {
+  return (dispatch, _getState, { sharedTransfers }) =>
+    sharedTransfers.joinTransfer(clientId, subscriber, (options) =>
+      dispatch(uploadAttachment(file, { clientId, ...options })),
+    );
+}
+
 /** Rejects with an ApiError. Bypasses the query cache, because a link expires. */
 export function requestSignedLink(attachmentId: string): AppThunk<Promise<SignedLink>> {
   return async (dispatch) => {

@@ -17,6 +17,12 @@ test('builds an upload part from a handle restored from JSON', async () => {
   });
 });
 
+test('computes the SHA-256 of the stored bytes', async () => {
+  expect(await deviceLocalFiles.computeSha256(await createLocalFile())).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
+});
+
 test('refuses to upload a deleted file', async () => {
   const file = await createLocalFile();
   await deviceLocalFiles.deleteFile(file);

@@ -1,4 +1,5 @@
 // Mocks of the native side of each library. Import this file before the code under test.
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -21,6 +22,8 @@ export const fileSystemModule = {
   }),
   exists: async (filePath) => fs.existsSync(filePath),
   stat: async (filePath) => ({ size: fs.statSync(filePath).size }),
+  hash: async (filePath, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
   unlink: async (filePath) => fs.rmSync(filePath, { recursive: true }),
   mkdir: jest.fn(async (directory) => fs.mkdirSync(directory, { recursive: true })),
   copyFile: jest.fn(async (source, destination) =>

@@ -7,6 +7,7 @@ import events from './events.json';
 import extensions from './extensions.json';
 import files from './files.json';
 import forums from './forums.json';
+import handIns from './handIns.json';
 import gradebook from './gradebook.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
@@ -20,6 +21,7 @@ export const englishNamespaces = {
   ui,
   accounts,
   forums,
+  handIns,
   posts,
   files,
   events,
