@@ -88,11 +88,22 @@ export function isFullAnswer(answer: VisibleAnswer): answer is Answer {
   return 'submittedAt' in answer;
 }
 
+/** The number of scores in an inclusive range. */
+export interface HistogramBin {
+  from: number;
+  to: number;
+  count: number;
+}
+
 export interface AnswerStatistics {
   /** Everyone who has answered, plus the active members who are yet to. */
   studentCount: number;
   answerCount: number;
   gradedCount: number;
+  lateCount: number;
+  /** Null until an answer is graded. */
+  medianScore: number | null;
+  histogram: HistogramBin[];
 }
 
 /** The `details` of the error `reopeningNotConfirmed`. */

@@ -25,19 +25,28 @@ interface JobOptions {
   priority?: number;
 }
 
-const addJobStatement = defineStatement(`
-  SELECT FROM graphile_worker.add_job(
-    $1, $2::json,
+const addJobsStatement = defineStatement(`
+  SELECT FROM json_to_recordset($2) AS job (payload json, key text), graphile_worker.add_job(
+    $1, job.payload,
     run_at => now() + $3 * interval '1 millisecond',
-    job_key => $4, job_key_mode => 'preserve_run_at', priority => $5
+    job_key => job.key, job_key_mode => 'preserve_run_at', priority => $4
   )`);
 
-/** Inside a transaction, the job is queued only if that transaction commits. */
-export async function enqueueJob<Name extends JobName>(
+/** Inside a transaction, the jobs are queued only if that transaction commits. */
+export async function enqueueJobs<Name extends JobName>(
+  db: Database,
+  name: Name,
+  jobs: ({ payload: JobPayloads[Name] } & Pick<JobOptions, 'key'>)[],
+  { delayMs = 0, priority = 0 }: Omit<JobOptions, 'key'>,
+): Promise<void> {
+  await db.runStatement(addJobsStatement, [name, JSON.stringify(jobs), delayMs, priority]);
+}
+
+export function enqueueJob<Name extends JobName>(
   db: Database,
   name: Name,
   payload: JobPayloads[Name],
-  { delayMs = 0, key, priority = 0 }: JobOptions = {},
+  { key, ...options }: JobOptions = {},
 ): Promise<void> {
-  await db.runStatement(addJobStatement, [name, JSON.stringify(payload), delayMs, key, priority]);
+  return enqueueJobs(db, name, [{ payload, key }], options);
 }

@@ -30,6 +30,8 @@ export const setWebAppHeaders: RequestHandler = helmet({
       fontSrc: SELF,
       imgSrc: [SELF, 'blob:'],
       connectSrc: SELF,
+      // A PDF is previewed by framing its signed link.
+      frameSrc: SELF,
     },
   },
   strictTransportSecurity: false,
@@ -41,6 +43,7 @@ export const setDownloadPolicy: RequestHandler = contentSecurityPolicy({
   useDefaults: false,
   directives: {
     ...DENY_ALL,
+    frameAncestors: SELF,
     imgSrc: SELF,
     mediaSrc: SELF,
     objectSrc: SELF,

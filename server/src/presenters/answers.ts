@@ -1,3 +1,4 @@
+import type { GradeChange } from '@quadside/rules/assignments/grading';
 import {
   canSeeAnswerDetails,
   canSeeGrade,
@@ -28,6 +29,11 @@ export interface AnswerRow extends AnswerVersionRow {
   postId: string;
   student: UserSummaryRow;
   revision: number;
+}
+
+export interface GradeChangeRow extends Omit<GradeChange, 'gradedBy' | 'gradedAt'> {
+  grader: UserSummaryRow;
+  gradedAt: Date;
 }
 
 const NO_GRADE: Grade = { score: null, feedback: null, gradedBy: null, gradedAt: null };
@@ -76,5 +82,17 @@ export function presentAnswer(
     ...sharedAnswer,
     ...presentAnswerVersion(context, participation, row),
     ...(isGrader(participation) && { revision: row.revision }),
+  };
+}
+
+/** For graders only. */
+export function presentGradeChange(
+  context: UserContext,
+  { grader, gradedAt, ...change }: GradeChangeRow,
+): GradeChange {
+  return {
+    ...change,
+    gradedBy: presentUserSummary(context, grader),
+    gradedAt: gradedAt.toISOString(),
   };
 }

@@ -3,6 +3,7 @@ import type { Attachment } from '@quadside/rules/files/types';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import type { Mail } from '../services/mailer';
+import { formatMailTime } from './timestamps';
 
 export interface ReceiptRow {
   email: string;
@@ -21,9 +22,7 @@ export function presentReceiptMail({ settings }: Context, receipt: ReceiptRow): 
   const { forumName, versionNumber, attachments } = receipt;
   const t = getTranslator(receipt.language);
   const title = receipt.title || t('receipts.removedTitle');
-  // The server does not know the student's time zone.
-  const timestamp = receipt.submittedAt.toISOString();
-  const time = `${timestamp.slice(0, 10)} ${timestamp.slice(11, 19)} UTC`;
+  const time = formatMailTime(receipt.submittedAt);
   const fileParagraphs = attachments.map(({ fileName, sizeBytes, sha256 }) =>
     t('receipts.file', { fileName, count: sizeBytes, sha256 }),
   );

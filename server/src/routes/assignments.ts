@@ -1,3 +1,4 @@
+import { answersQuerySchema } from '@quadside/rules/assignments/grading';
 import { gradeSchema, handInSchema } from '@quadside/rules/assignments/schemas';
 import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
@@ -44,7 +45,7 @@ export const assignmentRoutes: Route[] = [
     path: '/posts/:id/answers',
     summary: 'List the answers to an assignment, by student name',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: answersQuerySchema,
     async handle(context, { params, query }) {
       return listAnswers(context, await loadAssignmentAccess(context, params.id), query);
     },

@@ -7,6 +7,7 @@ import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute'
 import { receiveUpload } from '../http/receiveUpload';
 import { sendAttachment, sendThumbnail } from '../http/sendAttachment';
 import { presentAttachment } from '../presenters/files';
+import { getTextPreview } from '../queries/files/textPreview';
 import { THUMBNAIL_MIME_TYPE } from '../services/thumbnails';
 
 export const fileRoutes: Route[] = [
@@ -40,6 +41,15 @@ export const fileRoutes: Route[] = [
     responseMediaType: THUMBNAIL_MIME_TYPE,
     async handle(context, { params, response }) {
       await sendThumbnail(context, response, await loadAttachment(context, params.id));
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/attachments/:id/text',
+    summary: 'Get the start of a text file, decoded',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      return getTextPreview(context, await loadAttachment(context, params.id));
     },
   }),
   defineRoute({

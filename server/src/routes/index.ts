@@ -7,6 +7,7 @@ import { extensionRoutes } from './extensions';
 import { fileRoutes } from './files';
 import { forumRoutes } from './forums';
 import { gradebookRoutes } from './gradebook';
+import { gradingRoutes } from './grading';
 import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
@@ -28,6 +29,7 @@ export const allRoutes: Route[] = [
   ...sheetRoutes,
   ...surveyRoutes,
   ...assignmentRoutes,
+  ...gradingRoutes,
   ...sealRoutes,
   ...extensionRoutes,
   ...gradebookRoutes,

@@ -52,6 +52,7 @@ export async function createActiveUser(server: TestServer) {
 
   const { forum, post, lecturer, student } = await createClassWithAssignment(server);
   await addMembers(lecturer, forum, user);
+  await requireSuccess(lecturer.post(`/posts/${post.id}/reminders`));
   const answer = await handInAnswer(user, post, {
     text: marker,
     ...(await uploadText(user, marker)),

@@ -3,6 +3,7 @@
 /** Erasure leaves no row with the user's id in these columns. */
 export const ERASED_REFERENCES = [
   'answer_readers.user_id',
+  'answer_reminders.user_id',
   'answer_seals.student_id',
   'answers.student_id',
   'attachment_links.owner_id',

@@ -3,6 +3,7 @@ import { selectIsGradingAuthor } from '../../access/assignments';
 import { joinViewerMembership } from '../../access/forums';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
+import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from '../../queries/assignments/answerJoins';
 
 type GradeEvent = AssignmentEvents['answer:graded'];
 
@@ -13,12 +14,23 @@ const selectGradersStatement = defineStatement<{ userId: string }>(`
   SELECT author_id FROM posts ${joinViewerMembership('posts.forum_id', 'posts.author_id')}
   WHERE posts.id = $1 AND ${selectIsGradingAuthor('viewer_membership.user_id')}`);
 
+const GRADE_EVENT_COLUMNS = `
+  posts.forum_id AS "forumId", posts.id AS "postId", assignments.title,
+  assignments.max_score AS "maxScore"`;
+
 const selectAssignmentStatement = defineStatement<Omit<GradeEvent, 'answer'>>(`
-  SELECT posts.forum_id AS "forumId", posts.id AS "postId", assignments.title,
-         assignments.max_score AS "maxScore"
+  SELECT ${GRADE_EVENT_COLUMNS}
   FROM assignments JOIN posts ON posts.id = assignments.post_id
   ${joinViewerMembership('posts.forum_id', '$1')}
   WHERE posts.id = $2`);
+
+const selectGradesStatement = defineStatement<GradeEvent & { studentId: string }>(`
+  SELECT ${GRADE_EVENT_COLUMNS}, answers.student_id AS "studentId",
+         json_build_object('id', answers.id, 'score', grade.score) AS answer
+  FROM assignments JOIN posts ON posts.id = assignments.post_id
+  JOIN answers ON answers.post_id = posts.id ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
+  ${joinViewerMembership('posts.forum_id', 'answers.student_id')}
+  WHERE posts.id = $1 AND (grade.score IS NOT NULL OR grade.feedback IS NOT NULL)`);
 
 export async function listGraderIds({ db }: Context, postId: string): Promise<string[]> {
   const graders = await db.runStatement(selectGradersStatement, [postId]);
@@ -51,4 +63,15 @@ export async function publishGrade(
 ): Promise<void> {
   const [assignment] = await db.runStatement(selectAssignmentStatement, [studentId, postId]);
   if (assignment) events.emitToUsers([studentId], 'answer:graded', { ...assignment, answer });
+}
+
+/** Tells each active student who has a score or feedback. */
+export async function publishReleasedGrades(
+  { db, events }: Context,
+  postId: string,
+): Promise<void> {
+  const grades = await db.runStatement(selectGradesStatement, [postId]);
+  for (const { studentId, ...grade } of grades) {
+    events.emitToUsers([studentId], 'answer:graded', grade);
+  }
 }

@@ -46,7 +46,9 @@ export async function gradeAnswer(
       graderId: viewer.id,
       gradedAt: now,
     });
-    await publishGrade(context, { postId, studentId }, { id: answerId, score });
+    if (!access.participation.holdScores) {
+      await publishGrade(context, { postId, studentId }, { id: answerId, score });
+    }
     publishAnswerRevision(context, { postId, answerId, revision: answer.revision });
     publishAnswersChange(context, postId);
     return getAnswer(context, access, studentId);

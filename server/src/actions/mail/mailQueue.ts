@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@quadside/rules/common/durations';
 import type { Context } from '../../context';
-import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
+import { enqueueJobs, type JobPayloads } from '../../db/jobQueue';
 import { decryptText, deriveKey, encryptText } from '../../services/encryption';
 import { isPermanentRefusal, type Mail } from '../../services/mailer';
 import { hashToken } from '../../services/tokens';
@@ -23,26 +23,35 @@ function getMailKey({ settings }: Context): Buffer {
   return deriveKey(settings.APP_SECRET, 'mail queue');
 }
 
-function scheduleDelivery({ db }: Context, job: MailJob, delayMs: number): Promise<void> {
-  const priority = job.isUrgent ? URGENT_PRIORITY : BULK_PRIORITY;
-  return enqueueJob(db, 'sendQueuedMail', job, { delayMs, priority, key: `mail:${job.mailId}` });
+function scheduleDeliveries(
+  { db }: Context,
+  mailIds: string[],
+  isUrgent: boolean,
+  delayMs: number,
+): Promise<void> {
+  const jobs = mailIds.map((mailId) => ({ payload: { mailId, isUrgent }, key: `mail:${mailId}` }));
+  const priority = isUrgent ? URGENT_PRIORITY : BULK_PRIORITY;
+  return enqueueJobs(db, 'sendQueuedMail', jobs, { delayMs, priority });
 }
 
-/** Queues a mail in the caller's transaction. It is stored encrypted because it may hold a code. */
-export function enqueueMail(
-  context: Context,
-  { isUrgent = false, ...mail }: MailRequest,
-): Promise<void> {
+/** Queues mails in the caller's transaction. Each is stored encrypted because it may hold a code. */
+export function enqueueMails(context: Context, mails: Mail[], isUrgent = false): Promise<void> {
   const { db, now } = context;
-  const encryptedContent = encryptText(getMailKey(context), JSON.stringify(mail));
+  const mailKey = getMailKey(context);
+  const rows = mails.map((mail) => ({
+    recipientHash: hashToken(mail.to),
+    encryptedContent: encryptText(mailKey, JSON.stringify(mail)),
+    createdAt: now,
+  }));
   return db.runTransaction(async () => {
-    const { id } = await db.models.QueuedMail.create({
-      recipientHash: hashToken(mail.to),
-      encryptedContent,
-      createdAt: now,
-    });
-    await scheduleDelivery(context, { mailId: id, isUrgent }, 0);
+    const queuedMails = await db.models.QueuedMail.bulkCreate(rows);
+    const mailIds = queuedMails.map(({ id }) => id);
+    await scheduleDeliveries(context, mailIds, isUrgent, 0);
   });
+}
+
+export function enqueueMail(context: Context, { isUrgent, ...mail }: MailRequest): Promise<void> {
+  return enqueueMails(context, [mail], isUrgent);
 }
 
 /** SMTP replies quote the recipient, whose address must stay out of the log. */
@@ -62,7 +71,7 @@ export async function sendQueuedMail(context: Context, job: MailJob): Promise<vo
     const logFields = { mailId: job.mailId, reason: describeFailure(error) };
     if (!isPermanentRefusal(error)) {
       logger.warn(logFields, 'Mail delivery failed and will be retried');
-      return scheduleDelivery(context, job, RETRY_DELAY_MS);
+      return scheduleDeliveries(context, [job.mailId], job.isUrgent, RETRY_DELAY_MS);
     }
     logger.warn(logFields, 'Mail was permanently refused and is discarded');
   }

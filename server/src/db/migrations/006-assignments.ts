@@ -18,9 +18,28 @@ export const assignmentsMigration = {
       student_id uuid NOT NULL REFERENCES users,
       latest_version_number integer NOT NULL,
       revision integer NOT NULL,
+      -- Copied from users.name by the triggers below, so that one index pages answers by name.
+      sort_name text COLLATE "C" NOT NULL,
       UNIQUE (post_id, student_id)
     );
     CREATE INDEX ON answers (student_id, post_id);
+    CREATE INDEX ON answers (post_id, sort_name, id);
+
+    CREATE FUNCTION set_answer_sort_name() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      SELECT normalize_search_text(name) INTO NEW.sort_name FROM users WHERE id = NEW.student_id;
+      RETURN NEW;
+    END $$;
+    CREATE TRIGGER set_sort_name BEFORE INSERT ON answers
+      FOR EACH ROW EXECUTE FUNCTION set_answer_sort_name();
+
+    CREATE FUNCTION update_answer_sort_names() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE answers SET sort_name = normalize_search_text(NEW.name) WHERE student_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER update_sort_names AFTER UPDATE OF name ON users
+      FOR EACH ROW EXECUTE FUNCTION update_answer_sort_names();
 
     CREATE TABLE answer_versions (
       id uuid PRIMARY KEY,

@@ -1,28 +1,30 @@
 import type { AnswerStatistics } from '@quadside/rules/assignments/types';
-import { selectIsGradingAuthor } from '../../access/assignments';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
+import { buildHistogram, getMedian } from '../../presenters/scoreDistribution';
 import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from './answerJoins';
+import { MISSING_MEMBERSHIPS } from './missingStudents';
 
-const selectStatisticsStatement = defineStatement<AnswerStatistics>(`
-  SELECT (handed_in.answer_count + missing.member_count)::integer AS "studentCount",
-         handed_in.answer_count::integer AS "answerCount",
-         handed_in.graded_count::integer AS "gradedCount"
-  FROM posts,
-  LATERAL (
-    SELECT count(*) AS answer_count, count(grade.score) AS graded_count
+interface StatisticsRow {
+  maxScore: number;
+  answerCount: number;
+  lateCount: number;
+  missingCount: number;
+  sortedScores: number[];
+}
+
+const selectStatisticsStatement = defineStatement<StatisticsRow>(`
+  SELECT assignments.max_score AS "maxScore", handed_in.*,
+         (SELECT count(*)::integer FROM (${MISSING_MEMBERSHIPS}) AS missing) AS "missingCount"
+  FROM assignments JOIN posts ON posts.id = assignments.post_id, (
+    SELECT count(*)::integer AS "answerCount",
+           count(*) FILTER (WHERE answer_versions.late)::integer AS "lateCount",
+           coalesce(array_remove(array_agg(grade.score ORDER BY grade.score), NULL), '{}')
+             AS "sortedScores"
     FROM answers ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
-    WHERE answers.post_id = posts.id
-  ) AS handed_in,
-  LATERAL (
-    SELECT count(*) AS member_count FROM (
-      SELECT user_id FROM memberships
-      WHERE forum_id = posts.forum_id AND status = 'active'
-        AND NOT teaches AND NOT ${selectIsGradingAuthor('user_id')}
-      EXCEPT SELECT student_id FROM answers WHERE post_id = posts.id
-    ) AS members
-  ) AS missing
+    WHERE answers.post_id = $1
+  ) AS handed_in
   WHERE posts.id = $1`);
 
 const selectHighestScoreStatement = defineStatement<{ score: number | null }>(`
@@ -34,9 +36,17 @@ export async function getAnswerStatistics(
   { db }: Context,
   postId: string,
 ): Promise<AnswerStatistics> {
-  const [statistics] = await db.runStatement(selectStatisticsStatement, [postId]);
-  if (!statistics) throw new RequestError(404, 'notFound');
-  return statistics;
+  const [row] = await db.runStatement(selectStatisticsStatement, [postId]);
+  if (!row) throw new RequestError(404, 'notFound');
+  const { maxScore, answerCount, lateCount, missingCount, sortedScores } = row;
+  return {
+    studentCount: answerCount + missingCount,
+    answerCount,
+    gradedCount: sortedScores.length,
+    lateCount,
+    medianScore: getMedian(sortedScores),
+    histogram: buildHistogram(sortedScores, maxScore),
+  };
 }
 
 /** Includes the scores that stay with earlier versions. Returns 0 if nothing is graded. */

@@ -1,23 +1,25 @@
+import type { AnswerFilter, AnswersQuery, GradeChange } from '@quadside/rules/assignments/grading';
 import { getAnswersRefusal } from '@quadside/rules/assignments/permissions';
 import type { AnswerVersion, VisibleAnswer } from '@quadside/rules/assignments/types';
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
 import { authorizeClassmateRead, type AnswerAccess } from '../../access/answers';
-import type { AssignmentAccess } from '../../access/assignments';
+import { assertGrader, type AssignmentAccess } from '../../access/assignments';
 import type { UserContext } from '../../context';
-import { defineStatement } from '../../db/statements';
+import { defineStatement, type Statement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import {
   presentAnswer,
   presentAnswerVersion,
+  presentGradeChange,
   type AnswerRow,
   type AnswerVersionRow,
+  type GradeChangeRow,
 } from '../../presenters/answers';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from './answerJoins';
 
-/** Keeps a cursor within its length limit even when normalisation lengthens a name. */
-const SORT_NAME_LENGTH = 80;
+type AnswerPageRow = AnswerRow & { sortName: string };
 
 function selectUserSummary(userIdSql: string): string {
   return `(
@@ -43,18 +45,38 @@ const selectAnswerStatement = defineStatement<AnswerRow>(`
   WHERE answers.post_id = $1 AND answers.student_id = $2`);
 
 // Sorted by name, which tells a classmate nothing about scores or hand-in times.
-const selectAnswerPageStatement = defineStatement<AnswerRow & { sortName: string }>(`
-  SELECT ${ANSWER_COLUMNS}, answers.sort_name AS "sortName"
-  FROM (
-    SELECT answers.*, student.sort_name
-    FROM answers, LATERAL (
-      SELECT left(normalize_search_text(name), ${SORT_NAME_LENGTH}) COLLATE "C" AS sort_name
-      FROM users WHERE users.id = answers.student_id AND deletion_requested_at IS NULL LIMIT 1
-    ) AS student
-    WHERE answers.post_id = $1 AND (student.sort_name, answers.id) > ($2, $3)
-    ORDER BY student.sort_name, answers.id LIMIT $4
-  ) AS answers ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
-  ORDER BY answers.sort_name, answers.id`);
+function defineAnswerPageStatement(conditionSql: string): Statement<AnswerPageRow> {
+  return defineStatement(`
+    SELECT ${ANSWER_COLUMNS}, answers.sort_name AS "sortName"
+    FROM (
+      SELECT * FROM answers
+      WHERE post_id = $1 AND (sort_name, id) > ($2, $3) AND ${conditionSql}
+        AND (SELECT deletion_requested_at IS NULL FROM users WHERE users.id = answers.student_id)
+      ORDER BY sort_name, id LIMIT $4
+    ) AS answers ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
+    ORDER BY answers.sort_name, answers.id`);
+}
+
+function selectFromLatestVersion(columnSql: string): string {
+  return `(
+    SELECT ${columnSql} FROM answer_versions ${JOIN_CURRENT_GRADE}
+    WHERE answer_id = answers.id AND version_number = answers.latest_version_number)`;
+}
+
+const answerPageStatements: Record<AnswerFilter, Statement<AnswerPageRow>> = {
+  all: defineAnswerPageStatement('true'),
+  toGrade: defineAnswerPageStatement(selectFromLatestVersion('grade.score IS NULL')),
+  graded: defineAnswerPageStatement(selectFromLatestVersion('grade.score IS NOT NULL')),
+  late: defineAnswerPageStatement(selectFromLatestVersion('answer_versions.late')),
+};
+
+const selectGradePageStatement = defineStatement<GradeChangeRow>(`
+  SELECT grades.revision, answer_versions.version_number AS "versionNumber", grades.score,
+         grades.feedback, grades.graded_at AS "gradedAt",
+         ${selectUserSummary('grades.grader_id')} AS grader
+  FROM answer_versions JOIN grades ON grades.version_id = answer_versions.id
+  WHERE answer_versions.answer_id = $1 AND grades.revision < $2
+  ORDER BY grades.revision DESC LIMIT $3`);
 
 const selectVersionPageStatement = defineStatement<AnswerVersionRow>(`
   SELECT ${VERSION_COLUMNS}
@@ -77,14 +99,16 @@ export async function getAnswer(
 export async function listAnswers(
   context: UserContext,
   access: AssignmentAccess,
-  query: PageQuery,
+  { filter = 'all', ...query }: AnswersQuery,
 ): Promise<Page<VisibleAnswer>> {
   const { postId, participation } = access;
   const refusal = getAnswersRefusal(participation, context.now);
   if (refusal) throw new RequestError(403, refusal);
+  // A filter would show a student who was late and who has been graded.
+  if (filter !== 'all') assertGrader(access);
 
   const pageRequest = parsePageRequest(query, ['text', 'uuid']);
-  const rows = await context.db.runStatement(selectAnswerPageStatement, [
+  const rows = await context.db.runStatement(answerPageStatements[filter], [
     postId,
     ...(pageRequest.afterKey ?? ['', KEY_BOUNDS.minUuid]),
     pageRequest.rowLimit,
@@ -118,5 +142,26 @@ export async function listEarlierVersions(
     pageRequest,
     (row) => [row.versionNumber],
     (row) => presentAnswerVersion(context, participation, row),
+  );
+}
+
+/** For graders: every grade of every version, newest first. */
+export async function listGradeChanges(
+  context: UserContext,
+  { answerId }: AnswerAccess,
+  query: PageQuery,
+): Promise<Page<GradeChange>> {
+  const pageRequest = parsePageRequest(query, ['integer']);
+  const [beforeRevision = KEY_BOUNDS.maxInteger] = pageRequest.afterKey ?? [];
+  const rows = await context.db.runStatement(selectGradePageStatement, [
+    answerId,
+    beforeRevision,
+    pageRequest.rowLimit,
+  ]);
+  return buildPage(
+    rows,
+    pageRequest,
+    (row) => [row.revision],
+    (row) => presentGradeChange(context, row),
   );
 }

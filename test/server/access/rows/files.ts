@@ -49,6 +49,12 @@ export const fileRows: AccessRow[] = [
   ...READ_ENDPOINTS.flatMap((endpoint) =>
     readVariants.map(([variant, ...columns]): AccessRow => [`${endpoint} ${variant}`, ...columns]),
   ),
+  // The scene's files are photos, which their readers are told are not text.
+  [
+    'GET /attachments/:id/text of an answer',
+    { ...HIDDEN, student: 415, teacher: 415 },
+    targetFile('studentAnswer'),
+  ],
   [
     'GET /attachments/:id/signed/:fileName',
     EVERYONE,

@@ -1,0 +1,38 @@
+import {
+  getStudentDeadline,
+  hasDeadlinePassed,
+  type Participation,
+} from '@quadside/rules/assignments/permissions';
+import type { Language } from '@quadside/rules/common/languages';
+import type { Context } from '../context';
+import { getTranslator } from '../localization/translator';
+import type { Mail } from '../services/mailer';
+import { formatMailTime } from './timestamps';
+
+export interface ReminderRecipient {
+  id: string;
+  email: string;
+  language: Language;
+  title: string;
+  forumName: string;
+  participation: Participation;
+}
+
+export function presentReminderMail(
+  { now, settings }: Context,
+  postId: string,
+  { email, language, title, forumName, participation }: ReminderRecipient,
+): Mail {
+  const t = getTranslator(language);
+  const state = hasDeadlinePassed(participation, now) ? 'late' : 'open';
+  return {
+    to: email,
+    subject: t('grading.reminderMail.subject', { title }),
+    text: t(`grading.reminderMail.${state}`, {
+      title,
+      forumName,
+      deadline: formatMailTime(getStudentDeadline(participation)),
+      url: new URL(`/app/posts/${postId}`, settings.PUBLIC_URL).href,
+    }),
+  };
+}

@@ -1,0 +1,84 @@
+import type { MissingStudent } from '@quadside/rules/assignments/grading';
+import {
+  getEffectiveExtension,
+  getHandInRefusal,
+  getStudentDeadline,
+  type Participation,
+} from '@quadside/rules/assignments/permissions';
+import type { Page, PageQuery } from '@quadside/rules/common/pagination';
+import { selectIsGradingAuthor, selectParticipation } from '../../access/assignments';
+import type { Context } from '../../context';
+import { defineStatement } from '../../db/statements';
+import type { ReminderRecipient } from '../../presenters/reminderMail';
+import { presentUserSummary, type UserSummaryRow } from '../../presenters/users';
+import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+
+interface MissingStudentRow extends UserSummaryRow {
+  sortName: string;
+  participation: Participation;
+  remindedAt: Date | null;
+}
+
+/** The memberships that owe an answer to the assignment in `posts`, whose id is `$1`. */
+export const MISSING_MEMBERSHIPS = `
+  SELECT * FROM memberships
+  WHERE forum_id = posts.forum_id AND status = 'active'
+    AND NOT teaches AND NOT ${selectIsGradingAuthor('user_id')}
+    AND user_id NOT IN (SELECT student_id FROM answers WHERE post_id = $1)`;
+
+const selectPageStatement = defineStatement<MissingStudentRow>(`
+  SELECT users.id, users.name, users.avatar_id AS "avatarId", missing.search_name AS "sortName",
+         ${selectParticipation('missing')} AS participation,
+         (SELECT reminded_at FROM answer_reminders WHERE post_id = posts.id AND user_id = users.id)
+           AS "remindedAt"
+  FROM assignments JOIN posts ON posts.id = assignments.post_id
+  CROSS JOIN LATERAL (
+    ${MISSING_MEMBERSHIPS} AND (search_name, user_id) > ($2, $3)
+    ORDER BY search_name, user_id LIMIT $4
+  ) AS missing
+  JOIN users ON users.id = missing.user_id
+  WHERE posts.id = $1
+  ORDER BY missing.search_name, missing.user_id`);
+
+const selectRecipientsStatement = defineStatement<ReminderRecipient>(`
+  SELECT users.id, users.email, users.language, assignments.title, forums.name AS "forumName",
+         ${selectParticipation('missing')} AS participation
+  FROM assignments JOIN posts ON posts.id = assignments.post_id
+  JOIN forums ON forums.id = posts.forum_id
+  CROSS JOIN LATERAL (${MISSING_MEMBERSHIPS}) AS missing
+  JOIN users ON users.id = missing.user_id
+  WHERE posts.id = $1`);
+
+export async function listMissingStudents(
+  context: Context,
+  postId: string,
+  query: PageQuery,
+): Promise<Page<MissingStudent>> {
+  const pageRequest = parsePageRequest(query, ['text', 'uuid']);
+  const rows = await context.db.runStatement(selectPageStatement, [
+    postId,
+    ...(pageRequest.afterKey ?? ['', KEY_BOUNDS.minUuid]),
+    pageRequest.rowLimit,
+  ]);
+  return buildPage(
+    rows,
+    pageRequest,
+    (row) => [row.sortName, row.id],
+    (row) => ({
+      ...presentUserSummary(context, row),
+      extendedUntil:
+        getEffectiveExtension(row.participation) &&
+        getStudentDeadline(row.participation).toISOString(),
+      remindedAt: row.remindedAt?.toISOString() ?? null,
+    }),
+  );
+}
+
+/** Lists the missing students who can still hand in. */
+export async function listReminderRecipients(
+  { db, now }: Context,
+  postId: string,
+): Promise<ReminderRecipient[]> {
+  const students = await db.runStatement(selectRecipientsStatement, [postId]);
+  return students.filter(({ participation }) => getHandInRefusal(participation, now) === null);
+}
