@@ -59,7 +59,7 @@ export async function createActiveUser(server: TestServer) {
   });
   await gradeAnswer(lecturer, answer, { score: 60, feedback: `Well done, ${marker}` });
   await handInAnswer(user, post, { text: marker, ...(await uploadText(user, marker)) });
-  await sealAnswer(user, post, { text: marker });
+  await sealAnswer(user, await createAssignment(lecturer, forum), { text: marker });
   await handInAnswer(student, post);
   await requestExtension(user, post, { reason: marker });
   await grantExtension(lecturer, post, user);

@@ -4,6 +4,7 @@ import { IncomingMessage, request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { buildUploadForm, listStoredFiles, SAMPLE_PDF, uploadFile } from '../../support/files';
+import { describeFile } from '../../support/seals';
 import { createStudent } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
 import { setUpTestServer } from '../setUpTestServer';
@@ -57,6 +58,7 @@ describe('an accepted upload', () => {
     expect(body).toEqual({
       id: expect.any(String),
       fileName: 'problem-set-4.pdf',
+      sha256: describeFile(SAMPLE_PDF).sha256,
       mimeType: 'application/pdf',
       sizeBytes: SAMPLE_PDF.content.length,
       image: null,
