@@ -6,6 +6,7 @@ import { uploadGraphImage, uploadPdf } from './demoFiles';
 import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
 import { seedStudyGroup } from './seedEvents';
+import { seedRoster } from './seedRosters';
 import { seedClosedSurvey, seedOpenSurvey } from './seedSurveys';
 
 export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
@@ -17,6 +18,7 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
     description: 'Sorting, graphs and dynamic programming. Lectures on Monday and Thursday.',
   });
   await addMembers(forumId, mara, Object.values(students));
+  await seedRoster(mara, forumId, Object.values(students));
   await createPost(mara.getContext(24 * 28), forumId, {
     kind: 'info',
     body: 'Welcome to Algorithms. Office hours are on Tuesdays at 14:00 in room 2.08.',
@@ -42,6 +44,7 @@ export async function seedDatabasesClass(users: DemoUsers): Promise<void> {
     description: 'The relational model, SQL, indexes and transactions.',
   });
   await addMembers(forumId, mara, [jun, olena]);
+  await seedRoster(mara, forumId, [jun, olena, users.amira]);
   const { joinCode } = await getForum(mara.getContext(0), forumId);
   await joinForum(tom.getContext(3), { joinCode });
   await seedClosedSurvey(users, forumId);

@@ -55,6 +55,7 @@ const settingsSchema = yup.object({
   S3_REGION: yup.string().default('us-east-1'),
   S3_FORCE_PATH_STYLE: yup.boolean().typeError('${path} must be true or false').default(true),
   STORAGE_QUOTA_MB: createIntegerSetting(1, 100_000_000).default(10_240),
+  INVITATIONS_PER_DAY: createIntegerSetting(1, 1_000_000).default(1_000),
   WRITES_PER_MINUTE: createIntegerSetting(60, 100_000_000).default(1_200),
   HOST: yup.string().default('127.0.0.1'),
   PORT: createIntegerSetting(0, 65_535).default(3000),

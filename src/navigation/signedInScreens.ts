@@ -6,12 +6,14 @@ import { forumScreens } from './forumScreens';
 import { gradebookScreens } from './gradebookScreens';
 import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
+import { rosterScreens } from './rosterScreens';
 import type { ScreenDefinition } from './types';
 
 /** The screens that open on top of the tabs. */
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...forumScreens,
+  ...rosterScreens,
   ...postScreens,
   ...eventScreens,
   ...assignmentScreens,

@@ -5,6 +5,7 @@ import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
 import type { NotificationEvents } from './notifications';
 import type { PostEvents } from './posts';
+import type { RosterEvents } from './roster';
 import type { RsvpEvents } from './rsvps';
 import type { SurveyEvents } from './surveys';
 
@@ -15,6 +16,7 @@ export type ServerEvents = AssignmentEvents &
   MessageEvents &
   NotificationEvents &
   PostEvents &
+  RosterEvents &
   RsvpEvents &
   SurveyEvents;
 export type ServerEventName = keyof ServerEvents;

@@ -10,6 +10,8 @@ export interface JobPayloads {
   enqueueIncompleteErasures: object;
   sendQueuedMail: { mailId: string; isUrgent: boolean };
   mailReceipt: { versionId: string };
+  mailInvitations: { inviterId: string };
+  resumeInvitationMailings: object;
   deleteAbandonedUploads: object;
   /** Also queued by a trigger on the attachments table. */
   deleteOrphanedContent: { attachmentId: string };

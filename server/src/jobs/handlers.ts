@@ -4,6 +4,7 @@ import { mailReceipt } from '../actions/assignments/receipts';
 import { enqueueIncompleteErasures, eraseAccount } from '../actions/erasure/eraseAccount';
 import { sendQueuedMail } from '../actions/mail/mailQueue';
 import { deleteAbandonedUploads, deleteOrphanedContent } from '../actions/files/cleanup';
+import { mailInvitations, resumeInvitationMailings } from '../actions/roster/invitationMail';
 import type { Context } from '../context';
 import type { JobName, JobPayloads } from '../db/jobQueue';
 import { deleteExpiredRateLimits } from '../limits/attempts';
@@ -19,6 +20,8 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
   enqueueIncompleteErasures,
   sendQueuedMail,
   mailReceipt,
+  mailInvitations,
+  resumeInvitationMailings,
   deleteAbandonedUploads,
   deleteOrphanedContent,
 };
@@ -29,5 +32,6 @@ export const jobSchedules: Partial<Record<JobName, string>> = {
   deleteExpiredVerifications: '23 * * * *',
   deleteExpiredRateLimits: '26 * * * *',
   enqueueIncompleteErasures: '29 * * * *',
+  resumeInvitationMailings: '35 * * * *',
   deleteAbandonedUploads: '41 * * * *',
 };

@@ -15,6 +15,7 @@ import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
 import { sealRoutes } from './seals';
 import { sheetRoutes } from './sheets';
+import { rosterRoutes } from './roster';
 import { surveyRoutes } from './surveys';
 
 export const allRoutes: Route[] = [
@@ -24,6 +25,7 @@ export const allRoutes: Route[] = [
   ...forumRoutes,
   ...archiveRoutes,
   ...membershipRoutes,
+  ...rosterRoutes,
   ...postRoutes,
   ...eventRoutes,
   ...sheetRoutes,

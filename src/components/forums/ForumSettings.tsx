@@ -4,6 +4,7 @@ import {
   canEditForum,
 } from '@quadside/rules/forums/permissions';
 import type { Forum } from '@quadside/rules/forums/types';
+import { canManageRoster } from '@quadside/rules/roster/permissions';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,8 @@ import { flattenPages } from '../../store/api/pagination';
 import { sizes, spacing } from '../../styles/scales';
 import { ArchiveClassSection } from '../archive/ArchiveClassSection';
 import { PagedList } from '../common/PagedList';
+import { ApproveAllButton } from '../roster/ApproveAllButton';
+import { RosterLink } from '../roster/RosterLink';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusBlock } from '../ui/StatusBlock';
 import { JoinCodeCard } from './JoinCodeCard';
@@ -50,6 +53,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
         <>
           <View style={styles.settings}>
             <JoinCodeCard forum={forum} />
+            {canManageRoster(membership) && <RosterLink forumId={forumId} />}
             {canEditForum(membership) && <OwnerSettings forum={forum} />}
             {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
           </View>
@@ -61,6 +65,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
                 : t('requests.title')
             }
           />
+          {requestCount > 1 && <ApproveAllButton forumId={forumId} />}
         </>
       }
       empty={

@@ -1,7 +1,9 @@
 import type { Forum } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useShareInvitation } from './useShareInvitation';
@@ -13,7 +15,8 @@ interface JoinCodeCardProps {
 }
 
 export function JoinCodeCard({ forum, hasShareButton = true }: JoinCodeCardProps): ReactElement {
-  const { t } = useTranslation(['forums', 'common']);
+  const { t } = useTranslation(['forums', 'common', 'roster']);
+  const navigation = useAppNavigation();
   const shareInvitation = useShareInvitation(forum);
   return (
     <Card title={t('joinCode.label')}>
@@ -24,12 +27,20 @@ export function JoinCodeCard({ forum, hasShareButton = true }: JoinCodeCardProps
         {t(`joinCode.hint.${forum.visibility}`)}
       </Text>
       {hasShareButton && (
-        <Button
-          variant="outline"
-          icon="share-variant-outline"
-          label={t('common:links.shareInvitation')}
-          onPress={shareInvitation}
-        />
+        <ButtonRow>
+          <Button
+            variant="outline"
+            icon="share-variant-outline"
+            label={t('common:links.shareInvitation')}
+            onPress={shareInvitation}
+          />
+          <Button
+            variant="outline"
+            icon="qrcode"
+            label={t('roster:qrCode.show')}
+            onPress={() => navigation.navigate('JoinQrCode', { forumId: forum.id })}
+          />
+        </ButtonRow>
       )}
     </Card>
   );

@@ -7,9 +7,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useListForumsInfiniteQuery } from '../../store/api/forumsApi';
+import { useListInvitationsQuery } from '../../store/api/invitationsApi';
 import { useListOwnRequestsQuery } from '../../store/api/membershipsApi';
 import { flattenPages, getItemId } from '../../store/api/pagination';
 import { PagedList } from '../common/PagedList';
+import { InvitationRow } from '../roster/InvitationRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusBlock } from '../ui/StatusBlock';
@@ -43,12 +45,14 @@ function NoForums(): ReactElement {
 }
 
 export function OwnForumList(): ReactElement {
-  const { t } = useTranslation('forums');
+  const { t } = useTranslation(['forums', 'roster']);
   const query = useListForumsInfiniteQuery(undefined, { refetchOnFocus: true });
   const requestsQuery = useListOwnRequestsQuery(undefined, { refetchOnFocus: true });
+  const invitationsQuery = useListInvitationsQuery(undefined, { refetchOnFocus: true });
   useRefetchOnReturn(query.refetch);
   useRefetchOnReturn(requestsQuery.refetch);
   const requests = requestsQuery.data?.items ?? [];
+  const invitations = invitationsQuery.data?.items ?? [];
   const forums = flattenPages(query.data);
 
   function renderForum({ item: forum }: ListRenderItemInfo<Forum>): ReactElement {
@@ -67,12 +71,16 @@ export function OwnForumList(): ReactElement {
       query={query}
       keyExtractor={getItemId}
       renderItem={renderForum}
-      onRefresh={requestsQuery.refetch}
+      onRefresh={() => Promise.all([requestsQuery.refetch(), invitationsQuery.refetch()])}
       skeleton={<SkeletonRows avatarShape="square" />}
-      empty={requests.length === 0 ? <NoForums /> : null}
+      empty={requests.length + invitations.length === 0 ? <NoForums /> : null}
       ListHeaderComponent={
         <>
           <HomeActions />
+          {invitations.length > 0 && <SectionHeader title={t('roster:invitations.title')} />}
+          {invitations.map((invitation) => (
+            <InvitationRow key={invitation.forumId} invitation={invitation} />
+          ))}
           {requests.length > 0 && <SectionHeader title={t('home.awaitingApproval')} />}
           {requests.map((request) => (
             <OwnRequestRow key={request.forumId} request={request} />

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useActionListener } from '../../hooks/useActionListener';
 import { useAppStore } from '../../hooks/useAppStore';
 import { forumsApi } from '../../store/api/forumsApi';
+import { invitationsApi } from '../../store/api/invitationsApi';
 import { membershipsApi } from '../../store/api/membershipsApi';
 import { selectClockOffsetMs } from '../../store/connectionSlice';
 import { saveNotificationCursor } from '../../store/notifications/notificationCursor';
@@ -15,6 +16,7 @@ import { useNotificationPermission } from './useNotificationPermission';
 const forumJoined = {
   match: isAnyOf(
     membershipsApi.endpoints.joinForum.matchFulfilled,
+    invitationsApi.endpoints.acceptInvitation.matchFulfilled,
     forumsApi.endpoints.createForum.matchFulfilled,
   ),
 };

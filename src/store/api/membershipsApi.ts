@@ -10,6 +10,7 @@ import type {
   Member,
   OwnMembership,
 } from '@quadside/rules/forums/types';
+import type { BulkApprovalResult } from '@quadside/rules/roster/types';
 import type { HttpRequest } from '../../services/httpClient';
 import { forgetForum } from '../cache/cacheThunks';
 import { forumsApi, type ApiDispatch } from './forumsApi';
@@ -92,6 +93,13 @@ export const membershipsApi = forumsApi
         onQueryStarted: (key, { dispatch, getState, queryFulfilled }): Promise<void> =>
           runOnSuccess(queryFulfilled, (member) => cacheMember(dispatch, getState(), key, member)),
       }),
+      approveStudentRequests: build.mutation<BulkApprovalResult, string>({
+        query: (forumId) => ({ url: `/forums/${forumId}/members/approve-all`, method: 'POST' }),
+        invalidatesTags: (_result, _error, forumId) => [
+          { type: 'Forum', id: forumId },
+          { type: 'Members', id: forumId },
+        ],
+      }),
       removeMember: build.mutation<void, MemberKey & DeleteMemberQuery>({
         query: buildDeleteRequest,
         invalidatesTags: getMemberChangeTags,
@@ -137,6 +145,7 @@ function cacheMember(
 }
 
 export const {
+  useApproveStudentRequestsMutation,
   useEndOwnMembershipMutation,
   useGetLeavePreviewQuery,
   useJoinForumMutation,

@@ -32,6 +32,7 @@ function omitLastMessage(conversation: Conversation): Conversation {
 export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
   listForums: { maxKilobytes: 300, trimData: trimPages },
   listOwnRequests: { maxKilobytes: 50 },
+  listInvitations: { maxKilobytes: 10 },
   getForum: { maxKilobytes: 100 },
   listPosts: { maxKilobytes: 1_000, trimData: trimPages },
   getPost: { maxKilobytes: 400 },

@@ -6,10 +6,12 @@ import { extensionHandlers } from './extensionHandlers';
 import { forumHandlers } from './forumHandlers';
 import { notificationHandlers } from './notificationHandlers';
 import { postHandlers } from './postHandlers';
+import { rosterHandlers } from './rosterHandlers';
 import type { RealtimeHandlers } from './types';
 
 export const allRealtimeHandlers: RealtimeHandlers[] = [
   forumHandlers,
+  rosterHandlers,
   postHandlers,
   assignmentHandlers,
   extensionHandlers,

@@ -22,6 +22,7 @@ import {
 import { deleteMessage, openConversation, sendMessage } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
 import { deleteAccount, setAvatar } from '../../support/profile';
+import { importRoster, listRoster } from '../../support/roster';
 import { castVote, createSurvey } from '../../support/surveys';
 import type { TestServer } from '../../support/testServer';
 import { createLecturer, createStudent, generateEmail, type TestUser } from '../../support/users';
@@ -140,6 +141,14 @@ async function createConversations({ student, classmate, removed }: Users) {
   };
 }
 
+async function createRosters({ founder, student, classmate }: Users, forum: TestForum) {
+  await importRoster(founder, forum, [{ ...classmate, studentId: 'S-004217' }]);
+  const [rosterEntry] = await listRoster(founder, forum);
+  const invitingClass = await createClass(founder, { name: 'Cryptography' });
+  await importRoster(founder, invitingClass, [student]);
+  return { rosterEntry, invitingClass };
+}
+
 /** Creates a private class with one user in each role, and content of every kind. */
 export async function createScene(server: TestServer) {
   const users = await createUsers(server);
@@ -158,6 +167,7 @@ export async function createScene(server: TestServer) {
     ...(await createPosts(users, forum)),
     ...(await createAssignments(users, forum)),
     ...(await createConversations(users)),
+    ...(await createRosters(users, forum)),
     /** No role is a member. */
     publicForum: await createForum(founder),
     upload,

@@ -36,6 +36,8 @@ export function listSecrets(scene: Scene): Record<string, Secret> {
     className: [[...MEMBER_ROLES, 'pending'], forum.name],
     classDetails: [MEMBER_ROLES, forum.description, (value) => value.joinCode === forum.joinCode],
     memberNames: [MEMBER_ROLES, scene.student.name, scene.teacher.name, scene.owner.name],
+    studentId: [['teacher'], scene.rosterEntry.studentId],
+    invitation: [['student'], scene.invitingClass.name],
     joinRequests: [['teacher', 'owner'], scene.applicant.name, (value) => value.requestCount > 0],
 
     post: [MEMBER_ROLES, ...getContentMarkers(scene.post)],

@@ -18,6 +18,7 @@ import { openConversation, sendMessage } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
 import { setAvatar } from '../../support/profile';
 import { sealAnswer } from '../../support/seals';
+import { importRoster } from '../../support/roster';
 import { castVote, createSurvey } from '../../support/surveys';
 import type { TestServer } from '../../support/testServer';
 import { createUser, type TestUser } from '../../support/users';
@@ -51,6 +52,7 @@ export async function createActiveUser(server: TestServer) {
   await uploadText(user, marker);
 
   const { forum, post, lecturer, student } = await createClassWithAssignment(server);
+  await importRoster(lecturer, forum, [{ ...user, studentId: marker }]);
   await addMembers(lecturer, forum, user);
   await requireSuccess(lecturer.post(`/posts/${post.id}/reminders`));
   const answer = await handInAnswer(user, post, {
@@ -78,6 +80,7 @@ export async function createActiveUser(server: TestServer) {
   await sendMessage(user, conversation, marker, await uploadText(user, marker));
 
   const ownClass = await createClass(user);
+  await importRoster(user, ownClass, [student]);
   await addMembers(user, ownClass, student);
   const ownAssignment = await createAssignment(user, ownClass);
   await gradeAnswer(user, await handInAnswer(student, ownAssignment), { score: 87 });

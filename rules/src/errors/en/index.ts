@@ -10,6 +10,7 @@ import { messageErrors } from './messages';
 import { postErrors } from './posts';
 import { sealErrors } from './seals';
 import { sheetErrors } from './sheets';
+import { rosterErrors } from './roster';
 import { surveyErrors } from './surveys';
 
 export const englishErrors = {
@@ -25,5 +26,6 @@ export const englishErrors = {
   ...postErrors,
   ...sealErrors,
   ...sheetErrors,
+  ...rosterErrors,
   ...surveyErrors,
 };

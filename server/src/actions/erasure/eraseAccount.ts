@@ -10,6 +10,7 @@ import type { ErasureStep } from './erasureStep';
 import { eraseFiles } from './files';
 import { eraseMemberships } from './forums';
 import { eraseNotificationToggles } from './notifications';
+import { eraseRosterEntries } from './roster';
 
 // The profile is last, because other steps find rows by its email address.
 // RSVPs need no step: a trigger deletes them when their membership ends.
@@ -18,6 +19,7 @@ const ERASURE_STEPS: ErasureStep[] = [
   (context, user) => eraseVotes(context, user.id),
   eraseAnswers,
   eraseMemberships,
+  eraseRosterEntries,
   eraseFiles,
   eraseNotificationToggles,
   eraseMail,

@@ -80,6 +80,17 @@ export function requestMembership(
   return applyTransition(context, forum, membership, { status: 'pending', joinedAt: context.now });
 }
 
+function buildActivationChanges({ now }: Context, forum: ForumRecord): MembershipChanges {
+  return {
+    status: 'active',
+    needsApproval: false,
+    joinedAt: now,
+    // Posts from before joining are not unread.
+    lastReadSequence: forum.lastPostSequence,
+    lastReadAt: now,
+  };
+}
+
 export function activateMembership(
   context: Context,
   forum: ForumRecord,
@@ -88,13 +99,28 @@ export function activateMembership(
 ): Promise<void> {
   return applyTransition(context, forum, membership, {
     ...changes,
-    status: 'active',
-    needsApproval: false,
-    joinedAt: context.now,
-    // Posts from before joining are not unread.
-    lastReadSequence: forum.lastPostSequence,
-    lastReadAt: context.now,
+    ...buildActivationChanges(context, forum),
   });
+}
+
+/** Approves the requests of `userIds` in one statement. */
+export async function activatePendingMemberships(
+  context: Context,
+  forum: ForumRecord,
+  userIds: string[],
+): Promise<void> {
+  const [approvedCount, memberships] = await context.db.models.Membership.update(
+    buildActivationChanges(context, forum),
+    { where: { forumId: forum.id, userId: userIds, status: 'pending' }, returning: true },
+  );
+  adjustCounter(forum, 'pending', -approvedCount);
+  adjustCounter(forum, 'active', approvedCount);
+  await forum.save();
+
+  for (const membership of memberships)
+    publishMembershipChange(context, forum, membership, 'pending');
+  publishForumChange(context, forum);
+  publishRequestsChange(context, forum);
 }
 
 /** Ends a membership or a request. An owner's goes through leaveForum instead. */

@@ -19,11 +19,13 @@ import type {
 import { lockOwnUser } from '../../access/accounts';
 import { assertNotArchived } from '../../access/archive';
 import { lockForum, lockForumAsMember } from '../../access/forums';
+import { findUserRosterEntry } from '../../access/roster';
 import type { UserContext } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { defineStatement } from '../../db/statements';
 import { InvalidInputError, RequestError } from '../../errors';
 import { getForum } from '../../queries/forums/forums';
+import { endInvitation } from '../roster/endInvitation';
 import { publishMembershipChange, publishRequestsChange } from './forumEvents';
 import {
   activateMembership,
@@ -34,14 +36,26 @@ import {
   requestMembership,
 } from './membershipTransitions';
 
-async function joinOrRequest(
+async function isApprovalWaived(
+  context: UserContext,
+  forum: ForumRecord,
+  membership: MembershipRecord,
+): Promise<boolean> {
+  if (membership.needsApproval) return false;
+  if (forum.visibility === 'public') return true;
+  const rosterEntry = await findUserRosterEntry(context, forum.id, membership.userId);
+  return rosterEntry?.invitationState === 'open';
+}
+
+/** The caller must have locked the viewer and then `forum`. */
+export async function joinOrRequest(
   context: UserContext,
   forum: ForumRecord,
   membership: MembershipRecord,
 ): Promise<CurrentStatus> {
   if (membership.status === 'active') return 'active';
   assertNotArchived(forum);
-  if (forum.visibility === 'public' && !membership.needsApproval) {
+  if (await isApprovalWaived(context, forum, membership)) {
     const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
     await activateMembership(context, forum, membership, { isNewLecturer });
     if (isNewLecturer) publishRequestsChange(context, forum);
@@ -139,6 +153,7 @@ export function removeMember(
     if (target.status === 'removed') throw new RequestError(404, 'membershipEnded');
     const needsApproval = target.needsApproval || target.status === 'active';
     await endMembership(context, forum, target, { needsApproval });
+    await endInvitation(context, forumId, userId, 'closed');
   });
 }
 

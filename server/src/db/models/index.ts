@@ -8,6 +8,7 @@ import { defineForumModels, type ForumModels } from './forums';
 import { definePostModels, type PostModels } from './posts';
 import { defineMailModels, type MailModels } from './mail';
 import { defineSealModels, type SealModels } from './seals';
+import { defineRosterModels, type RosterModels } from './roster';
 import { defineSurveyModels, type SurveyModels } from './surveys';
 
 export type Models = AccountModels &
@@ -17,6 +18,7 @@ export type Models = AccountModels &
   PostModels &
   EventModels &
   SealModels &
+  RosterModels &
   SurveyModels &
   ExtensionModels &
   AssignmentModels;
@@ -30,6 +32,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...definePostModels(sequelize),
     ...defineEventModels(sequelize),
     ...defineSealModels(sequelize),
+    ...defineRosterModels(sequelize),
     ...defineSurveyModels(sequelize),
     ...defineAssignmentModels(sequelize),
     ...defineExtensionModels(sequelize),

@@ -12,6 +12,7 @@ import gradebook from './gradebook.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
+import roster from './roster.json';
 import surveys from './surveys.json';
 import ui from './ui.json';
 import updates from './updates.json';
@@ -22,6 +23,7 @@ export const englishNamespaces = {
   accounts,
   forums,
   handIns,
+  roster,
   posts,
   files,
   events,

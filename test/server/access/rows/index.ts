@@ -11,12 +11,14 @@ import { operationRows } from './operations';
 import { postRows } from './posts';
 import { sealRows } from './seals';
 import { sheetRows } from './sheets';
+import { rosterRows } from './roster';
 import { surveyRows } from './surveys';
 
 export const accessRows: AccessRow[] = [
   ...operationRows,
   ...accountRows,
   ...forumRows,
+  ...rosterRows,
   ...postRows,
   ...eventRows,
   ...sheetRows,

@@ -1,0 +1,70 @@
+import type { RosterPreview, RosterProblem, RosterRow } from '@quadside/rules/sheets/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { formatFacts } from '../forums/formatFacts';
+import { ListRow } from '../ui/ListRow';
+import { StatusBlock } from '../ui/StatusBlock';
+import { Tabs } from '../ui/Tabs';
+import { Text } from '../ui/Text';
+import { RosterPersonRow } from './RosterPersonRow';
+
+type PreviewTab = 'people' | 'problems';
+type PreviewItem = RosterRow | RosterProblem;
+
+interface RosterPreviewListProps {
+  preview: RosterPreview;
+  header: ReactElement;
+}
+
+function ProblemRow({ rowNumber, value, message }: RosterProblem): ReactElement {
+  const { t } = useTranslation('roster');
+  return (
+    <ListRow title={formatFacts(t('import.problemRow', { rowNumber }), value)}>
+      <Text variant="caption" tone="warning">
+        {message}
+      </Text>
+    </ListRow>
+  );
+}
+
+function renderItem({ item }: ListRenderItemInfo<PreviewItem>): ReactElement {
+  return 'email' in item ? <RosterPersonRow person={item} /> : <ProblemRow {...item} />;
+}
+
+export function RosterPreviewList({ preview, header }: RosterPreviewListProps): ReactElement {
+  const { t } = useTranslation('roster');
+  const [selectedTab, setSelectedTab] = useState<PreviewTab>();
+  const itemsByTab = { people: preview.rows, problems: preview.problems };
+  const tabs = (['people', 'problems'] as const).filter((name) => itemsByTab[name].length > 0);
+  const activeTab = tabs.find((name) => name === selectedTab) ?? tabs[0] ?? 'people';
+
+  return (
+    <FlatList<PreviewItem>
+      data={itemsByTab[activeTab]}
+      renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          {header}
+          <Tabs
+            options={tabs.map((value) => ({
+              value,
+              label: t(`import.tabs.${value}`, { total: itemsByTab[value].length }),
+            }))}
+            value={activeTab}
+            onChange={setSelectedTab}
+          />
+        </>
+      }
+      ListEmptyComponent={
+        <StatusBlock
+          status="empty"
+          icon="account-search-outline"
+          title={t('import.noPeopleTitle')}
+          message={t('import.noPeopleMessage')}
+        />
+      }
+    />
+  );
+}

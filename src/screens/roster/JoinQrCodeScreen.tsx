@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { QueryContent } from '../../components/common/QueryContent';
+import { Screen } from '../../components/common/Screen';
+import { formatFacts } from '../../components/forums/formatFacts';
+import { QrCode } from '../../components/roster/QrCode';
+import { Text } from '../../components/ui/Text';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { useServerUrl } from '../../hooks/useServerUrl';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetForumQuery } from '../../store/api/forumsApi';
+import { sizes, spacing } from '../../styles/scales';
+
+const QR_CODE_HEIGHT_RATIO = 0.6;
+
+/** Made for a projector, so it shows counts and no names. */
+export function JoinQrCodeScreen({ route }: ScreenProps<'JoinQrCode'>): ReactElement {
+  const { forumId } = route.params;
+  const { t } = useTranslation(['roster', 'forums']);
+  const serverUrl = useServerUrl();
+  const query = useGetForumQuery(forumId);
+  const isCompact = useBreakpoint() === 'compact';
+  const { width, height } = useWindowDimensions();
+  const qrCodeSize = Math.min(width - 2 * sizes.gutter, height * QR_CODE_HEIGHT_RATIO);
+
+  return (
+    <Screen
+      scrollable
+      fullWidth
+      title={t('qrCode.title')}
+      parent={{ name: 'Forum', params: { forumId } }}
+    >
+      <QueryContent query={query}>
+        {({ name, joinCode, memberCount, requestCount }) => (
+          <View style={styles.content}>
+            <Text variant={isCompact ? 'title' : 'display'} align="center" numberOfLines={2}>
+              {name}
+            </Text>
+            <QrCode
+              value={`${serverUrl}/app/join/${joinCode}`}
+              label={t('qrCode.label', { forumName: name })}
+              size={qrCodeSize}
+            />
+            <Text variant={isCompact ? 'body' : 'heading'} tone="muted" align="center">
+              {t('qrCode.alternative', { address: serverUrl })}
+            </Text>
+            <Text selectable variant="codeLarge" style={!isCompact && styles.projectedCode}>
+              {joinCode}
+            </Text>
+            <Text tone="muted">
+              {formatFacts(
+                t('forums:memberCount', { count: memberCount }),
+                requestCount > 0 ? t('forums:home.requestCount', { count: requestCount }) : null,
+              )}
+            </Text>
+          </View>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  projectedCode: { fontSize: 64, lineHeight: 72, letterSpacing: 12 },
+});
