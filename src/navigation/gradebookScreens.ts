@@ -4,6 +4,7 @@ import type { ScreenDefinition } from './types';
 declare module './types' {
   interface ScreenParams {
     Gradebook: { forumId: string };
+    FillGradebook: { forumId: string };
     MyGrades: { forumId: string };
   }
 }
@@ -14,6 +15,13 @@ export const gradebookScreens: ScreenDefinition[] = [
     path: 'forums/:forumId/gradebook',
     component: createLazyScreen(
       async () => (await import('../screens/gradebook/GradebookScreen')).GradebookScreen,
+    ),
+  },
+  {
+    name: 'FillGradebook',
+    path: 'forums/:forumId/gradebook/fill-in',
+    component: createLazyScreen(
+      async () => (await import('../screens/sheets/FillGradebookScreen')).FillGradebookScreen,
     ),
   },
   {

@@ -1,11 +1,13 @@
 import { isEmailAddress } from '../accounts/schemas';
 import { MAX_LENGTH } from '../common/limits';
 import {
+  createArraySchema,
   createIntegerSchema,
   createMessage,
   createObjectSchema,
   createStringSchema,
   createTextSchema,
+  createUuidSchema,
   skipAbsent,
 } from '../common/schemas';
 import { MAX_SHEET_COLUMN_COUNT } from './limits';
@@ -43,4 +45,18 @@ export const rosterFieldsSchema = createObjectSchema({
   domain: loginDomainSchema,
   /** JSON that matches rosterColumnsSchema. */
   columns: createStringSchema().optional(),
+});
+
+export const columnPairsSchema = createArraySchema(
+  createObjectSchema({ postId: createUuidSchema(), columnIndex: columnIndexSchema }),
+  MAX_SHEET_COLUMN_COUNT,
+  'invalidValue',
+).min(1, createMessage('pairsRequired'));
+
+export const fillInPreviewFieldsSchema = createObjectSchema({ domain: loginDomainSchema });
+
+export const fillInFieldsSchema = createObjectSchema({
+  domain: loginDomainSchema,
+  /** JSON that matches columnPairsSchema. */
+  pairs: createStringSchema(),
 });

@@ -1,12 +1,13 @@
-import { assertRowCount, normalizeCell, type Sheet, type SheetRow } from './sheet';
+import { assertRowCount, normalizeCell, SheetError, type Sheet, type SheetRow } from './sheet';
 
 type Entry = [name: string, address: string];
 
+const MAX_TOKEN_COUNT = 100_000;
 const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
 
 /** Tells free-form addresses from a table without a header, which has one person in each row. */
 export function isAddressList(text: string, delimiter: string): boolean {
-  const lines = text.trim().split(LINE_BREAK_PATTERN);
+  const lines = text.trim().split(LINE_BREAK_PATTERN, MAX_TOKEN_COUNT);
   if (!text.includes('@')) return lines.length === 1;
   return lines.some((line) => {
     const addressCells = line.split(delimiter).filter((cell) => cell.includes('@'));
@@ -36,6 +37,9 @@ function splitRecipients(segment: string): string[] {
 
 /** Reads addresses as they are typed or copied from a mail client, into name and address columns. */
 export function parseAddressList(text: string): Sheet {
+  if (text.split(/[\s,;>]/, MAX_TOKEN_COUNT + 1).length > MAX_TOKEN_COUNT) {
+    throw new SheetError('sheetTooLarge');
+  }
   const rows: SheetRow[] = [];
   for (const [lineIndex, line] of text.split(LINE_BREAK_PATTERN).entries()) {
     const recipients = line

@@ -14,7 +14,8 @@ import {
 const DELIMITERS = [',', ';', '\t', '|'];
 const BYTE_ORDER_MARK = '\uFEFF';
 const MAX_LINE_COUNT = 100_000;
-const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
+const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
+const ENCODING_BLOCK_BYTES = 16 * 1024;
 
 export interface DecodedText {
   /** Without the byte order mark. */
@@ -30,8 +31,18 @@ export interface DelimitedRow extends SheetRow {
   rawCells: string[];
 }
 
+/** chardet takes seconds on a large file, so it gets the bytes around the first non-ASCII one. */
+function getEncodingSample(content: Buffer): Buffer {
+  const firstIndex = content.toString('latin1').search(/[\x80-\xFF]/);
+  const blockIndex = Math.floor(Math.max(firstIndex, 0) / ENCODING_BLOCK_BYTES);
+  return content.subarray(
+    blockIndex * ENCODING_BLOCK_BYTES,
+    (blockIndex + 2) * ENCODING_BLOCK_BYTES,
+  );
+}
+
 export function decodeText(content: Buffer): DecodedText {
-  const encoding = chardet.detect(content);
+  const encoding = chardet.detect(getEncodingSample(content));
   if (!encoding || !iconv.encodingExists(encoding)) throw new SheetError('sheetUnreadable');
   const text = iconv.decode(content, encoding, { stripBOM: false });
   if (text.includes('\0')) throw new SheetError('sheetUnreadable');

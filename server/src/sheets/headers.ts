@@ -19,6 +19,10 @@ function listHeaderNames(kind: HeaderKind): string[] {
 
 const KNOWN_HEADERS = new Set((Object.keys(HEADER_NAMES) as HeaderKind[]).flatMap(listHeaderNames));
 
+export function isPersonHeader(header: string): boolean {
+  return KNOWN_HEADERS.has(normalizeHeader(header));
+}
+
 function hasAddress({ cells }: SheetRow): boolean {
   return cells.some((cell) => /\S@\S/.test(cell));
 }

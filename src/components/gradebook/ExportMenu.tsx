@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGeneratedDownload } from '../../hooks/useGeneratedDownload';
 import { Menu } from '../ui/Menu';
 
@@ -8,7 +9,8 @@ interface ExportMenuProps {
 }
 
 export function ExportMenu({ forumId }: ExportMenuProps): ReactElement {
-  const { t } = useTranslation('gradebook');
+  const { t } = useTranslation(['gradebook', 'sheets']);
+  const navigation = useAppNavigation();
   const { saveFile, isSaving } = useGeneratedDownload();
   return (
     <Menu
@@ -25,6 +27,11 @@ export function ExportMenu({ forumId }: ExportMenuProps): ReactElement {
           icon: 'file-delimited-outline',
           label: t('export.csv'),
           onPress: () => void saveFile(`/forums/${forumId}/gradebook.csv`),
+        },
+        {
+          icon: 'file-table-outline',
+          label: t('sheets:title'),
+          onPress: () => navigation.navigate('FillGradebook', { forumId }),
         },
       ]}
     />

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
 import { formatFacts } from '../forums/formatFacts';
+import { LoginDomainField } from '../sheets/LoginDomainField';
 import { Button } from '../ui/Button';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { FieldError } from '../ui/FieldError';
-import { TextField } from '../ui/TextField';
 import { RosterColumnFields } from './RosterColumnFields';
 import type { PreviewedUpload, RosterPreviewState } from './useRosterPreview';
 
@@ -23,12 +23,7 @@ export function RosterCorrections({
   const { t } = useTranslation('roster');
   const { pendingUpload, fieldErrors, loadPreview, clearPreview } = previewState;
   const { rows, problems, sheetColumns, hasBareLogins } = preview;
-  const [domain, setDomain] = useState('');
   const isLoading = pendingUpload !== null;
-
-  function applyDomain(): void {
-    if (!isLoading) void loadPreview({ ...upload, domain: domain.trim() });
-  }
 
   return (
     <View style={styles.corrections}>
@@ -50,27 +45,11 @@ export function RosterCorrections({
         }
       />
       {hasBareLogins && (
-        <TextField
-          label={t('import.domainLabel')}
-          hint={t('import.domainHint')}
-          placeholder={t('import.domainPlaceholder')}
+        <LoginDomainField
+          appliedDomain={upload.domain}
           error={fieldErrors.domain}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-          value={domain}
-          onChangeText={setDomain}
-          onSubmitEditing={applyDomain}
-        />
-      )}
-      {hasBareLogins && domain.trim() !== upload.domain && (
-        <Button
-          variant="outline"
-          label={t('import.applyDomain')}
-          loading={isLoading}
-          onPress={applyDomain}
+          isLoading={isLoading}
+          onApply={(domain) => loadPreview({ ...upload, domain })}
         />
       )}
       {sheetColumns.length > 1 && (

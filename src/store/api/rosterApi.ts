@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@quadside/rules/common/durations';
 import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
 import type {
   RosterEntry,
@@ -12,7 +11,7 @@ import type { AppThunk } from '../appThunk';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, removePagedItem, type Cursor } from './pagination';
 import { runOnSuccess } from './runOnSuccess';
-import { sendRequest } from './sendRequest';
+import { sendSheet } from './sendSheet';
 
 interface RosterListArgs {
   forumId: string;
@@ -64,28 +63,9 @@ const rosterApi = baseApi
     }),
   });
 
-/** Bypasses the query cache, because a multipart body is not serialisable. */
 function sendUpload<Data>(url: string, upload: RosterUpload): AppThunk<Promise<Data>> {
-  return async (dispatch, _getState, { services }) => {
-    const { source, domain, columns } = upload;
-    const formData = new FormData();
-    if (domain) formData.append('domain', domain);
-    if (columns) formData.append('columns', JSON.stringify(columns));
-    if ('text' in source) formData.append('text', source.text);
-    else await services.localFiles.appendToFormData(formData, 'file', source.file);
-
-    const { data, error } = await dispatch(
-      sendRequest<Data>({
-        url,
-        method: 'POST',
-        data: formData,
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: MINUTE_MS,
-      }),
-    );
-    if (error) throw error;
-    return data;
-  };
+  const { source, domain, columns } = upload;
+  return sendSheet(url, source, { domain, columns: columns && JSON.stringify(columns) });
 }
 
 export function previewRoster(

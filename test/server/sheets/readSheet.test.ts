@@ -60,6 +60,17 @@ test.each([
   expect(await readRoster(text)).toMatchObject({ rows: FIXTURE_PEOPLE, problems: [] });
 });
 
+test.each(['utf-8', 'windows-1252'])(
+  'accents at the end of a long %s file are kept',
+  async (encoding) => {
+    const asciiRows = Array.from({ length: 3_000 }, (_, index) => ['Jun', `s${index}@uni.example`]);
+    const { rows } = await readRoster(
+      iconv.encode(joinRows([HEADER, ...asciiRows, ...ROWS]), encoding),
+    );
+    expect(rows.slice(-3)).toEqual(FIXTURE_PEOPLE);
+  },
+);
+
 test('a workbook with a title gives the same people', async () => {
   const content = await writeXlsxFile([['Algorithms'], [], HEADER, ...ROWS]).toBuffer();
   expect((await readRoster(content)).rows).toEqual(FIXTURE_PEOPLE);

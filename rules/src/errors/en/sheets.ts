@@ -18,4 +18,14 @@ export const sheetErrors = {
   rosterStudentIdInvalid: 'A student ID can have at most {{max}} characters',
   rosterStudentIdRounded:
     'The spreadsheet shortened this student ID to {{studentId}}. Format the column as text',
+  campusGradebookIsWorkbook:
+    'An Excel workbook can’t be filled in. Export the gradebook as CSV or tab-separated text',
+  campusGradebookUnrecognized:
+    'No column is headed as an email address, login or student ID. Names alone are never matched',
+  campusGradebookEncoding:
+    'This file mixes text encodings, so saving it would alter it. Export it again',
+  pairsRequired: 'Choose a column for at least one assignment',
+  pairedColumnRepeated: 'Each column can take only one assignment',
+  pairedColumnUnavailable: 'That column is missing or can’t take scores',
+  pairedAssignmentUnavailable: 'One of these assignments isn’t in this class',
 };

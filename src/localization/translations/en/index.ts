@@ -13,6 +13,7 @@ import messages from './messages.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
 import roster from './roster.json';
+import sheets from './sheets.json';
 import surveys from './surveys.json';
 import ui from './ui.json';
 import updates from './updates.json';
@@ -32,6 +33,7 @@ export const englishNamespaces = {
   assignments,
   extensions,
   gradebook,
+  sheets,
   messages,
   notifications,
   updates,

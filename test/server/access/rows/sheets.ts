@@ -6,4 +6,15 @@ const content = readRosterFixture('moodle-gradebook.csv');
 
 export const sheetRows: AccessRow[] = [
   ['POST /forums/:id/roster/preview', TEACHER, target('forum', buildSheetForm(content))],
+  ['POST /forums/:id/gradebook/fill-in/preview', TEACHER, target('forum', buildSheetForm(content))],
+  [
+    'POST /forums/:id/gradebook/fill-in',
+    TEACHER,
+    ({ forum, endedAssignment }) => ({
+      params: { id: forum.id },
+      body: buildSheetForm(content, {
+        pairs: JSON.stringify([{ postId: endedAssignment.id, columnIndex: 6 }]),
+      }),
+    }),
+  ],
 ];
