@@ -116,9 +116,11 @@ test('sends and reads take their unread revisions from one series', async () => 
   await sendMessage(sender, conversation, 'First');
   await markConversationRead(recipient, conversation);
   await sendMessage(sender, conversation, 'Second');
-  expect(await recipientSocket.collectEvents()).toMatchObject([
-    { payload: { recipientUnreadRevision: 1 } },
-    { payload: { unreadRevision: 2 } },
-    { payload: { recipientUnreadRevision: 3 } },
+  expect(await recipientSocket.collectEvents('message:new')).toMatchObject([
+    { recipientUnreadRevision: 1 },
+    { recipientUnreadRevision: 3 },
+  ]);
+  expect(await recipientSocket.collectEvents('conversation:read')).toMatchObject([
+    { unreadRevision: 2 },
   ]);
 });

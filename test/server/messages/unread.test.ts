@@ -42,6 +42,7 @@ test('reading up to a message leaves the other member’s later live messages un
     userId: recipient.id,
     lastReadSequence: 1,
     unreadCount: 1,
+    unreadRevision: 5,
   });
 });
 
