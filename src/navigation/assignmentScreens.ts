@@ -7,8 +7,8 @@ declare module './types' {
   interface ScreenParams {
     MyAnswer: { postId: string };
     /** `answerId` is the answer shown beside the list on a wide window. */
-    Answers: { postId: string; answerId?: string };
-    Answer: { postId: string; answerId: string };
+    Answers: { postId: string; answerId?: string; filter?: string };
+    Answer: { postId: string; answerId: string; filter?: string };
   }
 }
 

@@ -4,11 +4,13 @@ import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInput } from './dateTimeInput';
 import type { Downloads } from './downloads';
+import type { HardwareKeyboard } from './hardwareKeyboard';
 import type { HttpClient } from './httpClient';
 import type { Images } from './images';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocalFiles } from './localFiles';
 import type { Notifier } from './notifier';
+import type { PdfViewer } from './pdfViewer';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
 import type { SocketClient } from './socketClient';
@@ -30,7 +32,11 @@ export interface PlatformServices {
   DateTimeInput: DateTimeInput;
   /** Absent on a phone. */
   browserTab?: BrowserTab;
-  /** Whether a key press sends a chat message. Absent on a phone. */
+  /** Absent where a PDF cannot be shown inside a screen, as on a phone. */
+  PdfViewer?: PdfViewer;
+  /** Absent on a touch screen. */
+  hardwareKeyboard?: HardwareKeyboard;
+  /** Whether a key press sends a chat message or a score. Absent on a phone. */
   isSendShortcut?: (event: TextInputKeyPressEvent) => boolean;
 }
 

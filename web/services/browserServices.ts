@@ -4,8 +4,10 @@ import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserDownloads } from './browserDownloads';
 import { BrowserImage } from './BrowserImage';
+import { browserKeyboard } from './browserKeyboard';
 import { browserLocalFiles } from './browserLocalFiles';
 import { createBrowserNotifier } from './browserNotifier';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { browserPickers } from './browserPickers';
 import { browserSharing } from './browserSharing';
 import { browserStorage } from './browserStorage';
@@ -28,6 +30,8 @@ export function createBrowserServices(): PlatformServices {
     notifier: createBrowserNotifier(),
     DateTimeInput: BrowserDateTimeInput,
     browserTab,
+    PdfViewer: navigator.pdfViewerEnabled ? BrowserPdfViewer : undefined,
+    hardwareKeyboard: window.matchMedia('(pointer: coarse)').matches ? undefined : browserKeyboard,
     isSendShortcut,
   };
 }

@@ -3,18 +3,20 @@ import type {
   Assignment,
   VisibleAnswer,
 } from '@quadside/rules/assignments/types';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ListRenderItem } from 'react-native';
-import { MANUAL_CATCH_UP, useCatchUp } from '../../hooks/useCatchUp';
-import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { useListAnswersInfiniteQuery } from '../../store/api/answersApi';
+import type { ListRenderItem } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { flattenPages, getItemId } from '../../store/api/pagination';
-import { buildBottomBorder } from '../../styles/borders';
-import { sizes, spacing } from '../../styles/scales';
 import { PagedList } from '../common/PagedList';
+import type { DeskFilter } from '../grading/deskFilters';
+import { DeskHeader } from '../grading/DeskHeader';
+import { MissingStudentRow } from '../grading/MissingStudentRow';
+import { useDeskPermissions } from '../grading/useDeskPermissions';
+import { useDeskRows, type DeskRow } from '../grading/useDeskRows';
+import { useScrollToSelection } from '../grading/useScrollToSelection';
 import type { ButtonAction } from '../ui/Button';
-import { FactTile, FactTileRow } from '../ui/FactTile';
 import { NewItemsPill } from '../ui/NewItemsPill';
 import { StatusBlock } from '../ui/StatusBlock';
 import { AnswerRow } from './AnswerRow';
@@ -23,102 +25,101 @@ interface AnswerListProps {
   postId: string;
   assignment: Assignment;
   statistics: AnswerStatistics | undefined;
+  filter: DeskFilter;
   selectedId: string | undefined;
   emptyAction: ButtonAction;
+  onFilterChange: (filter: DeskFilter) => void;
   onSelect: (answer: VisibleAnswer) => void;
   onRefresh: (() => unknown) | undefined;
 }
 
 export function AnswerList({
   postId,
-  assignment: { maxScore, isGrader },
+  assignment,
   statistics,
+  filter,
   selectedId,
   emptyAction,
+  onFilterChange,
   onSelect,
   onRefresh,
 }: AnswerListProps): ReactElement {
-  const { t } = useTranslation('assignments', { keyPrefix: 'answers' });
-  const styles = useStyles(buildStyles);
-  const query = useListAnswersInfiniteQuery(postId, MANUAL_CATCH_UP);
-  const { refetch } = query;
-  const reloadAnswers = useCallback(() => refetch({ refetchCachedPages: true }), [refetch]);
-  useCatchUp(reloadAnswers);
+  const { t } = useTranslation(['assignments', 'grading']);
+  const navigation = useAppNavigation();
+  const { maxScore, isGrader } = assignment;
+  const { canManageDeadlines } = useDeskPermissions(postId);
+  const { query, newAnswerCount, reloadRows } = useDeskRows(postId, filter, statistics);
+  const rows = flattenPages(query.currentData);
+  const scrollProps = useScrollToSelection(rows, selectedId);
+  useCatchUp(reloadRows);
 
-  // A new answer sorts between the rows being graded, so it waits unless there are none.
-  const rowCount = flattenPages(query.currentData).length;
-  const isListComplete = query.currentData !== undefined && !query.hasNextPage;
-  const newAnswerCount = isListComplete ? (statistics?.answerCount ?? 0) - rowCount : 0;
-  const hasFirstAnswers = rowCount === 0 && newAnswerCount > 0;
+  // A new answer sorts between the answers being graded, so it waits unless there are none.
+  const hasFirstAnswers =
+    newAnswerCount > 0 && filter !== 'missing' && !rows.some((row) => 'student' in row);
+  const loadFirstAnswers = useEffectEvent(reloadRows);
   useEffect(() => {
-    if (hasFirstAnswers) void reloadAnswers();
-  }, [hasFirstAnswers, reloadAnswers]);
+    if (hasFirstAnswers) void loadFirstAnswers();
+  }, [hasFirstAnswers]);
 
-  const renderAnswer = useCallback<ListRenderItem<VisibleAnswer>>(
-    ({ item }) => (
-      <AnswerRow
-        answer={item}
-        maxScore={maxScore}
-        isGrader={isGrader}
-        isSelected={item.id === selectedId}
-        onSelect={onSelect}
-      />
-    ),
-    [maxScore, isGrader, selectedId, onSelect],
+  const openExtension = useCallback(
+    (userId: string) => navigation.navigate('Extension', { postId, userId }),
+    [navigation, postId],
+  );
+  const renderRow = useCallback<ListRenderItem<DeskRow>>(
+    ({ item }) =>
+      'student' in item ? (
+        <AnswerRow
+          answer={item}
+          maxScore={maxScore}
+          isGrader={isGrader}
+          isSelected={item.id === selectedId}
+          onSelect={onSelect}
+        />
+      ) : (
+        <MissingStudentRow
+          student={item}
+          onSelect={canManageDeadlines ? openExtension : undefined}
+        />
+      ),
+    [maxScore, isGrader, selectedId, onSelect, canManageDeadlines, openExtension],
   );
 
-  // The tiles keep their height while loading, so that the rows do not move under a finger.
-  const header = (
-    <View style={styles.statistics}>
-      <FactTileRow>
-        <FactTile
-          label={t('handedIn')}
-          value={
-            statistics
-              ? t('fraction', { part: statistics.answerCount, total: statistics.studentCount })
-              : t('unknownCount')
-          }
-        />
-        <FactTile
-          label={t('graded')}
-          value={statistics ? String(statistics.gradedCount) : t('unknownCount')}
-        />
-      </FactTileRow>
-    </View>
-  );
+  const emptyState =
+    filter === 'all'
+      ? { title: t('answers.emptyTitle'), message: t('answers.emptyMessage'), action: emptyAction }
+      : {
+          title: t(`grading:empty.${filter}.title`),
+          message: t(`grading:empty.${filter}.message`),
+          action: { label: t('grading:empty.showAll'), onPress: (): void => onFilterChange('all') },
+        };
 
   return (
     <NewItemsPill
       icon="refresh"
       edge="bottom"
-      label={t('newAnswers', { count: newAnswerCount })}
-      isVisible={rowCount > 0 && newAnswerCount > 0 && !query.isFetching}
-      onPress={reloadAnswers}
+      label={t('answers.newAnswers', { count: newAnswerCount })}
+      isVisible={rows.length > 0 && newAnswerCount > 0 && !query.isFetching}
+      onPress={reloadRows}
     >
       <PagedList
+        {...scrollProps}
         query={query}
         keyExtractor={getItemId}
-        renderItem={renderAnswer}
+        renderItem={renderRow}
         onRefresh={onRefresh}
-        ListHeaderComponent={isGrader ? header : null}
-        empty={
-          <StatusBlock
-            status="empty"
-            icon="clipboard-text-outline"
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
-            action={emptyAction}
-          />
+        ListHeaderComponent={
+          isGrader ? (
+            <DeskHeader
+              postId={postId}
+              assignment={assignment}
+              statistics={statistics}
+              filter={filter}
+              onFilterChange={onFilterChange}
+            />
+          ) : null
         }
+        empty={<StatusBlock status="empty" icon="clipboard-text-outline" {...emptyState} />}
       />
     </NewItemsPill>
   );
 }
-
-const buildStyles = defineStyles((palette) => ({
-  statistics: {
-    ...buildBottomBorder(palette),
-    paddingHorizontal: sizes.gutter,
-    paddingVertical: spacing.md,
-  },
-}));

@@ -1,5 +1,6 @@
 import type { Assignment, VisibleAnswer } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
+import type { DeskFilter } from '../grading/deskFilters';
 import { InnerHeader } from '../ui/InnerHeader';
 import { AnswerPane } from './AnswerPane';
 import { StepButton } from './StepButton';
@@ -9,6 +10,7 @@ interface AnswerSidePaneProps {
   postId: string;
   answerId: string;
   assignment: Assignment;
+  filter: DeskFilter;
   onSelect: (answer: VisibleAnswer) => void;
 }
 
@@ -17,12 +19,14 @@ export function AnswerSidePane({
   postId,
   answerId,
   assignment,
+  filter,
   onSelect,
 }: AnswerSidePaneProps): ReactElement {
   const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
     postId,
     answerId,
     isGrader: assignment.isGrader,
+    filter,
     onSelect,
   });
   return (
@@ -33,7 +37,13 @@ export function AnswerSidePane({
         leading={<StepButton direction="previous" onPress={onPrevious} />}
         actions={<StepButton direction="next" onPress={onNext} />}
       />
-      <AnswerPane key={answerId} answerId={answerId} assignment={assignment} onNext={onNext} />
+      <AnswerPane
+        key={answerId}
+        postId={postId}
+        answerId={answerId}
+        assignment={assignment}
+        onNext={onNext}
+      />
     </>
   );
 }

@@ -20,8 +20,8 @@ export function AssignmentTitleField({ form }: ComposerFieldsProps): ReactElemen
 }
 
 export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsProps): ReactElement {
-  const { t } = useTranslation('assignments');
-  const { dueAt, allowLate } = form.values.assignment;
+  const { t } = useTranslation(['assignments', 'grading']);
+  const { dueAt, allowLate, holdScores } = form.values.assignment;
 
   return (
     <>
@@ -44,6 +44,14 @@ export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsPro
         value={allowLate}
         onValueChange={(isAllowed) => form.setValue('assignment.allowLate', isAllowed)}
       />
+      {!editedPost && (
+        <SwitchRow
+          label={t('grading:hold.field')}
+          description={t('grading:hold.fieldHint')}
+          value={holdScores}
+          onValueChange={(isHeld) => form.setValue('assignment.holdScores', isHeld)}
+        />
+      )}
     </>
   );
 }

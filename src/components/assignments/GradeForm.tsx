@@ -1,8 +1,9 @@
 import type { Answer } from '@quadside/rules/assignments/types';
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../styles/scales';
@@ -24,10 +25,14 @@ interface GradeFormProps {
 }
 
 export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'grading']);
   const { formatDayAndTime } = useDateFormatters();
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
+  const { hardwareKeyboard, isSendShortcut } = useServices();
+  const scoreInput = useRef<TextInput>(null);
+  useEffect(() => hardwareKeyboard?.focusWithoutScrolling(scoreInput.current), [hardwareKeyboard]);
+
   const afterSave = useRef<() => void>(undefined);
   const { form, hasChanges, hasConflict } = useGradeForm(answer, maxScore, () => {
     showSnackbar(t('grade.saved', { name: answer.student.name }));
@@ -41,16 +46,35 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
     form.submit();
   }
 
+  function saveAndAdvance(): void {
+    if (!canSave || hasConflict) return;
+    if (hasChanges) saveGrade(onNext);
+    else onNext?.();
+  }
+
+  function overwriteGrade(): void {
+    form.setValue('baseRevision', answer.revision);
+    saveGrade();
+  }
+
+  function handleShortcut(event: TextInputKeyPressEvent): void {
+    event.preventDefault();
+    saveAndAdvance();
+  }
+
   return (
     <Card style={styles.card}>
       <FormTextField
         {...SCORE_FIELD_PROPS}
         form={form}
         name="score"
+        ref={scoreInput}
         label={t('grade.score')}
         suffix={t('outOf', { maxScore })}
         readOnly={form.isSubmitting}
-        onSubmitEditing={hasConflict ? undefined : () => saveGrade()}
+        // Unlike onSubmitEditing, this keeps the focus for correcting a refused score.
+        onKeyPress={(event) => isSendShortcut?.(event) && handleShortcut(event)}
+        onSubmitEditing={saveAndAdvance}
       />
       <FormTextField
         form={form}
@@ -59,6 +83,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
         multiline
         readOnly={form.isSubmitting}
         maxCharacters={MAX_LENGTH.feedback}
+        onKeyPress={(event) => hardwareKeyboard?.isSubmitShortcut(event) && handleShortcut(event)}
       />
       {hasConflict ? (
         <GradeConflict
@@ -66,7 +91,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
           maxScore={maxScore}
           canSave={canSave}
           onDiscard={form.reset}
-          onSave={() => saveGrade()}
+          onSave={overwriteGrade}
         />
       ) : (
         <ButtonRow>
@@ -82,7 +107,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
               size="small"
               label={t('grade.saveAndNext')}
               disabled={!canSave}
-              onPress={hasChanges ? () => saveGrade(onNext) : onNext}
+              onPress={saveAndAdvance}
             />
           )}
         </ButtonRow>
@@ -95,6 +120,11 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
       {!hasChanges && gradedBy && gradedAt !== null && (
         <Text variant="caption" tone="muted">
           {t('grade.savedBy', { name: gradedBy.name, time: formatDayAndTime(gradedAt) })}
+        </Text>
+      )}
+      {hardwareKeyboard && onNext && !hasConflict && (
+        <Text variant="small" tone="muted">
+          {t('grading:shortcuts')}
         </Text>
       )}
     </Card>

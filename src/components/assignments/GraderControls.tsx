@@ -9,6 +9,7 @@ import { useEndAssignmentMutation, useGetAnswerStatisticsQuery } from '../../sto
 import { useGetExtensionSummaryQuery } from '../../store/api/extensionsApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
 import { ExtensionsLink } from '../extensions/ExtensionsLink';
+import { ScoreHoldControl } from '../grading/ScoreHoldControl';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { useConfirmation } from '../ui/Confirmation';
@@ -76,6 +77,7 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
         }
         onPress={() => navigation.navigate('Answers', { postId })}
       />
+      {post.assignment?.holdScores && !isArchived && <ScoreHoldControl postId={postId} isHeld />}
       {!post.deleted && <ExtensionsLink postId={postId} summary={extensionsQuery.currentData} />}
       {!post.deleted && !isArchived && (
         <ButtonRow>

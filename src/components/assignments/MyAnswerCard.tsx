@@ -34,7 +34,7 @@ function getAction(
 }
 
 export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'grading']);
   const { formatExactTime } = useDateFormatters();
   const navigation = useAppNavigation();
   const hasDraft = useHasAnswerDraft(postId);
@@ -61,6 +61,11 @@ export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactEl
             time: formatExactTime(myAnswer.submittedAt),
             count: myAnswer.attachmentCount,
           })}
+        </Text>
+      )}
+      {myAnswer?.score === null && assignment.holdScores && (
+        <Text variant="caption" tone="muted">
+          {t('grading:awaitingRelease')}
         </Text>
       )}
       {!myAnswer && !hasDraft && (

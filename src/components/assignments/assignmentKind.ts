@@ -8,7 +8,13 @@ import { AssignmentStrip } from './AssignmentStrip';
 
 declare module '../posts/postKindDefinition' {
   interface ComposerValues {
-    assignment: { title: string; dueAt: string | null; maxScore: string; allowLate: boolean };
+    assignment: {
+      title: string;
+      dueAt: string | null;
+      maxScore: string;
+      allowLate: boolean;
+      holdScores: boolean;
+    };
   }
 }
 
@@ -17,7 +23,9 @@ const DEFAULT_VALUES = { title: '', dueAt: null, maxScore: 100, allowLate: false
 export const assignmentKind: PostKindDefinition = {
   getInitialValues(editedPost) {
     const { title, dueAt, maxScore, allowLate } = editedPost?.assignment ?? DEFAULT_VALUES;
-    return { assignment: { title, dueAt, maxScore: String(maxScore), allowLate } };
+    return {
+      assignment: { title, dueAt, maxScore: String(maxScore), allowLate, holdScores: false },
+    };
   },
 
   buildRequestPart: ({ assignment }) => ({

@@ -1,17 +1,20 @@
-import type { VisibleAnswer } from '@quadside/rules/assignments/types';
+import { isFullAnswer, type VisibleAnswer } from '@quadside/rules/assignments/types';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  answersApi,
   useGetAnswerStatisticsQuery,
   useListAnswersInfiniteQuery,
 } from '../../store/api/answersApi';
 import { flattenPages } from '../../store/api/pagination';
 import { getVisibleData } from '../common/QueryContent';
+import { countMatches, getAnswerFilter, type DeskFilter } from '../grading/deskFilters';
 
 interface AnswerStepperOptions {
   postId: string;
   answerId: string;
   isGrader: boolean;
+  filter: DeskFilter;
   onSelect: (answer: VisibleAnswer) => void;
 }
 
@@ -25,19 +28,28 @@ interface AnswerStepper {
 
 const CACHED_QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
+function hasScore(answer: VisibleAnswer): boolean {
+  return isFullAnswer(answer) && answer.score !== null;
+}
+
 /** Steps through an assignment's answers, and loads pages up to the answer after `answerId`. */
 export function useAnswerStepper({
   postId,
   answerId,
   isGrader,
+  filter,
   onSelect,
 }: AnswerStepperOptions): AnswerStepper {
   const { t } = useTranslation('assignments', { keyPrefix: 'answers' });
-  const listQuery = useListAnswersInfiniteQuery(postId, CACHED_QUERY_OPTIONS);
+  const listQuery = useListAnswersInfiniteQuery(
+    { postId, filter: getAnswerFilter(filter) },
+    CACHED_QUERY_OPTIONS,
+  );
   const { currentData: statistics } = useGetAnswerStatisticsQuery(postId, {
     ...CACHED_QUERY_OPTIONS,
     skip: !isGrader,
   });
+  const { currentData: openAnswer } = answersApi.endpoints.getAnswer.useQueryState(answerId);
   const { hasNextPage, isFetching, isError, fetchNextPage } = listQuery;
   const answers = flattenPages(getVisibleData(listQuery));
   const index = answers.findIndex(({ id }) => id === answerId);
@@ -48,10 +60,13 @@ export function useAnswerStepper({
   }, [needsNextPage, isFetching, isError, fetchNextPage, answers.length]);
 
   const answer = answers[index];
-  if (!answer) return { title: t('answer') };
+  if (!answer) return { title: openAnswer?.student.name ?? t('answer') };
   const previousAnswer = answers[index - 1];
   const nextAnswer = answers[index + 1];
-  const total = hasNextPage ? statistics?.answerCount : answers.length;
+  // Answers graded since the list loaded stay in it, though the statistics no longer count them.
+  const retainedCount = filter === 'toGrade' ? answers.filter(hasScore).length : 0;
+  const expectedCount = statistics && countMatches(statistics, filter) + retainedCount;
+  const total = hasNextPage ? expectedCount : answers.length;
   return {
     title: answer.student.name,
     subtitle: total === undefined ? undefined : t('fraction', { part: index + 1, total }),

@@ -9,7 +9,7 @@ import { useResetOnSavedChange } from './useResetOnSavedChange';
 interface GradeValues {
   score: string;
   feedback: string;
-  /** The revision that the grader began from. A restored draft is checked against it too. */
+  /** The revision that the grader began from, or chose to replace. Every save is checked against it. */
   baseRevision: number | null;
 }
 
@@ -39,10 +39,10 @@ export function useGradeForm(
       baseRevision: answer.revision ?? null,
     },
     schema: createGradeSchema(maxScore),
-    toRequest: ({ score, feedback }) => ({
+    toRequest: ({ score, feedback, baseRevision }) => ({
       score: parseIntegerText(score),
       feedback,
-      revision: answer.revision,
+      revision: baseRevision,
     }),
     draftKey: `grade:${answer.id}`,
     async onSubmit(grade): Promise<void> {

@@ -4,6 +4,7 @@ import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGu
 import { StepButton } from '../../components/assignments/StepButton';
 import { useAnswerStepper } from '../../components/assignments/useAnswerStepper';
 import { Screen } from '../../components/common/Screen';
+import { parseDeskFilter } from '../../components/grading/deskFilters';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../navigation/types';
 import { cacheAnswer } from '../../store/api/answersApi';
@@ -13,10 +14,12 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
   const dispatch = useAppDispatch();
   const { postId, answerId } = route.params;
   const postQuery = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
+  const isGrader = postQuery.currentData?.assignment?.isGrader ?? false;
   const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
     postId,
     answerId,
-    isGrader: postQuery.currentData?.assignment?.isGrader ?? false,
+    isGrader,
+    filter: parseDeskFilter(route.params.filter, isGrader),
     onSelect(answer) {
       dispatch(cacheAnswer(answer));
       navigation.setParams({ answerId: answer.id });
@@ -36,7 +39,9 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
       }
     >
       <AnswersAccessGuard postQuery={postQuery}>
-        {(assignment) => <AnswerPane answerId={answerId} assignment={assignment} onNext={onNext} />}
+        {(assignment) => (
+          <AnswerPane postId={postId} answerId={answerId} assignment={assignment} onNext={onNext} />
+        )}
       </AnswersAccessGuard>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { AnswerSidePane } from '../../components/assignments/AnswerSidePane';
 import { getVisibleData } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { DownloadAnswersButton } from '../../components/gradebook/DownloadAnswersButton';
+import { parseDeskFilter } from '../../components/grading/deskFilters';
 import { Page } from '../../components/ui/Page';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -33,6 +34,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
 
   const postQuery = useGetPostQuery(postId);
   const assignment = getVisibleData(postQuery)?.assignment;
+  const filter = parseDeskFilter(route.params.filter, assignment?.isGrader ?? false);
   const statisticsQuery = useGetAnswerStatisticsQuery(assignment?.isGrader ? postId : skipToken);
   const statistics = statisticsQuery.currentData;
   const hasSidePane =
@@ -42,9 +44,9 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
     (answer: VisibleAnswer) => {
       dispatch(cacheAnswer(answer));
       if (isWide) navigation.setParams({ answerId: answer.id });
-      else navigation.navigate('Answer', { postId, answerId: answer.id });
+      else navigation.navigate('Answer', { postId, answerId: answer.id, filter });
     },
-    [dispatch, isWide, navigation, postId],
+    [dispatch, isWide, navigation, postId, filter],
   );
 
   function getTitle(): string {
@@ -69,8 +71,12 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
                 postId={postId}
                 assignment={readableAssignment}
                 statistics={statistics}
+                filter={filter}
                 selectedId={hasSidePane ? answerId : undefined}
                 emptyAction={backAction}
+                onFilterChange={(value) =>
+                  navigation.setParams({ filter: value, answerId: undefined })
+                }
                 onSelect={selectAnswer}
                 onRefresh={readableAssignment.isGrader ? statisticsQuery.refetch : undefined}
               />
@@ -85,6 +91,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
               postId={postId}
               answerId={answerId}
               assignment={assignment}
+              filter={filter}
               onSelect={selectAnswer}
             />
           ) : (

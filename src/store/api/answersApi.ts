@@ -1,3 +1,4 @@
+import { ANSWER_FILTERS, type AnswerFilter } from '@quadside/rules/assignments/grading';
 import type { GradeInput, HandIn } from '@quadside/rules/assignments/schemas';
 import type {
   Answer,
@@ -11,6 +12,11 @@ import { baseApi } from './baseApi';
 import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
 import { cachePost, type CacheThunk } from './postsApi';
 import { runOnSuccess } from './runOnSuccess';
+
+interface AnswerListKey {
+  postId: string;
+  filter: AnswerFilter;
+}
 
 export const answersApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['AnswerStatistics', 'OwnAnswer', 'Post'] })
@@ -32,11 +38,11 @@ export const answersApi = baseApi
         onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
           runOnSuccess(queryFulfilled, (answer) => dispatch(cacheOwnAnswer(answer))),
       }),
-      listAnswers: build.infiniteQuery<Page<VisibleAnswer>, string, Cursor>({
+      listAnswers: build.infiniteQuery<Page<VisibleAnswer>, AnswerListKey, Cursor>({
         infiniteQueryOptions: pagedQueryOptions,
-        query: ({ queryArg: postId, pageParam }) => ({
+        query: ({ queryArg: { postId, filter }, pageParam }) => ({
           url: `/posts/${postId}/answers`,
-          params: { cursor: pageParam },
+          params: { filter, cursor: pageParam },
         }),
       }),
       getAnswerStatistics: build.query<AnswerStatistics, string>({
@@ -73,10 +79,21 @@ function cacheOwnAnswer(answer: Answer): CacheThunk {
   return (dispatch) => dispatch(answersApi.util.upsertQueryEntries([entry]));
 }
 
+export function getAnswerListKeys(postId: string): AnswerListKey[] {
+  return ANSWER_FILTERS.map((filter) => ({ postId, filter }));
+}
+
+/** A row that no longer matches its list's filter stays, so that the grader keeps their position. */
 function updateAnswerList(answer: VisibleAnswer): CacheThunk {
-  return answersApi.util.updateQueryData('listAnswers', answer.postId, (answers) =>
-    patchPagedItem<VisibleAnswer>(answers, ({ id }) => id === answer.id, answer),
-  );
+  return (dispatch) => {
+    for (const key of getAnswerListKeys(answer.postId)) {
+      dispatch(
+        answersApi.util.updateQueryData('listAnswers', key, (answers) =>
+          patchPagedItem<VisibleAnswer>(answers, ({ id }) => id === answer.id, answer),
+        ),
+      );
+    }
+  };
 }
 
 /** Writes an answer that the server returned to its own cache entry and to its list. */

@@ -1,6 +1,6 @@
 import { isFullAnswer } from '@quadside/rules/assignments/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
-import { answersApi } from '../api/answersApi';
+import { answersApi, getAnswerListKeys } from '../api/answersApi';
 import { flattenPages } from '../api/pagination';
 import { patchPost } from '../api/postsApi';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
@@ -23,13 +23,16 @@ function refreshAnswer({
   revision,
 }: ServerEvents['answer:updated']): RealtimeThunk {
   const { endpoints, util } = answersApi;
+  const listKeys = getAnswerListKeys(postId);
   return async (dispatch, getState) => {
     // A response that is in flight may predate the event.
-    await dispatch(util.getRunningQueryThunk('listAnswers', postId));
+    for (const key of listKeys) await dispatch(util.getRunningQueryThunk('listAnswers', key));
     await dispatch(util.getRunningQueryThunk('getAnswer', answerId));
     // StoreState lacks the tag types that answersApi adds.
     const state = getState() as never;
-    const rows = flattenPages(endpoints.listAnswers.select(postId)(state).data);
+    const rows = listKeys.flatMap((key) =>
+      flattenPages(endpoints.listAnswers.select(key)(state).data),
+    );
     const cachedCopies = [
       rows.find(({ id }) => id === answerId),
       endpoints.getAnswer.select(answerId)(state).data,

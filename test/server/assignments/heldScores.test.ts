@@ -43,11 +43,11 @@ test('a held grade changes no response that its student can request', async () =
 
 test('a held grade sends its student no event', async () => {
   const { lecturer, student, answer } = await createHeldAnswer();
+  await server.services.events.flush();
   const socket = await connectSocket(server, student);
   await gradeAnswer(lecturer, answer, GRADE);
-  // A coalesced forum:updated event from the setup may still arrive.
-  const events = await socket.collectEvents();
-  expect(events.filter(({ name }) => name !== 'forum:updated')).toEqual([]);
+  await server.services.events.flush();
+  expect(await socket.collectEvents()).toEqual([]);
 });
 
 test('a held grade sends no mail', async () => {

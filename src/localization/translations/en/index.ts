@@ -9,6 +9,7 @@ import files from './files.json';
 import forums from './forums.json';
 import handIns from './handIns.json';
 import gradebook from './gradebook.json';
+import grading from './grading.json';
 import messages from './messages.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
@@ -31,6 +32,7 @@ export const englishNamespaces = {
   surveys,
   archive,
   assignments,
+  grading,
   extensions,
   gradebook,
   sheets,

@@ -1,0 +1,77 @@
+import { isTextFile } from '@quadside/rules/files/textPreview';
+import type { Attachment } from '@quadside/rules/files/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useServices } from '../../contexts/ServicesContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { buildRoundedBorder } from '../../styles/borders';
+import { radius } from '../../styles/scales';
+import { AttachmentImage } from '../files/AttachmentImage';
+import { ChipRow } from '../ui/ChipRow';
+import { PdfPreview } from './PdfPreview';
+import { SourcePreview } from './SourcePreview';
+
+const WINDOW_HEIGHT_RATIO = 0.6;
+
+interface AttachmentPreviewsProps {
+  attachments: Attachment[];
+}
+
+/** Shows the content of one picture, PDF or source file at a time. */
+export function AttachmentPreviews({ attachments }: AttachmentPreviewsProps): ReactElement | null {
+  const { t } = useTranslation('grading', { keyPrefix: 'preview' });
+  const styles = useStyles(buildStyles);
+  const { PdfViewer } = useServices();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const [selectedId, setSelectedId] = useState<string>();
+
+  function renderPreview(attachment: Attachment): ReactElement | null {
+    const { id, fileName, mimeType, image } = attachment;
+    const label = t('label', { fileName });
+    if (image) {
+      return (
+        <AttachmentImage
+          attachmentId={id}
+          variant="original"
+          alt={label}
+          contentFit="contain"
+          style={{ height }}
+        />
+      );
+    }
+    if (mimeType === 'application/pdf' && PdfViewer) {
+      return <PdfPreview attachmentId={id} label={label} height={height} Viewer={PdfViewer} />;
+    }
+    return isTextFile(attachment) ? (
+      <SourcePreview attachmentId={id} label={label} maxHeight={height} />
+    ) : null;
+  }
+
+  const previews = attachments
+    .map((file) => ({ value: file.id, label: file.fileName, content: renderPreview(file) }))
+    .filter(({ content }) => content !== null);
+  const selected = previews.find(({ value }) => value === selectedId) ?? previews[0];
+  if (!selected) return null;
+
+  return (
+    <View style={styles.frame}>
+      {attachments.length > 1 && (
+        <ChipRow
+          label={t('choose')}
+          options={previews}
+          value={selected.value}
+          onChange={setSelectedId}
+        />
+      )}
+      <View key={selected.value} style={styles.content}>
+        {selected.content}
+      </View>
+    </View>
+  );
+}
+
+const buildStyles = defineStyles((palette) => ({
+  frame: { ...buildRoundedBorder(palette, radius.sm), overflow: 'hidden' },
+  content: { backgroundColor: palette.panel },
+}));
