@@ -1,18 +1,10 @@
-import type { Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
 import { takeCode } from '../support/accounts';
 import { createSamplePhoto, SAMPLE_PDF } from '../support/files';
 import { generateEmail, TEST_PASSWORD } from '../support/users';
+import { fillField, pressButton } from './support/controls';
 import { attachFile, attachPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 test('a lecturer and two students go from sign-up to a grade', async ({ server, openApp }) => {
   async function signUp(name: string, role: string) {

@@ -44,7 +44,7 @@ export function MyAnswerCard({ postId, assignment }: MyAnswerCardProps): ReactEl
 
   function renderStatus(): ReactElement {
     if (!myAnswer) {
-      const isToDo = state === 'open' && !hasDraft;
+      const isToDo = state === 'open' && !handInRefusal && !hasDraft;
       return <StatusPill tone="warning" label={t(isToDo ? 'status.toDo' : 'status.notHandedIn')} />;
     }
     if (myAnswer.score !== null) return <Score score={myAnswer.score} maxScore={maxScore} />;

@@ -30,7 +30,7 @@ export function ForumTabs({
 }: ForumTabsProps): ReactElement {
   const { t } = useTranslation('forums');
   const isModerator = canModerate(forum.membership);
-  const reviewCount = forum.requestCount + forum.newLecturerCount;
+  const reviewCount = forum.archivedAt ? 0 : forum.requestCount + forum.newLecturerCount;
   const settingsOption = {
     value: 'settings',
     label: t('tabs.settings'),

@@ -14,8 +14,15 @@ const ALLOWED_ENDPOINTS = [
   'PUT /forums/:id/archive',
   'DELETE /forums/:id/archive',
   'DELETE /forums/:id/members/:userId',
+  'DELETE /forums/:id/invitation',
   'PUT /forums/:id/read',
+  'POST /forums/:id/gradebook.csv/link',
+  'POST /forums/:id/gradebook.xlsx/link',
+  'POST /forums/:id/gradebook/fill-in',
+  'POST /forums/:id/gradebook/fill-in/preview',
+  'POST /posts/:id/answers.zip/link',
 ];
+const JOIN_ENDPOINTS = ['POST /memberships', 'POST /forums/:id/invitation/accept'];
 
 const server = await setUpTestServer({ limits: { all: 1_000_000 } });
 const scene = await createScene(server);
@@ -50,7 +57,7 @@ for (const row of accessRows) {
   } else {
     test(`an archived class refuses ${title}, with no effect`, async () => {
       for (const { role, response, state } of await sendAsAllowedRoles(row)) {
-        const isRepeatedJoin = endpoint === 'POST /memberships' && MEMBER_ROLES.includes(role);
+        const isRepeatedJoin = JOIN_ENDPOINTS.includes(endpoint) && MEMBER_ROLES.includes(role);
         if (!isRepeatedJoin) expect(response.body.error?.code, role).toBe('classArchived');
         expect(state, role).toEqual(snapshot.state);
       }
