@@ -23,13 +23,13 @@ async function chooseExport(previewResponse: object = { body: PREVIEW }) {
   services.server.setResponse(`${FILL_IN_ROUTE}/preview`, previewResponse);
   services.pickers.queueFiles([{ fileName: 'grades.csv' }]);
   await renderApp({ services, user: LECTURER, path: `forums/${FORUM.id}/gradebook/fill-in` });
-  await pressControl('button', 'Choose file');
+  await pressControl('Choose file');
   return services;
 }
 
 async function pairQuizWithColumn() {
-  await pressControl('button', /^Quiz/);
-  await pressControl('radio', /^HW/);
+  await pressControl(/^Quiz/);
+  await pressControl(/^HW/, 'radio');
 }
 
 test('an unreadable file shows the reason', async () => {
@@ -59,7 +59,7 @@ test('a failed request keeps the chosen columns', async () => {
   const { server } = await chooseExport();
   server.setResponse(FILL_IN_ROUTE, createErrorResponse(500, 'internalError', 'Try again'));
   await pairQuizWithColumn();
-  await pressControl('button', 'Fill in scores');
+  await pressControl('Fill in scores');
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Quiz/ })).toHaveTextContent(/HW/);
 });
