@@ -21,7 +21,12 @@ export function ColumnPager({
   return (
     <View style={styles.row}>
       <Text variant="caption" tone="muted" aria-live="polite" style={styles.range}>
-        {t('columns.range', { first: firstIndex + 1, last: endIndex, total: totalCount })}
+        {t('columns.range', {
+          count: visibleCount,
+          first: firstIndex + 1,
+          last: endIndex,
+          total: totalCount,
+        })}
       </Text>
       <IconButton
         icon="chevron-left"

@@ -67,7 +67,7 @@ export const StudentScores = memo(function StudentScores({
   return (
     <View style={styles.row}>
       <View accessible style={styles.nameCell}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {student.name}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={1}>

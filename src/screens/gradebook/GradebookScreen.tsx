@@ -1,6 +1,7 @@
 import type { GradebookRow } from '@quadside/rules/gradebook/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { SearchBar } from '../../components/forums/SearchBar';
@@ -65,7 +66,6 @@ export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactEleme
         <>
           <SearchBar label={t('search')} {...fieldProps} />
           <ColumnPager {...visibleColumns} />
-          <TableHeadings {...columns} />
         </>
       )}
       <PagedList
@@ -73,6 +73,8 @@ export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactEleme
         keyExtractor={getRowKey}
         renderItem={({ item }) => <StudentScores row={item} columns={columns} />}
         empty={empty}
+        ListHeaderComponent={<View>{assignments && <TableHeadings {...columns} />}</View>}
+        stickyHeaderIndices={[0]}
       />
     </Screen>
   );

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../fakes/scriptedServer';
+import { buildAssignmentPost } from '../assignments/fixtures';
+import { createForumServices, FORUM, pressControl } from '../posts/support';
+import { renderApp } from '../support/renderApp';
+import { LECTURER, STUDENT } from '../support/users';
+
+const LINK_ROUTE = `POST /forums/${FORUM.id}/gradebook.csv/link`;
+
+function openGradebook() {
+  const services = createForumServices();
+  const assignments = Array.from({ length: 12 }, (_value, index) => ({
+    postId: `post-${index + 1}`,
+    title: `Set ${index + 1}`,
+    maxScore: 100,
+    holdScores: false,
+    isRemoved: false,
+  }));
+  const cells = [
+    { postId: 'post-9', answerId: 'answer-9', score: 70, late: false },
+    { postId: 'post-11', answerId: 'answer-11', score: 0, late: false },
+    { postId: 'post-12', answerId: 'answer-12', score: null, late: true },
+  ];
+  const row = {
+    student: STUDENT,
+    isMember: true,
+    email: STUDENT.email,
+    studentId: null,
+    cells,
+    totalScore: 70,
+  };
+  services.server.setResponse(`GET /forums/${FORUM.id}/gradebook`, {
+    body: { assignments, items: [row], nextCursor: null },
+  });
+  return renderApp({ services, user: LECTURER, path: `forums/${FORUM.id}/gradebook` });
+}
+
+function buildOwnGrade(title: string, score: number | null) {
+  const myAnswer = {
+    submittedAt: '2027-01-05T10:00:00.000Z',
+    late: false,
+    attachmentCount: 0,
+    score,
+  };
+  return {
+    postId: title,
+    isRemoved: false,
+    assignment: buildAssignmentPost({ title, myAnswer }).assignment,
+  };
+}
+
+async function exportCsv() {
+  await pressControl('Export grades');
+  await pressControl('Download as CSV', 'menuitem');
+}
+
+test('tells a zero, an ungraded answer and no answer apart', async () => {
+  await openGradebook();
+  expect(await screen.findByLabelText(`${STUDENT.name}, Set 11: 0`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`${STUDENT.name}, Set 12: To grade, late`)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`${STUDENT.name}, Set 10: Nothing handed in`)).toBeOnTheScreen();
+});
+
+test('pages to the assignments that do not fit', async () => {
+  await openGradebook();
+  await pressControl('Earlier assignments');
+  expect(screen.getByLabelText(`${STUDENT.name}, Set 9: 70`)).toBeOnTheScreen();
+  expect(screen.queryByText('Set 12')).toBeNull();
+});
+
+test('saves an export through its signed link', async () => {
+  const { server, downloads, defaultServerUrl } = await openGradebook();
+  server.setResponse(LINK_ROUTE, {
+    body: { url: '/signed', fileName: 'grades.csv', mimeType: 'text/csv' },
+  });
+  await exportCsv();
+  expect(downloads.savedDownloads).toEqual([
+    { url: `${defaultServerUrl}/signed`, fileName: 'grades.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+test('says why an export was refused', async () => {
+  const { server } = await openGradebook();
+  server.setResponse(LINK_ROUTE, createErrorResponse(403, 'forbidden', 'Not allowed'));
+  await exportCsv();
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});
+
+test('"My grades" totals only the graded assignments, a zero included', async () => {
+  const services = createForumServices();
+  const grades = [buildOwnGrade('Essay', null), buildOwnGrade('Quiz', 0), buildOwnGrade('Lab', 85)];
+  services.server.setResponse(`GET /forums/${FORUM.id}/grades`, { body: { grades } });
+  await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}/grades` });
+  expect(await screen.findByText('85 / 200')).toBeOnTheScreen();
+});
