@@ -5,8 +5,17 @@ import { grantExtension } from '../../server/src/actions/extensions/extensions';
 import { requestExtension } from '../../server/src/actions/extensions/requests';
 import { createComment } from '../../server/src/actions/posts/comments';
 import { createPost } from '../../server/src/actions/posts/posts';
-import { uploadPdf } from './demoFiles';
+import { uploadFile, uploadPdf } from './demoFiles';
 import type { DemoUsers } from './demoUsers';
+
+const PYTHON_SOURCE = `def find_distances(vertices, edges, source):
+    distances = {vertex: float("inf") for vertex in vertices}
+    distances[source] = 0
+    for _ in range(len(vertices) - 1):
+        for start, end, weight in edges:
+            distances[end] = min(distances[end], distances[start] + weight)
+    return distances
+`;
 
 function getDueTime(daysFromNow: number): string {
   return endOfDay(addDays(new Date(), daysFromNow)).toISOString();
@@ -42,7 +51,7 @@ export async function seedOpenAssignment(users: DemoUsers, forumId: string): Pro
     kind: 'assignment',
     body: 'Shortest paths this week. Solve exercises 1–5 and show your working.',
     attachmentIds: [await uploadPdf(mara, 'problem-set-4.pdf', 'Problem set 4')],
-    assignment: { title: 'Problem set 4', dueAt: getDueTime(6), maxScore: 100 },
+    assignment: { title: 'Problem set 4', dueAt: getDueTime(6), maxScore: 100, holdScores: true },
   });
   await createComment(jun.getContext(1.5), post.id, {
     body: 'May weights be negative in exercise 3?',
@@ -57,6 +66,9 @@ export async function seedOpenAssignment(users: DemoUsers, forumId: string): Pro
   });
   await handInAnswer(amira.getContext(0.5), post.id, {
     text: 'Exercises 1–5 are in the PDF.',
-    attachmentIds: [await uploadPdf(amira, 'benali-set-4.pdf', 'Answers to problem set 4')],
+    attachmentIds: [
+      await uploadPdf(amira, 'benali-set-4.pdf', 'Answers to problem set 4'),
+      await uploadFile(amira, 'bellman_ford.py', 'text/x-python', Buffer.from(PYTHON_SOURCE)),
+    ],
   });
 }

@@ -7,7 +7,6 @@ import { useServices } from '../../contexts/ServicesContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius } from '../../styles/scales';
-import { AttachmentImage } from '../files/AttachmentImage';
 import { ChipRow } from '../ui/ChipRow';
 import { PdfPreview } from './PdfPreview';
 import { SourcePreview } from './SourcePreview';
@@ -18,7 +17,7 @@ interface AttachmentPreviewsProps {
   attachments: Attachment[];
 }
 
-/** Shows the content of one picture, PDF or source file at a time. */
+/** Shows the content of one PDF or source file at a time. AttachmentList shows the pictures. */
 export function AttachmentPreviews({ attachments }: AttachmentPreviewsProps): ReactElement | null {
   const { t } = useTranslation('grading', { keyPrefix: 'preview' });
   const styles = useStyles(buildStyles);
@@ -27,19 +26,8 @@ export function AttachmentPreviews({ attachments }: AttachmentPreviewsProps): Re
   const [selectedId, setSelectedId] = useState<string>();
 
   function renderPreview(attachment: Attachment): ReactElement | null {
-    const { id, fileName, mimeType, image } = attachment;
+    const { id, fileName, mimeType } = attachment;
     const label = t('label', { fileName });
-    if (image) {
-      return (
-        <AttachmentImage
-          attachmentId={id}
-          variant="original"
-          alt={label}
-          contentFit="contain"
-          style={{ height }}
-        />
-      );
-    }
     if (mimeType === 'application/pdf' && PdfViewer) {
       return <PdfPreview attachmentId={id} label={label} height={height} Viewer={PdfViewer} />;
     }

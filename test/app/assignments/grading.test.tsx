@@ -28,7 +28,7 @@ async function openAnswer(currentAnswer = answer) {
     params.cursor ? createPageResponse([nextAnswer]) : createPageResponse([answer], 'next'),
   );
   server.setResponse(`GET /${POST_PATH}/answers/statistics`, {
-    body: { studentCount: 3, answerCount: 2, gradedCount: 0 },
+    body: { studentCount: 2, answerCount: 2, gradedCount: 0 },
   });
   server.setResponse(`GET /answers/${answer.id}`, { body: currentAnswer });
   server.setResponse(`GET /answers/${nextAnswer.id}`, { body: nextAnswer });

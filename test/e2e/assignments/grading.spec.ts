@@ -4,9 +4,12 @@ import {
   gradeAnswer,
   handInAnswer,
 } from '../../support/assignments';
+import { uploadFile } from '../../support/files';
 import { addCoLecturer } from '../../support/forums';
 import { createLecturer } from '../../support/users';
 import { expect, test } from '../support/fixtures';
+
+const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
 
 test('the second teacher to save sees the first grade, keeps their feedback and chooses', async ({
   server,
@@ -17,14 +20,18 @@ test('the second teacher to save sees the first grade, keeps their feedback and 
   await addCoLecturer(lecturer, forum, coLecturer);
   const answer = await handInAnswer(student, post);
 
-  const page = await openApp(coLecturer, `/posts/${post.id}/answers?answerId=${answer.id}`, {
-    viewport: { width: 1280, height: 800 },
-  });
+  const page = await openApp(
+    coLecturer,
+    `/posts/${post.id}/answers?answerId=${answer.id}`,
+    WIDE_WINDOW,
+  );
   const answerRow = page.getByRole('button', { name: student.name });
-  await page.getByLabel('Score').fill('55');
+  const scoreField = page.getByRole('textbox', { name: 'Score' });
+  await scoreField.fill('55');
   await page.getByLabel('Feedback').fill('Check the bound in 2b.');
   await gradeAnswer(lecturer, answer, { score: 70 });
-  await page.getByRole('button', { name: 'Save' }).click();
+  // Whether or not the live update has arrived yet, this must not replace the 70.
+  await scoreField.press('Enter');
 
   await expect(page.getByText(`${lecturer.name} saved a different grade`)).toBeVisible();
   await expect(answerRow).toContainText('70 / 100');
@@ -38,4 +45,55 @@ test('the second teacher to save sees the first grade, keeps their feedback and 
     feedback: 'Check the bound in 2b.',
     gradedBy: { id: coLecturer.id },
   });
+});
+
+test('a teacher grades by keyboard alone, and reads a source file on the way', async ({
+  server,
+  openApp,
+}) => {
+  const { lecturer, student, classmate, post } = await createClassWithAssignment(server);
+  const source = await uploadFile(student, {
+    fileName: 'page.html',
+    mimeType: 'text/html',
+    content: '<h1>Größe</h1>',
+  });
+  const firstAnswer = await handInAnswer(classmate, post);
+  await handInAnswer(student, post, { attachmentIds: [source.id] });
+  const page = await openApp(
+    lecturer,
+    `/posts/${post.id}/answers?filter=toGrade&answerId=${firstAnswer.id}`,
+    WIDE_WINDOW,
+  );
+  const scoreField = page.getByRole('textbox', { name: 'Score' });
+
+  await expect(scoreField).toBeFocused();
+  await page.keyboard.type('120\n');
+  await expect(page.getByText('Score must be 0–100')).toBeVisible();
+  await page.keyboard.press('Backspace');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByLabel('Preview of page.html')).toContainText('<h1>Größe</h1>');
+  await expect(scoreField).toBeFocused();
+  await page.keyboard.type('85');
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('Clear.\nCheck 2b.');
+  await page.keyboard.press('Control+Enter');
+
+  await expect(page.getByLabel('Scores 80 to 89: 1 answer')).toBeVisible();
+  expect((await getOwnAnswer(classmate, post)).score).toBe(12);
+  expect((await getOwnAnswer(student, post)).feedback).toBe('Clear.\nCheck 2b.');
+});
+
+test('a PDF is previewed under the content policy', async ({ server, openApp }) => {
+  const { lecturer, student, post } = await createClassWithAssignment(server);
+  const pdf = await uploadFile(student);
+  const answer = await handInAnswer(student, post, { attachmentIds: [pdf.id] });
+  const page = await openApp(lecturer, `/posts/${post.id}/answers/${answer.id}`, WIDE_WINDOW);
+  const hasPdfViewer = await page.evaluate(() => navigator.pdfViewerEnabled);
+  test.skip(!hasPdfViewer, 'chromium-headless-shell has no PDF viewer');
+
+  // A frame that the content policy blocks has an error page's URL instead.
+  await expect
+    .poll(() => page.frames().map((frame) => frame.url()))
+    .toContainEqual(expect.stringContaining(`/attachments/${pdf.id}/signed/`));
 });

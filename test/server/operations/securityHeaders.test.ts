@@ -32,3 +32,12 @@ test('the browser app allows no framing, inline code or other origin', async () 
   expect(policy).toContain("frame-ancestors 'none'");
   expect(policy).not.toMatch(/unsafe|https?:|\*/);
 });
+
+test('only the browser app may frame a PDF', async () => {
+  const student = await createStudent(server);
+  const { id } = await uploadFile(student);
+  const download = await student.get(`/attachments/${id}`);
+  const app = await server.signedOut.get('/app/');
+  expect(download.headers.get('content-security-policy')).toContain("frame-ancestors 'self';");
+  expect(app.headers.get('content-security-policy')).toContain("frame-src 'self'");
+});
