@@ -26,6 +26,10 @@ export function isInterrupted(state: UploadState): boolean {
   return state.status === 'failed' && state.error.kind !== 'unreadable' && isResumable(state.error);
 }
 
+export function isRefused(state: UploadState | null): boolean {
+  return state?.status === 'failed' && !isInterrupted(state);
+}
+
 /**
  * Uploads `pendingAttachments` in order. Removing one from the list cancels its upload. An
  * interrupted upload starts again when the server is reachable.

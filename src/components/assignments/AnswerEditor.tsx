@@ -8,6 +8,7 @@ import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { isRefused } from '../../hooks/useUploadQueue';
 import type { ScreenTarget } from '../../navigation/types';
 import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
 import { getAttachmentId, needsUpload } from '../../utils/draftAttachments';
@@ -82,6 +83,7 @@ export function AnswerEditor({
   useResetOnSavedChange(answer, (saved) => matchesAnswer(form.values, saved), discardDraft);
 
   const hasChanges = !matchesAnswer(form.values, answer);
+  const hasRefusedFile = uploads.attachments.map(uploads.getUploadState).some(isRefused);
   const isLate = assignment.state === 'ended';
 
   async function confirmLateSubmission(): Promise<void> {
@@ -106,7 +108,7 @@ export function AnswerEditor({
           size="small"
           label={t(answer ? 'editor.resubmit' : 'editor.submit')}
           loading={form.isSubmitting}
-          disabled={isOffline || !hasChanges}
+          disabled={isOffline || hasRefusedFile || !hasChanges}
           onPress={isLate ? confirmLateSubmission : form.submit}
         />
       }

@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useCatchUp } from '../../hooks/useCatchUp';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useServerNow } from '../../hooks/useServerNow';
-import { isInterrupted, type UploadQueue } from '../../hooks/useUploadQueue';
+import { isInterrupted, isRefused, type UploadQueue } from '../../hooks/useUploadQueue';
 import { isResumable, toApiError } from '../../services/apiError';
 import {
   completeHandIn,
@@ -85,10 +85,9 @@ export function HandInSender({ handIn, uploadQueue }: HandInSenderProps): null {
   }, [step]);
   useCatchUp(runStep);
 
-  const refusedFileName = handIn.attachments.filter(needsUpload).find(({ clientId }) => {
-    const uploadState = uploadQueue.getUploadState(clientId);
-    return uploadState.status === 'failed' && !isInterrupted(uploadState);
-  })?.file.fileName;
+  const refusedFileName = handIn.attachments
+    .filter(needsUpload)
+    .find(({ clientId }) => isRefused(uploadQueue.getUploadState(clientId)))?.file.fileName;
   useEffect(() => {
     if (refusedFileName) showSnackbar(t('fileRefused', { fileName: refusedFileName }));
   }, [refusedFileName, showSnackbar, t]);

@@ -14,7 +14,7 @@ interface ReceiptFilesProps {
 export function ReceiptFiles({ attachments }: ReceiptFilesProps): ReactElement {
   const { t } = useTranslation('handIns');
   return (
-    <Card title={t('receipt.title')}>
+    <Card>
       {attachments.map(({ id, fileName, sizeBytes, sha256 }) => (
         <View key={id} style={styles.file}>
           <Text selectable variant="label">

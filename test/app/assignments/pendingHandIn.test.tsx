@@ -153,6 +153,13 @@ test('a refused file is reported outside the editor', async () => {
   expect(screen.getByText(/^Your answer isn’t handed in yet/)).toBeOnTheScreen();
 });
 
+test('an answer with a refused file cannot be submitted', async () => {
+  await submitDuringUpload({
+    [UPLOAD_ROUTE]: createErrorResponse(415, 'fileIsExecutable', 'Programs can’t be attached'),
+  });
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
 test('stopping returns to the editor with the text', async () => {
   await submitDuringUpload();
   await pressButton('Stop handing in');
