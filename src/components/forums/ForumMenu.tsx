@@ -59,7 +59,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
         onClose={() => setIsAboutVisible(false)}
       >
         {forum.description !== '' && <LinkedText selectable text={forum.description} />}
-        {!forum.archivedAt && <JoinCodeCard forum={forum} hasShareButton={false} />}
+        {!forum.archivedAt && <JoinCodeCard forum={forum} hasActions={false} />}
       </Dialog>
     </>
   );

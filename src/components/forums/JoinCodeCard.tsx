@@ -10,23 +10,24 @@ import { useShareInvitation } from './useShareInvitation';
 
 interface JoinCodeCardProps {
   forum: Forum;
-  /** Turn it off in a dialog, which would cover the "Link copied" snackbar. */
-  hasShareButton?: boolean;
+  /** Turn it off in a dialog, which would cover the QR code and the "Link copied" snackbar. */
+  hasActions?: boolean;
 }
 
-export function JoinCodeCard({ forum, hasShareButton = true }: JoinCodeCardProps): ReactElement {
+export function JoinCodeCard({ forum, hasActions = true }: JoinCodeCardProps): ReactElement {
   const { t } = useTranslation(['forums', 'common', 'roster']);
   const navigation = useAppNavigation();
   const shareInvitation = useShareInvitation(forum);
+  const isPrivateClass = forum.type === 'class' && forum.visibility === 'private';
   return (
     <Card title={t('joinCode.label')}>
       <Text selectable variant="codeLarge">
         {forum.joinCode}
       </Text>
       <Text variant="caption" tone="muted">
-        {t(`joinCode.hint.${forum.visibility}`)}
+        {t(`joinCode.hint.${isPrivateClass ? 'privateClass' : forum.visibility}`)}
       </Text>
-      {hasShareButton && (
+      {hasActions && (
         <ButtonRow>
           <Button
             variant="outline"

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import {
   addMembers,
@@ -10,14 +10,12 @@ import {
 } from '../../support/forums';
 import { createPost } from '../../support/posts';
 import { connectSocket } from '../../support/sockets';
-import { startTestServer } from '../../support/testServer';
 import { createLecturer, createStudent } from '../../support/users';
+import { setUpTestServer } from '../setUpTestServer';
 
-let server, lecturer, student, forum;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+let lecturer, student, forum;
+const server = await setUpTestServer();
+
 beforeEach(async () => {
   lecturer = await createLecturer(server);
   student = await createStudent(server);

@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { addMembers, createClass, getForum } from '../../support/forums';
 import { buildRosterCsv, importRoster, listRoster } from '../../support/roster';
@@ -9,17 +9,15 @@ import {
   readRosterFixture,
   ROSTER_FIXTURE_DIRECTORY,
 } from '../../support/sheets';
-import { startTestServer } from '../../support/testServer';
 import { createLecturer, createStudent } from '../../support/users';
+import { setUpTestServer } from '../setUpTestServer';
 
 const [ASE, ZOE, SAM] = FIXTURE_PEOPLE;
 const FIXTURE_NAMES = readdirSync(ROSTER_FIXTURE_DIRECTORY).filter((name) => !name.startsWith('.'));
 
-let server, lecturer, forum, rosterPath;
-beforeAll(async () => {
-  server = await startTestServer({ environment: { INVITATIONS_PER_DAY: '1' } });
-});
-afterAll(() => server.stop());
+let lecturer, forum, rosterPath;
+const server = await setUpTestServer({ environment: { INVITATIONS_PER_DAY: '1' } });
+
 beforeEach(async () => {
   lecturer = await createLecturer(server);
   forum = await createClass(lecturer);

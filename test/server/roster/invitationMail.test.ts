@@ -1,23 +1,21 @@
 import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { addCoLecturer, addMembers, createClass, leaveForum } from '../../support/forums';
 import { declineInvitation, importRoster, listInvitations } from '../../support/roster';
-import { startTestServer } from '../../support/testServer';
 import { createLecturer, createStudent, generateEmail } from '../../support/users';
+import { setUpTestServer } from '../setUpTestServer';
 
 const DAILY_LIMIT = 2;
 
-let server, lecturer, forum;
+let lecturer, forum;
 // Fixed, so that no test crosses midnight by accident.
 let now = new Date();
-beforeAll(async () => {
-  server = await startTestServer({
-    environment: { INVITATIONS_PER_DAY: String(DAILY_LIMIT) },
-    services: { clock: { getCurrentTime: () => now } },
-  });
+const server = await setUpTestServer({
+  environment: { INVITATIONS_PER_DAY: String(DAILY_LIMIT) },
+  services: { clock: { getCurrentTime: () => now } },
 });
-afterAll(() => server.stop());
+
 beforeEach(async () => {
   lecturer = await createLecturer(server);
   forum = await createClass(lecturer);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import {
   addMembers,
@@ -16,14 +16,12 @@ import {
   listRoster,
 } from '../../support/roster';
 import { connectSocket } from '../../support/sockets';
-import { startTestServer } from '../../support/testServer';
 import { createLecturer, createStudent, createUser, generateEmail } from '../../support/users';
+import { setUpTestServer } from '../setUpTestServer';
 
-let server, lecturer, student, forum;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+let lecturer, student, forum;
+const server = await setUpTestServer();
+
 beforeEach(async () => {
   lecturer = await createLecturer(server);
   student = await createStudent(server);
@@ -167,15 +165,13 @@ test('an entry looks the same with no account, with one, and after a decline', a
   const entries = await listRoster(lecturer, forum);
 
   expect(entries).toEqual(
-    emails
-      .sort()
-      .map((email) => ({
-        id: expect.any(String),
-        email,
-        name: null,
-        studentId: null,
-        status: 'invited',
-      })),
+    emails.sort().map((email) => ({
+      id: expect.any(String),
+      email,
+      name: null,
+      studentId: null,
+      status: 'invited',
+    })),
   );
 });
 
