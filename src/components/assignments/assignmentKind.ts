@@ -18,13 +18,20 @@ declare module '../posts/postKindDefinition' {
   }
 }
 
-const DEFAULT_VALUES = { title: '', dueAt: null, maxScore: 100, allowLate: false };
+const DEFAULT_VALUES = {
+  title: '',
+  dueAt: null,
+  maxScore: 100,
+  allowLate: false,
+  holdScores: false,
+};
 
 export const assignmentKind: PostKindDefinition = {
   getInitialValues(editedPost) {
-    const { title, dueAt, maxScore, allowLate } = editedPost?.assignment ?? DEFAULT_VALUES;
+    const { title, dueAt, maxScore, allowLate, holdScores } =
+      editedPost?.assignment ?? DEFAULT_VALUES;
     return {
-      assignment: { title, dueAt, maxScore: String(maxScore), allowLate, holdScores: false },
+      assignment: { title, dueAt, maxScore: String(maxScore), allowLate, holdScores },
     };
   },
 
