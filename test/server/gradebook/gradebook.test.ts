@@ -96,6 +96,7 @@ describe('the gradebook', () => {
     'gradebook%s takes no more statements as the class grows',
     async (suffix) => {
       const course = await createGradedClass();
+      await server.waitForJobs();
       const statementsBefore = await server.recordStatements(() => getGradebook(course, suffix));
       const newStudent = await createStudent(server);
       await addMembers(course.lecturer, course.forum, newStudent);
@@ -103,7 +104,7 @@ describe('the gradebook', () => {
       await server.waitForJobs();
 
       const statementsAfter = await server.recordStatements(() => getGradebook(course, suffix));
-      expect(statementsAfter.length).toBeLessThanOrEqual(statementsBefore.length);
+      expect(statementsAfter).toHaveLength(statementsBefore.length);
     },
   );
 });
