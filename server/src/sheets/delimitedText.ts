@@ -42,7 +42,9 @@ function getEncodingSample(content: Buffer): Buffer {
 }
 
 export function decodeText(content: Buffer): DecodedText {
-  const encoding = chardet.detect(getEncodingSample(content));
+  const detectedEncoding = chardet.detect(getEncodingSample(content));
+  // The characters that distinguish these two, such as ’ and Š, may lie outside the sample.
+  const encoding = detectedEncoding === 'ISO-8859-1' ? 'windows-1252' : detectedEncoding;
   if (!encoding || !iconv.encodingExists(encoding)) throw new SheetError('sheetUnreadable');
   const text = iconv.decode(content, encoding, { stripBOM: false });
   if (text.includes('\0')) throw new SheetError('sheetUnreadable');

@@ -9,6 +9,7 @@ import { FIXTURE_PEOPLE } from '../../support/sheets';
 
 const HEADER = ['Name', 'Email', 'Student ID'];
 const ROWS = FIXTURE_PEOPLE.map(({ name, email, studentId }) => [name, email, studentId]);
+const ASCII_ROWS = Array.from({ length: 3_000 }, (_, index) => ['Jun', `s${index}@uni.example`]);
 const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function readRoster(content: Buffer | string, domain?: string) {
@@ -63,13 +64,18 @@ test.each([
 test.each(['utf-8', 'windows-1252'])(
   'accents at the end of a long %s file are kept',
   async (encoding) => {
-    const asciiRows = Array.from({ length: 3_000 }, (_, index) => ['Jun', `s${index}@uni.example`]);
     const { rows } = await readRoster(
-      iconv.encode(joinRows([HEADER, ...asciiRows, ...ROWS]), encoding),
+      iconv.encode(joinRows([HEADER, ...ASCII_ROWS, ...ROWS]), encoding),
     );
     expect(rows.slice(-3)).toEqual(FIXTURE_PEOPLE);
   },
 );
+
+test('a Windows-1252 apostrophe far below the first accent is kept', async () => {
+  const text = joinRows([HEADER, ...ROWS, ...ASCII_ROWS, ['Pat O’Hara', 'pat@uni.example']]);
+  const { rows } = await readRoster(iconv.encode(text, 'windows-1252'));
+  expect(rows.at(-1).name).toBe('Pat O’Hara');
+});
 
 test('a workbook with a title gives the same people', async () => {
   const content = await writeXlsxFile([['Algorithms'], [], HEADER, ...ROWS]).toBuffer();

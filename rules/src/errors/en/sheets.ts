@@ -1,10 +1,8 @@
 export const sheetErrors = {
   sheetRequired: 'Choose a file or paste addresses, but not both',
   sheetEmpty: 'Nobody is listed here. In a workbook, the list has to be on the first sheet',
-  sheetUnreadable:
-    'This isn’t a CSV, TSV or XLSX file, or it is damaged. Save it again as CSV or XLSX',
-  sheetLegacyFormat:
-    'This is an old or password-protected Office file. Save it as CSV or XLSX, without a password',
+  sheetUnreadable: 'This file is damaged, or in a format that can’t be read. Save it again as CSV',
+  sheetLegacyFormat: 'This is an old or password-protected Office file. Open it and save it as CSV',
   sheetUnmatchedQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and try again',
   sheetTooManyRows: 'A list can have at most {{max, number}} rows. Split it into several',
   sheetTooLarge: 'This sheet has too many cells. Keep only the rows and columns you need',
