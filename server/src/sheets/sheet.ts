@@ -6,6 +6,7 @@ import { InvalidInputError } from '../errors';
 /** The allowance for non-empty rows that are not people: titles, the header and notes. */
 export const MAX_PREAMBLE_ROW_COUNT = 50;
 const MAX_CELL_LENGTH = 500;
+const PLAIN_CELL_PATTERN = /^[!-~]{0,64}$/;
 
 // Controls, soft hyphens, zero-width spaces and direction marks. Joiners belong to some names.
 const INVISIBLE_PATTERN = /(?![\t\n\r]|\u200C|\u200D)[\p{Cc}\p{Cf}\p{Surrogate}]/gu;
@@ -37,6 +38,8 @@ export function assertRowCount(rowCount: number, allowance = MAX_PREAMBLE_ROW_CO
 }
 
 export function normalizeCell(cell: string): string {
+  // Most cells of a large gradebook are numbers, which need none of the work below.
+  if (PLAIN_CELL_PATTERN.test(cell)) return cell;
   const visibleText = cell.trim().slice(0, MAX_CELL_LENGTH).replace(INVISIBLE_PATTERN, '');
   return visibleText.replace(/\s+/g, ' ').trim().normalize();
 }
