@@ -89,7 +89,7 @@ export async function sendGeneratedFile(response: Response, file: GeneratedFile)
   response.writeHead(200, {
     'Content-Type': file.mimeType,
     'Content-Disposition': createContentDisposition(file.fileName),
-    'Content-Length': sizeBytes,
+    ...(sizeBytes !== undefined && { 'Content-Length': sizeBytes }),
   });
   await sendContent(response, stream);
 }

@@ -2,7 +2,8 @@ import { Readable } from 'node:stream';
 
 export interface FileContent {
   stream: Readable;
-  sizeBytes: number;
+  /** Omitted if not known in advance. */
+  sizeBytes?: number;
 }
 
 /** A download that the viewer may have. Creating a link to it does not generate its content. */

@@ -12,10 +12,10 @@ export interface ZipEntry {
 }
 
 /**
- * Opens one entry at a time, as the stream is read. Entries are not compressed: most uploads
- * already are, and the total size is then known before the first byte.
+ * Opens one entry at a time, as the stream is read. Entries are not compressed, because most
+ * uploads already are.
  */
-export function createZipStream(entries: ZipEntry[]): Promise<FileContent> {
+export function createZipStream(entries: ZipEntry[]): FileContent {
   const zipFile = new ZipFile();
   const stream = zipFile.outputStream as PassThrough;
   const failStream = (error: Error): void => void stream.destroy(error);
@@ -30,8 +30,7 @@ export function createZipStream(entries: ZipEntry[]): Promise<FileContent> {
     const options = { size: sizeBytes, mtime: modifiedAt, compress: false };
     zipFile.addReadStreamLazy(path, options, callbackify(openEntry));
   }
-  return new Promise((resolve) => {
-    // The parameter has a default only because @types/yazl omits it.
-    zipFile.end(undefined, (sizeBytes: number = 0) => resolve({ stream, sizeBytes }));
-  });
+  zipFile.end();
+  // No sizeBytes: yazl's predicted size is too large once the central directory exceeds 64 KB.
+  return { stream };
 }

@@ -110,6 +110,25 @@ test('numbers namesakes, and shows no address, for an author who does not teach'
   ]);
 });
 
+test('completes when its central directory exceeds 64 KB', async () => {
+  const { lecturer, post } = await createClassWithAssignment(server);
+  await server.db.sequelize.query(
+    `WITH students AS (
+       INSERT INTO users (id, name, email, password_hash, role, created_at)
+       SELECT gen_random_uuid(), rpad(n::text, 80, 'é'), n || '@uni.example', '', 'student', now()
+       FROM generate_series(1, 500) AS n RETURNING id
+     ), new_answers AS (
+       INSERT INTO answers (id, post_id, student_id, latest_version_number, revision)
+       SELECT id, $1, id, 1, 1 FROM students RETURNING id
+     )
+     INSERT INTO answer_versions (id, answer_id, version_number, text, submitted_at)
+     SELECT id, id, 1, 'By induction.', now() FROM new_answers`,
+    { bind: [post.id] },
+  );
+
+  expect(Object.keys(await downloadEntries(lecturer, post))).toHaveLength(500);
+});
+
 test('is a valid empty archive before anyone hands in', async () => {
   const { lecturer, post } = await createClassWithAssignment(server);
   expect(await downloadEntries(lecturer, post)).toEqual({});
