@@ -3,5 +3,6 @@ import type { TextInput, TextInputKeyPressEvent } from 'react-native';
 export interface HardwareKeyboard {
   /** Whether a key press in a multiline field submits its form. */
   isSubmitShortcut(event: TextInputKeyPressEvent): boolean;
-  focusWithoutScrolling(input: TextInput | null): void;
+  /** Focuses `input` and selects its text, without scrolling to it. */
+  focusAndSelect(input: TextInput | null): void;
 }

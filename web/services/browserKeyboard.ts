@@ -5,7 +5,10 @@ export const browserKeyboard: HardwareKeyboard = {
     if (!(nativeEvent instanceof KeyboardEvent)) return false;
     return nativeEvent.key === 'Enter' && (nativeEvent.ctrlKey || nativeEvent.metaKey);
   },
-  focusWithoutScrolling(input) {
-    if (input instanceof HTMLElement) (input as HTMLElement).focus({ preventScroll: true });
+  focusAndSelect(input) {
+    if (!(input instanceof HTMLInputElement)) return;
+    const element: HTMLInputElement = input;
+    element.focus({ preventScroll: true });
+    element.setSelectionRange(0, element.value.length);
   },
 };

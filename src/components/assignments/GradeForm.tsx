@@ -31,7 +31,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
   const isOffline = useIsOffline();
   const { hardwareKeyboard, isSendShortcut } = useServices();
   const scoreInput = useRef<TextInput>(null);
-  useEffect(() => hardwareKeyboard?.focusWithoutScrolling(scoreInput.current), [hardwareKeyboard]);
+  useEffect(() => hardwareKeyboard?.focusAndSelect(scoreInput.current), [hardwareKeyboard]);
 
   const afterSave = useRef<() => void>(undefined);
   const { form, hasChanges, hasConflict } = useGradeForm(answer, maxScore, () => {
@@ -69,6 +69,8 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
         form={form}
         name="score"
         ref={scoreInput}
+        // react-native-web selects in a timeout, so a fast typist would overwrite their first digits.
+        selectTextOnFocus={!hardwareKeyboard}
         label={t('grade.score')}
         suffix={t('outOf', { maxScore })}
         readOnly={form.isSubmitting}

@@ -171,6 +171,11 @@ export async function createScene(server: TestServer) {
     /** No role is a member. */
     publicForum: await createForum(founder),
     upload,
+    textUpload: await uploadFile(student, {
+      fileName: 'sort.py',
+      mimeType: 'text/plain',
+      content: 'items.sort()',
+    }),
     claimableUpload: await uploadPhoto(student, 'claimable.jpg'),
     signedLink: await requireSuccess(student.post(`/attachments/${upload.id}/link`)),
     avatar: await setAvatar(classmate),

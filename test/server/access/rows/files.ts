@@ -49,7 +49,8 @@ export const fileRows: AccessRow[] = [
   ...READ_ENDPOINTS.flatMap((endpoint) =>
     readVariants.map(([variant, ...columns]): AccessRow => [`${endpoint} ${variant}`, ...columns]),
   ),
-  // The scene's files are photos, which their readers are told are not text.
+  ['GET /attachments/:id/text', showOnlyTo('student'), target('textUpload')],
+  // The answer's file is a photo, which its readers are told is not text.
   [
     'GET /attachments/:id/text of an answer',
     { ...HIDDEN, student: 415, teacher: 415 },
