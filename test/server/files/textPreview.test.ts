@@ -1,5 +1,6 @@
 import { MAX_TEXT_PREVIEW_BYTES } from '@quadside/rules/files/textPreview';
 import { expect, test } from 'vitest';
+import { createClassWithAssignment, handInAnswer } from '../../support/assignments';
 import { createSamplePhoto, uploadFile } from '../../support/files';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
@@ -42,4 +43,15 @@ test('a long file is truncated, even inside a character', async () => {
 test('a binary file is refused', async () => {
   const { status, body } = await requestPreview((await createSamplePhoto()).content);
   expect([status, body.error.code]).toEqual([415, 'fileIsNotText']);
+});
+
+test('a classmate cannot preview an answer’s file while the assignment is open', async () => {
+  const course = await createClassWithAssignment(server);
+  const { id } = await uploadFile(course.student, {
+    fileName: 'sort.py',
+    mimeType: 'text/plain',
+    content: SOURCE,
+  });
+  await handInAnswer(course.student, course.post, { attachmentIds: [id] });
+  expect((await course.classmate.get(`/attachments/${id}/text`)).status).toBe(404);
 });
