@@ -1,18 +1,23 @@
-import type { UserContext } from '../context';
+import { isUuid } from '@quadside/rules/common/formats';
+import type { Context, UserContext } from '../context';
 import { defineStatement, type Statement } from '../db/statements';
 import { RequestError } from '../errors';
+import { hashToken } from '../services/tokens';
 import { joinViewerMembership } from './forums';
+import { authenticateToken, resumeSession, SELECT_SESSIONS, type SessionRow } from './sessions';
 
 interface ArchiveState {
   archivedAt: Date | null;
 }
 
 /** `forumIdSql` resolves `$2`, the id of a resource, to the id of its forum. */
-function defineArchiveStatement(forumIdSql: string): Statement<ArchiveState> {
+function defineArchiveStatement(forumIdSql: string): Statement<SessionRow & ArchiveState> {
   return defineStatement(`
-    SELECT forums.archived_at AS "archivedAt"
-    FROM forums ${joinViewerMembership('forums.id', '$1')}
-    WHERE forums.id = (${forumIdSql})`);
+    SELECT viewer.*, (
+      SELECT forums.archived_at FROM forums ${joinViewerMembership('forums.id', 'viewer.id')}
+      WHERE forums.id = (${forumIdSql})
+    ) AS "archivedAt"
+    FROM (${SELECT_SESSIONS} WHERE sessions.token_hash = $1) AS viewer`);
 }
 
 /** The path prefix of each resource that belongs to a forum. */
@@ -32,17 +37,21 @@ export function assertNotArchived({ archivedAt }: ArchiveState): void {
 }
 
 /**
- * Throws a 409 if `routePath` and its validated `params` address something in one of the viewer's
- * archived classes. A non-member gets the route's own refusal, which reveals nothing of the class.
+ * Like authenticateToken, but in the same statement refuses with a 409 if `routePath` and
+ * `resourceId` address something in one of the viewer's archived classes. A non-member gets the
+ * route's own refusal, which reveals nothing of the class.
  */
-export async function assertResourceWritable(
-  { db, viewer }: UserContext,
+export async function authenticateWrite(
+  context: Context,
+  token: string | undefined,
   routePath: string,
-  params: unknown,
-): Promise<void> {
+  resourceId: unknown,
+): Promise<UserContext> {
   const [, statement] =
     statementsByPathPrefix.find(([prefix]) => routePath.startsWith(prefix)) ?? [];
-  if (!statement) return;
-  const [forum] = await db.runStatement(statement, [viewer.id, (params as { id: string }).id]);
-  if (forum) assertNotArchived(forum);
+  if (!token || !statement || !isUuid(resourceId)) return authenticateToken(context, token);
+  const [row] = await context.db.runStatement(statement, [hashToken(token), resourceId]);
+  const userContext = await resumeSession(context, row);
+  if (row) assertNotArchived(row);
+  return userContext;
 }

@@ -9,9 +9,9 @@ export const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
 // Updating last_used_at at most this often keeps reads free of writes.
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
-type SessionRow = Viewer & { lastUsedAt: Date };
+export type SessionRow = Viewer & { lastUsedAt: Date };
 
-const SELECT_SESSIONS = `
+export const SELECT_SESSIONS = `
   SELECT users.id, users.name, users.role, users.avatar_id AS "avatarId",
          sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
   FROM sessions JOIN users ON users.id = sessions.user_id AND users.deletion_requested_at IS NULL`;
@@ -24,16 +24,20 @@ const selectByIdStatement = defineStatement<SessionRow>(
   `${SELECT_SESSIONS} WHERE sessions.id = $1`,
 );
 
-async function resumeSession(context: Context, row: SessionRow | undefined): Promise<UserContext> {
+/** Throws a 401 if `row` is missing or its session has expired. */
+export async function resumeSession(
+  context: Context,
+  row: SessionRow | undefined,
+): Promise<UserContext> {
   const { db, now } = context;
   if (!row || addDuration(row.lastUsedAt, SESSION_IDLE_TIMEOUT_MS) <= now) {
     throw new RequestError(401, 'unauthenticated');
   }
-  const { lastUsedAt, ...viewer } = row;
+  const { id, name, role, avatarId, sessionId, lastUsedAt } = row;
   if (addDuration(lastUsedAt, LAST_USED_RESOLUTION_MS) <= now) {
-    await db.models.Session.update({ lastUsedAt: now }, { where: { id: viewer.sessionId } });
+    await db.models.Session.update({ lastUsedAt: now }, { where: { id: sessionId } });
   }
-  return { ...context, viewer };
+  return { ...context, viewer: { id, name, role, avatarId, sessionId } };
 }
 
 /** Resolves a bearer token to its user, or throws a 401. */

@@ -1,6 +1,6 @@
 import type { InputSchema } from '@quadside/rules/common/validation';
 import type { Request, Response } from 'express';
-import { assertResourceWritable } from '../access/archive';
+import { authenticateWrite } from '../access/archive';
 import { authenticateToken } from '../access/sessions';
 import { authenticateDownloadLink } from '../access/signedLinks';
 import type { Context, UserContext } from '../context';
@@ -70,22 +70,17 @@ export function defineRoute<Params, Query, Body>(
   definition: RouteDefinition<UserContext, Params, Query, Body>,
 ): Route {
   const isWrite = definition.method !== 'get';
-  const guardedDefinition: typeof definition = {
-    ...definition,
-    async handle(context, input) {
-      if (isWrite && !definition.allowedWhenArchived) {
-        await assertResourceWritable(context, definition.path, input.params);
-      }
-      return definition.handle(context, input);
-    },
-  };
+  const isRefusedWhenArchived = isWrite && !definition.allowedWhenArchived;
   return {
     ...definition,
     isPublic: false,
     async handleRequest(context, request, response) {
-      const userContext = await authenticateToken(context, getBearerToken(request));
+      const token = getBearerToken(request);
+      const userContext = isRefusedWhenArchived
+        ? await authenticateWrite(context, token, definition.path, request.params.id)
+        : await authenticateToken(context, token);
       if (isWrite) await context.limiter.rates.writesByUser.consume(userContext.viewer.id);
-      await runHandler(guardedDefinition, userContext, request, response);
+      await runHandler(definition, userContext, request, response);
     },
   };
 }

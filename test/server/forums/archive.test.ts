@@ -28,6 +28,12 @@ test('a restored class accepts answers again', async () => {
   expect(await handInAnswer(student, post)).toMatchObject({ late: false });
 });
 
+test('an id in upper case is refused too', async () => {
+  const { student, post } = await createArchivedClass();
+  const { body } = await student.post(`/posts/${post.id.toUpperCase()}/comments`, { body: 'Hi' });
+  expect(body.error.code).toBe('classArchived');
+});
+
 test('archiving twice keeps the first time', async () => {
   const { lecturer, forum } = await createArchivedClass();
   expect((await archiveClass(lecturer, forum)).archivedAt).toBe(forum.archivedAt);
