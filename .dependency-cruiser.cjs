@@ -7,7 +7,7 @@ const SERVER_LAYERS = [
   'access',
   'presenters',
   'db',
-  'services',
+  'services|sheets',
 ];
 const APP_LAYERS = ['screens', 'components|hooks', 'store', 'services'];
 

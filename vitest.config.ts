@@ -8,6 +8,8 @@ export default defineConfig({
     globalSetup: 'test/support/templateDatabase.ts',
     // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
     maxWorkers: Math.min(availableParallelism(), 4),
+    // Every test file has its own server and database, so files can share imported modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -76,12 +76,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     /** A client with no token. */
     signedOut: createApiClient(url),
     selectRows,
-    /** First lets earlier jobs and coalesced events finish, so that they are not recorded. */
-    async recordStatements(work: () => Promise<unknown>) {
-      await waitForJobs();
-      await services.events.flush();
-      return recordStatements(work);
-    },
+    recordStatements,
     createContext: () => createContext(services, 'en'),
     /** Runs a job handler immediately, at the adjustable clock's time. */
     runJob: (name: JobName, payload = {}) =>

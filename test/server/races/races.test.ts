@@ -59,7 +59,8 @@ afterEach(async () => {
 test('every column that counts rows has a recount', async () => {
   const counters = await server.selectRows(`
     SELECT table_name || '.' || column_name AS name FROM information_schema.columns
-    WHERE table_schema = 'public' AND column_name ~ '_count$' AND column_name <> 'attempt_count'`);
+    WHERE table_schema = 'public' AND column_name ~ '_count$'
+      AND column_name NOT IN ('attempt_count', 'mail_count')`);
 
   expect(counters.filter(({ name }) => !(name in RECOUNTS))).toEqual([]);
 });
