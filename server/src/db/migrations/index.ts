@@ -12,6 +12,7 @@ import { clusterMigration } from './011-cluster';
 import { rosterMigration } from './012-roster';
 import { extensionsMigration } from './013-extensions';
 import { sealsMigration } from './014-seals';
+import { moderationMigration } from './015-moderation';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -29,4 +30,5 @@ export const migrations: { name: string; sql: string }[] = [
   rosterMigration,
   extensionsMigration,
   sealsMigration,
+  moderationMigration,
 ];
