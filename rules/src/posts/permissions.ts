@@ -8,14 +8,14 @@ export function canCreatePost(kind: PostKind, userRole: UserRole, forumType: For
 }
 
 /** Applies to posts and comments. */
-export function canEditContent(viewerId: string, authorId: string): boolean {
+export function canEditContent(viewerId: string, authorId: string | null): boolean {
   return viewerId === authorId;
 }
 
 /** Applies to posts and comments. */
 export function canDeleteContent(
   viewerId: string,
-  authorId: string,
+  authorId: string | null,
   isModerator: boolean,
 ): boolean {
   return viewerId === authorId || isModerator;

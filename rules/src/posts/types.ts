@@ -13,7 +13,11 @@ export type PostKind = (typeof POST_KINDS)[number];
 export const FEED_FILTERS = ['all', ...FILTERABLE_KINDS, 'files'] as const;
 export type FeedFilter = (typeof FEED_FILTERS)[number];
 
-export interface Author extends UserSummary {
+export interface Author extends Omit<UserSummary, 'id'> {
+  /** Null if the author is anonymous to the viewer. */
+  id: string | null;
+  /** Present if only the author and the teachers are told who this is. */
+  anonymous?: true;
   /** Whether the author currently teaches the class that the post belongs to. */
   teaches: boolean;
 }

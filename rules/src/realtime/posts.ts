@@ -13,7 +13,8 @@ export interface PostEvents {
   'post:removed': PostChange;
   'comment:created': {
     forumId: string;
-    postAuthorId: string;
+    /** Null if the post is anonymous. */
+    postAuthorId: string | null;
     comment: Comment;
     commentCount: number;
   };

@@ -9,7 +9,14 @@ import { assertActiveMember, type ActiveMembership } from './forums';
 
 /** A post, possibly removed, with the viewer's membership of its forum. */
 export interface PostAccess {
-  post: { id: string; forumId: string; authorId: string; kind: PostKind; deleted: boolean };
+  post: {
+    id: string;
+    forumId: string;
+    authorId: string;
+    anonymous: boolean;
+    kind: PostKind;
+    deleted: boolean;
+  };
   membership: ActiveMembership;
 }
 
@@ -21,7 +28,7 @@ type PostAccessRow = PostAccess['post'] & ActiveMembership & { status: Membershi
 
 const selectPostAccessStatement = defineStatement<PostAccessRow>(`
   SELECT posts.id, posts.forum_id AS "forumId", posts.author_id AS "authorId", posts.kind,
-         posts.deleted, forums.type AS "forumType", forums.visibility,
+         posts.anonymous, posts.deleted, forums.type AS "forumType", forums.visibility,
          memberships.status, memberships.role, memberships.teaches
   FROM posts
   JOIN forums ON forums.id = posts.forum_id
@@ -34,8 +41,11 @@ export async function loadPostAccess(
 ): Promise<PostAccess> {
   const [row] = await db.runStatement(selectPostAccessStatement, [viewer.id, postId]);
   assertActiveMember(row);
-  const { id, authorId, kind, deleted, ...membership } = row;
-  return { post: { id, forumId: membership.forumId, authorId, kind, deleted }, membership };
+  const { id, authorId, anonymous, kind, deleted, ...membership } = row;
+  return {
+    post: { id, forumId: membership.forumId, authorId, anonymous, kind, deleted },
+    membership,
+  };
 }
 
 /** Whether the viewer may read the content of a post, which nobody may once it is removed. */

@@ -1,20 +1,15 @@
 import type { Attachment } from '@quadside/rules/files/types';
-import type { Author, Comment, Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
+import type { Comment, Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
 import type { UserContext } from '../context';
-import { presentUserSummary } from './users';
+import { presentAuthor, type AuthorRow } from './authors';
 
 /** The columns that posts and comments have in common. */
-interface AuthoredRow {
+interface AuthoredRow extends AuthorRow {
   id: string;
   sequence: number;
   body: string;
   createdAt: Date;
   editedAt: Date | null;
-  authorId: string;
-  authorName: string;
-  authorAvatarId: string | null;
-  isAuthorDeleted: boolean;
-  authorTeaches: boolean;
 }
 
 export interface PostRow extends AuthoredRow {
@@ -29,17 +24,6 @@ export interface PostRow extends AuthoredRow {
 
 export interface CommentRow extends AuthoredRow {
   postId: string;
-}
-
-/** The only function that decides how the author of a post or comment is shown. */
-function presentAuthor(context: UserContext, row: AuthoredRow): Author {
-  const user = presentUserSummary(context, {
-    id: row.authorId,
-    name: row.authorName,
-    avatarId: row.authorAvatarId,
-    isDeleted: row.isAuthorDeleted,
-  });
-  return { ...user, teaches: row.authorTeaches };
 }
 
 function presentAuthoredFields(context: UserContext, row: AuthoredRow): Omit<Comment, 'postId'> {

@@ -23,6 +23,8 @@ export interface EventTransport {
 export interface EventPublisher {
   emitToUsers: EmitEvent<string[]>;
   emitToForum: EmitEvent<string>;
+  /** Reaches every member of the forum except `userIds`. */
+  emitToOtherMembers: EmitEvent<{ forumId: string; userIds: string[] }>;
   subscribeToForum(userId: string, forumId: string): void;
   unsubscribeFromForum(userId: string, forumId: string): void;
   disconnectSessions(sessionIds: string[]): void;
@@ -66,6 +68,12 @@ export function createEventPublisher(
     emitToForum: (forumId, name, payload) =>
       applyToRooms('forum', [forumId], (sockets) =>
         sockets.emit<string>(name, transport.preparePayload(payload)),
+      ),
+    emitToOtherMembers: ({ forumId, userIds }, name, payload) =>
+      applyToRooms('forum', [forumId], (sockets) =>
+        sockets
+          .except(userIds.map((userId) => getRoomName('user', userId)))
+          .emit<string>(name, transport.preparePayload(payload)),
       ),
     subscribeToForum: (userId, forumId) =>
       applyToRooms('user', [userId], (sockets) =>

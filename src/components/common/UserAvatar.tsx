@@ -5,7 +5,7 @@ import { Avatar } from '../ui/Avatar';
 import { ServerImage } from './ServerImage';
 
 interface UserAvatarProps {
-  user: UserSummary;
+  user: Pick<UserSummary, 'name' | 'avatarUrl'>;
   size?: number;
 }
 

@@ -11,7 +11,7 @@ import { Menu } from '../ui/Menu';
 
 interface ContentMenuProps {
   contentType: 'post' | 'comment';
-  authorId: string;
+  authorId: string | null;
   isModerator: boolean;
   isReadOnly: boolean;
   onShare?: () => void;

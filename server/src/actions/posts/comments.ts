@@ -9,6 +9,7 @@ import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
+import { emitAuthoredEvent } from './authoredEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip.
 const insertCommentStatement = defineStatement<CommentRow & { commentCount: number }>(`
@@ -49,9 +50,9 @@ export async function createComment(
   const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
   if (insertedRow) {
     const comment = presentComment(context, insertedRow);
-    context.events.emitToForum(post.forumId, 'comment:created', {
+    await emitAuthoredEvent(context, post.forumId, 'comment:created', {
       forumId: post.forumId,
-      postAuthorId: post.authorId,
+      postAuthorId: post.anonymous ? null : post.authorId,
       comment,
       commentCount: insertedRow.commentCount,
     });
@@ -77,7 +78,7 @@ export async function updateComment(
   const [row] = await db.runStatement(updateCommentStatement, [viewer.id, commentId, body, now]);
   if (!row) throw new RequestError(404, 'notFound');
   const updatedComment = presentComment(context, row);
-  context.events.emitToForum(post.forumId, 'comment:updated', { comment: updatedComment });
+  await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });
   return updatedComment;
 }
 

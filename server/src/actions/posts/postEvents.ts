@@ -1,6 +1,7 @@
 import type { UserContext } from '../../context';
 import { getForum } from '../../queries/forums/forums';
 import { getSharedPost } from '../../queries/posts/posts';
+import { emitAuthoredEvent } from './authoredEvents';
 
 export async function publishNewPost(
   context: UserContext,
@@ -8,7 +9,7 @@ export async function publishNewPost(
   forumName: string,
 ): Promise<void> {
   const post = await getSharedPost(context, postId);
-  context.events.emitToForum(post.forumId, 'post:created', { post, forumName });
+  await emitAuthoredEvent(context, post.forumId, 'post:created', { post, forumName });
 }
 
 /** Call in the transaction that edited or removed the post, after its last write. */
@@ -16,5 +17,5 @@ export async function publishPostChange(context: UserContext, postId: string): P
   const post = await getSharedPost(context, postId);
   const { latestPostPreview } = await getForum(context, post.forumId);
   const eventName = post.deleted ? 'post:removed' : 'post:updated';
-  context.events.emitToForum(post.forumId, eventName, { post, latestPostPreview });
+  await emitAuthoredEvent(context, post.forumId, eventName, { post, latestPostPreview });
 }

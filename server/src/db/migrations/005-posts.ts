@@ -8,6 +8,7 @@ export const postsMigration = {
       client_id uuid,
       sequence integer NOT NULL,
       kind text NOT NULL,
+      anonymous boolean NOT NULL DEFAULT false,
       body text NOT NULL,
       preview text NOT NULL DEFAULT '',
       has_attachments boolean NOT NULL DEFAULT false,
@@ -37,6 +38,7 @@ export const postsMigration = {
       body text NOT NULL,
       created_at timestamptz(3) NOT NULL,
       edited_at timestamptz(3),
+      anonymous boolean NOT NULL DEFAULT false,
       UNIQUE (post_id, sequence),
       UNIQUE (author_id, post_id, client_id)
     );

@@ -6,6 +6,7 @@ export interface PostRecord extends RecordOf<PostRecord> {
   id: CreationOptional<string>;
   forumId: string;
   authorId: string;
+  anonymous: CreationOptional<boolean>;
   clientId: string | null;
   sequence: number;
   kind: PostKind;
@@ -23,6 +24,7 @@ interface CommentRecord extends RecordOf<CommentRecord> {
   id: CreationOptional<string>;
   postId: string;
   authorId: string;
+  anonymous: CreationOptional<boolean>;
   clientId: string | null;
   sequence: number;
   body: string;
@@ -38,6 +40,7 @@ export interface PostModels {
 export function definePostModels(sequelize: Sequelize): PostModels {
   const authoredColumns = {
     authorId: DataTypes.UUID,
+    anonymous: DataTypes.BOOLEAN,
     clientId: DataTypes.UUID,
     sequence: DataTypes.INTEGER,
     body: DataTypes.TEXT,

@@ -1,4 +1,5 @@
 export const accounts = {
+  anonymousUser: 'Anonymous',
   deletedUser: 'Deleted user',
   codeMail: {
     signUp: {

@@ -1,10 +1,20 @@
-type AuthoredTable = 'posts' | 'comments';
+export type AuthoredTable = 'posts' | 'comments';
+
+/** SQL for the columns of an AuthorRow. Requires joinAuthor. */
+export function selectAuthorColumns(
+  table: AuthoredTable,
+  viewerTeachesSql = 'viewer_membership.teaches',
+): string {
+  return `
+    ${table}.author_id AS "authorId", ${table}.anonymous, ${viewerTeachesSql} AS "viewerTeaches",
+    author.*`;
+}
 
 /** SQL for the columns that posts and comments have in common. Requires joinAuthor. */
 export function selectAuthoredColumns(table: AuthoredTable): string {
   return `
     ${table}.id, ${table}.sequence, ${table}.body, ${table}.created_at AS "createdAt",
-    ${table}.edited_at AS "editedAt", ${table}.author_id AS "authorId", author.*`;
+    ${table}.edited_at AS "editedAt", ${selectAuthorColumns(table)}`;
 }
 
 /**
