@@ -13,6 +13,7 @@ import { rosterMigration } from './012-roster';
 import { extensionsMigration } from './013-extensions';
 import { sealsMigration } from './014-seals';
 import { moderationMigration } from './015-moderation';
+import { searchMigration } from './016-search';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -31,4 +32,5 @@ export const migrations: { name: string; sql: string }[] = [
   extensionsMigration,
   sealsMigration,
   moderationMigration,
+  searchMigration,
 ];

@@ -1,0 +1,90 @@
+export interface SearchToken {
+  /** The token without case or accents. */
+  term: string;
+  startIndex: number;
+  endIndex: number;
+}
+
+const MAX_TERM_LENGTH = 40;
+
+// Scripts that put no space between words or, in Korean, between the parts of a compound.
+const UNSPACED_SCRIPTS = [
+  'Han',
+  'Hiragana',
+  'Katakana',
+  'Hangul',
+  'Thai',
+  'Lao',
+  'Khmer',
+  'Myanmar',
+];
+const UNSPACED_CLASS = `[${UNSPACED_SCRIPTS.map((script) => `\\p{scx=${script}}`).join('')}]`;
+// Unicode classes the half-width voicing marks U+FF9E and U+FF9F as letters.
+const CHARACTER = String.raw`[\p{L}\p{N}][\p{M}\uFF9E\uFF9F]*`;
+// Keeps "C++" and "C#" apart from "C".
+const WORD_SUFFIX = String.raw`(?:\+\+|#(?!\w))?`;
+
+const CHARACTER_PATTERN = new RegExp(CHARACTER, 'gu');
+const RUN_PATTERN = new RegExp(
+  `((?:(?=${UNSPACED_CLASS})${CHARACTER})+)|(?:(?!${UNSPACED_CLASS})${CHARACTER})+${WORD_SUFFIX}`,
+  'gu',
+);
+const ASCII_PATTERN = /^\p{ASCII}*$/u;
+// Accents, Hebrew and Arabic vowel marks, tatweel and variation selectors. Other marks, such as
+// Indic vowels and Japanese voicing, distinguish words.
+const IGNORED_MARK_PATTERN =
+  /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]|\u0640|\u0670|\p{Variation_Selector}/gu;
+
+/** Letters that Unicode does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+
+function normalizeTerm(text: string): string {
+  if (ASCII_PATTERN.test(text)) return text.slice(0, MAX_TERM_LENGTH).toLowerCase();
+  const letters = text.normalize('NFKD').toLowerCase().replace(IGNORED_MARK_PATTERN, '');
+  return Array.from(letters.normalize())
+    .flatMap((letter) => [...(LETTER_REPLACEMENTS[letter] ?? letter)])
+    .slice(0, MAX_TERM_LENGTH)
+    .join('');
+}
+
+function createToken(text: string, startIndex: number): SearchToken {
+  return { term: normalizeTerm(text), startIndex, endIndex: startIndex + text.length };
+}
+
+/** Pairs each character with the next. The last stands alone, so that each one starts a token. */
+function createBigrams(run: string, startIndex: number): SearchToken[] {
+  const characters = [...run.matchAll(CHARACTER_PATTERN)];
+  return characters.map((character, index) =>
+    createToken(character[0] + (characters[index + 1]?.[0] ?? ''), startIndex + character.index),
+  );
+}
+
+/**
+ * Splits `text`, which must be in NFC, into words and bigrams. PostgreSQL's own parser depends on
+ * the database's locale, and keeps a file name or a Chinese sentence as one word.
+ */
+export function tokenizeText(text: string): SearchToken[] {
+  const tokens: SearchToken[] = [];
+  for (const { 0: run, 1: unspacedRun, index } of text.matchAll(RUN_PATTERN)) {
+    if (unspacedRun) tokens.push(...createBigrams(run, index));
+    else tokens.push(createToken(run, index));
+  }
+  return tokens.filter(({ term }) => term !== '');
+}
+
+/** Returns the distinct terms of a document or a query, in order of first occurrence. */
+export function extractSearchTerms(text: string): string[] {
+  return [...new Set(tokenizeText(text.normalize()).map(({ term }) => term))];
+}
