@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { requireSuccess } from './apiClient';
-import { SAMPLE_PDF, type SampleFile } from './files';
+import { SAMPLE_PDF, uploadFile, type SampleFile } from './files';
 import type { TestUser } from './users';
 
 export const SEALED_TEXT = 'The proof is attached.';
@@ -18,4 +18,20 @@ export function requestSeal(student: TestUser, post: { id: string }, fields = {}
 
 export function sealAnswer(student: TestUser, post: { id: string }, fields = {}) {
   return requireSuccess(requestSeal(student, post, fields));
+}
+
+/** Uploads `files` and hands them in under `seal`. */
+export async function deliverAnswer(
+  student: TestUser,
+  post: { id: string },
+  seal: { id: string },
+  { files = [SAMPLE_PDF], ...fields } = {},
+) {
+  const attachments = await Promise.all(files.map((file) => uploadFile(student, file)));
+  return student.put(`/posts/${post.id}/answer`, {
+    text: SEALED_TEXT,
+    attachmentIds: attachments.map(({ id }) => id),
+    sealId: seal.id,
+    ...fields,
+  });
 }

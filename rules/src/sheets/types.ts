@@ -24,6 +24,7 @@ export type RosterProblemCode =
   | 'rosterEmailMissing'
   | 'rosterEmailInvalid'
   | 'rosterDomainMissing'
+  | 'rosterDomainNotAllowed'
   | 'rosterDuplicate'
   | 'rosterStudentIdConflict'
   | 'rosterStudentIdInvalid'

@@ -2,15 +2,11 @@ import type { SignUpInput } from '@quadside/rules/accounts/schemas';
 import type { ErrorCode } from '@quadside/rules/errors/types';
 import type { Context } from '../context';
 import { InvalidInputError } from '../errors';
-
-/** Subdomains match only a `*.` pattern, since students often have one of the staff's domain. */
-function matchesDomain(email: string, pattern: string): boolean {
-  return email.endsWith(pattern.startsWith('*.') ? pattern.slice(1) : `@${pattern}`);
-}
+import { formatDomains, hasAllowedDomain } from '../services/domainPatterns';
 
 function requireListedDomain(email: string, patterns: string[], code: ErrorCode): void {
-  if (patterns.length === 0 || patterns.some((pattern) => matchesDomain(email, pattern))) return;
-  const domains = patterns.map((pattern) => `@${pattern}`).join(', ');
+  if (hasAllowedDomain(email, patterns)) return;
+  const domains = formatDomains(patterns);
   throw new InvalidInputError({ email: { code, values: { domains } } });
 }
 

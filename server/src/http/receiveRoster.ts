@@ -18,13 +18,23 @@ async function readRequestSheet(request: Request, text: string | undefined): Pro
 }
 
 /** Reads a roster from the multipart field `file` or `text`, and stores nothing. */
-export function receiveRoster(context: UserContext, exchange: Exchange): Promise<RosterPreview> {
+export async function receiveRoster(
+  context: UserContext,
+  exchange: Exchange,
+): Promise<RosterPreview> {
+  const { language, limiter, settings, viewer } = context;
+  await limiter.rates.sheetsByUser.consume(viewer.id);
   return receiveMultipart(context, exchange, SHEET_LIMITS, async () => {
     const { text, domain, columns } = parseInput(rosterFieldsSchema, { ...exchange.request.body });
     const columnOverrides = parseJsonField('columns', rosterColumnsSchema, columns || '{}');
     try {
       const sheet = await readRequestSheet(exchange.request, text);
-      return buildRosterPreview(sheet, { language: context.language, domain, columnOverrides });
+      return buildRosterPreview(sheet, {
+        language,
+        domain,
+        columnOverrides,
+        signUpDomains: settings.SIGN_UP_EMAIL_DOMAINS,
+      });
     } catch (error) {
       if (!(error instanceof SheetError) || text === undefined) throw error;
       throw new InvalidInputError({ text: { code: error.code, values: error.options.values } });

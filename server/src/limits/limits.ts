@@ -22,6 +22,7 @@ export type RateLimitName =
   | 'mailsByEmail'
   | 'mailsByIp'
   | 'writesByUser'
+  | 'sheetsByUser'
   | 'socketEventsByUser';
 
 /** How many of each may exist at once in one process. */
@@ -31,6 +32,9 @@ const CONCURRENCY_LIMITS = {
   socketsByUser: 50,
   pendingEventsBySocket: 100,
 };
+
+/** Parsing a sheet costs far more than an ordinary write. */
+const WRITES_PER_SHEET = 40;
 
 export interface Limits {
   rates: Record<RateLimitName, RateLimit>;
@@ -67,6 +71,7 @@ export function getLimits({ WRITES_PER_MINUTE }: Settings): Limits {
       mailsByEmail: defineMailLimit(25, HOUR_MS),
       mailsByIp: defineMailLimit(5_000, 15 * MINUTE_MS),
       writesByUser: defineRequestLimit(WRITES_PER_MINUTE),
+      sheetsByUser: defineRequestLimit(Math.ceil(WRITES_PER_MINUTE / WRITES_PER_SHEET)),
       socketEventsByUser: defineRequestLimit(WRITES_PER_MINUTE),
     },
     concurrency: CONCURRENCY_LIMITS,

@@ -25,6 +25,7 @@ async function receiveCampusGradebook<Result>(
   handleUpload: (upload: StagedUpload) => Promise<Result>,
 ): Promise<Result> {
   await authorizeGradebookRead(context, forumId);
+  await context.limiter.rates.sheetsByUser.consume(context.viewer.id);
   return receiveUpload(context, exchange, handleUpload, SHEET_LIMITS);
 }
 

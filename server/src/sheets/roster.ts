@@ -13,6 +13,7 @@ import type {
 } from '@quadside/rules/sheets/types';
 import { InvalidInputError } from '../errors';
 import { translateError } from '../localization/translator';
+import { formatDomains, hasAllowedDomain } from '../services/domainPatterns';
 import { recognizeColumns } from './columns';
 import { completeAddress, isBareLogin, listPeople, type SheetPerson } from './people';
 import { assertRowCount, listColumns, SheetError, type Sheet } from './sheet';
@@ -24,6 +25,7 @@ type ProblemDetail = ErrorDetail & { code: RosterProblemCode };
 interface RosterOptions {
   language: Language;
   domain?: string;
+  signUpDomains?: string[];
   columnOverrides?: Partial<RosterColumns>;
 }
 
@@ -42,13 +44,19 @@ function findValueProblem(email: string, studentId: string): ProblemDetail | nul
   return null;
 }
 
+/** An address that cannot sign up could never accept its invitation. */
+function findDomainProblem(email: string, signUpDomains: string[]): ProblemDetail | null {
+  if (hasAllowedDomain(email, signUpDomains)) return null;
+  return { code: 'rosterDomainNotAllowed', values: { domains: formatDomains(signUpDomains) } };
+}
+
 function describeRepetition(code: RosterProblemCode, rowNumber?: number): ProblemDetail | null {
   return rowNumber === undefined ? null : { code, values: { rowNumber } };
 }
 
 function validatePeople(
   people: SheetPerson[],
-  { language, domain }: RosterOptions,
+  { language, domain, signUpDomains = [] }: RosterOptions,
 ): Pick<RosterPreview, 'rows' | 'problems'> {
   const rows: RosterRow[] = [];
   const problems: RosterProblem[] = [];
@@ -59,6 +67,7 @@ function validatePeople(
     const email = completeAddress(address, domain);
     const problem =
       findValueProblem(email, studentId) ??
+      findDomainProblem(email, signUpDomains) ??
       describeRepetition('rosterDuplicate', rowNumbersByEmail.get(email)) ??
       describeRepetition('rosterStudentIdConflict', rowNumbersByStudentId.get(studentId));
     if (problem) {

@@ -1,5 +1,4 @@
 export const SCORE_FIELD_PROPS = {
   inputMode: 'numeric',
   width: 96,
-  selectTextOnFocus: true,
 } as const;

@@ -9,7 +9,13 @@ import {
   handInAnswer,
 } from '../../support/assignments';
 import { SAMPLE_PDF, uploadFile } from '../../support/files';
-import { describeFile, requestSeal, sealAnswer, SEALED_TEXT } from '../../support/seals';
+import {
+  deliverAnswer,
+  describeFile,
+  requestSeal,
+  sealAnswer,
+  SEALED_TEXT,
+} from '../../support/seals';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
@@ -22,16 +28,6 @@ async function createScene(assignmentFields = {}) {
   const scene = await createClassWithAssignment(server, assignmentFields);
   server.clock.freezeAt(addDuration(new Date(scene.post.assignment.dueAt), -MINUTE_MS));
   return scene;
-}
-
-async function deliverAnswer(student, post, seal, { files = [SAMPLE_PDF], ...fields } = {}) {
-  const attachments = await Promise.all(files.map((file) => uploadFile(student, file)));
-  return student.put(`/posts/${post.id}/answer`, {
-    text: SEALED_TEXT,
-    attachmentIds: attachments.map(({ id }) => id),
-    sealId: seal.id,
-    ...fields,
-  });
 }
 
 function expectRefusal(response, status, code) {

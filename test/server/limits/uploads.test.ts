@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { describe, expect, test } from 'vitest';
+import { createClassWithAssignment, handInAnswer } from '../../support/assignments';
 import { buildUploadForm, listStoredFiles, uploadFile } from '../../support/files';
 import { createForum } from '../../support/forums';
 import { createPost } from '../../support/posts';
@@ -111,5 +112,39 @@ describe('the storage quota', () => {
     const post = await createPost(student, await createForum(student), { attachmentIds: [id] });
     await student.delete(`/posts/${post.id}`);
     expect((await sendUpload(student)).status).toBe(201);
+  });
+});
+
+describe('a student with an assignment and a full quota', () => {
+  async function fillQuota() {
+    const scene = await createClassWithAssignment(server);
+    const { id } = await uploadFile(scene.student, { content: Buffer.alloc(QUOTA_BYTES) });
+    const fullPost = await createPost(scene.student, scene.forum, { attachmentIds: [id] });
+    const excessFile = await uploadFile(scene.student);
+    return { ...scene, fullPost, attachmentIds: [excessFile.id] };
+  }
+
+  test('can hand in files', async () => {
+    const { student, post, attachmentIds } = await fillQuota();
+    expect((await handInAnswer(student, post, { attachmentIds })).attachments).toHaveLength(1);
+  });
+
+  test('cannot post files', async () => {
+    const { student, forum, attachmentIds } = await fillQuota();
+    const input = { kind: 'media', attachmentIds };
+    const { status, body } = await student.post(`/forums/${forum.id}/posts`, input);
+    expect([status, body.error.code]).toEqual([413, 'storageQuotaExceeded']);
+  });
+
+  test('can edit a post and keep its files', async () => {
+    const { student, post, fullPost, attachmentIds } = await fillQuota();
+    await handInAnswer(student, post, { attachmentIds });
+    const input = { body: 'Corrected', attachmentIds: [fullPost.attachments[0].id] };
+    expect((await student.patch(`/posts/${fullPost.id}`, input)).status).toBe(200);
+  });
+
+  test('cannot store more than twice the quota', async () => {
+    const { student } = await fillQuota();
+    expect((await sendUpload(student, QUOTA_BYTES)).status).toBe(413);
   });
 });

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
 import { buildSignUp } from '../../support/accounts';
+import { createClass } from '../../support/forums';
+import { buildSheetForm } from '../../support/sheets';
+import { createLecturer } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer({
@@ -37,4 +40,26 @@ test('a subdomain of the lecturers’ domain does not grant the lecturer role', 
     status: 400,
     body: { error: { code: 'lecturerDomainNotAllowed' } },
   });
+});
+
+async function sendMixedRoster(subpath: string) {
+  const lecturer = await createLecturer(server);
+  const forum = await createClass(lecturer);
+  const form = buildSheetForm('Email\njun@students.uni.example\njun@other.example');
+  return (await lecturer.post(`/forums/${forum.id}/${subpath}`, form)).body;
+}
+
+test('a roster preview names an address that cannot sign up', async () => {
+  expect((await sendMixedRoster('roster/preview')).problems).toEqual([
+    {
+      rowNumber: 3,
+      value: 'jun@other.example',
+      code: 'rosterDomainNotAllowed',
+      message: 'Only campus addresses can sign up (@uni.example, @*.uni.example)',
+    },
+  ]);
+});
+
+test('a roster import does not invite an address that cannot sign up', async () => {
+  expect(await sendMixedRoster('roster')).toMatchObject({ addedCount: 1, invitedCount: 1 });
 });

@@ -11,13 +11,14 @@ export const sheetErrors = {
   rosterEmailMissing: 'No email address',
   rosterEmailInvalid: 'This isn’t an email address',
   rosterDomainMissing: 'This is a login without a domain. Enter your campus’s domain',
+  rosterDomainNotAllowed: 'Only campus addresses can sign up ({{domains}})',
   rosterDuplicate: 'Already listed in row {{rowNumber}}',
   rosterStudentIdConflict: 'Row {{rowNumber}} gives the same student ID to another address',
   rosterStudentIdInvalid: 'A student ID can have at most {{max}} characters',
   rosterStudentIdRounded:
     'The spreadsheet shortened this student ID to {{studentId}}. Format the column as text',
   campusGradebookIsWorkbook:
-    'An Excel workbook can’t be filled in. Export the gradebook as CSV or tab-separated text',
+    'An Excel workbook can’t be filled in. Export the gradebook as CSV or tab-separated text (in Moodle, “Plain text file”)',
   campusGradebookUnrecognized:
     'No column is headed as an email address, login or student ID. Names alone are never matched',
   campusGradebookEncoding:

@@ -4,6 +4,7 @@ import type { Context, UserContext } from '../../context';
 import type { AttachmentOwnerType } from '../../db/models/files';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
+import { assertClaimWithinQuota } from '../../limits/storageQuota';
 
 interface AttachmentOwner {
   type: AttachmentOwnerType;
@@ -52,6 +53,7 @@ export async function claimAttachments(
   const uniqueIds = [...new Set(attachmentIds)];
   if (uniqueIds.length === 0) return deleteAttachments(context, owner);
 
+  if (owner.type !== 'answerVersion') await assertClaimWithinQuota(context, uniqueIds);
   await markClaimed(context, uniqueIds, [owner.id, ...inheritedOwnerIds]);
   await AttachmentLink.bulkCreate(
     uniqueIds.map((attachmentId, position) => ({

@@ -6,7 +6,7 @@ import type { Context, UserContext } from '../../context';
 import { enqueueJob } from '../../db/jobQueue';
 import type { AttachmentRecord } from '../../db/models/files';
 import { RequestError } from '../../errors';
-import { assertWithinStorageQuota } from '../../limits/storageQuota';
+import { assertUploadWithinQuota } from '../../limits/storageQuota';
 import { computeSha256 } from '../../services/checksums';
 import { classifyUpload } from '../../services/contentTypes';
 import type { StagedUpload } from '../../services/stagedUploads';
@@ -54,7 +54,7 @@ export async function createAttachment(
       fields: { file: { code: 'fileIsExecutable' } },
     });
   }
-  await assertWithinStorageQuota(context, upload.sizeBytes);
+  await assertUploadWithinQuota(context, upload.sizeBytes);
   const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
   const sha256 = await computeSha256(createReadStream(upload.filePath));
   await storeContent(context, id, upload.filePath, thumbnail);
