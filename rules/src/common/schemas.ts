@@ -32,17 +32,21 @@ export function createStringSchema(): yup.StringSchema<string> {
 }
 
 /** Trimmed text of minLength to maxLength code points. */
-export function createTextSchema(minLength: number, maxLength: number): yup.StringSchema<string> {
+export function createTextSchema(
+  minLength: number,
+  maxLength: number,
+  getLength: (text: string) => number = countCharacters,
+): yup.StringSchema<string> {
   return createStringSchema()
     .test(
       'minLength',
       minLength === 1 ? createMessage('required') : createMessage('tooShort', { min: minLength }),
-      skipAbsent((text) => countCharacters(text) >= minLength),
+      skipAbsent((text) => getLength(text) >= minLength),
     )
     .test(
       'maxLength',
       createMessage('tooLong', { max: maxLength }),
-      skipAbsent((text) => countCharacters(text) <= maxLength),
+      skipAbsent((text) => getLength(text) <= maxLength),
     )
     .meta({ jsonSchema: { minLength, maxLength } })
     .transform((text: string | null) => text && text.trim());

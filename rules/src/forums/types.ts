@@ -42,7 +42,7 @@ export interface Forum extends ForumSummary {
   createdAt: string;
   /** Set while a class is archived, which makes it read-only. */
   archivedAt: string | null;
-  membership: MembershipRights & { lastReadSequence: number };
+  membership: MembershipRights & { lastReadSequence: number; muted: boolean };
   /** The sequence number of the latest post that `unreadCount` accounts for. */
   lastPostSequence: number;
   unreadCount: number;

@@ -8,14 +8,14 @@ import {
   createEnumSchema,
   createMessage,
   createObjectSchema,
-  createTextSchema,
 } from '../common/schemas';
 import { eventChangesSchema, newEventSchema } from '../events/schemas';
+import { createMentionTextSchema } from '../mentions/schemas';
 import { newSurveySchema, surveyChangesSchema } from '../surveys/schemas';
 import { hasRequiredAttachments, hasRequiredContent } from './content';
 import { FEED_FILTERS, POST_KINDS, type PostKind } from './types';
 
-const bodySchema = createTextSchema(0, MAX_LENGTH.postBody).optional();
+const bodySchema = createMentionTextSchema(0, MAX_LENGTH.postBody).optional();
 
 /** Requires a field on posts of `kind`, and refuses it on every other kind. */
 function requireForKind(kind: PostKind): TestConfig {
@@ -62,7 +62,7 @@ export const feedQuerySchema = createObjectSchema({
 export type FeedQuery = InferType<typeof feedQuerySchema>;
 
 export const commentChangesSchema = createObjectSchema({
-  body: createTextSchema(1, MAX_LENGTH.commentBody),
+  body: createMentionTextSchema(1, MAX_LENGTH.commentBody),
 });
 
 export const newCommentSchema = commentChangesSchema.shape({ clientId: clientIdSchema });

@@ -43,6 +43,9 @@ export interface Post extends PostKindParts {
   editedAt: string | null;
   /** A removed post has no body, attachments or comments. */
   deleted: boolean;
+  pinnedAt: string | null;
+  /** While true, nobody can add or edit a comment. */
+  locked: boolean;
 }
 
 export interface Comment {

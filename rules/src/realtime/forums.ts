@@ -14,6 +14,8 @@ export interface ForumEvents {
   };
   /** To the reader, whose other devices still count those posts as unread. */
   'forum:read': { forumId: string; lastReadSequence: number; unreadCount: number };
+  /** To the member who muted or unmuted the forum, for their other devices. */
+  'forum:mute': { forumId: string; muted: boolean };
   /** To the member. The two statuses are equal if only the member's rights changed. */
   'membership:changed': {
     forumId: string;

@@ -16,19 +16,21 @@ export interface PostAccess {
     anonymous: boolean;
     kind: PostKind;
     deleted: boolean;
+    locked: boolean;
   };
   membership: ActiveMembership;
 }
 
 interface CommentAccess extends PostAccess {
-  comment: { id: string; authorId: string };
+  comment: { id: string; authorId: string; body: string };
 }
 
 type PostAccessRow = PostAccess['post'] & ActiveMembership & { status: MembershipStatus | null };
 
 const selectPostAccessStatement = defineStatement<PostAccessRow>(`
   SELECT posts.id, posts.forum_id AS "forumId", posts.author_id AS "authorId", posts.kind,
-         posts.anonymous, posts.deleted, forums.type AS "forumType", forums.visibility,
+         posts.anonymous, posts.deleted, posts.locked,
+         forums.type AS "forumType", forums.visibility,
          memberships.status, memberships.role, memberships.teaches
   FROM posts
   JOIN forums ON forums.id = posts.forum_id
@@ -41,9 +43,9 @@ export async function loadPostAccess(
 ): Promise<PostAccess> {
   const [row] = await db.runStatement(selectPostAccessStatement, [viewer.id, postId]);
   assertActiveMember(row);
-  const { id, authorId, anonymous, kind, deleted, ...membership } = row;
+  const { id, authorId, anonymous, kind, deleted, locked, ...membership } = row;
   return {
-    post: { id, forumId: membership.forumId, authorId, anonymous, kind, deleted },
+    post: { id, forumId: membership.forumId, authorId, anonymous, kind, deleted, locked },
     membership,
   };
 }

@@ -8,6 +8,7 @@ import type {
   MembershipRights,
 } from '@quadside/rules/forums/types';
 import type { Context } from '../context';
+import { presentMentionsAsText } from './mentions';
 import { presentUserSummary, type UserSummaryRow } from './users';
 
 export interface ForumRow
@@ -15,6 +16,7 @@ export interface ForumRow
   createdAt: Date;
   archivedAt: Date | null;
   lastReadSequence: number;
+  muted: boolean;
 }
 
 export interface MemberRow extends UserSummaryRow, MembershipRights {
@@ -30,9 +32,9 @@ export function presentForumSummary(row: ForumSummary): ForumSummary {
   return { id, type, name, description, courseCode, visibility, memberCount };
 }
 
-export function presentForum(row: ForumRow): Forum {
-  const { role, teaches, lastReadSequence } = row;
-  const membership = { role, teaches, lastReadSequence };
+export function presentForum(context: Context, row: ForumRow): Forum {
+  const { role, teaches, lastReadSequence, muted } = row;
+  const membership = { role, teaches, lastReadSequence, muted };
   return {
     ...presentForumSummary(row),
     joinCode: row.joinCode,
@@ -42,7 +44,8 @@ export function presentForum(row: ForumRow): Forum {
     membership,
     lastPostSequence: row.lastPostSequence,
     unreadCount: row.unreadCount,
-    latestPostPreview: row.latestPostPreview,
+    latestPostPreview:
+      row.latestPostPreview && presentMentionsAsText(context, row.latestPostPreview),
     requestCount: canModerate(membership) ? row.requestCount : 0,
     newLecturerCount: row.newLecturerCount,
   };

@@ -2,6 +2,7 @@ import type { Attachment } from '@quadside/rules/files/types';
 import type { Comment, Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
 import type { UserContext } from '../context';
 import { presentAuthor, type AuthorRow } from './authors';
+import { presentMentions } from './mentions';
 
 /** The columns that posts and comments have in common. */
 interface AuthoredRow extends AuthorRow {
@@ -18,6 +19,8 @@ export interface PostRow extends AuthoredRow {
   attachments: Attachment[] | null;
   commentCount: number;
   deleted: boolean;
+  pinnedAt: Date | null;
+  locked: boolean;
   /** The result of the kind's own subquery. */
   kindRow: unknown;
 }
@@ -31,7 +34,7 @@ function presentAuthoredFields(context: UserContext, row: AuthoredRow): Omit<Com
     id: row.id,
     sequence: row.sequence,
     author: presentAuthor(context, row),
-    body: row.body,
+    body: presentMentions(context, row.body),
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,
   };
@@ -45,6 +48,8 @@ export function presentPost(context: UserContext, row: PostRow, parts?: PostKind
     attachments: row.attachments ?? [],
     commentCount: row.commentCount,
     deleted: row.deleted,
+    pinnedAt: row.pinnedAt?.toISOString() ?? null,
+    locked: row.locked,
     ...parts,
   };
 }

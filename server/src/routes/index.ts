@@ -11,6 +11,7 @@ import { gradingRoutes } from './grading';
 import { healthRoutes } from './health';
 import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
 import { sealRoutes } from './seals';
@@ -27,6 +28,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...rosterRoutes,
   ...postRoutes,
+  ...moderationRoutes,
   ...eventRoutes,
   ...sheetRoutes,
   ...surveyRoutes,

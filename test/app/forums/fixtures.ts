@@ -4,7 +4,12 @@ import { createPageResponse } from '../../fakes/scriptedServer';
 import { LECTURER } from '../support/users';
 
 export const FORUM_ID = '00000000-0000-4000-8000-0000000000f1';
-export const TEACHING_OWNER = { role: 'owner', teaches: true, lastReadSequence: 0 } as const;
+export const TEACHING_OWNER = {
+  role: 'owner',
+  teaches: true,
+  lastReadSequence: 0,
+  muted: false,
+} as const;
 
 /** Builds a private class as an ordinary member sees it. */
 export function buildForum(overrides: Partial<Forum> = {}): Forum {
@@ -20,7 +25,7 @@ export function buildForum(overrides: Partial<Forum> = {}): Forum {
     ownerId: LECTURER.id,
     createdAt: '2027-01-04T09:00:00.000Z',
     archivedAt: null,
-    membership: { role: 'member', teaches: false, lastReadSequence: 0 },
+    membership: { role: 'member', teaches: false, lastReadSequence: 0, muted: false },
     lastPostSequence: 0,
     unreadCount: 0,
     latestPostPreview: null,

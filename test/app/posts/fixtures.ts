@@ -20,6 +20,8 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     attachments: [],
     commentCount: 0,
     deleted: false,
+    pinnedAt: null,
+    locked: false,
     ...overrides,
   };
 }

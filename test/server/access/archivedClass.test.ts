@@ -15,6 +15,8 @@ const ALLOWED_ENDPOINTS = [
   'DELETE /forums/:id/members/:userId',
   'DELETE /forums/:id/invitation',
   'PUT /forums/:id/read',
+  'PUT /forums/:id/mute',
+  'DELETE /forums/:id/mute',
   'POST /forums/:id/gradebook.csv/link',
   'POST /forums/:id/gradebook.xlsx/link',
   'POST /forums/:id/gradebook/fill-in',

@@ -7,6 +7,7 @@ import { fileErrors } from './files';
 import { forumErrors } from './forums';
 import { limitErrors } from './limits';
 import { messageErrors } from './messages';
+import { moderationErrors } from './moderation';
 import { postErrors } from './posts';
 import { sealErrors } from './seals';
 import { sheetErrors } from './sheets';
@@ -23,6 +24,7 @@ export const englishErrors = {
   ...forumErrors,
   ...limitErrors,
   ...messageErrors,
+  ...moderationErrors,
   ...postErrors,
   ...sealErrors,
   ...sheetErrors,

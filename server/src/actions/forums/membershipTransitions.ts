@@ -135,6 +135,7 @@ export function endMembership(
     status: 'removed',
     role: 'member',
     teaches: false,
+    muted: false,
     isNewLecturer: false,
   });
 }

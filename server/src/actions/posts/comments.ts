@@ -9,12 +9,14 @@ import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
+import { buildStoredBody } from '../mentions/storedText';
 import { emitAuthoredEvent } from './authoredEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip.
 const insertCommentStatement = defineStatement<CommentRow & { commentCount: number }>(`
   WITH locked_post AS (
-    SELECT id, last_comment_sequence FROM posts WHERE id = $2 AND NOT deleted FOR NO KEY UPDATE
+    SELECT id, last_comment_sequence FROM posts
+    WHERE id = $2 AND NOT deleted AND NOT locked FOR NO KEY UPDATE
   ), inserted_comment AS (
     INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at)
     SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6 FROM locked_post
@@ -46,7 +48,8 @@ export async function createComment(
 ): Promise<Comment> {
   const { db, now, viewer } = context;
   const { post } = await loadPostAccess(context, postId);
-  const insertValues = [viewer.id, postId, randomUUID(), clientId, body, now];
+  const storedBody = await buildStoredBody(context, post.forumId, body);
+  const insertValues = [viewer.id, postId, randomUUID(), clientId, storedBody, now];
   const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
   if (insertedRow) {
     const comment = presentComment(context, insertedRow);
@@ -59,11 +62,12 @@ export async function createComment(
     return comment;
   }
 
-  // Nothing was inserted, so either clientId is repeated or the post is removed.
+  // Nothing was inserted, so either clientId is repeated or the post is removed or locked.
   const identityValues = [viewer.id, postId, clientId];
   const [existingRow] = await db.runStatement(selectCommentByClientIdStatement, identityValues);
-  if (!existingRow) throw new RequestError(409, 'postRemoved');
-  return presentComment(context, existingRow);
+  if (existingRow) return presentComment(context, existingRow);
+  const { post: currentPost } = await loadPostAccess(context, postId);
+  throw new RequestError(409, currentPost.deleted ? 'postRemoved' : 'commentsLocked');
 }
 
 export async function updateComment(
@@ -74,8 +78,15 @@ export async function updateComment(
   const { db, now, viewer } = context;
   const { comment, post } = await loadCommentAccess(context, commentId);
   if (!canEditContent(viewer.id, comment.authorId)) throw new RequestError(403, 'forbidden');
+  if (post.locked) throw new RequestError(409, 'commentsLocked');
 
-  const [row] = await db.runStatement(updateCommentStatement, [viewer.id, commentId, body, now]);
+  const storedBody = await buildStoredBody(context, post.forumId, body, comment.body);
+  const [row] = await db.runStatement(updateCommentStatement, [
+    viewer.id,
+    commentId,
+    storedBody,
+    now,
+  ]);
   if (!row) throw new RequestError(404, 'notFound');
   const updatedComment = presentComment(context, row);
   await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });

@@ -1,9 +1,5 @@
 import { canModerate } from '@quadside/rules/forums/permissions';
-import {
-  getPostPreview,
-  hasRequiredAttachments,
-  hasRequiredContent,
-} from '@quadside/rules/posts/content';
+import { hasRequiredAttachments, hasRequiredContent } from '@quadside/rules/posts/content';
 import { canCreatePost, canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { POST_KINDS, type Post } from '@quadside/rules/posts/types';
@@ -14,13 +10,14 @@ import type { PostRecord } from '../../db/models/posts';
 import { InvalidInputError, RequestError } from '../../errors';
 import { getPost } from '../../queries/posts/posts';
 import { claimAttachments } from '../files/claimAttachments';
+import { buildStoredBody, buildStoredPreview } from '../mentions/storedText';
 import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
 /** Reads the written post back, and stores the preview of its new content. */
 async function updatePreview(context: UserContext, record: PostRecord): Promise<Post> {
   const post = await getPost(context, record.id);
-  await record.update({ preview: getPostPreview(post) });
+  await record.update({ preview: buildStoredPreview(post) });
   return post;
 }
 
@@ -58,7 +55,7 @@ export function createPost(context: UserContext, forumId: string, input: NewPost
       ...identity,
       sequence,
       kind,
-      body,
+      body: await buildStoredBody(context, forumId, body),
       createdAt: now,
     });
     await postKindActions[kind]?.insert(context, { post: record, membership }, input);
@@ -106,7 +103,9 @@ export async function updatePost(
     assertValidChanges(record, changes);
 
     if (Object.keys(changes).length > 0) {
-      await record.update({ body: changes.body ?? record.body, editedAt: context.now });
+      const newBody = changes.body ?? record.body;
+      const body = await buildStoredBody(context, record.forumId, newBody, record.body);
+      await record.update({ body, editedAt: context.now });
     }
     if (record.kind in changes) {
       await postKindActions[record.kind]?.update(context, access, changes);
@@ -128,7 +127,14 @@ export async function removePost(context: UserContext, postId: string): Promise<
     const record = await lockPost(context, postId);
     if (record.deleted) return getPost(context, postId);
 
-    await record.update({ deleted: true, body: '', commentCount: 0, editedAt: null });
+    await record.update({
+      deleted: true,
+      body: '',
+      commentCount: 0,
+      pinnedAt: null,
+      locked: false,
+      editedAt: null,
+    });
     await db.models.Comment.destroy({ where: { postId } });
     await postKindActions[record.kind]?.remove(context, access);
     await setAttachments(context, record, []);

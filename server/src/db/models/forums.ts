@@ -39,6 +39,7 @@ export interface MembershipRecord extends RecordOf<MembershipRecord> {
   joinedAt: Date;
   lastReadSequence: CreationOptional<number>;
   lastReadAt: Date | null;
+  muted: CreationOptional<boolean>;
 }
 
 export interface ForumModels {
@@ -80,6 +81,7 @@ export function defineForumModels(sequelize: Sequelize): ForumModels {
       joinedAt: DataTypes.DATE,
       lastReadSequence: DataTypes.INTEGER,
       lastReadAt: DataTypes.DATE,
+      muted: DataTypes.BOOLEAN,
     }),
   };
 }

@@ -18,6 +18,8 @@ export interface PostRecord extends RecordOf<PostRecord> {
   createdAt: Date;
   editedAt: Date | null;
   deleted: CreationOptional<boolean>;
+  pinnedAt: CreationOptional<Date | null>;
+  locked: CreationOptional<boolean>;
 }
 
 interface CommentRecord extends RecordOf<CommentRecord> {
@@ -57,6 +59,8 @@ export function definePostModels(sequelize: Sequelize): PostModels {
       hasAttachments: DataTypes.BOOLEAN,
       commentCount: DataTypes.INTEGER,
       deleted: DataTypes.BOOLEAN,
+      pinnedAt: DataTypes.DATE,
+      locked: DataTypes.BOOLEAN,
     }),
     Comment: sequelize.define<CommentRecord>('comment', {
       ...authoredColumns,

@@ -38,7 +38,9 @@ const FORUM_COLUMNS = `
   forums.request_count AS "requestCount", viewer_membership.role, viewer_membership.teaches,
   forums.archived_at AS "archivedAt", viewer_membership.last_read_sequence AS "lastReadSequence",
   forums.last_post_sequence AS "lastPostSequence", ${UNREAD_COUNT} AS "unreadCount",
-  (SELECT posts.preview FROM posts WHERE posts.forum_id = forums.id AND NOT posts.deleted
+  viewer_membership.muted,
+  (SELECT expand_mentions(posts.preview) FROM posts
+   WHERE posts.forum_id = forums.id AND NOT posts.deleted
    ORDER BY posts.sequence DESC LIMIT 1) AS "latestPostPreview",
   (SELECT count(*)::integer FROM memberships
    WHERE viewer_membership.teaches AND memberships.forum_id = forums.id
@@ -51,10 +53,11 @@ const selectForumStatement = defineStatement<ForumRow & { status: MembershipStat
     ON viewer_membership.forum_id = forums.id AND viewer_membership.user_id = $1
   WHERE forums.id = $2`);
 
-export async function getForum({ db, viewer }: UserContext, forumId: string): Promise<Forum> {
+export async function getForum(context: UserContext, forumId: string): Promise<Forum> {
+  const { db, viewer } = context;
   const [row] = await db.runStatement(selectForumStatement, [viewer.id, forumId]);
   assertActiveMember(row);
-  return presentForum(row);
+  return presentForum(context, row);
 }
 
 const SECTION_RANK = `
@@ -68,17 +71,20 @@ const selectOwnForumsStatement = defineStatement<ForumRow & SortableRow & { sect
   LIMIT $2`);
 
 /** Lists the viewer's classes, discussion forums and archived classes, each by name. */
-export async function listOwnForums(
-  { db, viewer }: UserContext,
-  query: PageQuery,
-): Promise<Page<Forum>> {
+export async function listOwnForums(context: UserContext, query: PageQuery): Promise<Page<Forum>> {
+  const { db, viewer } = context;
   const page = parsePageRequest(query, ['integer', 'text', 'uuid']);
   const rows = await db.runStatement(selectOwnForumsStatement, [
     viewer.id,
     page.rowLimit,
     ...(page.afterKey ?? [0, ...FIRST_NAME_KEY]),
   ]);
-  return buildPage(rows, page, (row) => [row.sectionRank, row.searchText, row.id], presentForum);
+  return buildPage(
+    rows,
+    page,
+    (row) => [row.sectionRank, row.searchText, row.id],
+    (row) => presentForum(context, row),
+  );
 }
 
 const searchForumsStatement = defineStatement<ForumSearchResult & SortableRow>(`

@@ -13,7 +13,8 @@ export function selectAuthorColumns(
 /** SQL for the columns that posts and comments have in common. Requires joinAuthor. */
 export function selectAuthoredColumns(table: AuthoredTable): string {
   return `
-    ${table}.id, ${table}.sequence, ${table}.body, ${table}.created_at AS "createdAt",
+    ${table}.id, ${table}.sequence, expand_mentions(${table}.body) AS body,
+    ${table}.created_at AS "createdAt",
     ${table}.edited_at AS "editedAt", ${selectAuthorColumns(table)}`;
 }
 

@@ -19,6 +19,7 @@ const KIND_CASES_SQL = POST_KINDS.map(
 const SELECT_ALL_POSTS_SQL = `
   SELECT ${selectAuthoredColumns('posts')}, posts.forum_id AS "forumId", posts.kind,
          posts.comment_count AS "commentCount", posts.deleted,
+         posts.pinned_at AS "pinnedAt", posts.locked,
          CASE WHEN posts.has_attachments THEN ${buildAttachmentsSql('posts.id')} END
            AS attachments,
          CASE posts.kind ${KIND_CASES_SQL} END AS "kindRow"

@@ -11,6 +11,7 @@ import handIns from './handIns.json';
 import gradebook from './gradebook.json';
 import grading from './grading.json';
 import messages from './messages.json';
+import moderation from './moderation.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
 import roster from './roster.json';
@@ -27,6 +28,7 @@ export const englishNamespaces = {
   handIns,
   roster,
   posts,
+  moderation,
   files,
   events,
   surveys,

@@ -7,6 +7,7 @@ import { fileRows } from './files';
 import { forumRows } from './forums';
 import { gradebookRows } from './gradebook';
 import { messageRows } from './messages';
+import { moderationRows } from './moderation';
 import { operationRows } from './operations';
 import { postRows } from './posts';
 import { sealRows } from './seals';
@@ -20,6 +21,7 @@ export const accessRows: AccessRow[] = [
   ...forumRows,
   ...rosterRows,
   ...postRows,
+  ...moderationRows,
   ...eventRows,
   ...sheetRows,
   ...surveyRows,
