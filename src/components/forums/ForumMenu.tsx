@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { LinkedText } from '../common/LinkedText';
 import { useGradesMenuItems } from '../gradebook/useGradesMenuItems';
+import { useMuteMenuItem } from '../moderation/useMuteMenuItem';
 import type { MenuItem } from '../ui/ActionMenu';
 import { Dialog } from '../ui/Dialog';
 import { Menu } from '../ui/Menu';
@@ -20,6 +21,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const shareInvitation = useShareInvitation(forum);
   const gradesItems = useGradesMenuItems(forum);
+  const muteItem = useMuteMenuItem(forum);
   const [isAboutVisible, setIsAboutVisible] = useState(false);
   const invitationItem: MenuItem = {
     icon: 'share-variant-outline',
@@ -40,6 +42,7 @@ export function ForumMenu({ forum }: ForumMenuProps): ReactElement {
             onPress: () => setIsAboutVisible(true),
           },
           ...(forum.archivedAt ? [] : [invitationItem]),
+          muteItem,
           {
             icon: 'logout',
             label: t(`leave.title.${forum.type}`),

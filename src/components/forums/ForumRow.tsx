@@ -5,6 +5,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { cacheForum } from '../../store/api/forumsApi';
+import { MutedIcon } from '../moderation/MutedIcon';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -68,7 +69,13 @@ export const ForumRow = memo(function ForumRow({ forum }: ForumRowProps): ReactE
       title={forum.name}
       titleAccessory={!forum.archivedAt && <ReviewPill forum={forum} />}
       subtitle={<ForumSubtitle forum={forum} />}
-      trailing={<Badge count={unreadCount} label={t('home.unreadCount', { count: unreadCount })} />}
+      trailing={
+        forum.membership.muted ? (
+          <MutedIcon />
+        ) : (
+          <Badge count={unreadCount} label={t('home.unreadCount', { count: unreadCount })} />
+        )
+      }
       onPress={openForum}
     />
   );

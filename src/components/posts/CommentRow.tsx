@@ -14,7 +14,8 @@ interface CommentRowProps {
   isReadOnly: boolean;
   /** While any comment is being edited there is no menu, so no second edit can replace that one. */
   editedCommentId: string | undefined;
-  onEdit: (comment: Comment) => void;
+  /** Undefined while the comments are locked. */
+  onEdit?: (comment: Comment) => void;
 }
 
 export const CommentRow = memo(function CommentRow({
@@ -33,7 +34,7 @@ export const CommentRow = memo(function CommentRow({
       authorId={comment.author.id}
       isModerator={isModerator}
       isReadOnly={isReadOnly}
-      onEdit={() => onEdit(comment)}
+      onEdit={onEdit && ((): void => onEdit(comment))}
       onDelete={() => deleteComment(comment).unwrap()}
     />
   );

@@ -14,8 +14,9 @@ interface ContentMenuProps {
   authorId: string | null;
   isModerator: boolean;
   isReadOnly: boolean;
+  moderatorItems?: MenuItem[];
   onShare?: () => void;
-  onEdit: () => void;
+  onEdit?: () => void;
   onDelete: () => Promise<unknown>;
 }
 
@@ -25,6 +26,7 @@ export function ContentMenu({
   authorId,
   isModerator,
   isReadOnly,
+  moderatorItems = [],
   onShare,
   onEdit,
   onDelete,
@@ -52,9 +54,10 @@ export function ContentMenu({
       onPress: onShare,
     });
   }
-  if (!isReadOnly && canEditContent(viewer.id, authorId)) {
+  if (!isReadOnly && onEdit && canEditContent(viewer.id, authorId)) {
     items.push({ label: t(`${contentType}.edit`), icon: 'pencil-outline', onPress: onEdit });
   }
+  if (!isReadOnly && isModerator) items.push(...moderatorItems);
   if (!isReadOnly && canDeleteContent(viewer.id, authorId, isModerator)) {
     items.push({
       label: t(`${contentType}.delete`),

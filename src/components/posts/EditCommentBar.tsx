@@ -1,8 +1,7 @@
 import { commentChangesSchema } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useUpdateCommentMutation } from '../../store/api/commentsApi';
@@ -10,14 +9,13 @@ import { CommentEntryBar } from './CommentEntryBar';
 
 interface EditCommentBarProps {
   comment: Comment;
+  forumId: string;
   onClose: () => void;
 }
 
-export function EditCommentBar({ comment, onClose }: EditCommentBarProps): ReactElement {
+export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   const [updateComment] = useUpdateCommentMutation();
-  const inputRef = useRef<TextInput>(null);
-  useEffect(() => inputRef.current?.focus(), []);
 
   const form = useForm({
     initialValues: { body: comment.body },
@@ -31,7 +29,8 @@ export function EditCommentBar({ comment, onClose }: EditCommentBarProps): React
 
   return (
     <CommentEntryBar
-      ref={inputRef}
+      autoFocus
+      forumId={forumId}
       form={form}
       label={t('comment.edit')}
       sendLabel={t('common:actions.save')}

@@ -1,3 +1,4 @@
+import { removeMentionNames } from '@quadside/rules/mentions/format';
 import { newCommentSchema } from '@quadside/rules/posts/schemas';
 import type { Comment, Post } from '@quadside/rules/posts/types';
 import { useEffect, useRef, type ReactElement } from 'react';
@@ -17,12 +18,12 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
   const { t } = useTranslation('posts');
   const { createUuid } = useServices();
   const [createComment] = useCreateCommentMutation();
-  const isClosed = useIsArchived(post.forumId) || post.deleted;
+  const isClosed = useIsArchived(post.forumId) || post.deleted || post.locked;
   const currentText = useRef('');
 
   async function sendComment(body: string, clientId: string): Promise<Comment> {
     const comment = await createComment({ postId: post.id, body, clientId }).unwrap();
-    if (comment.body === body) return comment;
+    if (removeMentionNames(comment.body) === removeMentionNames(body)) return comment;
     // clientId belongs to an earlier comment, which was stored although its response was lost.
     return createComment({ postId: post.id, body, clientId: createUuid() }).unwrap();
   }
@@ -43,5 +44,12 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
 
   // Once comments are closed, an unsent comment stays visible until its author clears it.
   if (isClosed && !form.isDirty) return null;
-  return <CommentEntryBar form={form} label={t('comment.add')} disabled={isClosed} />;
+  return (
+    <CommentEntryBar
+      form={form}
+      forumId={post.forumId}
+      label={t('comment.add')}
+      disabled={isClosed}
+    />
+  );
 }

@@ -13,13 +13,15 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenTarget } from '../../navigation/types';
 import { sizes, spacing } from '../../styles/scales';
-import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 import { AttachmentEditor } from '../files/AttachmentEditor';
+import { MentionPicker } from '../mentions/MentionPicker';
+import { useMentionInput } from '../mentions/useMentionInput';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { useConfirmation } from '../ui/Confirmation';
 import { useSnackbar } from '../ui/Snackbar';
+import { TextField } from '../ui/TextField';
 import { buildPostRequest, createComposerValues } from './composerValues';
 import { postKinds } from './postKinds';
 import { useSavePost } from './useSavePost';
@@ -76,6 +78,9 @@ export function PostComposer({
   const uploads = useAttachmentUploads(form.values.attachments, (attachments) =>
     form.setValue('attachments', attachments),
   );
+  const { inputProps, pickerProps } = useMentionInput(form.values.body, (body) =>
+    form.setValue('body', body),
+  );
   const allowLeaving = useDiscardGuard(editedPost !== undefined && form.isDirty);
 
   // An edit has no draft, so nothing refers to its picked files once it is closed.
@@ -111,6 +116,9 @@ export function PostComposer({
       title={t(editedPost ? 'post.edit' : 'composer.newTitle')}
       parent={parent}
       hasDraft={hasDraft}
+      footer={
+        pickerProps && <MentionPicker {...pickerProps} forumId={forumId} style={styles.picker} />
+      }
       actions={
         <Button
           size="small"
@@ -132,9 +140,9 @@ export function PostComposer({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
         {FieldsAboveBody && <FieldsAboveBody form={form} editedPost={editedPost} />}
         {isAuthor && (
-          <FormTextField
-            form={form}
-            name="body"
+          <TextField
+            {...inputProps}
+            error={form.getError('body')}
             label={t(`kinds.${kind}.bodyLabel`)}
             multiline
             autoFocus={kind === 'info'}
@@ -159,4 +167,5 @@ export function PostComposer({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, padding: sizes.gutter },
+  picker: { marginHorizontal: sizes.gutter, marginVertical: spacing.sm },
 });

@@ -9,8 +9,10 @@ import type { FlatList, ListRenderItem } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMarkForumReadMutation } from '../../store/api/forumsApi';
+import { useListPinnedPostsQuery } from '../../store/api/moderationApi';
 import { getItemId } from '../../store/api/pagination';
 import { PagedList } from '../common/PagedList';
+import { PinnedPosts } from '../moderation/PinnedPosts';
 import { ChipRow } from '../ui/ChipRow';
 import { FloatingButton } from '../ui/FloatingButton';
 import { NewItemsPill } from '../ui/NewItemsPill';
@@ -31,6 +33,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   const listRef = useRef<FlatList<Post>>(null);
   const [filter, setFilter] = useState<FeedFilter>('all');
   const { query, newPostCount, revealNewPosts } = useLiveFeed({ forumId: forum.id, filter });
+  const pinsQuery = useListPinnedPostsQuery(forum.id);
   const [markForumRead] = useMarkForumReadMutation();
   const newestPost = query.currentData?.pages[0]?.items[0];
 
@@ -97,6 +100,10 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
           query={query}
           keyExtractor={getItemId}
           renderItem={renderPost}
+          onRefresh={pinsQuery.refetch}
+          ListHeaderComponent={
+            filter === 'all' ? <PinnedPosts pins={pinsQuery.currentData?.items} /> : null
+          }
           hasFloatingButton={!isArchived}
           skeleton={<SkeletonRows variant="feed" />}
           empty={

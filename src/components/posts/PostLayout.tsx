@@ -10,6 +10,8 @@ import { useRemovePostMutation } from '../../store/api/postsApi';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
+import { PostFlags } from '../moderation/PostFlags';
+import { usePostModerationItems } from '../moderation/usePostModerationItems';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
@@ -38,6 +40,7 @@ export function PostLayout({
   const shareLink = useShareLink();
   const isArchived = useIsArchived(post.forumId);
   const [removePost] = useRemovePostMutation();
+  const moderatorItems = usePostModerationItems(post);
 
   const menu = !post.deleted && (
     <ContentMenu
@@ -45,6 +48,7 @@ export function PostLayout({
       authorId={post.author.id}
       isModerator={isModerator}
       isReadOnly={isArchived}
+      moderatorItems={moderatorItems}
       onShare={() => shareLink(t('common:links.postTitle'), `posts/${post.id}`)}
       onEdit={() => navigation.navigate('EditPost', { postId: post.id })}
       onDelete={() => removePost(post.id).unwrap()}
@@ -62,6 +66,7 @@ export function PostLayout({
       </View>
       <View style={styles.content}>
         <Byline content={post} status={status} menu={menu} />
+        <PostFlags post={post} />
         <View style={styles.blocks}>
           {post.deleted && <Text tone="muted">{t('removed')}</Text>}
           {children}

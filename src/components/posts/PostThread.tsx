@@ -9,6 +9,7 @@ import { useListCommentsInfiniteQuery } from '../../store/api/commentsApi';
 import { getItemId } from '../../store/api/pagination';
 import { sizes } from '../../styles/scales';
 import { PagedList } from '../common/PagedList';
+import { Banner } from '../ui/Banner';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Text } from '../ui/Text';
 import { CommentRow } from './CommentRow';
@@ -24,7 +25,7 @@ interface PostThreadProps {
 
 /** A post, its comments and the entry bar. */
 export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): ReactElement {
-  const { t } = useTranslation(['posts', 'archive']);
+  const { t } = useTranslation(['posts', 'archive', 'moderation']);
   const isArchived = useIsArchived(post.forumId);
   const query = useListCommentsInfiniteQuery(post.id, MANUAL_CATCH_UP);
   useCatchUp(() => query.refetch({ refetchCachedPages: true }));
@@ -38,10 +39,10 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
         isModerator={isModerator}
         isReadOnly={isArchived}
         editedCommentId={editedComment?.id}
-        onEdit={setEditedComment}
+        onEdit={post.locked ? undefined : setEditedComment}
       />
     ),
-    [editedComment, isArchived, isModerator],
+    [editedComment, isArchived, isModerator, post.locked],
   );
 
   const fullPost = <FullPost post={post} isModerator={isModerator} />;
@@ -60,15 +61,19 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
           skeleton={<SkeletonRows count={2} />}
           empty={
             <Text tone="muted" style={styles.empty}>
-              {t(isArchived ? 'archive:noComments' : 'comment.empty')}
+              {t(isArchived || post.locked ? 'archive:noComments' : 'comment.empty')}
             </Text>
           }
         />
+      )}
+      {post.locked && (
+        <Banner tone="accent" icon="lock-outline" message={t('moderation:lockedNotice')} />
       )}
       {editedComment ? (
         <EditCommentBar
           key={editedComment.id}
           comment={editedComment}
+          forumId={post.forumId}
           onClose={() => setEditedComment(undefined)}
         />
       ) : (

@@ -1,3 +1,4 @@
+import { removeMentionNames } from '@quadside/rules/mentions/format';
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import type { Post, PostKind } from '@quadside/rules/posts/types';
 import { createDraftAttachments, getAttachmentIds } from '../../utils/draftAttachments';
@@ -35,5 +36,10 @@ function omitUnchangedFields(current: unknown, original: unknown): unknown {
 /** Returns only the fields that differ from `post`, so that an edit reverts no concurrent one. */
 export function getPostChanges(post: Post, request: NewPost): PostChanges {
   const originalRequest = buildPostRequest(createComposerValues(post.kind, post));
-  return omitUnchangedFields(request, originalRequest) as PostChanges;
+  const changes = omitUnchangedFields(request, originalRequest) as PostChanges;
+  // The new name of a mentioned member is not a change to the post.
+  if (changes.body && removeMentionNames(changes.body) === removeMentionNames(post.body)) {
+    delete changes.body;
+  }
+  return changes;
 }

@@ -1,7 +1,13 @@
 import { countCharacters } from '@quadside/rules/common/text';
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import { spacing } from '../../styles/scales';
 import type { ButtonAction } from './Button';
@@ -11,7 +17,7 @@ import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 import { PageFooter } from './PageFooter';
 
-interface EntryBarProps {
+interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionChange'> {
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
@@ -38,6 +44,8 @@ export function EntryBar({
   label,
   value,
   onChangeText,
+  selection,
+  onSelectionChange,
   onSend,
   isSendShortcut,
   sendLabel,
@@ -76,6 +84,8 @@ export function EntryBar({
           placeholder={label}
           value={value}
           onChangeText={onChangeText}
+          selection={selection}
+          onSelectionChange={onSelectionChange}
           onKeyPress={handleKeyPress}
           invalid={Boolean(error)}
           boxStyle={styles.box}

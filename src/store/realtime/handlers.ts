@@ -1,3 +1,4 @@
+import { moderationHandlers } from './moderationHandlers';
 import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
@@ -13,6 +14,7 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   forumHandlers,
   rosterHandlers,
   postHandlers,
+  moderationHandlers,
   assignmentHandlers,
   extensionHandlers,
   messageHandlers,
