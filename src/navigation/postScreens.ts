@@ -5,7 +5,7 @@ import type { ScreenDefinition } from './types';
 
 declare module './types' {
   interface ScreenParams {
-    Post: { postId: string };
+    Post: { postId: string; commentId?: string };
     Compose: { forumId: string; kind?: string };
     EditPost: { postId: string };
   }

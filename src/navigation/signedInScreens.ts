@@ -7,6 +7,7 @@ import { gradebookScreens } from './gradebookScreens';
 import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
 import { rosterScreens } from './rosterScreens';
+import { searchScreens } from './searchScreens';
 import type { ScreenDefinition } from './types';
 
 /** The screens that open on top of the tabs. */
@@ -15,6 +16,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...forumScreens,
   ...rosterScreens,
   ...postScreens,
+  ...searchScreens,
   ...eventScreens,
   ...assignmentScreens,
   ...extensionScreens,

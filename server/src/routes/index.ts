@@ -15,6 +15,7 @@ import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
 import { sealRoutes } from './seals';
+import { searchRoutes } from './search';
 import { sheetRoutes } from './sheets';
 import { rosterRoutes } from './roster';
 import { surveyRoutes } from './surveys';
@@ -28,6 +29,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...rosterRoutes,
   ...postRoutes,
+  ...searchRoutes,
   ...moderationRoutes,
   ...eventRoutes,
   ...sheetRoutes,

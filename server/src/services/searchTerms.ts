@@ -1,8 +1,10 @@
-export interface SearchToken {
+import type { TextRange } from '@quadside/rules/search/types';
+
+interface SearchToken extends TextRange {
   /** The token without case or accents. */
   term: string;
-  startIndex: number;
-  endIndex: number;
+  /** Where the mark ends if only a prefix matches: after a word, or a bigram's first character. */
+  prefixEndIndex: number;
 }
 
 const MAX_TERM_LENGTH = 40;
@@ -59,15 +61,17 @@ function normalizeTerm(text: string): string {
     .join('');
 }
 
-function createToken(text: string, startIndex: number): SearchToken {
-  return { term: normalizeTerm(text), startIndex, endIndex: startIndex + text.length };
+function createToken(text: string, startIndex: number, nextCharacter = ''): SearchToken {
+  const prefixEndIndex = startIndex + text.length;
+  const endIndex = prefixEndIndex + nextCharacter.length;
+  return { term: normalizeTerm(text + nextCharacter), startIndex, prefixEndIndex, endIndex };
 }
 
 /** Pairs each character with the next. The last stands alone, so that each one starts a token. */
 function createBigrams(run: string, startIndex: number): SearchToken[] {
   const characters = [...run.matchAll(CHARACTER_PATTERN)];
   return characters.map((character, index) =>
-    createToken(character[0] + (characters[index + 1]?.[0] ?? ''), startIndex + character.index),
+    createToken(character[0], startIndex + character.index, characters[index + 1]?.[0]),
   );
 }
 
@@ -84,7 +88,15 @@ export function tokenizeText(text: string): SearchToken[] {
   return tokens.filter(({ term }) => term !== '');
 }
 
-/** Returns the distinct terms of a document or a query, in order of first occurrence. */
+/** Returns the distinct terms of a document, in order of first occurrence. */
 export function extractSearchTerms(text: string): string[] {
   return [...new Set(tokenizeText(text.normalize()).map(({ term }) => term))];
+}
+
+/** Like extractSearchTerms, without a final character that its preceding bigram already implies. */
+export function extractQueryTerms(query: string): string[] {
+  const tokens = tokenizeText(query.normalize()).filter(
+    (token, index, allTokens) => token.endIndex !== allTokens[index - 1]?.endIndex,
+  );
+  return [...new Set(tokens.map(({ term }) => term))];
 }

@@ -1,4 +1,4 @@
-import type { Comment, Post } from '@quadside/rules/posts/types';
+import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 
 interface BylineProps {
-  content: Post | Comment;
+  content: Pick<Post, 'author' | 'createdAt' | 'editedAt'>;
   isCompact?: boolean;
   /** Replaces the "Lecturer" tag. */
   status?: ReactNode;

@@ -6,6 +6,7 @@ import { formatFacts } from '../../components/forums/formatFacts';
 import { ForumMenu } from '../../components/forums/ForumMenu';
 import { ForumTabs } from '../../components/forums/ForumTabs';
 import { JoinPrompt } from '../../components/forums/JoinPrompt';
+import { SearchButton } from '../../components/search/SearchButton';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import type { ScreenProps } from '../../navigation/types';
@@ -55,7 +56,14 @@ export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactE
       subtitle={
         forum && formatFacts(forum.courseCode, t('memberCount', { count: forum.memberCount }))
       }
-      actions={forum && <ForumMenu forum={forum} />}
+      actions={
+        forum && (
+          <>
+            <SearchButton forumId={forum.id} />
+            <ForumMenu forum={forum} />
+          </>
+        )
+      }
     >
       {renderContent()}
     </Screen>

@@ -4,6 +4,7 @@ import { Screen } from '../../components/common/Screen';
 import { ForumSearchResults } from '../../components/forums/ForumSearchResults';
 import { OwnForumList } from '../../components/forums/OwnForumList';
 import { SearchBar } from '../../components/forums/SearchBar';
+import { SearchButton } from '../../components/search/SearchButton';
 import { TopHeader } from '../../components/ui/TopHeader';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useSearchText } from '../../hooks/useSearchText';
@@ -11,11 +12,12 @@ import { useSearchText } from '../../hooks/useSearchText';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const { fieldProps, searchText } = useSearchText();
+  const actions = <SearchButton />;
   // A wide window already has the wordmark in its sidebar.
-  const header = useBreakpoint() === 'wide' ? undefined : <TopHeader />;
+  const header = useBreakpoint() === 'wide' ? undefined : <TopHeader actions={actions} />;
 
   return (
-    <Screen variant="tab" title={t('common:tabs.home')} header={header}>
+    <Screen variant="tab" title={t('common:tabs.home')} header={header} actions={actions}>
       <SearchBar label={t('search.label')} {...fieldProps} />
       {searchText === '' ? <OwnForumList /> : <ForumSearchResults searchText={searchText} />}
     </Screen>

@@ -10,6 +10,7 @@ import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
 import { buildStoredBody } from '../mentions/storedText';
+import { buildIndexCommentSql, extractBodyTerms } from '../search/indexDocuments';
 import { emitAuthoredEvent } from './authoredEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip.
@@ -22,6 +23,7 @@ const insertCommentStatement = defineStatement<CommentRow & { commentCount: numb
     SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6 FROM locked_post
     ON CONFLICT (author_id, post_id, client_id) DO NOTHING
     RETURNING *
+  ), indexed_comment AS (${buildIndexCommentSql('inserted_comment', '$7')}
   ), updated_post AS (
     UPDATE posts
     SET comment_count = comment_count + 1, last_comment_sequence = inserted_comment.sequence
@@ -38,7 +40,7 @@ const selectCommentByClientIdStatement = defineStatement<CommentRow>(`
 const updateCommentStatement = defineStatement<CommentRow>(`
   WITH updated_comment AS (
     UPDATE comments SET body = $3, edited_at = $4 WHERE id = $2 RETURNING *
-  )
+  ), indexed_comment AS (${buildIndexCommentSql('updated_comment', '$5')})
   ${selectComments('updated_comment')}`);
 
 export async function createComment(
@@ -49,7 +51,8 @@ export async function createComment(
   const { db, now, viewer } = context;
   const { post } = await loadPostAccess(context, postId);
   const storedBody = await buildStoredBody(context, post.forumId, body);
-  const insertValues = [viewer.id, postId, randomUUID(), clientId, storedBody, now];
+  const searchTerms = extractBodyTerms(body);
+  const insertValues = [viewer.id, postId, randomUUID(), clientId, storedBody, now, searchTerms];
   const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
   if (insertedRow) {
     const comment = presentComment(context, insertedRow);
@@ -86,6 +89,7 @@ export async function updateComment(
     commentId,
     storedBody,
     now,
+    extractBodyTerms(body),
   ]);
   if (!row) throw new RequestError(404, 'notFound');
   const updatedComment = presentComment(context, row);

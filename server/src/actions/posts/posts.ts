@@ -11,13 +11,15 @@ import { InvalidInputError, RequestError } from '../../errors';
 import { getPost } from '../../queries/posts/posts';
 import { claimAttachments } from '../files/claimAttachments';
 import { buildStoredBody, buildStoredPreview } from '../mentions/storedText';
+import { indexPost } from '../search/indexDocuments';
 import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
-/** Reads the written post back, and stores the preview of its new content. */
+/** Reads the written post back, and stores the preview and search terms of its new content. */
 async function updatePreview(context: UserContext, record: PostRecord): Promise<Post> {
   const post = await getPost(context, record.id);
   await record.update({ preview: buildStoredPreview(post) });
+  await indexPost(context, post);
   return post;
 }
 

@@ -1,3 +1,4 @@
+import { replaceMentions } from '@quadside/rules/mentions/format';
 import { getPostTitle } from '@quadside/rules/posts/content';
 import type { Post } from '@quadside/rules/posts/types';
 import type { Context } from '../../context';
@@ -17,7 +18,8 @@ const deletePostDocumentStatement = defineStatement(
 
 /** Returns the terms to index for the body of a post or a comment. */
 export function extractBodyTerms(body: string): string[] {
-  return extractSearchTerms(body);
+  // An indexed name would outlive a rename or an erasure.
+  return extractSearchTerms(replaceMentions(body, () => ' '));
 }
 
 function listDetails({ event, survey }: Post): string[] {

@@ -15,6 +15,7 @@ import moderation from './moderation.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
 import roster from './roster.json';
+import search from './search.json';
 import sheets from './sheets.json';
 import surveys from './surveys.json';
 import ui from './ui.json';
@@ -28,6 +29,7 @@ export const englishNamespaces = {
   handIns,
   roster,
   posts,
+  search,
   moderation,
   files,
   events,

@@ -11,6 +11,7 @@ import { moderationRows } from './moderation';
 import { operationRows } from './operations';
 import { postRows } from './posts';
 import { sealRows } from './seals';
+import { searchRows } from './search';
 import { sheetRows } from './sheets';
 import { rosterRows } from './roster';
 import { surveyRows } from './surveys';
@@ -21,6 +22,7 @@ export const accessRows: AccessRow[] = [
   ...forumRows,
   ...rosterRows,
   ...postRows,
+  ...searchRows,
   ...moderationRows,
   ...eventRows,
   ...sheetRows,
