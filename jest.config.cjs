@@ -5,7 +5,9 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  'devlop',
   'immer',
+  'lowlight',
   'react-redux',
   'standard-navigation',
 ];

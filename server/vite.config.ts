@@ -9,7 +9,15 @@ export default defineConfig({
     outDir: '../dist/server',
     emptyOutDir: true,
     sourcemap: true,
-    rolldownOptions: { input: { main: 'src/main.ts', admin: 'src/admin.ts' } },
+    // Shared chunks stay beside the entry points, because they locate the worker by a relative URL.
+    assetsDir: '',
+    rolldownOptions: {
+      input: {
+        main: 'src/main.ts',
+        admin: 'src/admin.ts',
+        formulaWorker: 'src/services/formulas/formulaWorker.js',
+      },
+    },
   },
   // The rules workspace is TypeScript source, so Node cannot import it at run time.
   ssr: { noExternal: ['@quadside/rules'] },

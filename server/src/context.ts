@@ -8,6 +8,7 @@ import type { Cluster } from './realtime/cluster';
 import type { Clock } from './services/clock';
 import type { EventPublisher } from './services/eventPublisher';
 import type { FileStore } from './services/fileStore';
+import type { Typesetter } from './services/formulas/typesetter';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
 
@@ -20,6 +21,7 @@ export interface ServerServices {
   limiter: Limiter;
   mailer: Mailer;
   fileStore: FileStore;
+  typesetter: Typesetter;
   socketServer: SocketServer;
   cluster: Cluster;
   events: EventPublisher;

@@ -70,6 +70,7 @@ export async function createServer(
       ]);
       destroyConnections();
       monitoring.stop();
+      await services.typesetter.stop();
       await jobWorker.stop();
       await services.events.flush();
       await services.cluster.stop();

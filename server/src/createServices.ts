@@ -7,6 +7,7 @@ import { createCluster } from './realtime/cluster';
 import { systemClock } from './services/clock';
 import { createFileStore } from './services/createFileStore';
 import { createEventPublisher } from './services/eventPublisher';
+import { createTypesetter } from './services/formulas/typesetter';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
 import type { Settings } from './settings';
@@ -24,6 +25,7 @@ export function createServices(settings: Settings): ServerServices {
     limiter: createLimiter(db, settings.APP_SECRET, getLimits(settings)),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     fileStore: createFileStore(settings),
+    typesetter: createTypesetter(logger),
     socketServer,
     cluster,
     events: createEventPublisher(cluster, db.runAfterCommit, logger),

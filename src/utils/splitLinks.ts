@@ -1,3 +1,4 @@
+import { MENTION_PATTERN } from '@quadside/rules/mentions/format';
 import { tokenize } from 'linkifyjs';
 
 // A bare domain is not a link, because file names such as sort.py and run.sh look the same.
@@ -7,16 +8,38 @@ interface TextSegment {
   text: string;
   /** An http, https or mailto URL. Absent for plain text. */
   url?: string;
+  isMention?: boolean;
 }
 
-/** Splits the first `maxLength` UTF-16 units of `text`. A link that is cut keeps its whole URL. */
-export function splitLinks(text: string, maxLength = text.length): TextSegment[] {
-  const segments: TextSegment[] = [];
-  for (const token of tokenize(text)) {
-    const { type, value, href, start } = token.toObject('https');
-    if (start >= maxLength) break;
+export function splitLinks(text: string): TextSegment[] {
+  return tokenize(text).map((token) => {
+    const { type, value, href } = token.toObject('https');
     const isLink = type === 'email' || (type === 'url' && LINK_PREFIX_PATTERN.test(value));
-    segments.push({ text: value.slice(0, maxLength - start), url: isLink ? href : undefined });
+    return { text: value, url: isLink ? href : undefined };
+  });
+}
+
+export function splitLinksAndMentions(text: string): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let startIndex = 0;
+  for (const match of text.matchAll(MENTION_PATTERN)) {
+    const [markup, name] = match;
+    segments.push(...splitLinks(text.slice(startIndex, match.index)));
+    segments.push({ text: `@${name}`, isMention: true });
+    startIndex = match.index + markup.length;
+  }
+  return [...segments, ...splitLinks(text.slice(startIndex))];
+}
+
+/** Keeps the first `maxLength` UTF-16 units. A link that is cut keeps its whole URL. */
+export function truncateSegments(segments: TextSegment[], maxLength: number): TextSegment[] {
+  let remainingLength = maxLength;
+  for (const [index, segment] of segments.entries()) {
+    if (segment.text.length > remainingLength) {
+      const text = segment.text.slice(0, remainingLength);
+      return [...segments.slice(0, index), ...(text ? [{ ...segment, text }] : []), { text: '…' }];
+    }
+    remainingLength -= segment.text.length;
   }
   return segments;
 }

@@ -5,6 +5,7 @@ import { assignmentRoutes } from './assignments';
 import { eventRoutes } from './events';
 import { extensionRoutes } from './extensions';
 import { fileRoutes } from './files';
+import { formulaRoutes } from './formulas';
 import { forumRoutes } from './forums';
 import { gradebookRoutes } from './gradebook';
 import { gradingRoutes } from './grading';
@@ -29,6 +30,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...rosterRoutes,
   ...postRoutes,
+  ...formulaRoutes,
   ...searchRoutes,
   ...moderationRoutes,
   ...eventRoutes,

@@ -10,6 +10,7 @@ import forums from './forums.json';
 import handIns from './handIns.json';
 import gradebook from './gradebook.json';
 import grading from './grading.json';
+import markup from './markup.json';
 import messages from './messages.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
@@ -40,6 +41,7 @@ export const englishNamespaces = {
   extensions,
   gradebook,
   sheets,
+  markup,
   messages,
   notifications,
   updates,

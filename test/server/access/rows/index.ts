@@ -4,6 +4,7 @@ import { assignmentRows } from './assignments';
 import { eventRows } from './events';
 import { extensionRows } from './extensions';
 import { fileRows } from './files';
+import { formulaRows } from './formulas';
 import { forumRows } from './forums';
 import { gradebookRows } from './gradebook';
 import { messageRows } from './messages';
@@ -22,6 +23,7 @@ export const accessRows: AccessRow[] = [
   ...forumRows,
   ...rosterRows,
   ...postRows,
+  ...formulaRows,
   ...searchRows,
   ...moderationRows,
   ...eventRows,
