@@ -6,6 +6,7 @@ import { uploadGraphImage, uploadPdf } from './demoFiles';
 import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
 import { seedStudyGroup } from './seedEvents';
+import { seedPinnedPost } from './seedModeration';
 import { seedRoster } from './seedRosters';
 import { seedClosedSurvey, seedOpenSurvey } from './seedSurveys';
 
@@ -25,6 +26,7 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
     attachmentIds: [await uploadPdf(mara, 'syllabus.pdf', 'CS 201 syllabus')],
   });
   await seedEndedAssignment(users, forumId);
+  await seedPinnedPost(users, forumId);
   await createPost(users.noor.getContext(30), forumId, {
     kind: 'media',
     body: 'Here is the Dijkstra example from today’s lecture, for anyone who missed it.',
