@@ -6,6 +6,7 @@ import { uploadGraphImage, uploadPdf } from './demoFiles';
 import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
 import { seedStudyGroup } from './seedEvents';
+import { seedLectureNotes } from './seedLectureNotes';
 import { seedPinnedPost } from './seedModeration';
 import { seedRoster } from './seedRosters';
 import { seedClosedSurvey, seedOpenSurvey } from './seedSurveys';
@@ -32,6 +33,7 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
     body: 'Here is the Dijkstra example from today’s lecture, for anyone who missed it.',
     attachmentIds: [await uploadGraphImage(users.noor)],
   });
+  await seedLectureNotes(users, forumId);
   await seedStudyGroup(users, forumId);
   await seedOpenSurvey(users, forumId);
   await seedOpenAssignment(users, forumId);

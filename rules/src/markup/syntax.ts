@@ -1,9 +1,9 @@
 const DISPLAY_FORMULA_SOURCE = /(?<![$\\])\$\$(?!\$)([^`]+?)(?<!\$)\$\$(?!\$)|\\\[([^`]+?)\\\]/
   .source;
 
-// A dollar sign next to a space or inside a word is money or a variable: "$5 and $10", "$HOME/$USER".
+// The lookarounds exclude money and shell variables, such as "$5 and $10" and "$HOME/$USER".
 const INLINE_FORMULA_SOURCE =
-  /(?<![\w$\\])\$(?!\s)((?:\\.|[^$\\`\n])+)(?:(?<!\s)\$(?![\w${(])|(?<=[\w})])\$(?=[a-z]))|\\\((.+?)\\\)/
+  /(?<![\w$\\])\$(?!\s|[\d.,]+ [a-z]{2,} )((?:\\.|[^$\\`\n])+)(?:(?<!\s)\$(?![\w${(])|(?<=[\w})])\$(?=[a-z]))|\\\((.+?)\\\)/
     .source;
 
 /** Groups 1 and 2 capture the TeX of a display formula, and groups 3 and 4 that of an inline one. */

@@ -1,3 +1,5 @@
+import { stripMarkup } from '../markup/syntax';
+import { flattenMentions } from '../mentions/format';
 import type { Post, PostKind } from './types';
 
 const MAX_PREVIEW_LENGTH = 120;
@@ -17,6 +19,9 @@ export function getPostTitle(post: Post): string | undefined {
 
 /** Returns one line: the title, or else the start of the body, or else the first file name. */
 export function getPostPreview(post: Post): string {
-  const text = getPostTitle(post) || post.body || (post.attachments[0]?.fileName ?? '');
+  const text =
+    getPostTitle(post) ||
+    flattenMentions(stripMarkup(post.body)).trim() ||
+    (post.attachments[0]?.fileName ?? '');
   return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
 }

@@ -2,8 +2,8 @@ import type { AnswerVersion, SharedAnswer } from '@quadside/rules/assignments/ty
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/scales';
-import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../files/AttachmentList';
+import { RichText } from '../markup/RichText';
 import { AnswerReceipt } from './AnswerReceipt';
 
 interface AnswerContentProps {
@@ -14,7 +14,7 @@ export function AnswerContent({ answer }: AnswerContentProps): ReactElement {
   return (
     <View style={styles.content}>
       {'submittedAt' in answer && <AnswerReceipt version={answer} />}
-      {answer.text !== '' && <LinkedText selectable text={answer.text} />}
+      {answer.text !== '' && <RichText selectable text={answer.text} />}
       <AttachmentList attachments={answer.attachments} />
     </View>
   );

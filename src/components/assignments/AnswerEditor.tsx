@@ -16,6 +16,7 @@ import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 import { AttachmentEditor } from '../files/AttachmentEditor';
 import { useStartPendingHandIn } from '../handIns/useStartPendingHandIn';
+import { MarkupPreview } from '../markup/MarkupPreview';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { useConfirmation } from '../ui/Confirmation';
@@ -134,6 +135,7 @@ export function AnswerEditor({
         readOnly={form.isSubmitting}
         maxCharacters={MAX_LENGTH.answerText}
       />
+      <MarkupPreview text={form.values.text} />
       <AttachmentEditor uploads={uploads} />
       {hasChanges && <DiscardDraftButton disabled={form.isSubmitting} onDiscard={discardDraft} />}
       {answer && <EarlierVersions answer={answer} maxScore={assignment.maxScore} />}

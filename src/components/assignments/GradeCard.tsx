@@ -2,6 +2,7 @@ import type { Grade } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { RichText } from '../markup/RichText';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Score } from './Score';
@@ -22,7 +23,7 @@ export function GradeCard({ grade, maxScore }: GradeCardProps): ReactElement | n
       title={t(score === null ? 'grade.feedback' : 'grade.score')}
       titleAccessory={score !== null && <Score score={score} maxScore={maxScore} />}
     >
-      {feedback !== null && <Text selectable>{feedback}</Text>}
+      {feedback !== null && <RichText selectable text={feedback} />}
       {gradedBy && gradedAt !== null && (
         <Text variant="caption" tone="muted">
           {t('grade.byline', { name: gradedBy.name, time: formatDayAndTime(gradedAt) })}

@@ -1,5 +1,6 @@
 import type { Answer } from '@quadside/rules/assignments/types';
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { hasMarkup } from '@quadside/rules/markup/syntax';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
@@ -8,6 +9,7 @@ import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../styles/scales';
 import { FormTextField } from '../common/FormTextField';
+import { MarkupPreview } from '../markup/MarkupPreview';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
@@ -87,6 +89,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
         maxCharacters={MAX_LENGTH.feedback}
         onKeyPress={(event) => hardwareKeyboard?.isSubmitShortcut(event) && handleShortcut(event)}
       />
+      {hasMarkup(form.values.feedback) && <MarkupPreview text={form.values.feedback} />}
       {hasConflict ? (
         <GradeConflict
           answer={answer}

@@ -6,6 +6,7 @@ import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useListGradeChangesInfiniteQuery } from '../../store/api/gradingApi';
 import { HistoryItems, HistorySection } from '../assignments/HistorySection';
 import { Score } from '../assignments/Score';
+import { RichText } from '../markup/RichText';
 import { Card } from '../ui/Card';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
@@ -34,7 +35,7 @@ function GradeChangeList({ answer, maxScore }: GradeHistoryProps): ReactElement 
           )
         }
       >
-        {feedback !== null && <Text selectable>{feedback}</Text>}
+        {feedback !== null && <RichText selectable text={feedback} />}
         <Text variant="caption" tone="muted">
           {t('byline', { time: formatExactTime(gradedAt), versionNumber })}
         </Text>

@@ -37,6 +37,6 @@ export function MarkupPreview({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
   hint: { flex: 1, marginRight: spacing.sm },
 });

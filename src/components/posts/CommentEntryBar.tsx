@@ -1,7 +1,9 @@
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
+import { hasMarkup } from '@quadside/rules/markup/syntax';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import type { Form } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { MarkupPreview } from '../markup/MarkupPreview';
 import { MentionPicker } from '../mentions/MentionPicker';
 import { useMentionInput } from '../mentions/useMentionInput';
 import { EntryBar } from '../ui/EntryBar';
@@ -45,6 +47,7 @@ export function CommentEntryBar({
     >
       {pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
       {children}
+      {hasMarkup(form.values.body) && <MarkupPreview text={form.values.body} />}
     </EntryBar>
   );
 }

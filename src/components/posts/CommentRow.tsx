@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useDeleteCommentMutation } from '../../store/api/commentsApi';
 import { radius, sizes, spacing } from '../../styles/scales';
-import { LinkedText } from '../common/LinkedText';
+import { RichText } from '../markup/RichText';
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
 
@@ -42,7 +42,7 @@ export const CommentRow = memo(function CommentRow({
   return (
     <View role="article" style={[styles.box, comment.id === editedCommentId && styles.editedBox]}>
       <Byline content={comment} isCompact menu={!editedCommentId && menu} />
-      <LinkedText selectable text={comment.body} />
+      <RichText selectable text={comment.body} />
     </View>
   );
 });

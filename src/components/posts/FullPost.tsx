@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
-import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../files/AttachmentList';
+import { RichText } from '../markup/RichText';
 import { Text } from '../ui/Text';
 import { postKinds } from './postKinds';
 import { PostLayout } from './PostLayout';
@@ -33,7 +33,7 @@ export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
             {title}
           </Text>
         ) : null}
-        {post.body !== '' && <LinkedText selectable text={post.body} />}
+        {post.body !== '' && <RichText selectable text={post.body} />}
         <AttachmentList attachments={post.attachments} />
       </PostLayout>
       <View style={styles.sections}>

@@ -15,6 +15,7 @@ import type { ScreenTarget } from '../../navigation/types';
 import { sizes, spacing } from '../../styles/scales';
 import { Screen } from '../common/Screen';
 import { AttachmentEditor } from '../files/AttachmentEditor';
+import { MarkupPreview } from '../markup/MarkupPreview';
 import { MentionPicker } from '../mentions/MentionPicker';
 import { useMentionInput } from '../mentions/useMentionInput';
 import { Button } from '../ui/Button';
@@ -150,6 +151,7 @@ export function PostComposer({
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}
+        {isAuthor && <MarkupPreview text={form.values.body} />}
         {FieldsBelowBody && <FieldsBelowBody form={form} editedPost={editedPost} />}
         {isAuthor && <AttachmentEditor uploads={uploads} error={form.getError('attachments')} />}
         {hasDraft && (
