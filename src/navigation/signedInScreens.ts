@@ -7,6 +7,7 @@ import { gradebookScreens } from './gradebookScreens';
 import { messageScreens } from './messageScreens';
 import { postScreens } from './postScreens';
 import { rosterScreens } from './rosterScreens';
+import { safetyScreens } from './safetyScreens';
 import { searchScreens } from './searchScreens';
 import type { ScreenDefinition } from './types';
 
@@ -22,4 +23,5 @@ export const signedInScreens: ScreenDefinition[] = [
   ...extensionScreens,
   ...gradebookScreens,
   ...messageScreens,
+  ...safetyScreens,
 ];

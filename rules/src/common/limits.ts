@@ -15,6 +15,7 @@ export const MAX_LENGTH = {
   answerText: 20_000,
   feedback: 5_000,
   extensionReason: 2_000,
+  reportNote: 500,
   fileName: 255,
   searchQuery: 200,
 } as const;

@@ -50,6 +50,8 @@ export interface Forum extends ForumSummary {
   latestPostPreview: string | null;
   /** Pending join requests; 0 unless the viewer moderates. */
   requestCount: number;
+  /** Posts and comments that have open reports; 0 unless the viewer moderates. */
+  reportCount: number;
   /** Lecturers who joined without approval and await a decision; 0 unless the viewer teaches. */
   newLecturerCount: number;
 }

@@ -32,7 +32,11 @@ export interface Conversation {
   otherMember: UserSummary;
   /** The forums that both are active members of: classes first, then by name. */
   sharedForumNames: string[];
+  /** Whether they share a forum. A block by the other member shows only when a send is refused. */
   canSend: boolean;
+  /** Whether the viewer has blocked the other member. */
+  isBlocked: boolean;
+  isOtherMemberDeleted: boolean;
   /** The newest message, which may be a deleted one. */
   lastMessage: Message | null;
   /** The conversation's creation time until it has a message. */

@@ -7,6 +7,7 @@ import type { NotificationEvents } from './notifications';
 import type { PostEvents } from './posts';
 import type { RosterEvents } from './roster';
 import type { RsvpEvents } from './rsvps';
+import type { SafetyEvents } from './safety';
 import type { SurveyEvents } from './surveys';
 
 /** The payload of each event that the server emits, by name. */
@@ -18,6 +19,7 @@ export type ServerEvents = AssignmentEvents &
   PostEvents &
   RosterEvents &
   RsvpEvents &
+  SafetyEvents &
   SurveyEvents;
 export type ServerEventName = keyof ServerEvents;
 

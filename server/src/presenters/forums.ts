@@ -47,6 +47,7 @@ export function presentForum(context: Context, row: ForumRow): Forum {
     latestPostPreview:
       row.latestPostPreview && presentMentionsAsText(context, row.latestPostPreview),
     requestCount: canModerate(membership) ? row.requestCount : 0,
+    reportCount: row.reportCount,
     newLecturerCount: row.newLecturerCount,
   };
 }

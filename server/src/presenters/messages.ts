@@ -15,7 +15,7 @@ export interface MessageRow extends Pick<
 
 export interface ConversationRow extends Omit<
   Conversation,
-  'memberIds' | 'otherMember' | 'canSend' | 'lastMessage' | 'lastMessageAt'
+  'memberIds' | 'otherMember' | 'isOtherMemberDeleted' | 'canSend' | 'lastMessage' | 'lastMessageAt'
 > {
   otherMember: UserSummaryRow;
   lastMessage: MessageRow | null;
@@ -44,6 +44,8 @@ export function presentConversation(context: UserContext, row: ConversationRow):
     otherMember: presentUserSummary(context, row.otherMember),
     sharedForumNames: row.sharedForumNames,
     canSend: row.sharedForumNames.length > 0,
+    isBlocked: row.isBlocked,
+    isOtherMemberDeleted: row.otherMember.isDeleted === true,
     lastMessage: row.lastMessage && presentMessage(row.lastMessage),
     lastMessageAt: row.lastMessageAt.toISOString(),
     lastChangeNumber: row.lastChangeNumber,

@@ -15,6 +15,7 @@ import { messageRoutes } from './messages';
 import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { postRoutes } from './posts';
+import { safetyRoutes } from './safety';
 import { sealRoutes } from './seals';
 import { searchRoutes } from './search';
 import { sheetRoutes } from './sheets';
@@ -43,4 +44,5 @@ export const allRoutes: Route[] = [
   ...gradebookRoutes,
   ...messageRoutes,
   ...notificationRoutes,
+  ...safetyRoutes,
 ];

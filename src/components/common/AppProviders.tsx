@@ -11,6 +11,7 @@ import { createI18n } from '../../localization/createI18n';
 import type { AppServices } from '../../services/appServices';
 import { createAppStore, type AppStore } from '../../store/createAppStore';
 import { selectAppearanceMode } from '../../store/preferencesSlice';
+import { ReportSheetProvider } from '../safety/ReportSheetProvider';
 import { FeedbackProvider } from '../ui/FeedbackProvider';
 
 interface AppProvidersProps {
@@ -24,7 +25,9 @@ function StoreDependentProviders({ children }: { children: ReactNode }): ReactEl
   useRealtimeConnection();
   return (
     <AppearanceProvider mode={appearanceMode}>
-      <FeedbackProvider>{children}</FeedbackProvider>
+      <FeedbackProvider>
+        <ReportSheetProvider>{children}</ReportSheetProvider>
+      </FeedbackProvider>
     </AppearanceProvider>
   );
 }

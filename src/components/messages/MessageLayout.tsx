@@ -16,6 +16,8 @@ interface MessageLayoutProps {
   /** What the confirmation says that deleting will do. */
   deletionWarning: string;
   onDelete: () => void;
+  /** A control after the bubble. */
+  accessory?: ReactNode;
   /** The status line. */
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function MessageLayout({
   files,
   deletionWarning,
   onDelete,
+  accessory,
   children,
 }: MessageLayoutProps): ReactElement {
   const { t } = useTranslation(['messages', 'common']);
@@ -35,8 +38,7 @@ export function MessageLayout({
   const [isMenuVisible, setIsMenuVisible] = useState<boolean | null>(null);
   const openMenu = (): void => setIsMenuVisible(true);
   // Files and links are controls themselves, so a message that has any cannot be one button.
-  const hasMenuButton =
-    isOwn && (files !== null || splitLinks(text, text.length).some(({ url }) => url));
+  const hasMenuButton = isOwn && (files !== null || splitLinks(text).some(({ url }) => url));
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -69,6 +71,7 @@ export function MessageLayout({
             onOpenMenu={isOwn && !hasMenuButton ? openMenu : undefined}
           />
         </View>
+        {accessory}
       </View>
       {children}
       {isMenuVisible !== null && (

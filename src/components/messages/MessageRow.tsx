@@ -11,6 +11,7 @@ import { deleteMessage } from '../../store/messages/messageThunks';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius, spacing } from '../../styles/scales';
 import { AttachmentList } from '../files/AttachmentList';
+import { ReportMessageButton } from '../safety/ReportMessageButton';
 import { Text } from '../ui/Text';
 import type { MessageCaption, StoredMessageItem } from './chatItems';
 import { DayHeading } from './DayHeading';
@@ -45,6 +46,7 @@ export const MessageRow = memo(function MessageRow({
         text={message.text}
         isOwn={canDeleteMessage(viewer.id, message)}
         files={attachments.length > 0 ? <AttachmentList attachments={attachments} /> : null}
+        accessory={<ReportMessageButton message={message} viewerId={viewer.id} />}
         deletionWarning={t('chat.deleteMessage')}
         onDelete={() => dispatch(deleteMessage(message.id)).catch(showError)}
       >

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { ChatFooter } from '../../components/messages/ChatFooter';
 import { ChatPaneHeader } from '../../components/messages/ChatPaneHeader';
 import { ConversationSplitView } from '../../components/messages/ConversationSplitView';
-import { MessageComposer } from '../../components/messages/MessageComposer';
 import { MessageList } from '../../components/messages/MessageList';
+import { ChatMenu } from '../../components/safety/ChatMenu';
+import { EndReportSelectionContext } from '../../components/safety/ReportMessageButton';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetConversationQuery } from '../../store/api/conversationsApi';
@@ -20,29 +22,34 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const conversation = getVisibleData(conversationQuery);
   const title = conversation?.otherMember.name ?? t('chat.title');
   const subtitle = conversation?.sharedForumNames.join(t('chat.forumSeparator'));
+  const [reportingChatId, setReportingChatId] = useState<string | null>(null);
+  const endReportSelection = useCallback(() => setReportingChatId(null), []);
+  const actions = conversation && (
+    <ChatMenu conversation={conversation} onReport={() => setReportingChatId(conversationId)} />
+  );
+  const headerProps = { title, subtitle, actions };
 
   return (
     <ConversationSplitView selectedId={conversationId}>
-      <Screen
-        // Keeps one chat's draft and scroll position out of the next.
-        key={conversationId}
-        title={title}
-        subtitle={subtitle}
-        header={isWide ? <ChatPaneHeader title={title} subtitle={subtitle} /> : undefined}
-        parent={{ name: 'Tabs', params: { screen: 'Messages' } }}
-        fullWidth={isWide}
-        footer={
-          conversation && (
-            <MessageComposer conversationId={conversationId} canSend={conversation.canSend} />
-          )
-        }
+      <EndReportSelectionContext
+        value={reportingChatId === conversationId ? endReportSelection : null}
       >
-        <QueryContent query={conversationQuery}>
-          {(loadedConversation) => (
-            <MessageList conversation={loadedConversation} threadQuery={threadQuery} />
-          )}
-        </QueryContent>
-      </Screen>
+        <Screen
+          // Keeps one chat's draft and scroll position out of the next.
+          key={conversationId}
+          {...headerProps}
+          header={isWide ? <ChatPaneHeader {...headerProps} /> : undefined}
+          parent={{ name: 'Tabs', params: { screen: 'Messages' } }}
+          fullWidth={isWide}
+          footer={conversation && <ChatFooter conversation={conversation} />}
+        >
+          <QueryContent query={conversationQuery}>
+            {(loadedConversation) => (
+              <MessageList conversation={loadedConversation} threadQuery={threadQuery} />
+            )}
+          </QueryContent>
+        </Screen>
+      </EndReportSelectionContext>
     </ConversationSplitView>
   );
 }

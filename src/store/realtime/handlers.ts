@@ -1,4 +1,5 @@
 import { moderationHandlers } from './moderationHandlers';
+import { safetyHandlers } from './safetyHandlers';
 import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
@@ -21,4 +22,5 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   rsvpHandlers,
   surveyHandlers,
   notificationHandlers,
+  safetyHandlers,
 ];

@@ -17,6 +17,7 @@ import { addMembers, createClass } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
 import { setAvatar } from '../../support/profile';
+import { blockUser, sendReport } from '../../support/safety';
 import { sealAnswer } from '../../support/seals';
 import { importRoster } from '../../support/roster';
 import { castVote, createSurvey } from '../../support/surveys';
@@ -76,8 +77,13 @@ export async function createActiveUser(server: TestServer) {
   await setRsvp(user, event, true);
 
   const conversation = await openConversation(user, student);
-  await sendMessage(student, conversation, 'See you at the lab');
-  await sendMessage(user, conversation, marker, await uploadText(user, marker));
+  const receivedMessage = await sendMessage(student, conversation, 'See you at the lab');
+  const sentMessage = await sendMessage(user, conversation, marker, await uploadText(user, marker));
+  await sendReport(user, 'post', event, { note: marker });
+  await sendReport(user, 'message', receivedMessage, { note: marker });
+  await sendReport(student, 'message', sentMessage);
+  await blockUser(user, lecturer);
+  await blockUser(lecturer, user);
 
   const ownClass = await createClass(user);
   await importRoster(user, ownClass, [student]);

@@ -9,6 +9,7 @@ import { limitErrors } from './limits';
 import { messageErrors } from './messages';
 import { moderationErrors } from './moderation';
 import { postErrors } from './posts';
+import { safetyErrors } from './safety';
 import { sealErrors } from './seals';
 import { sheetErrors } from './sheets';
 import { rosterErrors } from './roster';
@@ -26,6 +27,7 @@ export const englishErrors = {
   ...messageErrors,
   ...moderationErrors,
   ...postErrors,
+  ...safetyErrors,
   ...sealErrors,
   ...sheetErrors,
   ...rosterErrors,

@@ -11,6 +11,7 @@ import { eraseFiles } from './files';
 import { eraseMemberships } from './forums';
 import { eraseNotificationToggles } from './notifications';
 import { eraseRosterEntries } from './roster';
+import { eraseBlocksAndReports } from './safety';
 
 // The profile is last, because other steps find rows by its email address.
 // RSVPs need no step: a trigger deletes them when their membership ends.
@@ -20,6 +21,7 @@ const ERASURE_STEPS: ErasureStep[] = [
   eraseAnswers,
   eraseMemberships,
   eraseRosterEntries,
+  eraseBlocksAndReports,
   eraseFiles,
   eraseNotificationToggles,
   eraseMail,

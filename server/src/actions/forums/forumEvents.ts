@@ -8,6 +8,11 @@ const selectModeratorsStatement = defineStatement<{ userId: string }>(`
   SELECT owner_id AS "userId" FROM forums WHERE id = $1
   UNION SELECT user_id FROM memberships WHERE forum_id = $1 AND teaches`);
 
+export async function listModeratorIds({ db }: Context, forumId: string): Promise<string[]> {
+  const moderators = await db.runStatement(selectModeratorsStatement, [forumId]);
+  return moderators.map(({ userId }) => userId);
+}
+
 /** Coalesced, because a lecture hall that joins at once changes the member count hundreds of times. */
 export function publishForumChange({ events }: Context, forum: ForumRecord): void {
   const { id, joinCode, ownerId } = forum;
@@ -17,16 +22,19 @@ export function publishForumChange({ events }: Context, forum: ForumRecord): voi
 
 /** Tells the moderators that the people to review changed. Pass `requesterName` for a new request. */
 export function publishRequestsChange(
-  { db, events }: Context,
+  context: Context,
   { id: forumId, name: forumName }: ForumRecord,
   requesterName?: string,
 ): void {
   // With one key, an approval could replace the announcement of a new request.
   const keyPrefix = requesterName === undefined ? 'requests' : 'newRequest';
-  events.coalesce(`${keyPrefix}:${forumId}`, async () => {
-    const moderators = await db.runStatement(selectModeratorsStatement, [forumId]);
-    const moderatorIds = moderators.map(({ userId }) => userId);
-    events.emitToUsers(moderatorIds, 'forum:requests', { forumId, forumName, requesterName });
+  context.events.coalesce(`${keyPrefix}:${forumId}`, async () => {
+    const moderatorIds = await listModeratorIds(context, forumId);
+    context.events.emitToUsers(moderatorIds, 'forum:requests', {
+      forumId,
+      forumName,
+      requesterName,
+    });
   });
 }
 

@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { NewMessage } from '@quadside/rules/messages/schemas';
 import type { Message } from '@quadside/rules/messages/types';
-import {
-  assertConversationMember,
-  OWN_CONVERSATIONS,
-  selectSharedForumIds,
-} from '../../access/messages';
+import { buildIsBlockedSql, getSendRefusal } from '../../access/blocks';
+import { OWN_CONVERSATIONS, selectSharedForumIds } from '../../access/messages';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
-import { RequestError } from '../../errors';
 import { presentMessage, type MessageRow } from '../../presenters/messages';
 import { presentUserSummary } from '../../presenters/users';
 import { getMessage, MESSAGE_COLUMNS } from '../../queries/messages/messages';
@@ -25,6 +21,8 @@ const insertMessageStatement = defineStatement<InsertedMessageRow>(`
   WITH locked_conversation AS (
     SELECT conversations.* FROM ${OWN_CONVERSATIONS}
     WHERE conversations.id = $2 AND EXISTS ${selectSharedForumIds('$1', 'own_member.other_user_id')}
+      AND NOT ${buildIsBlockedSql('$1', 'own_member.other_user_id')}
+      AND NOT ${buildIsBlockedSql('own_member.other_user_id', '$1')}
     FOR NO KEY UPDATE OF conversations
   ), inserted_message AS (
     INSERT INTO messages (
@@ -64,11 +62,10 @@ async function storeMessage(
   const [insertedRow] = await db.runStatement(insertMessageStatement, insertValues);
 
   if (!insertedRow) {
-    // A repeated clientId succeeds even if the members have since stopped sharing a forum.
+    // A repeated clientId succeeds even if a new message would now be refused.
     const [existingRow] = await db.runStatement(selectMessageByClientIdStatement, identityValues);
     if (existingRow) return presentMessage(existingRow);
-    await assertConversationMember(context, conversationId);
-    throw new RequestError(403, 'noLongerShareForum');
+    throw await getSendRefusal(context, conversationId);
   }
 
   let message = presentMessage(insertedRow);

@@ -2,8 +2,10 @@ import type { Command } from '../command';
 import { appointOwnerCommand } from './appointOwner';
 import { appointTeacherCommand } from './appointTeacher';
 import { checkFilesCommand } from './checkFiles';
+import { closeReportCommand } from './closeReport';
 import { findAccountCommand } from './findAccount';
 import { findForumCommand } from './findForum';
+import { listReportsCommand } from './listReports';
 import { restoreCommand } from './restore';
 import { sendTestMailCommand } from './sendTestMail';
 import { setRoleCommand } from './setRole';
@@ -14,6 +16,8 @@ export const allCommands: Command[] = [
   suspendCommand,
   restoreCommand,
   setRoleCommand,
+  listReportsCommand,
+  closeReportCommand,
   findForumCommand,
   appointTeacherCommand,
   appointOwnerCommand,

@@ -14,6 +14,7 @@ import { extensionsMigration } from './013-extensions';
 import { sealsMigration } from './014-seals';
 import { moderationMigration } from './015-moderation';
 import { searchMigration } from './016-search';
+import { safetyMigration } from './017-safety';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -33,4 +34,5 @@ export const migrations: { name: string; sql: string }[] = [
   sealsMigration,
   moderationMigration,
   searchMigration,
+  safetyMigration,
 ];

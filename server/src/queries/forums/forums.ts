@@ -42,6 +42,9 @@ const FORUM_COLUMNS = `
   (SELECT expand_mentions(posts.preview) FROM posts
    WHERE posts.forum_id = forums.id AND NOT posts.deleted
    ORDER BY posts.sequence DESC LIMIT 1) AS "latestPostPreview",
+  (SELECT count(DISTINCT content_id)::integer FROM content_reports
+   WHERE (viewer_membership.teaches OR viewer_membership.role = 'owner')
+     AND content_reports.forum_id = forums.id) AS "reportCount",
   (SELECT count(*)::integer FROM memberships
    WHERE viewer_membership.teaches AND memberships.forum_id = forums.id
      AND memberships.is_new_lecturer) AS "newLecturerCount"`;

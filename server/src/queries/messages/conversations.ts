@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
 import type { Conversation, UnreadMessageCounts } from '@quadside/rules/messages/types';
+import { buildIsBlockedSql } from '../../access/blocks';
 import { OWN_CONVERSATIONS, selectSharedForumIds } from '../../access/messages';
 import type { UserContext } from '../../context';
 import { defineStatement, type Statement } from '../../db/statements';
@@ -19,6 +20,7 @@ function defineConversationStatement(clausesSql: string): Statement<Conversation
                  WHERE id IN ${selectSharedForumIds('$1', 'selected.other_user_id')}
                  ORDER BY type, search_text
            ) AS "sharedForumNames",
+           ${buildIsBlockedSql('$1', 'selected.other_user_id')} AS "isBlocked",
            (SELECT last_read_sequence FROM conversation_members
             WHERE conversation_id = selected.id AND user_id = selected.other_user_id
            ) AS "otherLastReadSequence",

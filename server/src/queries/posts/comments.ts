@@ -50,3 +50,17 @@ export async function listComments(
     (row) => presentComment(context, row),
   );
 }
+
+const selectCommentsByIdsStatement = defineStatement<CommentRow>(
+  `${selectComments('comments')} WHERE comments.id = ANY($2)`,
+);
+
+/** Returns those of `commentIds` that the viewer may read, in no particular order. */
+export async function listCommentsByIds(
+  context: UserContext,
+  commentIds: string[],
+): Promise<Comment[]> {
+  const { db, viewer } = context;
+  const rows = await db.runStatement(selectCommentsByIdsStatement, [viewer.id, commentIds]);
+  return rows.map((row) => presentComment(context, row));
+}

@@ -97,3 +97,14 @@ export async function listPosts(
     (row) => presentPostWithKind(context, row),
   );
 }
+
+const selectPostsByIdsStatement = defineStatement<PostRow>(
+  `${SELECT_POSTS_SQL} WHERE posts.id = ANY($2)`,
+);
+
+/** Returns those of `postIds` that the viewer may read, in no particular order. */
+export async function listPostsByIds(context: UserContext, postIds: string[]): Promise<Post[]> {
+  const { db, viewer } = context;
+  const rows = await db.runStatement(selectPostsByIdsStatement, [viewer.id, postIds]);
+  return rows.map((row) => presentPostWithKind(context, row));
+}

@@ -16,6 +16,7 @@ import moderation from './moderation.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
 import roster from './roster.json';
+import safety from './safety.json';
 import search from './search.json';
 import sheets from './sheets.json';
 import surveys from './surveys.json';
@@ -44,6 +45,7 @@ export const englishNamespaces = {
   markup,
   messages,
   notifications,
+  safety,
   updates,
   errors: errorCatalogues.en,
 };

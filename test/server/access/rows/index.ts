@@ -11,6 +11,7 @@ import { messageRows } from './messages';
 import { moderationRows } from './moderation';
 import { operationRows } from './operations';
 import { postRows } from './posts';
+import { safetyRows } from './safety';
 import { sealRows } from './seals';
 import { searchRows } from './search';
 import { sheetRows } from './sheets';
@@ -35,4 +36,5 @@ export const accessRows: AccessRow[] = [
   ...gradebookRows,
   ...fileRows,
   ...messageRows,
+  ...safetyRows,
 ];

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../styles/scales';
+import { PageFooter } from '../ui/PageFooter';
+import { Text } from '../ui/Text';
+
+interface ChatNoticeProps {
+  message: string;
+  /** A button that ends the state which `message` describes. */
+  children: ReactNode;
+}
+
+export function ChatNotice({ message, children }: ChatNoticeProps): ReactElement {
+  useAnnouncement(message);
+  return (
+    <PageFooter style={styles.notice}>
+      <Text role="status" tone="muted" style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </PageFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  message: { flex: 1 },
+});
