@@ -1,3 +1,4 @@
+import { stripMarkup } from '@quadside/rules/markup/syntax';
 import type { PostKind } from '@quadside/rules/posts/types';
 import type { MarkedText, SearchResult } from '@quadside/rules/search/types';
 import type { UserContext } from '../context';
@@ -29,7 +30,7 @@ export function presentSearchResult(
   row: SearchRow,
   terms: string[],
 ): SearchResult {
-  const bodyText = presentMentionsAsText(context, row.body);
+  const bodyText = presentMentionsAsText(context, stripMarkup(row.body));
   return {
     id: row.id,
     type: row.type,

@@ -66,6 +66,14 @@ test('the excerpt of a long post is the whole words around the match', async () 
   expect(getMarkedParts(excerpt)).toEqual(['heapsort']);
 });
 
+test('an excerpt shows no markup', async () => {
+  const excerpt = await findExcerpt(
+    '**Heap**sort, in [the notes](https://uni.example)',
+    'heapsort',
+  );
+  expect(excerpt.text).toBe('Heapsort, in the notes');
+});
+
 test('an excerpt never ends inside a surrogate pair', async () => {
   const excerpt = await findExcerpt(`heap ${'😀'.repeat(300)}`, 'heap');
   expect(excerpt.text).toMatch(/^heap 😀+…$/u);

@@ -1,3 +1,4 @@
+import { stripMarkup } from '@quadside/rules/markup/syntax';
 import { replaceMentions } from '@quadside/rules/mentions/format';
 import { getPostTitle } from '@quadside/rules/posts/content';
 import type { Post } from '@quadside/rules/posts/types';
@@ -19,7 +20,7 @@ const deletePostDocumentStatement = defineStatement(
 /** Returns the terms to index for the body of a post or a comment. */
 export function extractBodyTerms(body: string): string[] {
   // An indexed name would outlive a rename or an erasure.
-  return extractSearchTerms(replaceMentions(body, () => ' '));
+  return extractSearchTerms(replaceMentions(stripMarkup(body), () => ' '));
 }
 
 function listDetails({ event, survey }: Post): string[] {
