@@ -1,11 +1,11 @@
-import { useCallback, useRef, type Ref } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
 import type { FlatList, FlatListProps, ViewToken } from 'react-native';
 
 // An item counts as viewable when it is fully visible or fills half of the list.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 50 };
 
 interface LastItemScroller<Item> {
-  listProps: Partial<FlatListProps<Item>> & { ref: Ref<FlatList<Item>> };
+  listProps: Partial<FlatListProps<Item>> & { ref: RefObject<FlatList<Item> | null> };
   scrollToLastItem: (item: Item) => void;
 }
 

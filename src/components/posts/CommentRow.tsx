@@ -12,6 +12,8 @@ interface CommentRowProps {
   comment: Comment;
   isModerator: boolean;
   isReadOnly: boolean;
+  /** Whether the screen was opened at this comment. */
+  isTarget?: boolean;
   /** While any comment is being edited there is no menu, so no second edit can replace that one. */
   editedCommentId: string | undefined;
   /** Undefined while the comments are locked. */
@@ -22,11 +24,13 @@ export const CommentRow = memo(function CommentRow({
   comment,
   isModerator,
   isReadOnly,
+  isTarget = false,
   editedCommentId,
   onEdit,
 }: CommentRowProps): ReactElement {
   const styles = useStyles(buildStyles);
   const [deleteComment] = useDeleteCommentMutation();
+  const isHighlighted = isTarget || comment.id === editedCommentId;
 
   const menu = (
     <ContentMenu
@@ -40,7 +44,7 @@ export const CommentRow = memo(function CommentRow({
   );
 
   return (
-    <View role="article" style={[styles.box, comment.id === editedCommentId && styles.editedBox]}>
+    <View role="article" style={[styles.box, isHighlighted && styles.highlightedBox]}>
       <Byline content={comment} isCompact menu={!editedCommentId && menu} />
       <RichText selectable text={comment.body} />
     </View>
@@ -56,5 +60,5 @@ const buildStyles = defineStyles((palette) => ({
     borderRadius: radius.md,
     backgroundColor: palette.panel,
   },
-  editedBox: { backgroundColor: palette.accentTint },
+  highlightedBox: { backgroundColor: palette.accentTint },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ListRenderItem } from 'react-native';
 import { MANUAL_CATCH_UP, useCatchUp } from '../../hooks/useCatchUp';
 import { useIsArchived } from '../../hooks/useIsArchived';
+import { useScrollToItem } from '../../hooks/useScrollToItem';
 import { useScrollToLastItem } from '../../hooks/useScrollToLastItem';
 import { useListCommentsInfiniteQuery } from '../../store/api/commentsApi';
 import { getItemId } from '../../store/api/pagination';
@@ -20,17 +21,25 @@ import { NewCommentBar } from './NewCommentBar';
 interface PostThreadProps {
   post: Post;
   isModerator: boolean;
+  /** The comment to scroll to and highlight. */
+  targetCommentId?: string;
   onRefresh: () => unknown;
 }
 
 /** A post, its comments and the entry bar. */
-export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): ReactElement {
+export function PostThread({
+  post,
+  isModerator,
+  targetCommentId,
+  onRefresh,
+}: PostThreadProps): ReactElement {
   const { t } = useTranslation(['posts', 'archive', 'moderation']);
   const isArchived = useIsArchived(post.forumId);
   const query = useListCommentsInfiniteQuery(post.id, MANUAL_CATCH_UP);
   useCatchUp(() => query.refetch({ refetchCachedPages: true }));
   const [editedComment, setEditedComment] = useState<Comment>();
   const { listProps, scrollToLastItem } = useScrollToLastItem<Comment>();
+  const targetScrollProps = useScrollToItem(listProps.ref, query, targetCommentId);
 
   const renderComment = useCallback<ListRenderItem<Comment>>(
     ({ item }) => (
@@ -38,11 +47,12 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
         comment={item}
         isModerator={isModerator}
         isReadOnly={isArchived}
+        isTarget={item.id === targetCommentId}
         editedCommentId={editedComment?.id}
         onEdit={post.locked ? undefined : setEditedComment}
       />
     ),
-    [editedComment, isArchived, isModerator, post.locked],
+    [editedComment, isArchived, isModerator, post.locked, targetCommentId],
   );
 
   const fullPost = <FullPost post={post} isModerator={isModerator} />;
@@ -53,6 +63,7 @@ export function PostThread({ post, isModerator, onRefresh }: PostThreadProps): R
       ) : (
         <PagedList
           {...listProps}
+          {...targetScrollProps}
           query={query}
           keyExtractor={getItemId}
           renderItem={renderComment}

@@ -32,6 +32,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
           <PostThread
             post={post}
             isModerator={forum !== undefined && canModerate(forum.membership)}
+            targetCommentId={route.params.commentId}
             onRefresh={query.refetch}
           />
         )}
