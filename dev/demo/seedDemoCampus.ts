@@ -5,6 +5,7 @@ import { seedAvatars } from './seedAvatars';
 import { seedAlgorithmsClass, seedDatabasesClass } from './seedClasses';
 import { seedDiscussionForums } from './seedForums';
 import { seedMessages } from './seedMessages';
+import { seedReports } from './seedReports';
 
 /** Fills an empty database through the server's own actions, in one transaction. */
 export async function seedDemoCampus(context: Context): Promise<void> {
@@ -17,5 +18,6 @@ export async function seedDemoCampus(context: Context): Promise<void> {
     await seedArchivedClass(users);
     await seedDiscussionForums(users);
     await seedMessages(users);
+    await seedReports(users);
   });
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { BlockedUsersLink } from '../safety/BlockedUsersLink';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 
@@ -19,6 +20,7 @@ export function AccountDetailsSection(): ReactElement {
         label={t('changePassword.title')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
+      <BlockedUsersLink />
       <SettingsRow
         icon="account-remove-outline"
         label={t('deletion.title')}

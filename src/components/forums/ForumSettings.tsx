@@ -15,6 +15,7 @@ import { ArchiveClassSection } from '../archive/ArchiveClassSection';
 import { PagedList } from '../common/PagedList';
 import { ApproveAllButton } from '../roster/ApproveAllButton';
 import { RosterLink } from '../roster/RosterLink';
+import { ReportsLink } from '../safety/ReportsLink';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusBlock } from '../ui/StatusBlock';
 import { JoinCodeCard } from './JoinCodeCard';
@@ -53,6 +54,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
         <>
           <View style={styles.settings}>
             <JoinCodeCard forum={forum} />
+            <ReportsLink forum={forum} />
             {canManageRoster(membership) && <RosterLink forumId={forumId} />}
             {canEditForum(membership) && <OwnerSettings forum={forum} />}
             {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}

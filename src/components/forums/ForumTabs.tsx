@@ -30,7 +30,9 @@ export function ForumTabs({
 }: ForumTabsProps): ReactElement {
   const { t } = useTranslation('forums');
   const isModerator = canModerate(forum.membership);
-  const reviewCount = forum.archivedAt ? 0 : forum.requestCount + forum.newLecturerCount;
+  const reviewCount = forum.archivedAt
+    ? 0
+    : forum.requestCount + forum.newLecturerCount + forum.reportCount;
   const settingsOption = {
     value: 'settings',
     label: t('tabs.settings'),

@@ -35,6 +35,7 @@ export const CommentRow = memo(function CommentRow({
   const menu = (
     <ContentMenu
       contentType="comment"
+      contentId={comment.id}
       authorId={comment.author.id}
       isModerator={isModerator}
       isReadOnly={isReadOnly}

@@ -1,16 +1,18 @@
 import { canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
+import { canReport } from '@quadside/rules/safety/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { spacing } from '../../styles/scales';
+import { useReportSheet } from '../safety/ReportSheetProvider';
 import type { MenuItem } from '../ui/ActionMenu';
-import { useConfirmation } from '../ui/Confirmation';
 import { Menu } from '../ui/Menu';
+import { useContentDeletion } from './useContentDeletion';
 
 interface ContentMenuProps {
   contentType: 'post' | 'comment';
+  contentId: string;
   authorId: string | null;
   isModerator: boolean;
   isReadOnly: boolean;
@@ -23,6 +25,7 @@ interface ContentMenuProps {
 /** The overflow menu of a post or a comment, with the actions that the viewer may take. */
 export function ContentMenu({
   contentType,
+  contentId,
   authorId,
   isModerator,
   isReadOnly,
@@ -31,20 +34,10 @@ export function ContentMenu({
   onEdit,
   onDelete,
 }: ContentMenuProps): ReactElement {
-  const { t } = useTranslation(['posts', 'common']);
+  const { t } = useTranslation(['posts', 'common', 'safety']);
   const viewer = useCurrentUser();
-  const confirm = useConfirmation();
-  const showError = useErrorSnackbar();
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t(`${contentType}.deleteTitle`),
-      message: t(`${contentType}.deleteMessage`),
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) await onDelete().catch(showError);
-  }
+  const confirmDeletion = useContentDeletion(contentType, onDelete);
+  const openReportSheet = useReportSheet();
 
   const items: MenuItem[] = [];
   if (onShare) {
@@ -58,6 +51,13 @@ export function ContentMenu({
     items.push({ label: t(`${contentType}.edit`), icon: 'pencil-outline', onPress: onEdit });
   }
   if (!isReadOnly && isModerator) items.push(...moderatorItems);
+  if (!isReadOnly && canReport(viewer.id, authorId)) {
+    items.push({
+      label: t(`safety:report.title.${contentType}`),
+      icon: 'flag-outline',
+      onPress: () => openReportSheet({ type: contentType, id: contentId }),
+    });
+  }
   if (!isReadOnly && canDeleteContent(viewer.id, authorId, isModerator)) {
     items.push({
       label: t(`${contentType}.delete`),

@@ -45,6 +45,7 @@ export function PostLayout({
   const menu = !post.deleted && (
     <ContentMenu
       contentType="post"
+      contentId={post.id}
       authorId={post.author.id}
       isModerator={isModerator}
       isReadOnly={isArchived}

@@ -8,6 +8,7 @@ import { useIsArchived } from '../../hooks/useIsArchived';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { radius, sizes, spacing } from '../../styles/scales';
+import { RichText } from '../markup/RichText';
 import { Byline } from '../posts/Byline';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -47,7 +48,7 @@ export const ReportedContentRow = memo(function ReportedContentRow({
       ))}
       <View style={styles.content}>
         <Byline content={comment ?? post} isCompact menu={null} />
-        <Text>{comment ? comment.body : getPostPreview(post)}</Text>
+        {comment ? <RichText text={comment.body} /> : <Text>{getPostPreview(post)}</Text>}
       </View>
       <ButtonRow>
         <Button

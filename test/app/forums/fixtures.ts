@@ -30,6 +30,7 @@ export function buildForum(overrides: Partial<Forum> = {}): Forum {
     unreadCount: 0,
     latestPostPreview: null,
     requestCount: 0,
+    reportCount: 0,
     newLecturerCount: 0,
     ...overrides,
   };

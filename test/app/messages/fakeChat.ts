@@ -66,6 +66,8 @@ export function createFakeChat() {
       otherMember: LECTURER,
       sharedForumNames: ['Algorithms'],
       canSend: true,
+      isBlocked: false,
+      isOtherMemberDeleted: false,
       lastMessage: messages.at(-1) ?? null,
       lastMessageAt: new Date().toISOString(),
       lastChangeNumber,

@@ -35,6 +35,8 @@ test('a new conversation names the other member and the shared forums', () => {
     otherMember: { id: recipient.id, name: recipient.name, avatarUrl: null },
     sharedForumNames: [forum.name],
     canSend: true,
+    isBlocked: false,
+    isOtherMemberDeleted: false,
     lastMessage: null,
     unreadCount: 0,
   });

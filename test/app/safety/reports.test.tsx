@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { createForumServices, FORUM, POST, pressControl, typeText } from '../posts/support';
+import { renderApp } from '../support/renderApp';
+import { LECTURER, STUDENT } from '../support/users';
+
+const REPORT_ROUTE = `PUT /posts/${POST.id}/report`;
+
+async function openPostMenu(author = LECTURER) {
+  const services = createForumServices({ ...POST, author: { ...POST.author, id: author.id } });
+  await renderApp({ services, user: STUDENT, path: `posts/${POST.id}` });
+  await pressControl('Post options');
+  return services;
+}
+
+async function openReportSheet() {
+  const services = await openPostMenu();
+  await pressControl('Report post', 'menuitem');
+  return services;
+}
+
+test('one’s own post cannot be reported', async () => {
+  await openPostMenu(STUDENT);
+  expect(screen.getByRole('menuitem', { name: /Edit/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('menuitem', { name: 'Report post' })).toBeNull();
+});
+
+test('a report needs a reason', async () => {
+  const { server } = await openReportSheet();
+  await pressControl('Send report');
+  expect(screen.getByText('Choose a reason')).toBeOnTheScreen();
+  expect(server.getRequests(REPORT_ROUTE)).toEqual([]);
+});
+
+test('a refused report shows the cause and keeps its note', async () => {
+  const { server } = await openReportSheet();
+  server.setResponse(REPORT_ROUTE, createErrorResponse(409, 'postRemoved', 'Post removed'));
+  await pressControl('Spam', 'radio');
+  await typeText('Details (optional)', 'Third time today');
+  await pressControl('Send report');
+  expect(screen.getAllByText('Post removed')[0]).toBeOnTheScreen();
+  expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Third time today');
+});
+
+test('reopening the sheet restores the note', async () => {
+  await openReportSheet();
+  await typeText('Details (optional)', 'Third time today');
+  await pressControl('Close');
+  await pressControl('Post options');
+  await pressControl('Report post', 'menuitem');
+  expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Third time today');
+});
+
+test('a dismissed report leaves the list', async () => {
+  const services = createForumServices();
+  const listPath = `/forums/${FORUM.id}/reports`;
+  const item = { id: POST.id, post: POST, comment: null, reporterCount: 1, reasons: [], notes: [] };
+  services.server.setResponse(`GET ${listPath}`, createPageResponse([item]));
+  services.server.setResponse(`DELETE ${listPath}/${POST.id}`, () => {
+    services.server.setResponse(`GET ${listPath}`, createPageResponse([]));
+    return { status: 204 };
+  });
+  await renderApp({ services, user: LECTURER, path: listPath.slice(1) });
+  await pressControl('Dismiss');
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
