@@ -8,6 +8,7 @@ import { seedEndedAssignment, seedOpenAssignment } from './seedAssignments';
 import { seedStudyGroup } from './seedEvents';
 import { seedLectureNotes } from './seedLectureNotes';
 import { seedPinnedPost } from './seedModeration';
+import { seedQuestions } from './seedQuestions';
 import { seedRoster } from './seedRosters';
 import { seedClosedSurvey, seedOpenSurvey } from './seedSurveys';
 
@@ -34,6 +35,7 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
     attachmentIds: [await uploadGraphImage(users.noor)],
   });
   await seedLectureNotes(users, forumId);
+  await seedQuestions(users, forumId);
   await seedStudyGroup(users, forumId);
   await seedOpenSurvey(users, forumId);
   await seedOpenAssignment(users, forumId);

@@ -10,6 +10,7 @@ export const MAX_LENGTH = {
   surveyOption: 200,
   eventLocation: 200,
   postBody: 5_000,
+  similarQuery: 200,
   commentBody: 2_000,
   messageText: 5_000,
   answerText: 20_000,

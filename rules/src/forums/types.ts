@@ -42,6 +42,8 @@ export interface Forum extends ForumSummary {
   createdAt: string;
   /** Set while a class is archived, which makes it read-only. */
   archivedAt: string | null;
+  /** Whether new questions and replies may be anonymous, which they may only in a class. */
+  allowsAnonymous: boolean;
   membership: MembershipRights & { lastReadSequence: number; muted: boolean };
   /** The sequence number of the latest post that `unreadCount` accounts for. */
   lastPostSequence: number;

@@ -4,9 +4,9 @@ import type { Post, PostKind } from './types';
 
 const MAX_PREVIEW_LENGTH = 120;
 
-/** An info post needs text or a file. Other kinds have required fields of their own. */
+/** An info post or a question needs text or a file. Other kinds have their own required fields. */
 export function hasRequiredContent(kind: PostKind, body: string, hasAttachments: boolean): boolean {
-  return kind !== 'info' || hasAttachments || body.trim() !== '';
+  return (kind !== 'info' && kind !== 'question') || hasAttachments || body.trim() !== '';
 }
 
 export function hasRequiredAttachments(kind: PostKind, hasAttachments: boolean): boolean {

@@ -5,6 +5,7 @@ import { pageQueryFields } from '../common/pagination';
 import {
   attachmentIdsSchema,
   clientIdSchema,
+  createBooleanSchema,
   createEnumSchema,
   createMessage,
   createObjectSchema,
@@ -39,6 +40,7 @@ export const newPostSchema = createObjectSchema({
       hasRequiredAttachments(parent.kind, Boolean(attachmentIds?.length)),
   ),
   clientId: clientIdSchema,
+  anonymous: createBooleanSchema().optional(),
   event: newEventSchema.optional().test(requireForKind('event')),
   survey: newSurveySchema.optional().test(requireForKind('survey')),
   assignment: newAssignmentSchema.optional().test(requireForKind('assignment')),
@@ -65,5 +67,9 @@ export const commentChangesSchema = createObjectSchema({
   body: createMentionTextSchema(1, MAX_LENGTH.commentBody),
 });
 
-export const newCommentSchema = commentChangesSchema.shape({ clientId: clientIdSchema });
+export const newCommentSchema = commentChangesSchema.shape({
+  clientId: clientIdSchema,
+  // Defaults to true for the asker of an anonymous question.
+  anonymous: createBooleanSchema().optional(),
+});
 export type NewComment = InferType<typeof newCommentSchema>;

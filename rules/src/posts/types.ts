@@ -2,15 +2,22 @@ import type { UserSummary } from '../accounts/types';
 import type { Assignment } from '../assignments/types';
 import type { ForumEvent } from '../events/types';
 import type { Attachment } from '../files/types';
+import type { Question, Reply } from '../questions/types';
 import type { Survey } from '../surveys/types';
 
 const FILTERABLE_KINDS = ['info', 'event', 'survey', 'assignment'] as const;
 
-export const POST_KINDS = [...FILTERABLE_KINDS, 'media'] as const;
+export const POST_KINDS = [...FILTERABLE_KINDS, 'question', 'media'] as const;
 export type PostKind = (typeof POST_KINDS)[number];
 
 /** `files` selects the posts of every kind that have attachments, which every media post does. */
-export const FEED_FILTERS = ['all', ...FILTERABLE_KINDS, 'files'] as const;
+export const FEED_FILTERS = [
+  'all',
+  ...FILTERABLE_KINDS,
+  'files',
+  'question',
+  'unanswered',
+] as const;
 export type FeedFilter = (typeof FEED_FILTERS)[number];
 
 export interface Author extends Omit<UserSummary, 'id'> {
@@ -27,6 +34,7 @@ export interface PostKindParts {
   event?: ForumEvent;
   survey?: Survey;
   assignment?: Assignment;
+  question?: Question;
 }
 
 export interface Post extends PostKindParts {
@@ -51,6 +59,8 @@ export interface Post extends PostKindParts {
 export interface Comment {
   id: string;
   postId: string;
+  /** Present if the post is a question. */
+  reply?: Reply;
   /** Increases with each comment on the post. */
   sequence: number;
   author: Author;

@@ -5,6 +5,7 @@ import type { ForumEvents } from './forums';
 import type { MessageClientEvents, MessageEvents } from './messages';
 import type { NotificationEvents } from './notifications';
 import type { PostEvents } from './posts';
+import type { QuestionEvents } from './questions';
 import type { RosterEvents } from './roster';
 import type { RsvpEvents } from './rsvps';
 import type { SafetyEvents } from './safety';
@@ -17,6 +18,7 @@ export type ServerEvents = AssignmentEvents &
   MessageEvents &
   NotificationEvents &
   PostEvents &
+  QuestionEvents &
   RosterEvents &
   RsvpEvents &
   SafetyEvents &

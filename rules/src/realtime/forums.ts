@@ -2,7 +2,7 @@ import type { Forum, ForumSummary, MembershipStatus } from '../forums/types';
 
 export interface ForumEvents {
   /** To the whole forum: the fields that are the same for every member. */
-  'forum:updated': ForumSummary & Pick<Forum, 'joinCode' | 'ownerId'>;
+  'forum:updated': ForumSummary & Pick<Forum, 'joinCode' | 'ownerId' | 'allowsAnonymous'>;
   /** To the whole class, when it is archived or restored. */
   'forum:archive': { forumId: string; isArchived: boolean };
   /** To the moderators, when the join requests or the new lecturers change. */

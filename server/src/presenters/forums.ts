@@ -32,6 +32,10 @@ export function presentForumSummary(row: ForumSummary): ForumSummary {
   return { id, type, name, description, courseCode, visibility, memberCount };
 }
 
+export function isAnonymityAllowed(forum: Pick<Forum, 'type' | 'allowsAnonymous'>): boolean {
+  return forum.type === 'class' && forum.allowsAnonymous;
+}
+
 export function presentForum(context: Context, row: ForumRow): Forum {
   const { role, teaches, lastReadSequence, muted } = row;
   const membership = { role, teaches, lastReadSequence, muted };
@@ -41,6 +45,7 @@ export function presentForum(context: Context, row: ForumRow): Forum {
     ownerId: row.ownerId,
     createdAt: row.createdAt.toISOString(),
     archivedAt: row.archivedAt?.toISOString() ?? null,
+    allowsAnonymous: isAnonymityAllowed(row),
     membership,
     lastPostSequence: row.lastPostSequence,
     unreadCount: row.unreadCount,

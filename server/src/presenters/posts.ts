@@ -1,5 +1,6 @@
 import type { Attachment } from '@quadside/rules/files/types';
 import type { Comment, Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
+import type { Reply } from '@quadside/rules/questions/types';
 import type { UserContext } from '../context';
 import { presentAuthor, type AuthorRow } from './authors';
 import { presentMentions } from './mentions';
@@ -27,6 +28,7 @@ export interface PostRow extends AuthoredRow {
 
 export interface CommentRow extends AuthoredRow {
   postId: string;
+  reply: Reply | null;
 }
 
 function presentAuthoredFields(context: UserContext, row: AuthoredRow): Omit<Comment, 'postId'> {
@@ -55,5 +57,9 @@ export function presentPost(context: UserContext, row: PostRow, parts?: PostKind
 }
 
 export function presentComment(context: UserContext, row: CommentRow): Comment {
-  return { ...presentAuthoredFields(context, row), postId: row.postId };
+  return {
+    ...presentAuthoredFields(context, row),
+    postId: row.postId,
+    ...(row.reply && { reply: row.reply }),
+  };
 }

@@ -19,6 +19,7 @@ import { safetyRoutes } from './safety';
 import { sealRoutes } from './seals';
 import { searchRoutes } from './search';
 import { sheetRoutes } from './sheets';
+import { questionRoutes } from './questions';
 import { rosterRoutes } from './roster';
 import { surveyRoutes } from './surveys';
 
@@ -31,6 +32,7 @@ export const allRoutes: Route[] = [
   ...membershipRoutes,
   ...rosterRoutes,
   ...postRoutes,
+  ...questionRoutes,
   ...formulaRoutes,
   ...searchRoutes,
   ...moderationRoutes,

@@ -56,7 +56,7 @@ export const postRoutes: Route[] = [
   defineRoute({
     method: 'get',
     path: '/posts/:id/comments',
-    summary: 'List the comments on a post, oldest first',
+    summary: 'List the comments on a post: approved replies, then the rest, oldest first',
     params: idParamsSchema,
     query: pageQuerySchema,
     handle: (context, { params, query }) => listComments(context, params.id, query),

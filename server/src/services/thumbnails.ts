@@ -1,3 +1,4 @@
+import { copyFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 
@@ -41,6 +42,18 @@ async function renderThumbnail(filePath: string): Promise<Thumbnail> {
     .timeout({ seconds: 10 })
     .toBuffer();
   return { content, originalSize: metadata.autoOrient };
+}
+
+/** Writes an upright copy, in the same size and format, of an image that has a thumbnail. */
+export function copyWithoutMetadata(sourcePath: string, outputPath: string): Promise<void> {
+  return limitConcurrency(async () => {
+    const { exif, xmp, iptc, comments } = await sharp(sourcePath).metadata();
+    if (!(exif ?? xmp ?? iptc ?? comments)) return copyFile(sourcePath, outputPath);
+    await sharp(sourcePath, { failOn: 'error' })
+      .autoOrient()
+      .timeout({ seconds: 10 })
+      .toFile(outputPath);
+  });
 }
 
 /** Returns an upright thumbnail without metadata, or null unless the file is a decodable image. */

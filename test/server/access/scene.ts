@@ -22,6 +22,7 @@ import {
 import { deleteMessage, openConversation, sendMessage } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
 import { deleteAccount, setAvatar } from '../../support/profile';
+import { createQuestion, createReply } from '../../support/questions';
 import { importRoster, listRoster } from '../../support/roster';
 import { castVote, createSurvey } from '../../support/surveys';
 import type { TestServer } from '../../support/testServer';
@@ -67,6 +68,7 @@ async function createPosts({ student, removed, deleted }: Users, forum: TestForu
   await createComment(deleted, post);
   await createPost(deleted, forum);
 
+  const questionPost = await createQuestion(student, forum, { anonymous: true });
   const eventPost = await createEvent(student, forum);
   const surveyPost = await createSurvey(student, forum);
   for (const member of [student, removed, deleted]) {
@@ -82,6 +84,8 @@ async function createPosts({ student, removed, deleted }: Users, forum: TestForu
     formerMemberComment: await createComment(removed, post),
     eventPost,
     surveyPost,
+    questionPost,
+    reply: await createReply(student, questionPost),
   };
 }
 

@@ -12,6 +12,7 @@ import {
 } from '../../support/assignments';
 import { createEvent, setRsvp } from '../../support/events';
 import { grantExtension, requestExtension } from '../../support/extensions';
+import { createQuestion, createReply, markReply, markSameQuestion } from '../../support/questions';
 import { uploadFile } from '../../support/files';
 import { addMembers, createClass } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
@@ -75,6 +76,9 @@ export async function createActiveUser(server: TestServer) {
   await castVote(user, survey, 'Yes');
   const event = await createEvent(lecturer, forum);
   await setRsvp(user, event, true);
+  const question = await createQuestion(lecturer, forum);
+  await markSameQuestion(user, question);
+  await markReply(user, await createReply(lecturer, question), 'helpful');
 
   const conversation = await openConversation(user, student);
   const receivedMessage = await sendMessage(student, conversation, 'See you at the lab');

@@ -8,6 +8,8 @@ export const RECOUNTS: Record<string, string> = {
     SELECT count(*) FROM memberships WHERE forum_id = stored.id AND status = 'pending'`,
   'forums.last_post_sequence': 'SELECT count(*) FROM posts WHERE forum_id = stored.id',
   'posts.comment_count': 'SELECT count(*) FROM comments WHERE post_id = stored.id',
+  'posts.same_question_count': 'SELECT count(*) FROM same_question_marks WHERE post_id = stored.id',
+  'comments.helpful_count': 'SELECT count(*) FROM helpful_marks WHERE comment_id = stored.id',
   'events.going_count': 'SELECT count(*) FROM rsvps WHERE post_id = stored.post_id AND going',
   'surveys.voter_count': 'SELECT count(*) FROM votes WHERE post_id = stored.post_id',
   'survey_options.vote_count': `

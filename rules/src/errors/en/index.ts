@@ -12,6 +12,7 @@ import { postErrors } from './posts';
 import { safetyErrors } from './safety';
 import { sealErrors } from './seals';
 import { sheetErrors } from './sheets';
+import { questionErrors } from './questions';
 import { rosterErrors } from './roster';
 import { surveyErrors } from './surveys';
 
@@ -27,6 +28,7 @@ export const englishErrors = {
   ...messageErrors,
   ...moderationErrors,
   ...postErrors,
+  ...questionErrors,
   ...safetyErrors,
   ...sealErrors,
   ...sheetErrors,

@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
 import { eraseSentMessages } from '../messages/deleteMessages';
+import { eraseMarks } from '../questions/marks';
 import { eraseVotes } from '../surveys/votes';
 import { eraseMail, eraseProfile } from './accounts';
 import { eraseAnswers } from './assignments';
@@ -18,6 +19,7 @@ import { eraseBlocksAndReports } from './safety';
 const ERASURE_STEPS: ErasureStep[] = [
   (context, user) => eraseSentMessages(context, user.id),
   (context, user) => eraseVotes(context, user.id),
+  eraseMarks,
   eraseAnswers,
   eraseMemberships,
   eraseRosterEntries,

@@ -2,7 +2,7 @@ import type { MembershipStatus } from '@quadside/rules/forums/types';
 import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { defineStatement } from '../../db/statements';
-import { presentForumSummary } from '../../presenters/forums';
+import { isAnonymityAllowed, presentForumSummary } from '../../presenters/forums';
 
 const selectModeratorsStatement = defineStatement<{ userId: string }>(`
   SELECT owner_id AS "userId" FROM forums WHERE id = $1
@@ -16,7 +16,8 @@ export async function listModeratorIds({ db }: Context, forumId: string): Promis
 /** Coalesced, because a lecture hall that joins at once changes the member count hundreds of times. */
 export function publishForumChange({ events }: Context, forum: ForumRecord): void {
   const { id, joinCode, ownerId } = forum;
-  const payload = { ...presentForumSummary(forum), joinCode, ownerId };
+  const allowsAnonymous = isAnonymityAllowed(forum);
+  const payload = { ...presentForumSummary(forum), joinCode, ownerId, allowsAnonymous };
   events.coalesce(`forum:${id}`, () => events.emitToForum(id, 'forum:updated', payload));
 }
 

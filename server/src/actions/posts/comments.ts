@@ -11,6 +11,8 @@ import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
 import { buildStoredBody } from '../mentions/storedText';
 import { buildIndexCommentSql, extractBodyTerms } from '../search/indexDocuments';
+import { resolveCommentAnonymity } from '../questions/anonymity';
+import { updateAnsweredState } from '../questions/approvals';
 import { emitAuthoredEvent } from './authoredEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip.
@@ -19,8 +21,8 @@ const insertCommentStatement = defineStatement<CommentRow & { commentCount: numb
     SELECT id, last_comment_sequence FROM posts
     WHERE id = $2 AND NOT deleted AND NOT locked FOR NO KEY UPDATE
   ), inserted_comment AS (
-    INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at)
-    SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6 FROM locked_post
+    INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at, anonymous)
+    SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6, $8 FROM locked_post
     ON CONFLICT (author_id, post_id, client_id) DO NOTHING
     RETURNING *
   ), indexed_comment AS (${buildIndexCommentSql('inserted_comment', '$7')}
@@ -46,13 +48,23 @@ const updateCommentStatement = defineStatement<CommentRow>(`
 export async function createComment(
   context: UserContext,
   postId: string,
-  { body, clientId }: NewComment,
+  { body, clientId, anonymous }: NewComment,
 ): Promise<Comment> {
   const { db, now, viewer } = context;
   const { post } = await loadPostAccess(context, postId);
   const storedBody = await buildStoredBody(context, post.forumId, body);
   const searchTerms = extractBodyTerms(body);
-  const insertValues = [viewer.id, postId, randomUUID(), clientId, storedBody, now, searchTerms];
+  const isAnonymous = await resolveCommentAnonymity(context, post, anonymous);
+  const insertValues = [
+    viewer.id,
+    postId,
+    randomUUID(),
+    clientId,
+    storedBody,
+    now,
+    searchTerms,
+    isAnonymous,
+  ];
   const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
   if (insertedRow) {
     const comment = presentComment(context, insertedRow);
@@ -108,6 +120,7 @@ export async function deleteComment(context: UserContext, commentId: string): Pr
     const postRecord = await lockPost(context, post.id);
     const deletedCount = await db.models.Comment.destroy({ where: { id: commentId } });
     await postRecord.update({ commentCount: postRecord.commentCount - deletedCount });
+    if (postRecord.isAnswered) await updateAnsweredState(context, post.id);
     context.events.emitToForum(post.forumId, 'comment:deleted', {
       forumId: post.forumId,
       postId: post.id,

@@ -12,6 +12,8 @@ import { getPost } from '../../queries/posts/posts';
 import { claimAttachments } from '../files/claimAttachments';
 import { buildStoredBody, buildStoredPreview } from '../mentions/storedText';
 import { indexPost } from '../search/indexDocuments';
+import { assertAnonymityAllowed } from '../questions/anonymity';
+import { replaceFileNames, stripImageMetadata } from '../questions/anonymousFiles';
 import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
@@ -35,12 +37,18 @@ async function setAttachments(
   attachmentIds: string[],
 ): Promise<void> {
   await claimAttachments(context, { type: 'post', id: record.id }, attachmentIds);
+  if (record.anonymous) await replaceFileNames(context, attachmentIds);
   await record.update({ hasAttachments: attachmentIds.length > 0 });
 }
 
-export function createPost(context: UserContext, forumId: string, input: NewPost): Promise<Post> {
+export async function createPost(
+  context: UserContext,
+  forumId: string,
+  input: NewPost,
+): Promise<Post> {
   const { db, now, viewer } = context;
-  const { kind, body = '', attachmentIds = [], clientId = null } = input;
+  const { kind, body = '', attachmentIds = [], clientId = null, anonymous = false } = input;
+  if (anonymous) await stripImageMetadata(context, attachmentIds);
   return db.runTransaction(async () => {
     // The lock makes posts commit in sequence order, with no gaps; unread counts rely on both.
     const { forum, membership } = await lockForumAsMember(context, forumId);
@@ -50,6 +58,7 @@ export function createPost(context: UserContext, forumId: string, input: NewPost
     const identity = { forumId, authorId: viewer.id, clientId };
     const existingRecord = clientId && (await db.models.Post.findOne({ where: identity }));
     if (existingRecord) return getPost(context, existingRecord.id);
+    if (anonymous) assertAnonymityAllowed(forum, kind);
 
     const sequence = forum.lastPostSequence + 1;
     await forum.update({ lastPostSequence: sequence });
@@ -57,6 +66,7 @@ export function createPost(context: UserContext, forumId: string, input: NewPost
       ...identity,
       sequence,
       kind,
+      anonymous,
       body: await buildStoredBody(context, forumId, body),
       createdAt: now,
     });
@@ -98,6 +108,7 @@ export async function updatePost(
 ): Promise<Post> {
   const access = await loadPostAccess(context, postId);
   if (!canApplyChanges(context, access, changes)) throw new RequestError(403, 'forbidden');
+  if (access.post.anonymous) await stripImageMetadata(context, changes.attachmentIds);
 
   return context.db.runTransaction(async () => {
     const record = await lockPost(context, postId);

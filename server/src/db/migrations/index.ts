@@ -15,6 +15,7 @@ import { sealsMigration } from './014-seals';
 import { moderationMigration } from './015-moderation';
 import { searchMigration } from './016-search';
 import { safetyMigration } from './017-safety';
+import { questionsMigration } from './018-questions';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -35,4 +36,5 @@ export const migrations: { name: string; sql: string }[] = [
   moderationMigration,
   searchMigration,
   safetyMigration,
+  questionsMigration,
 ];

@@ -23,6 +23,7 @@ export interface ForumRecord extends RecordOf<ForumRecord> {
   lastPostSequence: CreationOptional<number>;
   createdAt: Date;
   archivedAt: CreationOptional<Date | null>;
+  allowsAnonymous: CreationOptional<boolean>;
 }
 
 export interface MembershipRecord extends RecordOf<MembershipRecord> {
@@ -67,6 +68,7 @@ export function defineForumModels(sequelize: Sequelize): ForumModels {
         lastPostSequence: DataTypes.INTEGER,
         createdAt: DataTypes.DATE,
         archivedAt: DataTypes.DATE,
+        allowsAnonymous: DataTypes.BOOLEAN,
       },
       { tableName: 'forums' },
     ),

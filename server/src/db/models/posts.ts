@@ -15,6 +15,8 @@ export interface PostRecord extends RecordOf<PostRecord> {
   preview: CreationOptional<string>;
   hasAttachments: CreationOptional<boolean>;
   commentCount: CreationOptional<number>;
+  isAnswered: CreationOptional<boolean>;
+  sameQuestionCount: CreationOptional<number>;
   createdAt: Date;
   editedAt: Date | null;
   deleted: CreationOptional<boolean>;
@@ -32,6 +34,9 @@ interface CommentRecord extends RecordOf<CommentRecord> {
   body: string;
   createdAt: Date;
   editedAt: Date | null;
+  endorsed: CreationOptional<boolean>;
+  accepted: CreationOptional<boolean>;
+  helpfulCount: CreationOptional<number>;
 }
 
 export interface PostModels {
@@ -58,6 +63,8 @@ export function definePostModels(sequelize: Sequelize): PostModels {
       preview: DataTypes.TEXT,
       hasAttachments: DataTypes.BOOLEAN,
       commentCount: DataTypes.INTEGER,
+      isAnswered: DataTypes.BOOLEAN,
+      sameQuestionCount: DataTypes.INTEGER,
       deleted: DataTypes.BOOLEAN,
       pinnedAt: DataTypes.DATE,
       locked: DataTypes.BOOLEAN,
@@ -66,6 +73,9 @@ export function definePostModels(sequelize: Sequelize): PostModels {
       ...authoredColumns,
       id: createIdColumn(),
       postId: DataTypes.UUID,
+      endorsed: DataTypes.BOOLEAN,
+      accepted: DataTypes.BOOLEAN,
+      helpfulCount: DataTypes.INTEGER,
     }),
   };
 }

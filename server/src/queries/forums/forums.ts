@@ -37,6 +37,7 @@ const FORUM_COLUMNS = `
   forums.join_code AS "joinCode", forums.owner_id AS "ownerId", forums.created_at AS "createdAt",
   forums.request_count AS "requestCount", viewer_membership.role, viewer_membership.teaches,
   forums.archived_at AS "archivedAt", viewer_membership.last_read_sequence AS "lastReadSequence",
+  forums.allows_anonymous AS "allowsAnonymous",
   forums.last_post_sequence AS "lastPostSequence", ${UNREAD_COUNT} AS "unreadCount",
   viewer_membership.muted,
   (SELECT expand_mentions(posts.preview) FROM posts

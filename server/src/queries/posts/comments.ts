@@ -1,17 +1,28 @@
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
 import type { Comment } from '@quadside/rules/posts/types';
+import { getListRank } from '@quadside/rules/questions/order';
 import { joinViewerMembership } from '../../access/forums';
 import { loadPostAccess } from '../../access/posts';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
+import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { buildPage, parsePageRequest } from '../pagination';
 import { joinAuthor, selectAuthoredColumns } from './authors';
 
+const REPLY_SQL = `json_build_object(
+  'endorsed', comments.endorsed,
+  'accepted', comments.accepted,
+  'helpfulCount', comments.helpful_count,
+  'isHelpful', comments.helpful_count > 0 AND (
+    SELECT true FROM helpful_marks WHERE comment_id = comments.id AND user_id = $1
+  ) IS TRUE)`;
+
 /** SQL that selects the comments in `source`, a table or CTE, which the user `$1` may read. */
 export function selectComments(source: string): string {
   return `
-    SELECT ${selectAuthoredColumns('comments')}, comments.post_id AS "postId"
+    SELECT ${selectAuthoredColumns('comments')}, comments.post_id AS "postId",
+           CASE WHEN posts.kind = 'question' THEN ${REPLY_SQL} END AS reply
     FROM ${source} AS comments
     JOIN posts ON posts.id = comments.post_id
     ${joinViewerMembership('posts.forum_id', '$1')}
@@ -21,24 +32,37 @@ export function selectComments(source: string): string {
 // The subquery pages on the index first, so that a long thread is never sorted whole.
 const selectCommentPageStatement = defineStatement<CommentRow>(`
   WITH comment_page AS (
-    SELECT * FROM comments WHERE post_id = $2 AND sequence > $3 ORDER BY sequence LIMIT $4
+    SELECT * FROM comments WHERE post_id = $2 AND (list_rank, sequence) > ($3, $4)
+    ORDER BY list_rank, sequence LIMIT $5
   )
   ${selectComments('comment_page')}
   WHERE posts.id = $2
-  ORDER BY comments.sequence`);
+  ORDER BY comments.list_rank, comments.sequence`);
 
-/** Lists a post's comments, oldest first. */
+const selectCommentStatement = defineStatement<CommentRow>(
+  `${selectComments('comments')} WHERE comments.id = $2`,
+);
+
+export async function getComment(context: UserContext, commentId: string): Promise<Comment> {
+  const [row] = await context.db.runStatement(selectCommentStatement, [
+    context.viewer.id,
+    commentId,
+  ]);
+  if (!row) throw new RequestError(404, 'notFound');
+  return presentComment(context, row);
+}
+
+/** Lists a post's comments, oldest first, after any endorsed or accepted replies. */
 export async function listComments(
   context: UserContext,
   postId: string,
   query: PageQuery,
 ): Promise<Page<Comment>> {
-  const pageRequest = parsePageRequest(query, ['integer']);
-  const [afterSequence] = pageRequest.afterKey ?? [0];
+  const pageRequest = parsePageRequest(query, ['integer', 'integer']);
   const rows = await context.db.runStatement(selectCommentPageStatement, [
     context.viewer.id,
     postId,
-    afterSequence,
+    ...(pageRequest.afterKey ?? [0, 0]),
     pageRequest.rowLimit,
   ]);
   // A row proves access, so only an empty page needs the separate check.
@@ -46,7 +70,7 @@ export async function listComments(
   return buildPage(
     rows,
     pageRequest,
-    (row) => [row.sequence],
+    (row) => [getListRank(row.reply), row.sequence],
     (row) => presentComment(context, row),
   );
 }

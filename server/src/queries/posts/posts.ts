@@ -39,6 +39,9 @@ const selectSharedPostStatement = defineStatement<PostRow>(`${SELECT_ALL_POSTS_S
 
 function getFilterSql(filter: FeedFilter): string {
   if (filter === 'all') return 'true';
+  if (filter === 'unanswered') {
+    return `posts.kind = 'question' AND NOT posts.is_answered AND NOT posts.deleted`;
+  }
   return filter === 'files' ? 'posts.has_attachments' : `posts.kind = '${filter}'`;
 }
 

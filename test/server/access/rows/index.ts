@@ -15,6 +15,7 @@ import { safetyRows } from './safety';
 import { sealRows } from './seals';
 import { searchRows } from './search';
 import { sheetRows } from './sheets';
+import { questionRows } from './questions';
 import { rosterRows } from './roster';
 import { surveyRows } from './surveys';
 
@@ -24,6 +25,7 @@ export const accessRows: AccessRow[] = [
   ...forumRows,
   ...rosterRows,
   ...postRows,
+  ...questionRows,
   ...formulaRows,
   ...searchRows,
   ...moderationRows,

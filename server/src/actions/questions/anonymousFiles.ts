@@ -1,0 +1,56 @@
+import { createReadStream } from 'node:fs';
+import { stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Context, UserContext } from '../../context';
+import type { AttachmentRecord } from '../../db/models/files';
+import { RequestError } from '../../errors';
+import { computeSha256 } from '../../services/checksums';
+import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
+import { copyWithoutMetadata } from '../../services/thumbnails';
+
+// Longer suffixes are dropped, because "notes.lindqvist" has a name where its extension would be.
+const EXTENSION_PATTERN = /(\.tar)?\.[a-z\d]{1,5}$/i;
+
+async function rewriteImage({ fileStore, now }: Context, image: AttachmentRecord): Promise<void> {
+  const directory = await createUploadDirectory(fileStore.stagingDirectory, now);
+  const sourcePath = path.join(directory, 'source');
+  const outputPath = path.join(directory, 'output');
+  try {
+    await writeFile(sourcePath, await fileStore.readFile(image.id));
+    await copyWithoutMetadata(sourcePath, outputPath);
+    const { size: sizeBytes } = await stat(outputPath);
+    await image.update({ sizeBytes, sha256: await computeSha256(createReadStream(outputPath)) });
+    await fileStore.writeFile(image.id, outputPath);
+  } catch (error) {
+    throw new RequestError(503, 'serviceUnavailable', { cause: error });
+  } finally {
+    await deleteUploadDirectory(directory);
+  }
+}
+
+/**
+ * Removes the owner, camera and location from the viewer's unclaimed images in `attachmentIds`.
+ * Call before the post's transaction, so that no forum is locked while an image is encoded.
+ */
+export async function stripImageMetadata(
+  context: UserContext,
+  attachmentIds: string[] = [],
+): Promise<void> {
+  const { db, viewer } = context;
+  for (const id of new Set(attachmentIds)) {
+    await db.runTransaction(async () => {
+      const where = { id, uploaderId: viewer.id, isClaimed: false };
+      const attachment = await db.models.Attachment.findOne({ where, lock: true });
+      if (attachment?.image) await rewriteImage(context, attachment);
+    });
+  }
+}
+
+/** Numbers the claimed files of an anonymous post, since a file's name often holds its owner's. */
+export async function replaceFileNames({ db }: Context, attachmentIds: string[]): Promise<void> {
+  for (const attachment of await db.models.Attachment.findAll({ where: { id: attachmentIds } })) {
+    const extension = EXTENSION_PATTERN.exec(attachment.fileName)?.[0].toLowerCase() ?? '';
+    const fileNumber = attachmentIds.indexOf(attachment.id) + 1;
+    await attachment.update({ fileName: `file-${fileNumber}${extension}` });
+  }
+}
