@@ -2,6 +2,7 @@ import type { Route } from '../http/defineRoute';
 import { accountRoutes } from './accounts';
 import { archiveRoutes } from './archive';
 import { assignmentRoutes } from './assignments';
+import { dataExportRoutes } from './dataExport';
 import { eventRoutes } from './events';
 import { extensionRoutes } from './extensions';
 import { fileRoutes } from './files';
@@ -44,6 +45,7 @@ export const allRoutes: Route[] = [
   ...sealRoutes,
   ...extensionRoutes,
   ...gradebookRoutes,
+  ...dataExportRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...safetyRoutes,

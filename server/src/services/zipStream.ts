@@ -6,7 +6,8 @@ import type { FileContent } from './generatedFile';
 export interface ZipEntry {
   /** Must be unique: the format allows duplicates, which overwrite each other on extraction. */
   path: string;
-  sizeBytes: number;
+  /** If given, content of another size fails the stream. */
+  sizeBytes?: number;
   modifiedAt: Date;
   openContent(): Promise<Readable>;
 }

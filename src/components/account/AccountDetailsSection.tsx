@@ -4,6 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BlockedUsersLink } from '../safety/BlockedUsersLink';
 import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
+import { DataExportRow } from './DataExportRow';
 
 export function AccountDetailsSection(): ReactElement {
   const { t } = useTranslation('accounts');
@@ -21,6 +22,7 @@ export function AccountDetailsSection(): ReactElement {
         onPress={() => navigation.navigate('ChangePassword')}
       />
       <BlockedUsersLink />
+      <DataExportRow />
       <SettingsRow
         icon="account-remove-outline"
         label={t('deletion.title')}

@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
+import { dataExport } from './dataExport';
 import { roster } from './roster';
 import { extensions } from './extensions';
 import { grading } from './grading';
@@ -7,4 +8,13 @@ import { receipts } from './receipts';
 import { gradebook } from './gradebook';
 
 /** Text that only the server produces: mail, exports and placeholders in replies. */
-export const englishTexts = { accounts, admin, roster, extensions, grading, receipts, gradebook };
+export const englishTexts = {
+  accounts,
+  admin,
+  dataExport,
+  roster,
+  extensions,
+  grading,
+  receipts,
+  gradebook,
+};

@@ -1,6 +1,7 @@
 import type { AccessRow } from '../requests';
 import { accountRows } from './accounts';
 import { assignmentRows } from './assignments';
+import { dataExportRows } from './dataExport';
 import { eventRows } from './events';
 import { extensionRows } from './extensions';
 import { fileRows } from './files';
@@ -36,6 +37,7 @@ export const accessRows: AccessRow[] = [
   ...sealRows,
   ...extensionRows,
   ...gradebookRows,
+  ...dataExportRows,
   ...fileRows,
   ...messageRows,
   ...safetyRows,

@@ -1,0 +1,95 @@
+import { Readable } from 'node:stream';
+import type { UserContext } from '../../context';
+import type { AttachmentOwnerType } from '../../db/models/files';
+import { defineStatement } from '../../db/statements';
+import { getTranslator } from '../../localization/translator';
+import type { GeneratedFile } from '../../services/generatedFile';
+import { createNameAllocator } from '../../services/portableNames';
+import { createZipStream, type ZipEntry } from '../../services/zipStream';
+import type { ExportRecord } from './exportSection';
+import { exportSections } from './sections';
+
+const FILE_DIRECTORIES: Record<AttachmentOwnerType, string> = {
+  avatar: 'files/profile',
+  post: 'files/posts',
+  answerVersion: 'files/answers',
+  message: 'files/messages',
+};
+
+interface FileRow {
+  id: string;
+  ownerType: AttachmentOwnerType;
+  fileName: string;
+  sizeBytes: number;
+  createdAt: Date;
+}
+
+// Unclaimed uploads are left out: a filled-in campus gradebook is one, and holds others' scores.
+const selectFilesStatement = defineStatement<FileRow>(`
+  SELECT DISTINCT id, owner_type AS "ownerType", file_name AS "fileName",
+         size_bytes AS "sizeBytes", created_at AS "createdAt"
+  FROM attachments JOIN attachment_links ON attachment_id = id
+  WHERE uploader_id = $1
+  ORDER BY created_at, id`);
+
+/** Returns the entries by attachment id. */
+async function loadFileEntries({
+  db,
+  fileStore,
+  viewer,
+}: UserContext): Promise<Map<string, ZipEntry>> {
+  const rows = await db.runStatement(selectFilesStatement, [viewer.id]);
+  const allocateName = createNameAllocator();
+  const entries = new Map<string, ZipEntry>();
+  for (const { id, ownerType, fileName, sizeBytes, createdAt } of rows) {
+    entries.set(id, {
+      path: `${FILE_DIRECTORIES[ownerType]}/${allocateName(fileName)}`,
+      sizeBytes,
+      modifiedAt: createdAt,
+      openContent: () => fileStore.readFile(id),
+    });
+  }
+  return entries;
+}
+
+async function* serializeRecords(
+  records: AsyncIterable<ExportRecord>,
+  fileEntries: Map<string, ZipEntry>,
+): AsyncGenerator<string> {
+  let separator = '';
+  yield '[';
+  for await (const { attachmentIds, ...fields } of records) {
+    const files = attachmentIds?.flatMap((id) => fileEntries.get(id)?.path ?? []);
+    yield separator + JSON.stringify({ ...fields, files }, null, 2);
+    separator = ', ';
+  }
+  yield ']\n';
+}
+
+async function listEntries(context: UserContext): Promise<ZipEntry[]> {
+  const fileEntries = await loadFileEntries(context);
+  const createTextEntry = (path: string, text: string | AsyncIterable<string>): ZipEntry => ({
+    path,
+    modifiedAt: context.now,
+    openContent: () => Promise.resolve(Readable.from(text, { objectMode: false })),
+  });
+  return [
+    createTextEntry('README.txt', getTranslator(context.language)('dataExport.readme')),
+    ...exportSections.map((section) =>
+      createTextEntry(
+        `${section.name}.json`,
+        serializeRecords(section.readRecords(context), fileEntries),
+      ),
+    ),
+    ...fileEntries.values(),
+  ];
+}
+
+/** What is stored about the viewer: a JSON array for each section, and the files they attached. */
+export function prepareDataExport(context: UserContext): GeneratedFile {
+  return {
+    fileName: `${getTranslator(context.language)('dataExport.fileName')}.zip`,
+    mimeType: 'application/zip',
+    generateContent: async () => createZipStream(await listEntries(context)),
+  };
+}
