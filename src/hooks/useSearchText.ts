@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
-
-const DEBOUNCE_DELAY_MS = 250;
+import { useState } from 'react';
+import { useDebouncedText } from './useDebouncedText';
 
 interface SearchText {
   /** The `value` and `onChangeText` of the search field. */
@@ -11,13 +10,6 @@ interface SearchText {
 
 export function useSearchText(): SearchText {
   const [typedText, setTypedText] = useState('');
-  const [searchText, setSearchText] = useState('');
-
-  useEffect(() => {
-    const delayMs = typedText === '' ? 0 : DEBOUNCE_DELAY_MS;
-    const timer = setTimeout(() => setSearchText(typedText.trim()), delayMs);
-    return () => clearTimeout(timer);
-  }, [typedText]);
-
+  const searchText = useDebouncedText(typedText);
   return { fieldProps: { value: typedText, onChangeText: setTypedText }, searchText };
 }

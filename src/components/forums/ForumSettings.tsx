@@ -4,6 +4,7 @@ import {
   canEditForum,
 } from '@quadside/rules/forums/permissions';
 import type { Forum } from '@quadside/rules/forums/types';
+import { canSetAnonymity } from '@quadside/rules/questions/permissions';
 import { canManageRoster } from '@quadside/rules/roster/permissions';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { flattenPages } from '../../store/api/pagination';
 import { sizes, spacing } from '../../styles/scales';
 import { ArchiveClassSection } from '../archive/ArchiveClassSection';
 import { PagedList } from '../common/PagedList';
+import { AnonymitySetting } from '../questions/AnonymitySetting';
 import { ApproveAllButton } from '../roster/ApproveAllButton';
 import { RosterLink } from '../roster/RosterLink';
 import { ReportsLink } from '../safety/ReportsLink';
@@ -57,6 +59,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
             <ReportsLink forum={forum} />
             {canManageRoster(membership) && <RosterLink forumId={forumId} />}
             {canEditForum(membership) && <OwnerSettings forum={forum} />}
+            {canSetAnonymity(membership) && <AnonymitySetting forum={forum} />}
             {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
           </View>
           {newLecturerCount > 0 && <NewLecturers forumId={forumId} />}

@@ -17,7 +17,7 @@ interface BylineProps {
 
 /** The author and age of a post or a comment. */
 export function Byline({ content, isCompact = false, status, menu }: BylineProps): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'questions']);
   const { formatAge } = useDateFormatters();
   const { author, createdAt, editedAt } = content;
 
@@ -37,6 +37,9 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
           </Text>
         </View>
         {status ?? (author.teaches && <StatusPill label={t('lecturer')} />)}
+        {author.anonymous && author.id !== null && (
+          <StatusPill label={t('questions:anonymous.label')} tone="muted" />
+        )}
       </View>
       {menu}
     </View>

@@ -1,14 +1,16 @@
-import type { Comment } from '@quadside/rules/posts/types';
+import type { Comment, Post } from '@quadside/rules/posts/types';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useDeleteCommentMutation } from '../../store/api/commentsApi';
 import { radius, sizes, spacing } from '../../styles/scales';
 import { RichText } from '../markup/RichText';
+import { ReplyFooter } from '../questions/ReplyFooter';
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
 
 interface CommentRowProps {
+  post: Post;
   comment: Comment;
   isModerator: boolean;
   isReadOnly: boolean;
@@ -21,6 +23,7 @@ interface CommentRowProps {
 }
 
 export const CommentRow = memo(function CommentRow({
+  post,
   comment,
   isModerator,
   isReadOnly,
@@ -48,6 +51,7 @@ export const CommentRow = memo(function CommentRow({
     <View role="article" style={[styles.box, isHighlighted && styles.highlightedBox]}>
       <Byline content={comment} isCompact menu={!editedCommentId && menu} />
       <RichText selectable text={comment.body} />
+      {comment.reply && <ReplyFooter post={post} comment={comment} reply={comment.reply} />}
     </View>
   );
 });

@@ -10,6 +10,7 @@ import { AttachmentList } from '../files/AttachmentList';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ActionStrip } from './ActionStrip';
 import { CollapsibleText } from './CollapsibleText';
 import { postKinds } from './postKinds';
 import { PostLayout } from './PostLayout';
@@ -23,7 +24,7 @@ export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps
   const { t } = useTranslation('posts');
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const FeedEmbed = postKinds[post.kind]?.FeedEmbed;
+  const { FeedEmbed, StripActions } = postKinds[post.kind] ?? {};
 
   function openPost(): void {
     // The post screen paints this copy before its own request returns.
@@ -37,17 +38,20 @@ export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps
       {FeedEmbed && <FeedEmbed post={post} onOpen={openPost} />}
       <AttachmentList attachments={post.attachments} />
       {!post.deleted && (
-        <Touchable
-          aria-label={t('comment.count', { count: post.commentCount })}
-          hitSlop={spacing.md}
-          onPress={openPost}
-          style={styles.action}
-        >
-          <Icon name="comment-outline" size={16} tone="muted" />
-          <Text variant="caption" tone="muted">
-            {post.commentCount}
-          </Text>
-        </Touchable>
+        <ActionStrip>
+          <Touchable
+            aria-label={t('comment.count', { count: post.commentCount })}
+            hitSlop={spacing.md}
+            onPress={openPost}
+            style={styles.action}
+          >
+            <Icon name="comment-outline" size={16} tone="muted" />
+            <Text variant="caption" tone="muted">
+              {post.commentCount}
+            </Text>
+          </Touchable>
+          {StripActions && <StripActions post={post} />}
+        </ActionStrip>
       )}
     </PostLayout>
   );
@@ -57,7 +61,6 @@ const styles = StyleSheet.create({
   action: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: spacing.xs,
     minHeight: spacing.xl,
     borderRadius: radius.sm,

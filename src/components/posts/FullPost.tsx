@@ -7,6 +7,7 @@ import { sizes, spacing } from '../../styles/scales';
 import { AttachmentList } from '../files/AttachmentList';
 import { RichText } from '../markup/RichText';
 import { Text } from '../ui/Text';
+import { ActionStrip } from './ActionStrip';
 import { postKinds } from './postKinds';
 import { PostLayout } from './PostLayout';
 
@@ -18,7 +19,7 @@ interface FullPostProps {
 /** Everything that the post screen shows above the comments. */
 export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
   const { t } = useTranslation('posts');
-  const { DetailStatus, DetailSection } = postKinds[post.kind] ?? {};
+  const { DetailStatus, DetailSection, StripActions } = postKinds[post.kind] ?? {};
   const title = getPostTitle(post);
 
   return (
@@ -35,6 +36,11 @@ export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
         ) : null}
         {post.body !== '' && <RichText selectable text={post.body} />}
         <AttachmentList attachments={post.attachments} />
+        {StripActions && !post.deleted && (
+          <ActionStrip>
+            <StripActions post={post} />
+          </ActionStrip>
+        )}
       </PostLayout>
       <View style={styles.sections}>
         {DetailSection && <DetailSection post={post} />}

@@ -1,12 +1,15 @@
 import { removeMentionNames } from '@quadside/rules/mentions/format';
-import { newCommentSchema } from '@quadside/rules/posts/schemas';
+import { newCommentSchema, type NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment, Post } from '@quadside/rules/posts/types';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { isAnonymousAsker } from '@quadside/rules/questions/permissions';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useForm } from '../../hooks/useForm';
 import { useIsArchived } from '../../hooks/useIsArchived';
 import { useCreateCommentMutation } from '../../store/api/commentsApi';
+import { AnonymousSwitch } from '../questions/AnonymousSwitch';
 import { CommentEntryBar } from './CommentEntryBar';
 
 interface NewCommentBarProps {
@@ -20,20 +23,30 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
   const [createComment] = useCreateCommentMutation();
   const isClosed = useIsArchived(post.forumId) || post.deleted || post.locked;
   const currentText = useRef('');
+  const viewer = useCurrentUser();
+  const isQuestion = post.kind === 'question';
+  const hasAskedAnonymously = isAnonymousAsker(viewer.id, {
+    authorId: post.author.id,
+    anonymous: post.author.anonymous,
+  });
+  // The initial value follows the last choice, so that a choice alone is not stored as a draft.
+  const [chosenAnonymity, setChosenAnonymity] = useState(hasAskedAnonymously);
 
-  async function sendComment(body: string, clientId: string): Promise<Comment> {
-    const comment = await createComment({ postId: post.id, body, clientId }).unwrap();
-    if (removeMentionNames(comment.body) === removeMentionNames(body)) return comment;
+  async function sendComment(request: NewComment, clientId: string): Promise<Comment> {
+    const comment = await createComment({ postId: post.id, ...request, clientId }).unwrap();
+    if (removeMentionNames(comment.body) === removeMentionNames(request.body)) return comment;
     // clientId belongs to an earlier comment, which was stored although its response was lost.
-    return createComment({ postId: post.id, body, clientId: createUuid() }).unwrap();
+    return createComment({ postId: post.id, ...request, clientId: createUuid() }).unwrap();
   }
 
   const form = useForm({
-    initialValues: { body: '' },
+    initialValues: { body: '', anonymous: chosenAnonymity },
     schema: newCommentSchema,
+    toRequest: (values) => (isQuestion ? values : { body: values.body }),
     draftKey: `comment:${post.id}`,
-    async onSubmit({ body }, { values, clientId }): Promise<void> {
-      onSent(await sendComment(body, clientId));
+    async onSubmit(request, { values, clientId }): Promise<void> {
+      onSent(await sendComment(request, clientId));
+      setChosenAnonymity(values.anonymous);
       // Text that was typed during the request stays in the bar.
       form.setValue('body', currentText.current.replace(values.body, '').trimStart());
     },
@@ -41,6 +54,11 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
   useEffect(() => {
     currentText.current = form.values.body;
   });
+
+  function chooseAnonymity(anonymous: boolean): void {
+    setChosenAnonymity(anonymous);
+    form.setValue('anonymous', anonymous);
+  }
 
   // Once comments are closed, an unsent comment stays visible until its author clears it.
   if (isClosed && !form.isDirty) return null;
@@ -50,6 +68,15 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
       forumId={post.forumId}
       label={t('comment.add')}
       disabled={isClosed}
-    />
+    >
+      {isQuestion && (
+        <AnonymousSwitch
+          forumId={post.forumId}
+          isExempt={hasAskedAnonymously}
+          value={form.values.anonymous}
+          onValueChange={chooseAnonymity}
+        />
+      )}
+    </CommentEntryBar>
   );
 }

@@ -139,20 +139,24 @@ export function PostComposer({
         />
       )}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        {FieldsAboveBody && <FieldsAboveBody form={form} editedPost={editedPost} />}
+        {FieldsAboveBody && (
+          <FieldsAboveBody form={form} forumId={forumId} editedPost={editedPost} />
+        )}
         {isAuthor && (
           <TextField
             {...inputProps}
             error={form.getError('body')}
             label={t(`kinds.${kind}.bodyLabel`)}
             multiline
-            autoFocus={kind === 'info'}
+            autoFocus={kind === 'info' || kind === 'question'}
             readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}
         {isAuthor && <MarkupPreview text={form.values.body} />}
-        {FieldsBelowBody && <FieldsBelowBody form={form} editedPost={editedPost} />}
+        {FieldsBelowBody && (
+          <FieldsBelowBody form={form} forumId={forumId} editedPost={editedPost} />
+        )}
         {isAuthor && <AttachmentEditor uploads={uploads} error={form.getError('attachments')} />}
         {hasDraft && (
           <Button

@@ -1,7 +1,13 @@
 import { canModerate } from '@quadside/rules/forums/permissions';
 import type { Forum } from '@quadside/rules/forums/types';
 import { canCreatePost } from '@quadside/rules/posts/permissions';
-import { FEED_FILTERS, POST_KINDS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
+import {
+  FEED_FILTERS,
+  POST_KINDS,
+  type FeedFilter,
+  type Post,
+  type PostKind,
+} from '@quadside/rules/posts/types';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +29,11 @@ import { useLiveFeed } from './useLiveFeed';
 
 interface PostFeedProps {
   forum: Forum;
+}
+
+function getFilteredKind(filter: FeedFilter): PostKind | undefined {
+  if (filter === 'files') return 'media';
+  return filter === 'unanswered' ? 'question' : POST_KINDS.find((kind) => kind === filter);
 }
 
 export function PostFeed({ forum }: PostFeedProps): ReactElement {
@@ -63,7 +74,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   );
 
   const filters = FEED_FILTERS.filter((value) => value !== 'assignment' || forum.type === 'class');
-  const filteredKind = filter === 'files' ? 'media' : POST_KINDS.find((kind) => kind === filter);
+  const filteredKind = getFilteredKind(filter);
   const isArchived = Boolean(forum.archivedAt);
   const canCreateMatch =
     !isArchived && canCreatePost(filteredKind ?? 'info', viewer.role, forum.type);

@@ -44,6 +44,7 @@ export function PostThread({
   const renderComment = useCallback<ListRenderItem<Comment>>(
     ({ item }) => (
       <CommentRow
+        post={post}
         comment={item}
         isModerator={isModerator}
         isReadOnly={isArchived}
@@ -52,7 +53,7 @@ export function PostThread({
         onEdit={post.locked ? undefined : setEditedComment}
       />
     ),
-    [editedComment, isArchived, isModerator, post.locked, targetCommentId],
+    [editedComment, isArchived, isModerator, post, targetCommentId],
   );
 
   const fullPost = <FullPost post={post} isModerator={isModerator} />;

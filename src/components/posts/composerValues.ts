@@ -16,7 +16,8 @@ export function createComposerValues(kind: PostKind, post?: Post): ComposerValue
 export function buildPostRequest(values: ComposerValues): unknown {
   const { kind, body, attachments } = values;
   const part = postKinds[kind]?.buildRequestPart?.(values);
-  return { kind, body, attachmentIds: getAttachmentIds(attachments), [kind]: part };
+  const anonymous = kind === 'question' ? values.anonymous : undefined;
+  return { kind, body, anonymous, attachmentIds: getAttachmentIds(attachments), [kind]: part };
 }
 
 function isRecord(value: unknown): value is Record<string, unknown> {

@@ -19,6 +19,7 @@ export interface ComposerValues {
 
 export interface ComposerFieldsProps {
   form: Form<ComposerValues>;
+  forumId: string;
   /** Undefined for a new post. */
   editedPost?: Post;
 }
@@ -52,6 +53,8 @@ export interface PostKindDefinition {
   // These components also receive removed posts.
   /** Under the text of a feed row. */
   FeedEmbed?: ComponentType<{ post: Post; onOpen: () => void }>;
+  /** In the action strip, both in the feed and on the post screen. */
+  StripActions?: ComponentType<{ post: Post }>;
   /** Replaces the author's tag on the post screen. */
   DetailStatus?: ComponentType<{ post: Post }>;
   /** Between the post and its comments, in a column that has the gutter and a gap. */

@@ -1,6 +1,7 @@
 import type { PostKind } from '@quadside/rules/posts/types';
 import { assignmentKind } from '../assignments/assignmentKind';
 import { eventKind } from '../events/eventKind';
+import { questionKind } from '../questions/questionKind';
 import { surveyKind } from '../surveys/surveyKind';
 import type { PostKindDefinition } from './postKindDefinition';
 
@@ -9,4 +10,5 @@ export const postKinds: Partial<Record<PostKind, PostKindDefinition>> = {
   event: eventKind,
   survey: surveyKind,
   assignment: assignmentKind,
+  question: questionKind,
 };

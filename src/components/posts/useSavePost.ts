@@ -53,7 +53,8 @@ export function useSavePost(): PostWriters {
     if (Object.keys(getPostChanges(post, request)).length === 0) return;
 
     // An earlier attempt was stored but its response was lost, and the draft has changed since.
-    const isReplaceable = !post.deleted && post.kind === request.kind;
+    const hasSameAnonymity = Boolean(post.author.anonymous) === Boolean(request.anonymous);
+    const isReplaceable = !post.deleted && post.kind === request.kind && hasSameAnonymity;
     if (isReplaceable && (await confirmReplacement())) await editPost(post, request);
     else await createPost({ forumId, ...request, clientId: createUuid() }).unwrap();
   }

@@ -2,16 +2,10 @@ import type { Page } from '@quadside/rules/common/pagination';
 import type { NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
 import { baseApi } from './baseApi';
-import {
-  insertPagedItem,
-  pagedQueryOptions,
-  removePagedItem,
-  replacePagedItem,
-  type Cursor,
-  type PagedData,
-} from './pagination';
+import { pagedQueryOptions, removePagedItem, type Cursor, type PagedData } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
+import { addThreadComment, replaceThreadComment } from './threadPages';
 
 const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -43,7 +37,10 @@ const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEn
   }),
 });
 
-function updateThread(postId: string, update: (thread: PagedData<Comment>) => void): CacheThunk {
+export function updateThread(
+  postId: string,
+  update: (thread: PagedData<Comment>) => void,
+): CacheThunk {
   return patchCachedList(
     commentsApi.util.updateQueryData('listComments', postId, update),
     commentsApi.util.getRunningQueryThunk('listComments', postId),
@@ -51,15 +48,11 @@ function updateThread(postId: string, update: (thread: PagedData<Comment>) => vo
 }
 
 export function addComment(comment: Comment): CacheThunk {
-  return updateThread(comment.postId, (thread) => {
-    insertPagedItem(thread, comment, 'end');
-    // Simultaneous comments can arrive in either order.
-    thread.pages.at(-1)?.items.sort((first, second) => first.sequence - second.sequence);
-  });
+  return updateThread(comment.postId, (thread) => addThreadComment(thread, comment));
 }
 
 export function replaceComment(comment: Comment): CacheThunk {
-  return updateThread(comment.postId, (thread) => replacePagedItem(thread, comment));
+  return updateThread(comment.postId, (thread) => replaceThreadComment(thread, comment));
 }
 
 export function removeComment(postId: string, commentId: string): CacheThunk {

@@ -20,6 +20,7 @@ export function omitHeldBackPosts(feed: Feed): Feed {
 }
 
 function matchesFilter(post: Post, filter: FeedFilter): boolean {
+  if (filter === 'unanswered') return post.question?.isAnswered === false;
   return filter === 'files'
     ? post.attachments.length > 0
     : filter === 'all' || filter === post.kind;

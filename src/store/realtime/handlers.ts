@@ -8,6 +8,7 @@ import { extensionHandlers } from './extensionHandlers';
 import { forumHandlers } from './forumHandlers';
 import { notificationHandlers } from './notificationHandlers';
 import { postHandlers } from './postHandlers';
+import { questionHandlers } from './questionHandlers';
 import { rosterHandlers } from './rosterHandlers';
 import type { RealtimeHandlers } from './types';
 
@@ -15,6 +16,7 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   forumHandlers,
   rosterHandlers,
   postHandlers,
+  questionHandlers,
   moderationHandlers,
   assignmentHandlers,
   extensionHandlers,

@@ -1,6 +1,7 @@
 import type { Post, PostKind, PostKindParts } from '@quadside/rules/posts/types';
 import { mergeAssignment } from './mergeAssignment';
 import { mergeEvent } from './mergeEvent';
+import { mergeQuestion } from './mergeQuestion';
 import { mergeSurvey } from './mergeSurvey';
 
 /** Returns the kind's part of `received`, which may be removed, with the viewer's own state. */
@@ -11,6 +12,7 @@ const kindMergers: Partial<Record<PostKind, MergeKindParts>> = {
   event: mergeEvent,
   survey: mergeSurvey,
   assignment: mergeAssignment,
+  question: mergeQuestion,
 };
 
 /** Applies a post that was sent to the whole forum to the viewer's cached copy. */

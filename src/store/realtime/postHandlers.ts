@@ -1,11 +1,13 @@
 import type { Post } from '@quadside/rules/posts/types';
-import { addComment, clearThread, removeComment, replaceComment } from '../api/commentsApi';
+import { addComment, clearThread, removeComment, updateThread } from '../api/commentsApi';
 import { addFeedPost } from '../api/feedPages';
 import { forumsApi } from '../api/forumsApi';
 import { patchFeeds, patchPost } from '../api/postsApi';
+import { findComment, replaceThreadComment } from '../api/threadPages';
 import { selectUser } from '../sessionSlice';
 import { personalizeAssignment } from './mergeAssignment';
 import { mergePost } from './mergePost';
+import { mergeReply } from './mergeQuestion';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 
 function combineThunks(...thunks: RealtimeThunk[]): RealtimeThunk {
@@ -49,7 +51,10 @@ export const postHandlers: RealtimeHandlers = {
   'post:removed': ({ post }) => combineThunks(receivePostChange(post), clearThread(post.id)),
   'comment:created': ({ forumId, comment, commentCount }) =>
     combineThunks(addComment(comment), setCommentCount(forumId, comment.postId, commentCount)),
-  'comment:updated': ({ comment }) => replaceComment(comment),
+  'comment:updated': ({ comment }) =>
+    updateThread(comment.postId, (thread) =>
+      replaceThreadComment(thread, mergeReply(findComment(thread, comment.id), comment)),
+    ),
   'comment:deleted': ({ forumId, postId, commentId, commentCount }) =>
     combineThunks(removeComment(postId, commentId), setCommentCount(forumId, postId, commentCount)),
 };

@@ -15,6 +15,7 @@ import messages from './messages.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
+import questions from './questions.json';
 import roster from './roster.json';
 import safety from './safety.json';
 import search from './search.json';
@@ -31,6 +32,7 @@ export const englishNamespaces = {
   handIns,
   roster,
   posts,
+  questions,
   search,
   moderation,
   files,
