@@ -4,8 +4,10 @@ import {
   useLinkTo,
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
+import { useMarkVisitedActivity } from '../components/activity/useMarkVisitedActivity';
 import { useEventReminders } from '../components/notifications/useEventReminders';
 import { useNotifierSetup } from '../components/notifications/useNotifierSetup';
+import { useTimeZoneReport } from '../components/notifications/useTimeZoneReport';
 import { useServices } from '../contexts/ServicesContext';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsForeground } from '../hooks/useIsForeground';
@@ -23,6 +25,8 @@ export function NotificationController(): null {
   const isForeground = useIsForeground();
 
   useNotifierSetup(isForeground);
+  useTimeZoneReport(isForeground);
+  useMarkVisitedActivity();
   useEventReminders();
 
   useEffect(

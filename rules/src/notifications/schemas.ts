@@ -1,8 +1,34 @@
-import { createBooleanSchema, createObjectSchema } from '../common/schemas';
-import { NOTIFICATION_CATEGORIES } from './types';
+import {
+  createBooleanSchema,
+  createMessage,
+  createObjectSchema,
+  createStringSchema,
+  createTimestampSchema,
+  skipAbsent,
+} from '../common/schemas';
+import { NOTIFICATION_TOGGLES } from './types';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export const updateTogglesSchema = createObjectSchema(
-  Object.fromEntries(
-    NOTIFICATION_CATEGORIES.map((category) => [category, createBooleanSchema().optional()]),
-  ),
+  Object.fromEntries(NOTIFICATION_TOGGLES.map((name) => [name, createBooleanSchema().optional()])),
 );
+
+export const notificationsQuerySchema = createObjectSchema({ after: createTimestampSchema() });
+
+export const timeZoneSchema = createObjectSchema({
+  timeZone: createStringSchema().test(
+    'timeZone',
+    createMessage('invalidTimeZone'),
+    skipAbsent(isTimeZone),
+  ),
+});
+
+export const unsubscribeQuerySchema = createObjectSchema({ signature: createStringSchema() });

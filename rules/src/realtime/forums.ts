@@ -9,8 +9,6 @@ export interface ForumEvents {
   'forum:requests': {
     forumId: string;
     forumName: string;
-    /** Present only if the change is a new request. */
-    requesterName?: string;
   };
   /** To the reader, whose other devices still count those posts as unread. */
   'forum:read': { forumId: string; lastReadSequence: number; unreadCount: number };

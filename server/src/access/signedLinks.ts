@@ -15,7 +15,7 @@ interface LinkSignature {
   signature: string;
 }
 
-function computeSignature({ settings }: Context, subject: string, expires: string): string {
+export function computeSignature({ settings }: Context, subject: string, expires: string): string {
   return createHmac('sha256', settings.APP_SECRET)
     .update(`${subject}:${expires}`)
     .digest('base64url');
@@ -30,15 +30,19 @@ function signSubject(context: Context, subject: string): { query: string; expire
   };
 }
 
-function verifySignature(
+export function isAuthenticSignature(
   context: Context,
   subject: string,
   { expires, signature }: LinkSignature,
-): void {
+): boolean {
   const actual = Buffer.from(signature);
   const expected = Buffer.from(computeSignature(context, subject, expires));
-  const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
-  const isCurrent = Number(expires) > context.now.getTime();
+  return actual.length === expected.length && timingSafeEqual(actual, expected);
+}
+
+function verifySignature(context: Context, subject: string, linkSignature: LinkSignature): void {
+  const isAuthentic = isAuthenticSignature(context, subject, linkSignature);
+  const isCurrent = Number(linkSignature.expires) > context.now.getTime();
   if (!isAuthentic || !isCurrent) throw new RequestError(403, 'linkExpired');
 }
 

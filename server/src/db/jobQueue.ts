@@ -1,5 +1,18 @@
+import type { ActivityKind } from '@quadside/rules/activity/types';
 import type { Database } from './database';
 import { defineStatement } from './statements';
+
+export interface ActivitySubject {
+  kind: ActivityKind;
+  forumId: string;
+  postId?: string;
+  commentId?: string;
+  /** Who joined or made the request. */
+  actorId?: string;
+  /** Defaults to the kind's audience in queries/activity/audiences.ts. */
+  recipientIds?: string[];
+  excludedIds?: string[];
+}
 
 /** The payload of each job. Payloads hold ids only, never users' text or addresses. */
 export interface JobPayloads {
@@ -9,6 +22,11 @@ export interface JobPayloads {
   eraseAccount: { userId: string };
   enqueueIncompleteErasures: object;
   sendQueuedMail: { mailId: string; isUrgent: boolean };
+  deliverActivity: ActivitySubject & { occurredAt: string };
+  announcePost: { postId: string; excludedIds: string[] };
+  enqueueDigests: object;
+  mailDigest: { userId: string };
+  deleteExpiredActivity: object;
   mailReceipt: { versionId: string };
   mailInvitations: { inviterId: string };
   resumeInvitationMailings: object;

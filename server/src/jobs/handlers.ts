@@ -1,5 +1,8 @@
 import { deleteExpiredSessions } from '../actions/accounts/sessions';
 import { deleteExpiredVerifications } from '../actions/accounts/verifications';
+import { deleteExpiredActivity } from '../actions/activity/activityLifecycle';
+import { announcePost, deliverActivity } from '../actions/activity/deliverActivity';
+import { enqueueDigests, mailDigest } from '../actions/activity/digest';
 import { mailReceipt } from '../actions/assignments/receipts';
 import { enqueueIncompleteErasures, eraseAccount } from '../actions/erasure/eraseAccount';
 import { sendQueuedMail } from '../actions/mail/mailQueue';
@@ -19,6 +22,11 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
   eraseAccount,
   enqueueIncompleteErasures,
   sendQueuedMail,
+  deliverActivity,
+  announcePost,
+  enqueueDigests,
+  mailDigest,
+  deleteExpiredActivity,
   mailReceipt,
   mailInvitations,
   resumeInvitationMailings,
@@ -28,6 +36,8 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
 
 /** Cron expressions in UTC. */
 export const jobSchedules: Partial<Record<JobName, string>> = {
+  enqueueDigests: '2 * * * *',
+  deleteExpiredActivity: '11 3 * * *',
   deleteExpiredSessions: '17 3 * * *',
   deleteExpiredVerifications: '23 * * * *',
   deleteExpiredRateLimits: '26 * * * *',

@@ -5,16 +5,12 @@ import {
 } from '@quadside/rules/assignments/permissions';
 import { canSeeRequestReason } from '@quadside/rules/extensions/permissions';
 import type { ExtensionRequest, StudentExtension } from '@quadside/rules/extensions/types';
-import type { ExtensionEvents } from '@quadside/rules/realtime/extensions';
-import type { Context, UserContext } from '../context';
-import { getTranslator } from '../localization/translator';
-import type { Mail } from '../services/mailer';
+import type { UserContext } from '../context';
 import { presentExtension } from './assignments';
 import { normalizeTimestamp } from './timestamps';
 import { presentUserSummary, type UserSummaryRow } from './users';
 
 export interface StudentExtensionRow extends UserSummaryRow {
-  email: string;
   participation: Participation;
   request: Required<ExtensionRequest> | null;
 }
@@ -40,18 +36,5 @@ export function presentStudentExtension(
       status: request.status,
       requestedAt: normalizeTimestamp(request.requestedAt),
     },
-  };
-}
-
-/** Links to the due time instead of stating it, because the student's time zone is unknown. */
-export function presentDecisionMail(
-  { language, settings }: Context,
-  { postId, title, decision }: ExtensionEvents['extension:decided'],
-): Omit<Mail, 'to'> {
-  const t = getTranslator(language);
-  const url = new URL(`/app/posts/${postId}`, settings.PUBLIC_URL).href;
-  return {
-    subject: t(`extensions.decisionMail.${decision}.subject`, { title }),
-    text: t(`extensions.decisionMail.${decision}.text`, { title, url }),
   };
 }

@@ -1,13 +1,11 @@
-import type { Language } from '@quadside/rules/common/languages';
 import type { Attachment } from '@quadside/rules/files/types';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import type { Mail } from '../services/mailer';
-import { formatMailTime } from './timestamps';
+import { formatExactLocalTime, type TimeReader } from './timestamps';
 
-export interface ReceiptRow {
+export interface ReceiptRow extends TimeReader {
   email: string;
-  language: Language;
   postId: string;
   /** Empty if the assignment has been removed since the hand-in. */
   title: string;
@@ -22,7 +20,7 @@ export function presentReceiptMail({ settings }: Context, receipt: ReceiptRow): 
   const { forumName, versionNumber, attachments } = receipt;
   const t = getTranslator(receipt.language);
   const title = receipt.title || t('receipts.removedTitle');
-  const time = formatMailTime(receipt.submittedAt);
+  const time = formatExactLocalTime(receipt, receipt.submittedAt);
   const fileParagraphs = attachments.map(({ fileName, sizeBytes, sha256 }) =>
     t('receipts.file', { fileName, count: sizeBytes, sha256 }),
   );

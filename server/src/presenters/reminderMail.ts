@@ -3,16 +3,14 @@ import {
   hasDeadlinePassed,
   type Participation,
 } from '@quadside/rules/assignments/permissions';
-import type { Language } from '@quadside/rules/common/languages';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import type { Mail } from '../services/mailer';
-import { formatMailTime } from './timestamps';
+import { formatLocalTime, type TimeReader } from './timestamps';
 
-export interface ReminderRecipient {
+export interface ReminderRecipient extends TimeReader {
   id: string;
   email: string;
-  language: Language;
   title: string;
   forumName: string;
   participation: Participation;
@@ -21,7 +19,7 @@ export interface ReminderRecipient {
 export function presentReminderMail(
   { now, settings }: Context,
   postId: string,
-  { email, language, title, forumName, participation }: ReminderRecipient,
+  { email, language, timeZone, title, forumName, participation }: ReminderRecipient,
 ): Mail {
   const t = getTranslator(language);
   const state = hasDeadlinePassed(participation, now) ? 'late' : 'open';
@@ -31,7 +29,7 @@ export function presentReminderMail(
     text: t(`grading.reminderMail.${state}`, {
       title,
       forumName,
-      deadline: formatMailTime(getStudentDeadline(participation)),
+      deadline: formatLocalTime({ language, timeZone }, getStudentDeadline(participation)),
       url: new URL(`/app/posts/${postId}`, settings.PUBLIC_URL).href,
     }),
   };

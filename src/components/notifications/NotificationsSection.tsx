@@ -1,6 +1,6 @@
 import {
-  NOTIFICATION_CATEGORIES,
-  type NotificationCategory,
+  NOTIFICATION_TOGGLES,
+  type NotificationToggles,
 } from '@quadside/rules/notifications/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,13 +17,15 @@ import { SettingsRow } from '../ui/SettingsRow';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useNotificationPermission } from './useNotificationPermission';
 
-const CATEGORY_ICONS: Record<NotificationCategory, GlyphName> = {
+const TOGGLE_ICONS: Record<keyof NotificationToggles, GlyphName> = {
   messages: 'message-text-outline',
   posts: 'text-box-outline',
+  deadlines: 'clipboard-text-outline',
   comments: 'comment-outline',
   grades: 'school-outline',
   requests: 'account-plus-outline',
   reminders: 'calendar-clock-outline',
+  email: 'email-outline',
 };
 
 export function NotificationsSection(): ReactElement {
@@ -34,6 +36,10 @@ export function NotificationsSection(): ReactElement {
   const [updateToggles] = useUpdateNotificationTogglesMutation();
   const showError = useErrorSnackbar();
   const isOffline = useIsOffline();
+  const descriptions: Partial<Record<keyof NotificationToggles, string>> = {
+    reminders: t('reminderDescription'),
+    email: t('email.description'),
+  };
 
   return (
     <SettingsGroup title={t('title')} hint={t(openSettings ? 'hints.phone' : 'hints.browser')}>
@@ -61,16 +67,16 @@ export function NotificationsSection(): ReactElement {
           onPress={refetch}
         />
       ) : (
-        NOTIFICATION_CATEGORIES.map((category) => (
+        NOTIFICATION_TOGGLES.map((name) => (
           <SwitchRow
-            key={category}
-            icon={CATEGORY_ICONS[category]}
-            label={t(`categories.${category}`)}
-            description={category === 'reminders' ? t('reminderDescription') : undefined}
+            key={name}
+            icon={TOGGLE_ICONS[name]}
+            label={name === 'email' ? t('email.label') : t(`categories.${name}`)}
+            description={descriptions[name]}
             disabled={!toggles || isOffline}
-            value={toggles?.[category] ?? true}
+            value={toggles?.[name] ?? true}
             onValueChange={(isOn) =>
-              updateToggles({ [category]: isOn })
+              updateToggles({ [name]: isOn })
                 .unwrap()
                 .catch(showError)
             }

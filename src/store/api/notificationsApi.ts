@@ -8,6 +8,9 @@ export const notificationsApi = baseApi.injectEndpoints({
     getNotificationToggles: build.query<NotificationToggles, void>({
       query: () => ({ url: TOGGLES_PATH }),
     }),
+    setTimeZone: build.mutation<void, string>({
+      query: (timeZone) => ({ url: '/me/time-zone', method: 'PUT', data: { timeZone } }),
+    }),
     updateNotificationToggles: build.mutation<NotificationToggles, Partial<NotificationToggles>>({
       query: (data) => ({ url: TOGGLES_PATH, method: 'PATCH', data }),
       async onQueryStarted(changes, { dispatch, queryFulfilled }): Promise<void> {
@@ -26,5 +29,8 @@ export function patchToggles(
   });
 }
 
-export const { useGetNotificationTogglesQuery, useUpdateNotificationTogglesMutation } =
-  notificationsApi;
+export const {
+  useGetNotificationTogglesQuery,
+  useSetTimeZoneMutation,
+  useUpdateNotificationTogglesMutation,
+} = notificationsApi;

@@ -1,19 +1,9 @@
 import type { UpcomingEvent } from '@quadside/rules/events/types';
+import type { UserNotification } from '@quadside/rules/notifications/types';
 import { AppState } from 'react-native';
 import { eventsApi } from '../api/eventsApi';
 import { notificationsApi, patchToggles } from '../api/notificationsApi';
-import {
-  buildApprovalNotification,
-  buildCommentNotification,
-  buildExtensionDecisionNotification,
-  buildExtensionRequestNotification,
-  buildGradeNotification,
-  buildMessageNotification,
-  buildPostNotification,
-  buildRequestNotification,
-  type NotificationBuilder,
-  type NotificationContent,
-} from '../notifications/buildNotifications';
+import { isOnScreen } from '../notifications/isOnScreen';
 import { saveNotificationCursor } from '../notifications/notificationCursor';
 import { refreshNotifications } from '../notifications/refreshNotifications';
 import { selectPermission, selectVisiblePath } from '../notificationsSlice';
@@ -26,33 +16,17 @@ const selectUpcomingEvents = eventsApi.endpoints.listUpcomingEvents.select();
 // The store's type lacks the tag type that eventsApi adds.
 type EventsState = Parameters<typeof selectUpcomingEvents>[0];
 
-function isOnScreen(
-  { path, relatedPath }: NotificationContent,
-  visiblePath: string | null,
-): boolean {
-  if (visiblePath === null) return false;
-  const [pathWithoutQuery] = visiblePath.split('?');
-  return visiblePath === path || pathWithoutQuery === path || pathWithoutQuery === relatedPath;
-}
-
-/** Pass `createdAt` for a change that the background refresh would otherwise announce again. */
-function announceChange<Change>(
-  buildContent: NotificationBuilder<Change>,
-  change: Change,
-  createdAt?: string,
-): RealtimeThunk {
-  return async (_dispatch, getState, { services, i18n }) => {
+function showNotification(notification: UserNotification): RealtimeThunk {
+  return async (_dispatch, getState, { services }) => {
     const state = getState();
-    const user = selectUser(state);
     const toggles = selectToggles(state).data;
-    if (!user || !toggles || selectPermission(state) !== 'granted') return;
+    if (!toggles || selectPermission(state) !== 'granted') return;
 
-    const t = i18n.getFixedT(null, 'notifications');
-    const content = buildContent(change, { userId: user.id, t });
-    if (content && toggles[content.category] && !isOnScreen(content, selectVisiblePath(state))) {
-      await services.notifier.showNotification({ ...content, id: content.path });
+    if (toggles[notification.category] && !isOnScreen(notification, selectVisiblePath(state))) {
+      // The path doubles as the id, so a chat or a post has one notification at a time.
+      await services.notifier.showNotification({ ...notification, id: notification.path });
     }
-    if (createdAt) await saveNotificationCursor(services.storage, Date.parse(createdAt));
+    await saveNotificationCursor(services.storage, Date.parse(notification.createdAt));
   };
 }
 
@@ -80,17 +54,10 @@ function catchUpNotifications(): RealtimeThunk {
 
 export const notificationHandlers: RealtimeHandlers = {
   connected: catchUpNotifications,
+  'notification:new': showNotification,
   'notifications:toggled': patchToggles,
 
-  'message:new': (message) => announceChange(buildMessageNotification, message, message.createdAt),
-  'post:created': (change) => announceChange(buildPostNotification, change, change.post.createdAt),
-  'comment:created': (change) => announceChange(buildCommentNotification, change),
-  'answer:graded': (change) => announceChange(buildGradeNotification, change),
-  'extension:decided': (change) => announceChange(buildExtensionDecisionNotification, change),
-  'assignment:extensions': (change) => announceChange(buildExtensionRequestNotification, change),
-  'forum:requests': (change) => announceChange(buildRequestNotification, change),
   'membership:changed': (change) => (dispatch) => {
-    dispatch(announceChange(buildApprovalNotification, change));
     dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
   },
 

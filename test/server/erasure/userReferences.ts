@@ -2,6 +2,8 @@
 
 /** Erasure leaves no row with the user's id in these columns. */
 export const ERASED_REFERENCES = [
+  'activities.actor_id',
+  'activities.user_id',
   'answer_readers.user_id',
   'answer_reminders.user_id',
   'answer_seals.student_id',

@@ -8,10 +8,12 @@ const PATH = '/me/notification-toggles';
 const ALL_ON = {
   messages: true,
   posts: true,
+  deadlines: true,
   comments: true,
   grades: true,
   requests: true,
   reminders: true,
+  email: true,
 };
 
 test('every category is on for a new account', async () => {

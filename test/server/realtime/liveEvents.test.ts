@@ -124,7 +124,6 @@ describe('memberships', () => {
     expect(await lecturerSocket.collectEvents('forum:requests')).toContainEqual({
       forumId: forum.id,
       forumName: 'Algorithms',
-      requesterName: 'Noor Patel',
     });
     expect(await studentSocket.collectEvents('forum:requests')).toEqual([]);
   });

@@ -15,6 +15,7 @@ import { sheetErrors } from './sheets';
 import { questionErrors } from './questions';
 import { rosterErrors } from './roster';
 import { surveyErrors } from './surveys';
+import { notificationErrors } from './notifications';
 
 export const englishErrors = {
   ...commonErrors,
@@ -26,6 +27,7 @@ export const englishErrors = {
   ...forumErrors,
   ...limitErrors,
   ...messageErrors,
+  ...notificationErrors,
   ...moderationErrors,
   ...postErrors,
   ...questionErrors,

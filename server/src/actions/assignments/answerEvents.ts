@@ -4,6 +4,7 @@ import { joinViewerMembership } from '../../access/forums';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from '../../queries/assignments/answerJoins';
+import { recordActivity } from '../activity/recordActivity';
 
 type GradeEvent = AssignmentEvents['answer:graded'];
 
@@ -57,21 +58,26 @@ export function publishAnswerRevision(
 
 /** Tells the student, unless they have left the class since handing in. */
 export async function publishGrade(
-  { db, events }: Context,
+  context: Context,
   { postId, studentId }: { postId: string; studentId: string },
   answer: GradeEvent['answer'],
 ): Promise<void> {
+  const { db, events } = context;
   const [assignment] = await db.runStatement(selectAssignmentStatement, [studentId, postId]);
-  if (assignment) events.emitToUsers([studentId], 'answer:graded', { ...assignment, answer });
+  if (!assignment) return;
+  events.emitToUsers([studentId], 'answer:graded', { ...assignment, answer });
+  const { forumId } = assignment;
+  await recordActivity(context, { kind: 'grade', forumId, postId, recipientIds: [studentId] });
 }
 
 /** Tells each active student who has a score or feedback. */
-export async function publishReleasedGrades(
-  { db, events }: Context,
-  postId: string,
-): Promise<void> {
+export async function publishReleasedGrades(context: Context, postId: string): Promise<void> {
+  const { db, events } = context;
   const grades = await db.runStatement(selectGradesStatement, [postId]);
   for (const { studentId, ...grade } of grades) {
     events.emitToUsers([studentId], 'answer:graded', grade);
   }
+  const forumId = grades[0]?.forumId;
+  const recipientIds = grades.map(({ studentId }) => studentId);
+  if (forumId) await recordActivity(context, { kind: 'grade', forumId, postId, recipientIds });
 }

@@ -7,6 +7,7 @@ import { getHighestScore } from '../../queries/assignments/answerStatistics';
 import { endExtensions } from '../extensions/extensions';
 import { publishPostChange } from '../posts/postEvents';
 import type { PostKindActions } from '../posts/postKindActions';
+import { recordActivity } from '../activity/recordActivity';
 import { guardReopening } from './reopening';
 
 function assertDueInFuture({ now }: Context, dueAt: Date): void {
@@ -45,7 +46,7 @@ async function insertAssignment(
 /** A new due time also undoes "End now". */
 async function updateAssignment(
   context: UserContext,
-  postId: string,
+  { id: postId, forumId }: { id: string; forumId: string },
   { confirmReopening, dueAt: dueAtText, ...changes }: AssignmentChanges,
 ): Promise<void> {
   const { assignment } = await lockAssignmentAsGrader(context, postId);
@@ -57,6 +58,7 @@ async function updateAssignment(
   if (dueAt.getTime() !== assignment.dueAt.getTime()) {
     assertDueInFuture(context, dueAt);
     assignment.set({ dueAt, closedAt: null });
+    await recordActivity(context, { kind: 'dueTimeMoved', forumId, postId });
   }
 
   await guardReopening(context, { postId, confirmReopening }, () => assignment.save());
@@ -80,7 +82,7 @@ export const assignmentKindActions: PostKindActions = {
     if (assignment) await insertAssignment(context, post.id, assignment);
   },
   async update(context, { post }, { assignment }) {
-    if (assignment) await updateAssignment(context, post.id, assignment);
+    if (assignment) await updateAssignment(context, post, assignment);
   },
   // The row stays, because the answers and their scores outlive the post.
   async remove({ db }, { post }) {

@@ -10,7 +10,7 @@ import { eraseAnswers } from './assignments';
 import type { ErasureStep } from './erasureStep';
 import { eraseFiles } from './files';
 import { eraseMemberships } from './forums';
-import { eraseNotificationToggles } from './notifications';
+import { eraseNotifications } from './notifications';
 import { eraseRosterEntries } from './roster';
 import { eraseBlocksAndReports } from './safety';
 
@@ -25,7 +25,7 @@ const ERASURE_STEPS: ErasureStep[] = [
   eraseRosterEntries,
   eraseBlocksAndReports,
   eraseFiles,
-  eraseNotificationToggles,
+  eraseNotifications,
   eraseMail,
   eraseProfile,
 ];

@@ -2,10 +2,15 @@ import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import type { DeletedUser } from './erasureStep';
 
-const resetTogglesStatement = defineStatement(
-  'UPDATE users SET notification_toggles = DEFAULT WHERE id = $1',
+const resetPreferencesStatement = defineStatement(
+  'UPDATE users SET notification_toggles = DEFAULT, time_zone = DEFAULT WHERE id = $1',
 );
 
-export async function eraseNotificationToggles({ db }: Context, user: DeletedUser): Promise<void> {
-  await db.runStatement(resetTogglesStatement, [user.id]);
+const deleteActivityStatement = defineStatement(
+  'DELETE FROM activities WHERE user_id = $1 OR actor_id = $1',
+);
+
+export async function eraseNotifications({ db }: Context, user: DeletedUser): Promise<void> {
+  await db.runStatement(resetPreferencesStatement, [user.id]);
+  await db.runStatement(deleteActivityStatement, [user.id]);
 }

@@ -1,5 +1,6 @@
 import { InvalidInputError } from '../../errors';
 import type { PostKindActions } from '../posts/postKindActions';
+import { recordActivity } from '../activity/recordActivity';
 
 export const eventKindActions: PostKindActions = {
   async insert({ db }, { post }, { event }) {
@@ -12,15 +13,19 @@ export const eventKindActions: PostKindActions = {
     });
   },
 
-  async update({ db }, { post }, { event: changes }) {
-    const event = await db.models.Event.findByPk(post.id, { rejectOnEmpty: true });
+  async update(context, { post }, { event: changes }) {
+    const event = await context.db.models.Event.findByPk(post.id, { rejectOnEmpty: true });
     const startsAt = new Date(changes?.startsAt ?? event.startsAt);
     const endsAt = new Date(changes?.endsAt ?? event.endsAt);
     // The schema cannot compare the times when an edit has only one of them.
     if (endsAt <= startsAt) {
       throw new InvalidInputError({ 'event.endsAt': { code: 'endNotAfterStart' } });
     }
-    await event.update({ ...changes, startsAt, endsAt });
+    event.set({ ...changes, startsAt, endsAt });
+    if (event.changed('startsAt') || event.changed('endsAt')) {
+      await recordActivity(context, { kind: 'eventMoved', forumId: post.forumId, postId: post.id });
+    }
+    await event.save();
   },
 
   async remove({ db }, { post }) {

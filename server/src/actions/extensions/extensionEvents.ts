@@ -1,31 +1,48 @@
+import type { ActivityKind } from '@quadside/rules/activity/types';
 import type { ExtensionDecision } from '@quadside/rules/extensions/types';
-import type { ExtensionEvents } from '@quadside/rules/realtime/extensions';
-import type { Context } from '../../context';
+import type { Context, UserContext } from '../../context';
 import type { AssignmentRecord } from '../../db/models/assignments';
-import { presentDecisionMail, type StudentExtensionRow } from '../../presenters/extensions';
+import { recordActivity } from '../activity/recordActivity';
 import { listGraderIds } from '../assignments/answerEvents';
-import { enqueueMail } from '../mail/mailQueue';
 
-export async function publishExtensionsChange(
-  context: Context,
-  payload: ExtensionEvents['assignment:extensions'],
-): Promise<void> {
-  const graderIds = await listGraderIds(context, payload.postId);
-  context.events.emitToUsers(graderIds, 'assignment:extensions', payload);
+const DECISION_KINDS: Record<ExtensionDecision, ActivityKind> = {
+  granted: 'extensionGranted',
+  declined: 'extensionDeclined',
+  ended: 'extensionEnded',
+};
+
+async function getForumId({ db }: Context, postId: string): Promise<string> {
+  const post = await db.models.Post.findByPk(postId, {
+    attributes: ['forumId'],
+    rejectOnEmpty: true,
+  });
+  return post.forumId;
 }
 
-/** Also mails `students`, since a closed app receives no event. */
+export async function publishExtensionsChange(context: Context, postId: string): Promise<void> {
+  const graderIds = await listGraderIds(context, postId);
+  context.events.emitToUsers(graderIds, 'assignment:extensions', { postId });
+}
+
+export async function recordExtensionRequest(context: UserContext, postId: string): Promise<void> {
+  await recordActivity(context, {
+    kind: 'extensionRequest',
+    forumId: await getForumId(context, postId),
+    postId,
+    actorId: context.viewer.id,
+    recipientIds: await listGraderIds(context, postId),
+  });
+}
+
 export async function publishDecision(
   context: Context,
-  { postId, title }: AssignmentRecord,
-  students: StudentExtensionRow[],
+  { postId }: AssignmentRecord,
+  students: { id: string }[],
   decision: ExtensionDecision,
 ): Promise<void> {
-  const payload = { postId, title, decision };
-  const mail = presentDecisionMail(context, payload);
-  for (const { id, email } of students) {
-    context.events.emitToUsers([id], 'extension:decided', payload);
-    await enqueueMail(context, { to: email, ...mail });
-  }
-  await publishExtensionsChange(context, { postId, title });
+  const recipientIds = students.map(({ id }) => id);
+  const forumId = await getForumId(context, postId);
+  context.events.emitToUsers(recipientIds, 'extension:decided', { postId, decision });
+  await recordActivity(context, { kind: DECISION_KINDS[decision], forumId, postId, recipientIds });
+  await publishExtensionsChange(context, postId);
 }

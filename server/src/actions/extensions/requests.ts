@@ -8,7 +8,11 @@ import {
 import type { UserContext } from '../../context';
 import { RequestError } from '../../errors';
 import { getStudentExtensionRow } from '../../queries/extensions/extensions';
-import { publishDecision, publishExtensionsChange } from './extensionEvents';
+import {
+  publishDecision,
+  publishExtensionsChange,
+  recordExtensionRequest,
+} from './extensionEvents';
 import { assertLaterDueTime } from './extensions';
 
 /** Replaces the viewer's earlier request. A repeated `clientId` stores nothing. */
@@ -42,9 +46,8 @@ export function requestExtension(
       status: 'pending',
       requestedAt: now,
     });
-    const { title } = await db.models.Assignment.findByPk(postId, { rejectOnEmpty: true });
-    const requesterName = earlierRequest?.status === 'pending' ? undefined : viewer.name;
-    await publishExtensionsChange(context, { postId, title, requesterName });
+    await publishExtensionsChange(context, postId);
+    if (earlierRequest?.status !== 'pending') await recordExtensionRequest(context, postId);
   });
 }
 

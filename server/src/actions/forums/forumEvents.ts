@@ -1,12 +1,8 @@
 import type { MembershipStatus } from '@quadside/rules/forums/types';
 import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
-import { defineStatement } from '../../db/statements';
 import { isAnonymityAllowed, presentForumSummary } from '../../presenters/forums';
-
-const selectModeratorsStatement = defineStatement<{ userId: string }>(`
-  SELECT owner_id AS "userId" FROM forums WHERE id = $1
-  UNION SELECT user_id FROM memberships WHERE forum_id = $1 AND teaches`);
+import { selectModeratorsStatement } from '../../queries/activity/audiences';
 
 export async function listModeratorIds({ db }: Context, forumId: string): Promise<string[]> {
   const moderators = await db.runStatement(selectModeratorsStatement, [forumId]);
@@ -21,20 +17,16 @@ export function publishForumChange({ events }: Context, forum: ForumRecord): voi
   events.coalesce(`forum:${id}`, () => events.emitToForum(id, 'forum:updated', payload));
 }
 
-/** Tells the moderators that the people to review changed. Pass `requesterName` for a new request. */
+/** Tells the moderators that the people to review changed. */
 export function publishRequestsChange(
   context: Context,
   { id: forumId, name: forumName }: ForumRecord,
-  requesterName?: string,
 ): void {
-  // With one key, an approval could replace the announcement of a new request.
-  const keyPrefix = requesterName === undefined ? 'requests' : 'newRequest';
-  context.events.coalesce(`${keyPrefix}:${forumId}`, async () => {
+  context.events.coalesce(`requests:${forumId}`, async () => {
     const moderatorIds = await listModeratorIds(context, forumId);
     context.events.emitToUsers(moderatorIds, 'forum:requests', {
       forumId,
       forumName,
-      requesterName,
     });
   });
 }

@@ -5,6 +5,7 @@ import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { InvalidInputError } from '../../errors';
 import { findDefaultSuccessor } from '../../queries/forums/leavePreview';
+import { recordActivity } from '../activity/recordActivity';
 import { publishForumChange, publishMembershipChange, publishRequestsChange } from './forumEvents';
 
 // Every change of a membership's status goes through this module. The caller must have read
@@ -121,6 +122,8 @@ export async function activatePendingMemberships(
     publishMembershipChange(context, forum, membership, 'pending');
   publishForumChange(context, forum);
   publishRequestsChange(context, forum);
+  const recipientIds = memberships.map(({ userId }) => userId);
+  await recordActivity(context, { kind: 'joinApproved', forumId: forum.id, recipientIds });
 }
 
 /** Ends a membership or a request. An owner's goes through leaveForum instead. */

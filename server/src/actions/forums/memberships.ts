@@ -26,6 +26,7 @@ import { defineStatement } from '../../db/statements';
 import { InvalidInputError, RequestError } from '../../errors';
 import { getForum } from '../../queries/forums/forums';
 import { endInvitation } from '../roster/endInvitation';
+import { recordActivity } from '../activity/recordActivity';
 import { publishMembershipChange, publishRequestsChange } from './forumEvents';
 import {
   activateMembership,
@@ -55,15 +56,20 @@ export async function joinOrRequest(
 ): Promise<CurrentStatus> {
   if (membership.status === 'active') return 'active';
   assertNotArchived(forum);
+  const subject = { forumId: forum.id, actorId: context.viewer.id };
   if (await isApprovalWaived(context, forum, membership)) {
     const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
     await activateMembership(context, forum, membership, { isNewLecturer });
-    if (isNewLecturer) publishRequestsChange(context, forum);
+    if (isNewLecturer) {
+      publishRequestsChange(context, forum);
+      await recordActivity(context, { kind: 'lecturerJoined', ...subject });
+    }
     return 'active';
   }
   if (membership.status !== 'pending') {
     await requestMembership(context, forum, membership);
-    publishRequestsChange(context, forum, context.viewer.name);
+    publishRequestsChange(context, forum);
+    await recordActivity(context, { kind: 'joinRequest', ...subject });
   }
   return 'pending';
 }
@@ -124,6 +130,7 @@ export function updateMember(
     if (target.status === 'pending') {
       if (status !== 'active') throw new RequestError(409, 'approvalRequired');
       await activateMembership(context, forum, target);
+      await recordActivity(context, { kind: 'joinApproved', forumId, recipientIds: [userId] });
     }
     if (teaches === undefined) return;
     await setTeaching(context, actor, target, teaches);

@@ -10,7 +10,7 @@ const RETRY_DELAY_MS = 20 * SECOND_MS;
 
 // Other jobs have priority 0, so a backlog of bulk mail delays neither them nor codes.
 const URGENT_PRIORITY = -10;
-const BULK_PRIORITY = 10;
+export const BULK_PRIORITY = 10;
 
 interface MailRequest extends Mail {
   /** Set when the recipient is waiting for the mail. */

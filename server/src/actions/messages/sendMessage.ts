@@ -6,6 +6,7 @@ import { OWN_CONVERSATIONS, selectSharedForumIds } from '../../access/messages';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentMessage, type MessageRow } from '../../presenters/messages';
+import { presentMessageNotification } from '../../presenters/notifications';
 import { presentUserSummary } from '../../presenters/users';
 import { getMessage, MESSAGE_COLUMNS } from '../../queries/messages/messages';
 import { claimAttachments } from '../files/claimAttachments';
@@ -79,6 +80,8 @@ async function storeMessage(
     recipientUnreadCount: insertedRow.recipientUnreadCount,
     recipientUnreadRevision: insertedRow.recipientUnreadRevision,
   });
+  const notification = presentMessageNotification(message, viewer.name);
+  events.emitToUsers([insertedRow.recipientId], 'notification:new', notification);
   return message;
 }
 

@@ -1,5 +1,5 @@
 import type { NotificationToggles } from '@quadside/rules/notifications/types';
-import type { UserContext } from '../../context';
+import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentToggles, type TogglesRow } from '../../presenters/notifications';
 
@@ -11,10 +11,11 @@ const mergeToggles = defineStatement<TogglesRow>(`
 `);
 
 export async function updateToggles(
-  { db, events, viewer }: UserContext,
+  { db, events }: Context,
+  userId: string,
   changes: Partial<NotificationToggles>,
 ): Promise<NotificationToggles> {
-  const [row] = await db.runStatement(mergeToggles, [viewer.id, changes]);
-  events.emitToUsers([viewer.id], 'notifications:toggled', changes);
+  const [row] = await db.runStatement(mergeToggles, [userId, changes]);
+  events.emitToUsers([userId], 'notifications:toggled', changes);
   return presentToggles(row);
 }

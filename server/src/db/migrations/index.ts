@@ -16,6 +16,7 @@ import { moderationMigration } from './015-moderation';
 import { searchMigration } from './016-search';
 import { safetyMigration } from './017-safety';
 import { questionsMigration } from './018-questions';
+import { activityMigration } from './019-activity';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -37,4 +38,5 @@ export const migrations: { name: string; sql: string }[] = [
   searchMigration,
   safetyMigration,
   questionsMigration,
+  activityMigration,
 ];

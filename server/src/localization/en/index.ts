@@ -2,7 +2,7 @@ import { accounts } from './accounts';
 import { admin } from './admin';
 import { dataExport } from './dataExport';
 import { roster } from './roster';
-import { extensions } from './extensions';
+import { notifications } from './notifications';
 import { grading } from './grading';
 import { receipts } from './receipts';
 import { gradebook } from './gradebook';
@@ -13,7 +13,7 @@ export const englishTexts = {
   admin,
   dataExport,
   roster,
-  extensions,
+  notifications,
   grading,
   receipts,
   gradebook,

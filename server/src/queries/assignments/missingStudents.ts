@@ -41,7 +41,8 @@ const selectPageStatement = defineStatement<MissingStudentRow>(`
   ORDER BY missing.search_name, missing.user_id`);
 
 const selectRecipientsStatement = defineStatement<ReminderRecipient>(`
-  SELECT users.id, users.email, users.language, assignments.title, forums.name AS "forumName",
+  SELECT users.id, users.email, users.language, users.time_zone AS "timeZone",
+         assignments.title, forums.name AS "forumName",
          ${selectParticipation('missing')} AS participation
   FROM assignments JOIN posts ON posts.id = assignments.post_id
   JOIN forums ON forums.id = posts.forum_id

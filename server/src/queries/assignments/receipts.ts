@@ -4,7 +4,8 @@ import type { ReceiptRow } from '../../presenters/receiptMail';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
 
 const selectReceiptStatement = defineStatement<ReceiptRow>(`
-  SELECT users.email, users.language, posts.id AS "postId", assignments.title,
+  SELECT users.email, users.language, users.time_zone AS "timeZone",
+         posts.id AS "postId", assignments.title,
          forums.name AS "forumName", answer_versions.version_number AS "versionNumber",
          answer_versions.submitted_at AS "submittedAt", answer_versions.late,
          ${buildAttachmentsSql('answer_versions.id')} AS attachments

@@ -19,7 +19,7 @@ import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 
 /** Selects the students of the assignment `$1`. Pending requests rank first. */
 const SELECT_STUDENTS_SQL = `
-  SELECT users.id, users.name, users.email, users.avatar_id AS "avatarId",
+  SELECT users.id, users.name, users.avatar_id AS "avatarId",
          ${selectParticipation('memberships')} AS participation,
          CASE WHEN request.user_id IS NOT NULL THEN json_build_object(
            'dueAt', request.due_at, 'reason', request.reason,

@@ -1,0 +1,35 @@
+export const activityMigration = {
+  name: '019-activity',
+  sql: `
+    ALTER TABLE users ADD COLUMN time_zone text NOT NULL DEFAULT 'UTC';
+    ALTER TABLE conversation_members ADD COLUMN last_mailed_sequence integer NOT NULL DEFAULT 0;
+
+    -- Holds no text. Names, titles and access are resolved at each read, so none goes stale.
+    CREATE TABLE activities (
+      user_id uuid NOT NULL REFERENCES users,
+      id uuid NOT NULL,
+      kind text NOT NULL,
+      forum_id uuid NOT NULL REFERENCES forums ON DELETE CASCADE,
+      post_id uuid REFERENCES posts ON DELETE CASCADE,
+      comment_id uuid REFERENCES comments ON DELETE CASCADE,
+      -- Who joined or made a request. Never an author, who may be anonymous.
+      actor_id uuid REFERENCES users,
+      -- The time of the request, which identifies a repeated run of its job.
+      occurred_at timestamptz(3) NOT NULL,
+      created_at timestamptz(3) NOT NULL,
+      seen boolean NOT NULL DEFAULT false,
+      awaits_digest boolean NOT NULL,
+      PRIMARY KEY (user_id, id)
+    );
+    CREATE INDEX ON activities (user_id, created_at, id);
+    CREATE INDEX ON activities (user_id, created_at, id) WHERE NOT seen;
+    CREATE INDEX ON activities (user_id) WHERE awaits_digest;
+    CREATE INDEX ON activities (forum_id);
+    CREATE INDEX ON activities (post_id) WHERE post_id IS NOT NULL;
+    CREATE INDEX ON activities (comment_id) WHERE comment_id IS NOT NULL;
+    CREATE INDEX ON activities (actor_id) WHERE actor_id IS NOT NULL;
+
+    -- The local date of each time zone's latest digest.
+    CREATE TABLE digest_runs (time_zone text PRIMARY KEY, local_date date NOT NULL);
+  `,
+};

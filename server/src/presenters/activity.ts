@@ -1,0 +1,87 @@
+import {
+  ACTIVITY_CATEGORIES,
+  type Activity,
+  type ActivityKind,
+} from '@quadside/rules/activity/types';
+import { getStudentDeadline, type Participation } from '@quadside/rules/assignments/permissions';
+import { stripMarkup } from '@quadside/rules/markup/syntax';
+import type { Context } from '../context';
+import { getTranslator } from '../localization/translator';
+import { presentAuthor, type AuthorRow } from './authors';
+import { presentAssignmentTitle } from './gradebook';
+import { presentMentionsAsText } from './mentions';
+import { truncateLine } from './notifications';
+import { formatLocalTime, formatLocalTimeRange } from './timestamps';
+
+export interface ActivityTarget {
+  id: string;
+  kind: ActivityKind;
+  forumId: string;
+  postId: string | null;
+}
+
+export interface ActivityRow extends ActivityTarget {
+  userId: string;
+  timeZone: string;
+  seen: boolean;
+  commentId: string | null;
+  createdAt: Date;
+  forumName: string;
+  actorName: string | null;
+  postPreview: string | null;
+  eventTimes: [Date, Date] | null;
+  participation: Participation | null;
+  /** The post or comment of a reply or a mention. */
+  content: (AuthorRow & { body: string }) | null;
+}
+
+export function getActivityPath({ kind, forumId, postId }: ActivityTarget): string {
+  switch (kind) {
+    case 'joinRequest':
+    case 'lecturerJoined':
+      return `forums/${forumId}?tab=settings`;
+    case 'joinApproved':
+      return `forums/${forumId}`;
+    case 'report':
+      return `forums/${forumId}/reports`;
+    case 'extensionRequest':
+      return `posts/${postId}/extensions`;
+    default:
+      return `posts/${postId}`;
+  }
+}
+
+function formatActivityTime(
+  { language }: Context,
+  { participation, eventTimes, timeZone }: ActivityRow,
+): string | undefined {
+  const reader = { language, timeZone };
+  if (participation) return formatLocalTime(reader, getStudentDeadline(participation));
+  return eventTimes ? formatLocalTimeRange(reader, ...eventTimes) : undefined;
+}
+
+/** A grade's text omits the score, because it also shows on a lock screen and in mail. */
+export function presentActivity(context: Context, row: ActivityRow): Activity {
+  const { id, kind, forumName, seen, content } = row;
+  const t = getTranslator(context.language);
+  const author = content && presentAuthor({ ...context, viewer: { id: row.userId } }, content);
+  const values = {
+    forumName,
+    name: author?.name ?? row.actorName,
+    title: presentAssignmentTitle(context, presentMentionsAsText(context, row.postPreview ?? '')),
+    text: content && truncateLine(presentMentionsAsText(context, stripMarkup(content.body))),
+    time: formatActivityTime(context, row),
+  };
+  return {
+    id,
+    kind,
+    category: ACTIVITY_CATEGORIES[kind],
+    title: t(`notifications.activity.${kind}.title`, values),
+    body: t(`notifications.activity.${kind}.body`, values),
+    path: getActivityPath(row),
+    commentId: row.commentId,
+    forumName,
+    seen,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

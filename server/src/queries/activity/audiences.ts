@@ -1,0 +1,63 @@
+import type { Context } from '../../context';
+import type { ActivitySubject } from '../../db/jobQueue';
+import { defineStatement } from '../../db/statements';
+
+// Bounds the work of a reply in a long thread.
+const NOTIFIED_COMMENT_COUNT = 10;
+
+type AudienceRow = { userId: string };
+
+const selectMembersStatement = defineStatement<AudienceRow>(`
+  SELECT user_id AS "userId" FROM memberships WHERE forum_id = $1 AND status = 'active'`);
+
+export const selectModeratorsStatement = defineStatement<AudienceRow>(`
+  SELECT owner_id AS "userId" FROM forums WHERE id = $1
+  UNION SELECT user_id FROM memberships WHERE forum_id = $1 AND teaches`);
+
+const selectMembersDueWithClassStatement = defineStatement<AudienceRow>(`
+  ${selectMembersStatement.text}
+  EXCEPT
+  SELECT user_id FROM extensions JOIN assignments USING (post_id)
+  WHERE post_id = $2 AND extensions.closed_at IS NULL AND extensions.due_at > assignments.due_at`);
+
+const selectAttendeesStatement = defineStatement<AudienceRow>(`
+  SELECT user_id AS "userId" FROM rsvps WHERE post_id = $1 AND going`);
+
+const selectParticipantsStatement = defineStatement<AudienceRow>(`
+  SELECT author_id AS "userId" FROM posts WHERE id = $1
+  UNION (
+    SELECT author_id FROM comments
+    WHERE post_id = $1 AND sequence < (SELECT sequence FROM comments WHERE id = $2)
+    ORDER BY sequence DESC LIMIT ${NOTIFIED_COMMENT_COUNT}
+  )`);
+
+function selectAudience(
+  { db }: Context,
+  { kind, forumId, postId, commentId }: ActivitySubject,
+): Promise<AudienceRow[]> {
+  switch (kind) {
+    case 'joinRequest':
+    case 'lecturerJoined':
+    case 'report':
+      return db.runStatement(selectModeratorsStatement, [forumId]);
+    case 'newAssignment':
+      return db.runStatement(selectMembersStatement, [forumId]);
+    case 'dueTimeMoved':
+      return db.runStatement(selectMembersDueWithClassStatement, [forumId, postId]);
+    case 'eventMoved':
+      return db.runStatement(selectAttendeesStatement, [postId]);
+    case 'reply':
+      return db.runStatement(selectParticipantsStatement, [postId, commentId]);
+    default:
+      throw new Error(`Activity of kind "${kind}" requires recipientIds`);
+  }
+}
+
+export async function listRecipientIds(
+  context: Context,
+  subject: ActivitySubject,
+): Promise<string[]> {
+  const userIds =
+    subject.recipientIds ?? (await selectAudience(context, subject)).map(({ userId }) => userId);
+  return userIds.filter((userId) => !subject.excludedIds?.includes(userId));
+}

@@ -1,0 +1,62 @@
+import type { Activity, ActivityKind } from '@quadside/rules/activity/types';
+import { useLinkTo } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { spacing } from '../../styles/scales';
+import { Avatar } from '../ui/Avatar';
+import type { GlyphName } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+
+const KIND_ICONS: Record<ActivityKind, GlyphName> = {
+  joinRequest: 'account-plus-outline',
+  joinApproved: 'account-check-outline',
+  lecturerJoined: 'account-plus-outline',
+  report: 'flag-outline',
+  extensionRequest: 'clock-plus-outline',
+  extensionGranted: 'clock-plus-outline',
+  extensionDeclined: 'clock-outline',
+  extensionEnded: 'clock-outline',
+  newAssignment: 'clipboard-text-outline',
+  dueTimeMoved: 'calendar-clock-outline',
+  eventMoved: 'calendar-clock-outline',
+  grade: 'school-outline',
+  reply: 'comment-outline',
+  mention: 'at',
+};
+
+interface ActivityRowProps {
+  activity: Activity;
+}
+
+export const ActivityRow = memo(function ActivityRow({ activity }: ActivityRowProps): ReactElement {
+  const { t } = useTranslation('notifications');
+  const { formatAge } = useDateFormatters();
+  const openPath = useLinkTo();
+  const { kind, title, body, forumName, path, commentId, seen, createdAt } = activity;
+  const query = commentId ? `?commentId=${commentId}` : '';
+
+  return (
+    <ListRow
+      leading={<Avatar shape="square" icon={KIND_ICONS[kind]} />}
+      title={title}
+      subtitle={body === forumName ? body : t('activity.subtitle', { forumName, body })}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="small" tone="muted">
+            {formatAge(createdAt)}
+          </Text>
+          {!seen && <StatusPill tone="accent" label={t('activity.unseen')} />}
+        </View>
+      }
+      onPress={() => openPath(`/app/${path}${query}`)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+});
