@@ -13,8 +13,6 @@ export interface PostEvents {
   'post:removed': PostChange;
   'comment:created': {
     forumId: string;
-    /** Null if the post is anonymous. */
-    postAuthorId: string | null;
     comment: Comment;
     commentCount: number;
   };

@@ -124,7 +124,7 @@ describe('post', () => {
     const services = await openScreen(`posts/${POST.id}`);
     for (const sequence of [2, 1]) {
       const comment = buildComment(POST, { sequence, body: `Reply ${sequence}` });
-      const payload = { forumId, postAuthorId: POST.author.id, comment, commentCount: 2 };
+      const payload = { forumId, comment, commentCount: 2 };
       await emitEvent(services, 'comment:created', payload);
     }
     expect(screen.getAllByText(/^Reply/)[0]).toHaveTextContent('Reply 1');

@@ -13,6 +13,7 @@ import { buildStoredBody } from '../mentions/storedText';
 import { buildIndexCommentSql, extractBodyTerms } from '../search/indexDocuments';
 import { resolveCommentAnonymity } from '../questions/anonymity';
 import { updateAnsweredState } from '../questions/approvals';
+import { recordMentions, recordNewComment } from '../activity/recordActivity';
 import { emitAuthoredEvent } from './authoredEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip.
@@ -70,10 +71,14 @@ export async function createComment(
     const comment = presentComment(context, insertedRow);
     await emitAuthoredEvent(context, post.forumId, 'comment:created', {
       forumId: post.forumId,
-      postAuthorId: post.anonymous ? null : post.authorId,
       comment,
       commentCount: insertedRow.commentCount,
     });
+    await recordNewComment(
+      context,
+      { forumId: post.forumId, postId, commentId: comment.id },
+      storedBody,
+    );
     return comment;
   }
 
@@ -106,6 +111,7 @@ export async function updateComment(
   if (!row) throw new RequestError(404, 'notFound');
   const updatedComment = presentComment(context, row);
   await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });
+  await recordMentions(context, { forumId: post.forumId, postId: post.id, commentId }, storedBody);
   return updatedComment;
 }
 

@@ -14,6 +14,7 @@ import { buildStoredBody, buildStoredPreview } from '../mentions/storedText';
 import { indexPost } from '../search/indexDocuments';
 import { assertAnonymityAllowed } from '../questions/anonymity';
 import { replaceFileNames, stripImageMetadata } from '../questions/anonymousFiles';
+import { recordMentions, recordNewPost } from '../activity/recordActivity';
 import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
@@ -72,6 +73,7 @@ export async function createPost(
     });
     await postKindActions[kind]?.insert(context, { post: record, membership }, input);
     if (attachmentIds.length > 0) await setAttachments(context, record, attachmentIds);
+    await recordNewPost(context, record);
     await publishNewPost(context, record.id, forum.name);
     return updatePreview(context, record);
   });
@@ -124,6 +126,8 @@ export async function updatePost(
       await postKindActions[record.kind]?.update(context, access, changes);
     }
     if (changes.attachmentIds) await setAttachments(context, record, changes.attachmentIds);
+    if (changes.body)
+      await recordMentions(context, { forumId: record.forumId, postId }, record.body);
     return finishChange(context, record);
   });
 }
