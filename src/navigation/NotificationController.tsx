@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useMarkVisitedActivity } from '../components/activity/useMarkVisitedActivity';
-import { useEventReminders } from '../components/notifications/useEventReminders';
+import { useReminders } from '../components/notifications/useReminders';
 import { useNotifierSetup } from '../components/notifications/useNotifierSetup';
 import { useTimeZoneReport } from '../components/notifications/useTimeZoneReport';
 import { useServices } from '../contexts/ServicesContext';
@@ -27,7 +27,7 @@ export function NotificationController(): null {
   useNotifierSetup(isForeground);
   useTimeZoneReport(isForeground);
   useMarkVisitedActivity();
-  useEventReminders();
+  useReminders();
 
   useEffect(
     () => notifier.onNotification((path) => openPath(PATH_PREFIX + path)),

@@ -1,4 +1,5 @@
 import { accountScreens } from './accountScreens';
+import { agendaScreens } from './agendaScreens';
 import { assignmentScreens } from './assignmentScreens';
 import { eventScreens } from './eventScreens';
 import { extensionScreens } from './extensionScreens';
@@ -22,6 +23,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...assignmentScreens,
   ...extensionScreens,
   ...gradebookScreens,
+  ...agendaScreens,
   ...messageScreens,
   ...safetyScreens,
 ];

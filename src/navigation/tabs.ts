@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { GlyphName } from '../components/ui/Icon';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { HomeScreen } from '../screens/forums/HomeScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { selectUnreadMessageCount } from '../store/api/conversationsApi';
@@ -26,6 +27,14 @@ export const tabs: TabDefinition[] = [
     labelKey: 'tabs.home',
     icon: 'home-outline',
     activeIcon: 'home',
+  },
+  {
+    name: 'Agenda',
+    component: AgendaScreen,
+    path: 'agenda',
+    labelKey: 'tabs.agenda',
+    icon: 'calendar-check-outline',
+    activeIcon: 'calendar-check',
   },
   {
     name: 'Messages',

@@ -5,7 +5,12 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-export type TabParamList = { Home: undefined; Messages: undefined; Account: undefined };
+export type TabParamList = {
+  Home: undefined;
+  Agenda: undefined;
+  Messages: undefined;
+  Account: undefined;
+};
 
 /** Params by screen name. Each area adds its own by declaration merging, which avoids a cycle. */
 export interface ScreenParams {

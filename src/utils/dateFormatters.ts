@@ -21,6 +21,8 @@ export interface DateFormatters {
   formatAge(date: DateInput): string;
   /** "Fri 15 Jan". */
   formatDay(date: DateInput): string;
+  /** "Friday 15 January". */
+  formatLongDay(date: DateInput): string;
   /** "23:59". */
   formatTime(date: DateInput): string;
   /** "Fri 15 Jan, 23:59". */
@@ -95,6 +97,7 @@ export function createDateFormatters(t: TFunction, language: Language, now: Date
   return {
     formatAge,
     formatDay,
+    formatLongDay: (date) => format(date, t('dates.patterns.longDay'), { locale }),
     formatTime: (date) => format(date, 'p', { locale }),
     formatDayAndTime,
     formatExactTime: (date) => formatWithDay(date, 'pp'),

@@ -9,6 +9,8 @@ export interface AssignmentEvents {
     maxScore: number;
     answer: Pick<Answer, 'id' | 'score'>;
   };
+  /** To the student, whose other devices must cancel their deadline reminder. */
+  'answer:received': { postId: string };
   /** To the graders, after a resubmission or a grade. */
   'answer:updated': { postId: string; answerId: string; revision: number };
   /** To the graders, after one or more hand-ins or grades. */

@@ -4,7 +4,6 @@ import { rsvpSchema } from '@quadside/rules/events/schemas';
 import { setRsvp } from '../actions/events/setRsvp';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { listAttendees } from '../queries/events/attendees';
-import { listUpcomingEvents } from '../queries/events/upcomingEvents';
 
 export const eventRoutes: Route[] = [
   defineRoute({
@@ -22,12 +21,5 @@ export const eventRoutes: Route[] = [
     params: idParamsSchema,
     query: pageQuerySchema,
     handle: (context, { params, query }) => listAttendees(context, params.id, query),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/me/events',
-    summary: 'List the upcoming events that I am going to, soonest first',
-    query: pageQuerySchema,
-    handle: (context, { query }) => listUpcomingEvents(context, query),
   }),
 ];

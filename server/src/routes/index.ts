@@ -1,5 +1,6 @@
 import type { Route } from '../http/defineRoute';
 import { accountRoutes } from './accounts';
+import { agendaRoutes } from './agenda';
 import { archiveRoutes } from './archive';
 import { assignmentRoutes } from './assignments';
 import { dataExportRoutes } from './dataExport';
@@ -46,6 +47,7 @@ export const allRoutes: Route[] = [
   ...extensionRoutes,
   ...gradebookRoutes,
   ...dataExportRoutes,
+  ...agendaRoutes,
   ...messageRoutes,
   ...notificationRoutes,
   ...safetyRoutes,

@@ -10,6 +10,7 @@ import { useListForumsInfiniteQuery } from '../../store/api/forumsApi';
 import { useListInvitationsQuery } from '../../store/api/invitationsApi';
 import { useListOwnRequestsQuery } from '../../store/api/membershipsApi';
 import { flattenPages, getItemId } from '../../store/api/pagination';
+import { NextItemStrip } from '../agenda/NextItemStrip';
 import { PagedList } from '../common/PagedList';
 import { InvitationRow } from '../roster/InvitationRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -77,6 +78,7 @@ export function OwnForumList(): ReactElement {
       ListHeaderComponent={
         <>
           <HomeActions />
+          <NextItemStrip />
           {invitations.length > 0 && <SectionHeader title={t('roster:invitations.title')} />}
           {invitations.map((invitation) => (
             <InvitationRow key={invitation.forumId} invitation={invitation} />

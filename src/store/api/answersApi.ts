@@ -19,7 +19,7 @@ interface AnswerListKey {
 }
 
 export const answersApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['AnswerStatistics', 'OwnAnswer', 'Post'] })
+  .enhanceEndpoints({ addTagTypes: ['Agenda', 'AnswerStatistics', 'OwnAnswer', 'Post'] })
   .injectEndpoints({
     endpoints: (build) => ({
       endAssignment: build.mutation<Post, string>({
@@ -34,7 +34,7 @@ export const answersApi = baseApi
       handInAnswer: build.mutation<Answer, HandIn & { postId: string }>({
         query: ({ postId, ...data }) => ({ url: `/posts/${postId}/answer`, method: 'PUT', data }),
         // Also after a refusal, which may mean that the assignment has ended.
-        invalidatesTags: (_answer, _error, { postId }) => [{ type: 'Post', id: postId }],
+        invalidatesTags: (_answer, _error, { postId }) => ['Agenda', { type: 'Post', id: postId }],
         onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
           runOnSuccess(queryFulfilled, (answer) => dispatch(cacheOwnAnswer(answer))),
       }),

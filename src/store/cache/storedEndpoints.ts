@@ -30,7 +30,7 @@ function omitLastMessage(conversation: Conversation): Conversation {
  * and 6 MB in all, so the budgets add up to at most 4 MB and leave the rest to drafts.
  */
 export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
-  listForums: { maxKilobytes: 300, trimData: trimPages },
+  listForums: { maxKilobytes: 200, trimData: trimPages },
   listOwnRequests: { maxKilobytes: 50 },
   listInvitations: { maxKilobytes: 10 },
   getForum: { maxKilobytes: 100 },
@@ -40,6 +40,7 @@ export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
   listComments: { maxKilobytes: 400, trimData: trimPages },
   renderFormulas: { maxKilobytes: 300 },
   getOwnAnswer: { maxKilobytes: 200 },
+  listAgenda: { maxKilobytes: 100, trimData: trimPages },
   listConversations: { maxKilobytes: 300, trimData: trimPages },
   getConversation: { maxKilobytes: 100, trimData: omitLastMessage },
   getThread: { maxKilobytes: 950, trimData: trimThread },

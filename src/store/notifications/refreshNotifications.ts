@@ -1,4 +1,4 @@
-import type { UpcomingEvent } from '@quadside/rules/events/types';
+import type { AgendaItem } from '@quadside/rules/agenda/types';
 import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
 import type { NotificationToggles, UserNotification } from '@quadside/rules/notifications/types';
 import type { i18n as I18n } from 'i18next';
@@ -13,7 +13,7 @@ async function refreshReminders(
   i18n: I18n,
   session: BackgroundSession,
 ): Promise<void> {
-  const { items } = await session.fetchData<Page<UpcomingEvent>>('/me/events', MAX_PAGE_SIZE);
+  const { items } = await session.fetchData<Page<AgendaItem>>('/agenda', MAX_PAGE_SIZE);
   await notifier.replaceReminders(buildReminders(i18n, items, session.getClockOffsetMs()));
 }
 

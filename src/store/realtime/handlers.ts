@@ -3,6 +3,7 @@ import { safetyHandlers } from './safetyHandlers';
 import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
+import { agendaHandlers } from './agendaHandlers';
 import { assignmentHandlers } from './assignmentHandlers';
 import { extensionHandlers } from './extensionHandlers';
 import { forumHandlers } from './forumHandlers';
@@ -23,6 +24,7 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   messageHandlers,
   rsvpHandlers,
   surveyHandlers,
+  agendaHandlers,
   notificationHandlers,
   safetyHandlers,
 ];

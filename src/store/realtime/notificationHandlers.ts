@@ -1,7 +1,5 @@
-import type { UpcomingEvent } from '@quadside/rules/events/types';
 import type { UserNotification } from '@quadside/rules/notifications/types';
 import { AppState } from 'react-native';
-import { eventsApi } from '../api/eventsApi';
 import { notificationsApi, patchToggles } from '../api/notificationsApi';
 import { isOnScreen } from '../notifications/isOnScreen';
 import { saveNotificationCursor } from '../notifications/notificationCursor';
@@ -11,10 +9,6 @@ import { selectUser } from '../sessionSlice';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 
 const selectToggles = notificationsApi.endpoints.getNotificationToggles.select();
-const selectUpcomingEvents = eventsApi.endpoints.listUpcomingEvents.select();
-
-// The store's type lacks the tag type that eventsApi adds.
-type EventsState = Parameters<typeof selectUpcomingEvents>[0];
 
 function showNotification(notification: UserNotification): RealtimeThunk {
   return async (_dispatch, getState, { services }) => {
@@ -32,15 +26,6 @@ function showNotification(notification: UserNotification): RealtimeThunk {
 
 function dismissNotification(path: string): RealtimeThunk {
   return (_dispatch, _getState, { services }) => services.notifier.dismissNotification(path);
-}
-
-/** Only members who are going refetch, so an edit in a large forum causes few requests. */
-function refetchEventsIfAny(isAffected: (event: UpcomingEvent) => boolean): RealtimeThunk {
-  return (dispatch, getState) => {
-    const { data: events, isSuccess } = selectUpcomingEvents(getState() as unknown as EventsState);
-    if (isSuccess && !events.some(isAffected)) return;
-    dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
-  };
 }
 
 function catchUpNotifications(): RealtimeThunk {
@@ -61,13 +46,7 @@ export const notificationHandlers: RealtimeHandlers = {
     dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
   },
 
-  'post:updated': ({ post }) => refetchEventsIfAny(({ postId }) => postId === post.id),
-  'post:removed':
-    ({ post }) =>
-    (dispatch) => {
-      dispatch(dismissNotification(`posts/${post.id}`));
-      dispatch(refetchEventsIfAny(({ postId }) => postId === post.id));
-    },
+  'post:removed': ({ post }) => dismissNotification(`posts/${post.id}`),
   'comment:deleted': ({ postId }) => dismissNotification(`posts/${postId}`),
   'message:deleted': ({ conversationId }) => dismissNotification(`messages/${conversationId}`),
   'conversation:read':

@@ -1,5 +1,4 @@
 import type { ForumEvent } from '@quadside/rules/events/types';
-import { eventsApi } from '../api/eventsApi';
 import { patchPost } from '../api/postsApi';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 
@@ -16,8 +15,5 @@ function patchEvent({ forumId, postId, ...changes }: EventPatch): RealtimeThunk 
 
 export const rsvpHandlers: RealtimeHandlers = {
   'rsvp:count': patchEvent,
-  'rsvp:changed': (patch) => (dispatch) => {
-    dispatch(patchEvent(patch));
-    dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
-  },
+  'rsvp:changed': patchEvent,
 };

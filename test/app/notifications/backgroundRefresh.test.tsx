@@ -13,7 +13,7 @@ import {
   buildUpcomingEvent,
   createNotifyingServices,
   setAppState,
-  setUpcomingEvents,
+  setAgenda,
   TOGGLES_PATH,
 } from './support';
 
@@ -80,7 +80,7 @@ test('skips a category that is turned off', async () => {
 
 test('updates the reminders', async () => {
   const { services, device } = await openAndCloseApp();
-  setUpcomingEvents(services, [buildUpcomingEvent(5)]);
+  setAgenda(services, [buildUpcomingEvent(5)]);
   await refreshNotifications(services, i18n);
   expect(device.reminders).toHaveLength(1);
 });

@@ -35,7 +35,7 @@ test('a user who has refused is not asked at a later join', async () => {
 test('a denial explains the limitation and links to the settings', async () => {
   const { notifier } = await launchApp('join', { promptResult: 'denied' });
   await joinByCode();
-  expect(await screen.findByText(/won’t get alerts or event reminders/)).toBeOnTheScreen();
+  expect(await screen.findByText(/won’t get alerts or reminders/)).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
   expect(notifier.openSettings).toHaveBeenCalled();
 });

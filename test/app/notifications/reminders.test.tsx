@@ -8,19 +8,14 @@ import { emitEvent } from '../realtime/emitEvent';
 import { createTestStore } from '../support/createTestStore';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import {
-  buildUpcomingEvent,
-  createNotifyingServices,
-  setUpcomingEvents,
-  TOGGLES_PATH,
-} from './support';
+import { buildUpcomingEvent, createNotifyingServices, setAgenda, TOGGLES_PATH } from './support';
 
-const post = buildPost({ forumId: FORUM_ID });
+const post = buildPost({ forumId: FORUM_ID, kind: 'event' });
 
 async function launchWithReminder(path?: string) {
   const services = createNotifyingServices();
   const event = buildUpcomingEvent(5, post.id);
-  setUpcomingEvents(services, [event]);
+  setAgenda(services, [event]);
   await renderApp({ services, user: STUDENT, path });
   await advanceTime();
   expect(services.notifier.device.reminders).toHaveLength(1);
@@ -41,7 +36,7 @@ test('a reminder follows the server’s clock when the device’s is two hours a
   const services = createNotifyingServices();
   const event = buildUpcomingEvent(5);
   const headers = { date: new Date(Date.now() - 2 * HOUR_MS).toUTCString() };
-  services.server.setResponse('GET /me/events', { ...createPageResponse([event]), headers });
+  services.server.setResponse('GET /agenda', { ...createPageResponse([event]), headers });
   await renderApp({ services, user: STUDENT });
   await advanceTime();
   const errorMs =
@@ -52,7 +47,7 @@ test('a reminder follows the server’s clock when the device’s is two hours a
 test('a reminder moves with its event', async () => {
   const { services, device } = await launchWithReminder();
   const movedEvent = buildUpcomingEvent(30, post.id);
-  setUpcomingEvents(services, [movedEvent]);
+  setAgenda(services, [movedEvent]);
   await emitEvent(services, 'post:updated', { post });
   expect(device.reminders).toMatchObject([
     { triggerAtMs: Date.parse(movedEvent.startsAt) - HOUR_MS },
@@ -61,9 +56,9 @@ test('a reminder moves with its event', async () => {
 
 test('an edit to another post causes no request', async () => {
   const { services } = await launchWithReminder();
-  const requestCount = services.server.getRequests('GET /me/events').length;
+  const requestCount = services.server.getRequests('GET /agenda').length;
   await emitEvent(services, 'post:updated', { post: buildPost() });
-  expect(services.server.getRequests('GET /me/events')).toHaveLength(requestCount);
+  expect(services.server.getRequests('GET /agenda')).toHaveLength(requestCount);
 });
 
 test.each([
@@ -72,7 +67,7 @@ test.each([
   ['membership:changed', { forumId: FORUM_ID, status: 'removed', previousStatus: 'active' }],
 ])('%s cancels the reminder', async (eventName, payload) => {
   const { services, device } = await launchWithReminder();
-  setUpcomingEvents(services, []);
+  setAgenda(services, []);
   await emitEvent(services, eventName, payload);
   expect(device.reminders).toEqual([]);
 });
@@ -80,7 +75,7 @@ test.each([
 test('turning the toggle off cancels the reminder', async () => {
   const { services, device } = await launchWithReminder('profile');
   services.server.setResponse(`PATCH ${TOGGLES_PATH}`, { body: {} });
-  fireEvent.press(screen.getByRole('switch', { name: /Event reminders/ }));
+  fireEvent.press(screen.getByRole('switch', { name: /Reminders/ }));
   await advanceTime();
   expect(device.reminders).toEqual([]);
 });
@@ -89,7 +84,7 @@ test('a change during a lost connection is applied after reconnecting', async ()
   const { services, device } = await launchWithReminder();
   act(() => services.socketClient.setReachable(false));
   await advanceTime();
-  setUpcomingEvents(services, []);
+  setAgenda(services, []);
   act(() => services.socketClient.setReachable(true));
   await advanceTime();
   expect(device.reminders).toEqual([]);

@@ -27,8 +27,8 @@ export async function setAppState(status: AppStateStatus) {
   await advanceTime();
 }
 
-export function setUpcomingEvents(services: FakeServices, events: unknown[]) {
-  services.server.setResponse('GET /me/events', createPageResponse(events));
+export function setAgenda(services: FakeServices, items: unknown[]) {
+  services.server.setResponse('GET /agenda', createPageResponse(items));
 }
 
 /** Services with the permission granted, for a member of one class. */
@@ -38,13 +38,23 @@ export function createNotifyingServices(toggles = {}) {
   services.notifier.device.permission = 'granted';
   services.server.setResponse(`GET ${TOGGLES_PATH}`, { body: { ...defaults, ...toggles } });
   services.server.setResponse('GET /conversations', createPageResponse([]));
-  setUpcomingEvents(services, []);
+  setAgenda(services, []);
   return services;
 }
 
 export function buildUpcomingEvent(hourCount: number, postId: string = randomUUID()) {
   const startsAt = new Date(Date.now() + hourCount * HOUR_MS).toISOString();
-  return { postId, forumId: FORUM_ID, title: 'Study group', location: 'Library 3.02', startsAt };
+  return {
+    postId,
+    forumId: FORUM_ID,
+    forumName: 'Algorithms',
+    kind: 'event',
+    title: 'Study group',
+    location: 'Library 3.02',
+    startsAt,
+    endsAt: startsAt,
+    state: 'going',
+  };
 }
 
 export function buildDelivery(overrides = {}) {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildForum } from '../forums/fixtures';
 import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
-import { buildUpcomingEvent, setUpcomingEvents, TOGGLES_PATH } from '../notifications/support';
+import { buildUpcomingEvent, setAgenda, TOGGLES_PATH } from '../notifications/support';
 import { pressControl, typeText } from '../posts/support';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/submitSignIn';
@@ -13,7 +13,7 @@ test('the next user gets no draft, queued message, reminder or late response of 
   const { server, socketClient, notifier, storage } = services;
   notifier.device.permission = 'granted';
   server.setResponse(`GET ${TOGGLES_PATH}`, { body: { reminders: true } });
-  setUpcomingEvents(services, [buildUpcomingEvent(5, 'post-1')]);
+  setAgenda(services, [buildUpcomingEvent(5, 'post-1')]);
   const respondWithForums = server.deferResponse('GET /forums');
   socketClient.setReachable(false);
   await renderApp({ services, user: STUDENT, path: CHAT_PATH });

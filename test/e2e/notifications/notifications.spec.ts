@@ -72,7 +72,7 @@ test('a member who is going is reminded an hour before the event', async ({ serv
   await openWithPermission(page, `/posts/${post.id}`, 'granted');
   const eventList = page.waitForResponse(
     async (response) =>
-      response.url().includes('/me/events') && (await response.text()).includes(post.id),
+      response.url().includes('/agenda') && (await response.text()).includes('"state":"going"'),
   );
   await page.getByText('Going', { exact: true }).click();
   await eventList;
@@ -100,5 +100,5 @@ test('refusing the permission after a join explains the limitation', async ({
   await openWithPermission(page, '/join', 'default', 'denied');
   await page.getByLabel('Join code').fill(forum.joinCode);
   await page.getByRole('button', { name: 'Join', exact: true }).click();
-  await expect(page.getByText('You won’t get alerts or event reminders here')).toBeVisible();
+  await expect(page.getByText('You won’t get alerts or reminders here')).toBeVisible();
 });

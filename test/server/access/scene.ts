@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requestPasswordReset, requestSignUp } from '../../support/accounts';
+import { enableCalendarFeed } from '../../support/agenda';
 import { requireSuccess } from '../../support/apiClient';
 import {
   createAssignment,
@@ -184,6 +185,8 @@ export async function createScene(server: TestServer) {
     signedLink: await requireSuccess(student.post(`/attachments/${upload.id}/link`)),
     avatar: await setAvatar(classmate),
     deletedAvatar: await setAvatar(deleted),
+    formerMemberFeedUrl: await enableCalendarFeed(removed),
+    deletedFeedUrl: await enableCalendarFeed(deleted),
     signUp: await requestSignUp(server),
     passwordReset: await requestPasswordReset(server, founder.email),
   };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { NOTIFICATION_CATEGORIES } from '@quadside/rules/notifications/types';
 import { buildSignUp } from '../../support/accounts';
+import { enableCalendarFeed } from '../../support/agenda';
 import { requireSuccess } from '../../support/apiClient';
 import {
   createAssignment,
@@ -50,6 +51,7 @@ async function createAccount(server: TestServer, marker: string) {
 export async function createActiveUser(server: TestServer) {
   const marker = `private-${randomUUID().slice(0, 8)}`;
   const user = await createAccount(server, marker);
+  await enableCalendarFeed(user);
   const avatar = await setAvatar(user);
   await uploadText(user, marker);
 

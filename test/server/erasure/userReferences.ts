@@ -12,6 +12,7 @@ export const ERASED_REFERENCES = [
   'blocks.blocked_id',
   'blocks.blocker_id',
   'content_reports.reporter_id',
+  'calendar_feeds.user_id',
   'extension_requests.user_id',
   'extensions.user_id',
   'forums.creator_id',

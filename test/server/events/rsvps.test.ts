@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { buildEventTimes, createEvent, getEvent, setRsvp, updateEvent } from '../../support/events';
+import { createEvent, getEvent, setRsvp } from '../../support/events';
 import { addMembers, createForum, leaveForum, removeMember } from '../../support/forums';
 import { listAllPages } from '../../support/pagination';
 import { createPost } from '../../support/posts';
@@ -20,10 +20,6 @@ async function setUpEvent() {
 async function listAttendeeIds(member, post) {
   const attendees = await listAllPages(member, `/posts/${post.id}/attendees?limit=1`);
   return attendees.map(({ id }) => id);
-}
-
-function listUpcomingEvents(user) {
-  return listAllPages(user, '/me/events?limit=1');
 }
 
 describe('responding', () => {
@@ -134,39 +130,5 @@ describe('attendees', () => {
     await setRsvp(student, post, true);
     await leaveForum(student, forum);
     expect((await getEvent(student, post)).going).toBe(true);
-  });
-});
-
-describe('upcoming events', () => {
-  test('the events that the user is going to are listed soonest first', async () => {
-    const { student, forum, post } = await setUpEvent();
-    const earlierPost = await createEvent(student, await createForum(student), buildEventTimes(5));
-    await createEvent(student, forum);
-    await setRsvp(student, post, true);
-    await setRsvp(student, earlierPost, true);
-    expect(await listUpcomingEvents(student)).toMatchObject([
-      { postId: earlierPost.id, forumName: 'Computing Society' },
-      { postId: post.id, forumName: 'Algorithms', title: 'Graphs study group' },
-    ]);
-  });
-
-  test('a moved event is listed at its new time', async () => {
-    const { lecturer, student, post } = await setUpEvent();
-    await setRsvp(student, post, true);
-    const times = buildEventTimes(100);
-    await updateEvent(lecturer, post, times);
-    expect(await listUpcomingEvents(student)).toMatchObject([times]);
-  });
-
-  test.each([
-    ['the user declines', ({ student, post }) => setRsvp(student, post, false)],
-    ['the user leaves', ({ student, forum }) => leaveForum(student, forum)],
-    ['it is removed', ({ lecturer, post }) => lecturer.delete(`/posts/${post.id}`)],
-    ['it starts', ({ post }) => server.clock.freezeAt(post.event.startsAt)],
-  ])('an event is no longer listed once %s', async (_description, applyChange) => {
-    const course = await setUpEvent();
-    await setRsvp(course.student, course.post, true);
-    await applyChange(course);
-    expect(await listUpcomingEvents(course.student)).toEqual([]);
   });
 });

@@ -7,6 +7,7 @@ import type { UserRecord } from '../../db/models/accounts';
 import { defineStatement } from '../../db/statements';
 import { InvalidInputError } from '../../errors';
 import { hashPassword, verifyPassword } from '../../services/passwords';
+import { revokeCalendarFeed } from '../agenda/calendarFeed';
 import { issueCredentials, revokeUserSessions } from './sessions';
 import { createCodeError, redeemCode, startVerification } from './verifications';
 
@@ -24,6 +25,8 @@ async function replacePassword(
   keptSessionId?: string,
 ): Promise<void> {
   await user.update({ passwordHash: await hashPassword(password) });
+  // Whoever knew the old password could have read the feed's URL.
+  await revokeCalendarFeed(context, user.id);
   await revokeUserSessions(context, user.id, keptSessionId);
   await context.db.runStatement(revokeCodesStatement, [user.email]);
 }

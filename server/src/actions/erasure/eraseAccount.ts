@@ -2,6 +2,7 @@ import { addDuration, HOUR_MS } from '@quadside/rules/common/durations';
 import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
+import { revokeCalendarFeed } from '../agenda/calendarFeed';
 import { eraseSentMessages } from '../messages/deleteMessages';
 import { eraseMarks } from '../questions/marks';
 import { eraseVotes } from '../surveys/votes';
@@ -20,6 +21,7 @@ const ERASURE_STEPS: ErasureStep[] = [
   (context, user) => eraseSentMessages(context, user.id),
   (context, user) => eraseVotes(context, user.id),
   eraseMarks,
+  (context, user) => revokeCalendarFeed(context, user.id),
   eraseAnswers,
   eraseMemberships,
   eraseRosterEntries,

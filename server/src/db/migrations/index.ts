@@ -17,6 +17,7 @@ import { searchMigration } from './016-search';
 import { safetyMigration } from './017-safety';
 import { questionsMigration } from './018-questions';
 import { activityMigration } from './019-activity';
+import { agendaMigration } from './020-agenda';
 
 /** Applied in this order. */
 export const migrations: { name: string; sql: string }[] = [
@@ -39,4 +40,5 @@ export const migrations: { name: string; sql: string }[] = [
   safetyMigration,
   questionsMigration,
   activityMigration,
+  agendaMigration,
 ];

@@ -1,5 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import { defineAccountModels, type AccountModels } from './accounts';
+import { defineAgendaModels, type AgendaModels } from './agenda';
 import { defineAssignmentModels, type AssignmentModels } from './assignments';
 import { defineEventModels, type EventModels } from './events';
 import { defineExtensionModels, type ExtensionModels } from './extensions';
@@ -16,6 +17,7 @@ export type Models = AccountModels &
   ForumModels &
   FileModels &
   PostModels &
+  AgendaModels &
   EventModels &
   SealModels &
   RosterModels &
@@ -30,6 +32,7 @@ export function defineModels(sequelize: Sequelize): Models {
     ...defineForumModels(sequelize),
     ...defineFileModels(sequelize),
     ...definePostModels(sequelize),
+    ...defineAgendaModels(sequelize),
     ...defineEventModels(sequelize),
     ...defineSealModels(sequelize),
     ...defineRosterModels(sequelize),

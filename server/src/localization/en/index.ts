@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
 import { dataExport } from './dataExport';
+import { agenda } from './agenda';
 import { roster } from './roster';
 import { notifications } from './notifications';
 import { grading } from './grading';
@@ -11,6 +12,7 @@ import { gradebook } from './gradebook';
 export const englishTexts = {
   accounts,
   admin,
+  agenda,
   dataExport,
   roster,
   notifications,

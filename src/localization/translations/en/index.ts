@@ -1,5 +1,6 @@
 import { errorCatalogues } from '@quadside/rules/errors/catalogues';
 import accounts from './accounts.json';
+import agenda from './agenda.json';
 import archive from './archive.json';
 import assignments from './assignments.json';
 import common from './common.json';
@@ -38,6 +39,7 @@ export const englishNamespaces = {
   files,
   events,
   surveys,
+  agenda,
   archive,
   assignments,
   grading,

@@ -1,6 +1,6 @@
 import { buildEventInput } from '../../../support/events';
 import { target, type AccessRow } from '../requests';
-import { allowOnly, MEMBERS, SIGNED_IN } from '../roles';
+import { allowOnly, MEMBERS } from '../roles';
 
 const changes = { event: { location: 'Library 1.10' } };
 
@@ -9,5 +9,4 @@ export const eventRows: AccessRow[] = [
   ['PATCH /posts/:id of an event', allowOnly('student'), target('eventPost', changes)],
   ['PUT /posts/:id/rsvp', MEMBERS, target('eventPost', { going: true })],
   ['GET /posts/:id/attendees', MEMBERS, target('eventPost')],
-  ['GET /me/events', SIGNED_IN, () => ({})],
 ];

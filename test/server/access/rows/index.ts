@@ -1,5 +1,6 @@
 import type { AccessRow } from '../requests';
 import { accountRows } from './accounts';
+import { agendaRows } from './agenda';
 import { assignmentRows } from './assignments';
 import { dataExportRows } from './dataExport';
 import { eventRows } from './events';
@@ -38,6 +39,7 @@ export const accessRows: AccessRow[] = [
   ...extensionRows,
   ...gradebookRows,
   ...dataExportRows,
+  ...agendaRows,
   ...fileRows,
   ...messageRows,
   ...safetyRows,
