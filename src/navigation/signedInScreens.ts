@@ -1,5 +1,6 @@
 import { accountScreens } from './accountScreens';
 import { agendaScreens } from './agendaScreens';
+import { activityScreens } from './activityScreens';
 import { assignmentScreens } from './assignmentScreens';
 import { eventScreens } from './eventScreens';
 import { extensionScreens } from './extensionScreens';
@@ -26,4 +27,5 @@ export const signedInScreens: ScreenDefinition[] = [
   ...agendaScreens,
   ...messageScreens,
   ...safetyScreens,
+  ...activityScreens,
 ];

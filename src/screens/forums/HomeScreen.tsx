@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityBell } from '../../components/activity/ActivityBell';
 import { Screen } from '../../components/common/Screen';
 import { ForumSearchResults } from '../../components/forums/ForumSearchResults';
 import { OwnForumList } from '../../components/forums/OwnForumList';
@@ -12,7 +13,12 @@ import { useSearchText } from '../../hooks/useSearchText';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const { fieldProps, searchText } = useSearchText();
-  const actions = <SearchButton />;
+  const actions = (
+    <>
+      <SearchButton />
+      <ActivityBell />
+    </>
+  );
   // A wide window already has the wordmark in its sidebar.
   const header = useBreakpoint() === 'wide' ? undefined : <TopHeader actions={actions} />;
 

@@ -41,8 +41,10 @@ export const storedEndpoints: Partial<Record<string, StoredEndpoint>> = {
   renderFormulas: { maxKilobytes: 300 },
   getOwnAnswer: { maxKilobytes: 200 },
   listAgenda: { maxKilobytes: 100, trimData: trimPages },
-  listConversations: { maxKilobytes: 300, trimData: trimPages },
+  listConversations: { maxKilobytes: 245, trimData: trimPages },
   getConversation: { maxKilobytes: 100, trimData: omitLastMessage },
   getThread: { maxKilobytes: 950, trimData: trimThread },
+  listActivity: { maxKilobytes: 40, trimData: trimPages },
+  getUnseenActivity: { maxKilobytes: 15 },
   getUnreadMessageCounts: { maxKilobytes: 20 },
 };

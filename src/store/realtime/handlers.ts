@@ -4,6 +4,7 @@ import { surveyHandlers } from './surveyHandlers';
 import { messageHandlers } from './messageHandlers';
 import { rsvpHandlers } from './rsvpHandlers';
 import { agendaHandlers } from './agendaHandlers';
+import { activityHandlers } from './activityHandlers';
 import { assignmentHandlers } from './assignmentHandlers';
 import { extensionHandlers } from './extensionHandlers';
 import { forumHandlers } from './forumHandlers';
@@ -27,4 +28,5 @@ export const allRealtimeHandlers: RealtimeHandlers[] = [
   agendaHandlers,
   notificationHandlers,
   safetyHandlers,
+  activityHandlers,
 ];
