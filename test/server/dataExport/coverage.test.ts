@@ -8,15 +8,19 @@ import { downloadExport } from './downloadExport';
 
 /** Why each of these references to a user has no section in the export. */
 const EXCLUSION_REASONS = {
+  'activities.actor_id': 'Other people’s activity',
   'answer_seals.student_id': 'Only a digest, of an answer that has not been handed in',
   'attachment_links.owner_id': 'The avatar, which is exported under files/',
   'attachments.uploader_id': 'Exported under files/',
+  'blocks.blocked_id': 'Another person’s private choice',
+  'calendar_feeds.user_id': 'Part of a credential',
   'conversation_members.other_user_id': 'The other person’s read position',
   'conversation_members.user_id': 'Unread counters; sent-messages names the conversations',
   'forums.creator_id': 'Part of an idempotency key',
   'forums.owner_id': 'Repeats the role in memberships',
   'grades.grader_id': 'Other people’s scores',
   'invitation_quotas.user_id': 'A daily rate limit counter',
+  'message_reports.sender_id': 'A sender must not learn of a report',
   'roster_entries.inviter_id': 'Other people’s addresses and student IDs',
 };
 

@@ -4,7 +4,7 @@ export const accountSections = [
   defineExportSection({
     name: 'profile',
     columns: `id, name, email, role, language, notification_toggles AS "notificationToggles",
-      created_at AS "createdAt", ${selectAttachmentIds('users.id')}`,
+      time_zone AS "timeZone", created_at AS "createdAt", ${selectAttachmentIds('users.id')}`,
     tables: 'users',
     userColumn: 'users.id',
     keyColumn: 'id',
