@@ -19,7 +19,7 @@ import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
 
 /** Reads the written post back, and stores the preview and search terms of its new content. */
-async function updatePreview(context: UserContext, record: PostRecord): Promise<Post> {
+async function updateDerivedContent(context: UserContext, record: PostRecord): Promise<Post> {
   const post = await getPost(context, record.id);
   await record.update({ preview: buildStoredPreview(post) });
   await indexPost(context, post);
@@ -27,7 +27,7 @@ async function updatePreview(context: UserContext, record: PostRecord): Promise<
 }
 
 async function finishChange(context: UserContext, record: PostRecord): Promise<Post> {
-  const post = await updatePreview(context, record);
+  const post = await updateDerivedContent(context, record);
   await publishPostChange(context, post.id);
   return post;
 }
@@ -75,7 +75,7 @@ export async function createPost(
     if (attachmentIds.length > 0) await setAttachments(context, record, attachmentIds);
     await recordNewPost(context, record);
     await publishNewPost(context, record.id, forum.name);
-    return updatePreview(context, record);
+    return updateDerivedContent(context, record);
   });
 }
 
