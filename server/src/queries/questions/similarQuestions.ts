@@ -13,7 +13,7 @@ const MIN_SHARED_WEIGHT_RATIO = 0.25;
 // Long and rare terms weigh most, which discounts "how" and "the" without a list for each language.
 const selectSimilarQuestionsStatement = defineStatement<SimilarQuestion>(`
   WITH weighted_terms AS MATERIALIZED (
-    SELECT length(term) ^ 2 / ln(3 + matches.document_count) AS weight, matches.post_ids
+    SELECT length(term) ^ 3 / ln(3 + matches.document_count) AS weight, matches.post_ids
     FROM unnest($2::text[]) AS term
     CROSS JOIN LATERAL (
       SELECT count(*) AS document_count,

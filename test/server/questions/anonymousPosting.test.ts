@@ -1,0 +1,101 @@
+import { createHash } from 'node:crypto';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { requireSuccess } from '../../support/apiClient';
+import { createSamplePhoto, uploadFile } from '../../support/files';
+import { createForum } from '../../support/forums';
+import { createQuestion, createReply } from '../../support/questions';
+import { connectSocket } from '../../support/sockets';
+import { setUpClass } from '../posts/setUpClass';
+import { setUpTestServer } from '../setUpTestServer';
+
+const server = await setUpTestServer();
+const { lecturer, student, classmate, forum, feedPath } = await setUpClass(server);
+
+const ANONYMOUS_QUESTION = { kind: 'question', body: 'Is the exam open book?', anonymous: true };
+const identifiedAuthor = { id: student.id, anonymous: true };
+
+describe.each([
+  ['a teacher', lecturer],
+  ['the asker', student],
+])('%s', (_role, viewer) => {
+  test('reads who asked', async () => {
+    const question = await createQuestion(student, forum, ANONYMOUS_QUESTION);
+    expect((await viewer.get(`/posts/${question.id}`)).body.author).toMatchObject(identifiedAuthor);
+  });
+
+  test('receives one event, which says who asked', async () => {
+    const client = await connectSocket(server, viewer);
+    await createQuestion(student, forum, ANONYMOUS_QUESTION);
+    expect(await client.collectEvents('post:created')).toMatchObject([
+      { post: { author: identifiedAuthor } },
+    ]);
+    client.close();
+  });
+});
+
+test('only the asker’s replies are anonymous by default', async () => {
+  const question = await createQuestion(student, forum, ANONYMOUS_QUESTION);
+  expect((await createReply(student, question)).author.anonymous).toBe(true);
+  expect((await createReply(classmate, question)).author.anonymous).toBeUndefined();
+});
+
+test('an anonymous post of another kind is refused', async () => {
+  const { body } = await student.post(feedPath, { ...ANONYMOUS_QUESTION, kind: 'info' });
+  expect(body.error.fields).toHaveProperty('anonymous');
+});
+
+test('an anonymous question outside a class is refused', async () => {
+  const { id } = await createForum(student);
+  const { body } = await student.post(`/forums/${id}/posts`, ANONYMOUS_QUESTION);
+  expect(body.error.code).toBe('anonymityOff');
+});
+
+describe('after a teacher turns anonymity off', async () => {
+  const scene = await setUpClass(server);
+  const question = await createQuestion(scene.student, scene.forum, ANONYMOUS_QUESTION);
+  await requireSuccess(
+    scene.lecturer.put(`/forums/${scene.forum.id}/anonymity`, { allowsAnonymous: false }),
+  );
+
+  test('a new anonymous question is refused', async () => {
+    const { body } = await scene.student.post(scene.feedPath, ANONYMOUS_QUESTION);
+    expect(body.error.code).toBe('anonymityOff');
+  });
+
+  test('a classmate’s anonymous reply is refused', async () => {
+    const input = { body: 'No.', anonymous: true };
+    const { body } = await scene.classmate.post(`/posts/${question.id}/comments`, input);
+    expect(body.error.code).toBe('anonymityOff');
+  });
+
+  test('an earlier question stays anonymous', async () => {
+    expect((await scene.classmate.get(`/posts/${question.id}`)).body.author.id).toBeNull();
+  });
+
+  test('its asker still replies anonymously', async () => {
+    expect((await createReply(scene.student, question)).author.anonymous).toBe(true);
+  });
+});
+
+test('a picture is served upright, without metadata, and with its new checksum', async () => {
+  const { id } = await uploadFile(student, await createSamplePhoto({ orientation: 6 }));
+  const question = await createQuestion(student, forum, { anonymous: true, attachmentIds: [id] });
+  const { body: content } = await classmate.get(`/attachments/${id}`);
+
+  const { format, width, height, exif } = await sharp(content).metadata();
+  expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 600, height: 800 });
+  expect(question.attachments).toMatchObject([
+    { sizeBytes: content.length, sha256: createHash('sha256').update(content).digest('hex') },
+  ]);
+});
+
+test('files that an edit adds are renamed too', async () => {
+  const question = await createQuestion(student, forum, ANONYMOUS_QUESTION);
+  const attachmentIds = [];
+  for (const fileName of ['Jun.Lindqvist.PDF', 'notes.lindqvist']) {
+    attachmentIds.push((await uploadFile(student, { fileName })).id);
+  }
+  const { body } = await student.patch(`/posts/${question.id}`, { attachmentIds });
+  expect(body.attachments.map(({ fileName }) => fileName)).toEqual(['file-1.pdf', 'file-2']);
+});
