@@ -5,9 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
-  'devlop',
   'immer',
-  'lowlight',
   'react-redux',
   'standard-navigation',
 ];

@@ -1,3 +1,4 @@
+import highlighter from 'highlight.js/lib/core';
 import bash from 'highlight.js/lib/languages/bash';
 import c from 'highlight.js/lib/languages/c';
 import cpp from 'highlight.js/lib/languages/cpp';
@@ -16,10 +17,9 @@ import rust from 'highlight.js/lib/languages/rust';
 import sql from 'highlight.js/lib/languages/sql';
 import typescript from 'highlight.js/lib/languages/typescript';
 import xml from 'highlight.js/lib/languages/xml';
-import { createLowlight } from 'lowlight';
 import type { Tone } from '../../styles/palettes';
 
-const highlighter = createLowlight({
+const GRAMMARS = {
   bash,
   c,
   cpp,
@@ -38,7 +38,8 @@ const highlighter = createLowlight({
   sql,
   typescript,
   xml,
-});
+};
+for (const [name, grammar] of Object.entries(GRAMMARS)) highlighter.registerLanguage(name, grammar);
 
 // Some grammars take quadratic time in the length of a line.
 const MAX_LINE_LENGTH = 500;
@@ -61,25 +62,37 @@ const SCOPE_TONES: Partial<Record<string, Tone>> = {
   'hljs-subst': 'default',
 };
 
-type SyntaxNode = ReturnType<typeof highlighter.highlight>['children'][number];
+// highlight.js returns HTML that consists only of nested spans and these entities.
+const HTML_TOKEN_PATTERN = /<span class="([\w-]+)[^>]*>|<\/span>|([^<]+)/g;
+const ENTITIES: Partial<Record<string, string>> = {
+  '&amp;': '&',
+  '&lt;': '<',
+  '&gt;': '>',
+  '&quot;': '"',
+  '&#x27;': "'",
+};
 
 interface CodeSpan {
   text: string;
-  tone: Tone;
+  tone?: Tone;
 }
 
-function collectSpans(nodes: SyntaxNode[], tone: Tone): CodeSpan[] {
-  return nodes.flatMap((node) => {
-    if (node.type === 'text') return [{ text: node.value, tone }];
-    if (node.type !== 'element') return [];
-    const [scope = ''] = node.properties.className as string[];
-    return collectSpans(node.children, SCOPE_TONES[scope] ?? tone);
-  });
+function parseSpans(html: string): CodeSpan[] {
+  const spans: CodeSpan[] = [];
+  const openTones: CodeSpan['tone'][] = [];
+  for (const [, scope, escapedText] of html.matchAll(HTML_TOKEN_PATTERN)) {
+    const tone = openTones.at(-1);
+    const text = escapedText?.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity] ?? entity);
+    if (text) spans.push({ text, tone });
+    else if (scope) openTones.push(SCOPE_TONES[scope] ?? tone);
+    else openTones.pop();
+  }
+  return spans;
 }
 
 /** Code in an unknown `language` is returned as one span. */
 export function highlightCode(code: string, language: string): CodeSpan[] {
   const hasLongLine = code.split('\n').some((line) => line.length > MAX_LINE_LENGTH);
-  if (hasLongLine || !highlighter.registered(language)) return [{ text: code, tone: 'default' }];
-  return collectSpans(highlighter.highlight(language, code).children, 'default');
+  if (hasLongLine || !highlighter.getLanguage(language)) return [{ text: code }];
+  return parseSpans(highlighter.highlight(code, { language }).value);
 }

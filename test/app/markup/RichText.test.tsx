@@ -54,6 +54,12 @@ test('a keyword in a code block is highlighted', async () => {
   expect(screen.getByText('return')).toHaveStyle({ color: lightPalette.error });
 });
 
+test('highlighting changes no character of the code', async () => {
+  const code = `if (a < b && c > 'd') print("&amp;</span>");`;
+  await renderMarkdown(`~~~js\n${code}\n~~~`);
+  expect(screen.getByText(code)).toBeOnTheScreen();
+});
+
 test('dollar signs in code request no formula', async () => {
   const services = await renderMarkdown('`$a$`\n```\n$$b$$\n```');
   expect(services.server.getRequests(ROUTE)).toEqual([]);

@@ -18,6 +18,11 @@ const adaptor = liteAdaptor();
 RegisterHTMLHandler(adaptor);
 const outputJax = new SVG({ fontCache: 'none', linebreaks: { inline: false } });
 
+/** MathJax aligns a \tag with the edge of a page, which a drawing does not have. */
+function replaceTags(tex) {
+  return tex.replace(/\\tag\s*\{([^{}]*)\}/g, '\\qquad\\text{($1)}');
+}
+
 async function typesetFormula({ tex, display }) {
   // A new parser for each formula, because a parser keeps labels and declared operators.
   const inputJax = new TeX({
@@ -27,7 +32,7 @@ async function typesetFormula({ tex, display }) {
     },
   });
   const document = mathjax.document('', { InputJax: inputJax, OutputJax: outputJax });
-  return adaptor.firstChild(await document.convertPromise(tex, { display }));
+  return adaptor.firstChild(await document.convertPromise(replaceTags(tex), { display }));
 }
 
 parentPort.on('message', async (source) => {

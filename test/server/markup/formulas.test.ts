@@ -25,6 +25,7 @@ test.each([
   '\\mathbb{R} \\to \\mathcal{O}(\\boldsymbol{v})',
   '\\begin{pmatrix} 1 \\\\ 2 \\\\ 3 \\\\ 4 \\end{pmatrix}',
   '\\begin{align} a &= b \\\\ c &= d \\end{align}',
+  'E = mc^2 \\tag{1}',
   '\\text{größe 速度}',
 ])('%s is drawn', async (tex) => {
   const { drawings } = await renderFormulas(tex);

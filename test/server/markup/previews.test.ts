@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { createForum } from '../../support/forums';
+import { createPost } from '../../support/posts';
+import { createStudent } from '../../support/users';
+import { setUpTestServer } from '../setUpTestServer';
+
+const server = await setUpTestServer();
+
+test('the preview of the latest post has no markup', async () => {
+  const student = await createStudent(server);
+  const forum = await createForum(student);
+  await createPost(student, forum, { body: '## Week 3\n**Bubble sort** takes $n^2$ steps' });
+
+  const { body } = await student.get(`/forums/${forum.id}`);
+
+  expect(body.latestPostPreview).toBe('Week 3 Bubble sort takes n^2 steps');
+});
