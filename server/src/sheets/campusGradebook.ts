@@ -51,8 +51,9 @@ export function readCampusGradebook(content: Buffer): CampusGradebook {
   const people = listPeople(sheet.rows, columns);
   if (people.length === 0) throw new SheetError('sheetEmpty');
 
-  const pointsRow = sheet.rows.find(isPointsRow);
-  const scoreColumns = listColumns({ headers: sheet.headers, rows: people.map(({ row }) => row) })
+  const personRows = new Set(people.map(({ row }) => row));
+  const pointsRow = sheet.rows.find((row) => !personRows.has(row) && isPointsRow(row));
+  const scoreColumns = listColumns({ headers: sheet.headers, rows: [...personRows] })
     .filter(({ index, header }) => header && index !== columns.email)
     .filter(({ header }) => !isPersonHeader(header) && !READ_ONLY_HEADER_PATTERN.test(header))
     .map((column) => {

@@ -12,26 +12,37 @@ export function findColumn({ headers }: Sheet, ...kinds: HeaderKind[]): number |
   return kinds.flatMap((kind) => findColumns(headers, kind))[0] ?? null;
 }
 
-/** Returns the indexes of the columns in which most values match `pattern`. */
-function findColumnsByContent(sheet: Sheet, pattern: RegExp): number[] {
+function matchesMostValues({ rows }: Sheet, columnIndex: number, pattern: RegExp): boolean {
+  const values = rows.map((row) => getCell(row, columnIndex)).filter(Boolean);
+  return values.filter((value) => pattern.test(value)).length > values.length / 2;
+}
+
+function listFilledColumns(sheet: Sheet): number[] {
   return listColumns(sheet)
-    .map(({ index }) => index)
-    .filter((index) => {
-      const values = sheet.rows.map((row) => getCell(row, index)).filter(Boolean);
-      return values.filter((value) => pattern.test(value)).length > values.length / 2;
+    .filter(({ sample }) => sample)
+    .map(({ index }) => index);
+}
+
+/** Scans row by row, which is several times faster on a wide sheet than column by column. */
+function listColumnsWithAddress({ rows }: Sheet): number[] {
+  const indexes = new Set<number>();
+  for (const { cells } of rows) {
+    cells.forEach((cell, index) => {
+      if (cell.includes('@')) indexes.add(index);
     });
+  }
+  return [...indexes].sort((first, second) => first - second);
 }
 
 function findEmailColumn(sheet: Sheet): number | null {
-  const filledColumns = findColumnsByContent(sheet, /./);
+  const filledColumns = listFilledColumns(sheet);
+  const addressColumns = listColumnsWithAddress(sheet);
   const isSingleList = sheet.headers.length === 0 && filledColumns.length === 1;
   const candidates = [
     ...findColumns(sheet.headers, 'email'),
-    ...findColumnsByContent(sheet, /@/),
+    ...addressColumns.filter((index) => matchesMostValues(sheet, index, /@/)),
     ...findColumns(sheet.headers, 'login'),
-    ...filledColumns.filter(
-      (index) => isSingleList || sheet.rows.some((row) => getCell(row, index).includes('@')),
-    ),
+    ...(isSingleList ? filledColumns : addressColumns),
   ];
   return candidates.find((index) => filledColumns.includes(index)) ?? null;
 }
@@ -48,8 +59,8 @@ function findNameColumns(sheet: Sheet): NameColumns {
 
 /** Without headers, a field is assigned only when exactly one column looks like it. */
 function findOnlyColumn(sheet: Sheet, pattern: RegExp, emailColumn: number | null): number | null {
-  const [index = null, ...otherIndexes] = findColumnsByContent(sheet, pattern).filter(
-    (candidate) => candidate !== emailColumn,
+  const [index = null, ...otherIndexes] = listFilledColumns(sheet).filter(
+    (candidate) => candidate !== emailColumn && matchesMostValues(sheet, candidate, pattern),
   );
   return otherIndexes.length === 0 ? index : null;
 }
