@@ -5,9 +5,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { storeBrowserSession } from '../../../dev/browserSession';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/users';
-import { buildSignedInState } from './signedInState';
 
 /** Opens `/app{path}` in a new browser profile, signed in as `user` unless it is null. */
 type OpenApp = (
@@ -38,12 +38,12 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: string[] = [];
     await provideFixture(async (user, path = '/', options = {}) => {
-      const storageState = user ? buildSignedInState(server.url, user) : undefined;
-      const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+      const context = await browser.newContext({ baseURL: server.url, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
       await context.addInitScript(throwOnPolicyViolation);
       const page = await context.newPage();
+      if (user) await storeBrowserSession(page, server.url, user);
       await page.goto(`/app${path}`);
       return page;
     });
