@@ -9,14 +9,14 @@ import { addMembers, TERM_START_HOURS_AGO, type DemoUsers } from './demoUsers';
 
 /** Leaves a reported post for the lecturer, and a reported message whose sender is blocked. */
 export async function seedReports({ mara, jun, amira, tom }: DemoUsers): Promise<void> {
-  const forum = await createForum(mara.getContext(TERM_START_HOURS_AGO), {
+  const forumId = await createForum(mara.getContext(TERM_START_HOURS_AGO), {
     type: 'discussion',
     name: 'Textbook exchange',
     description: 'Buy, sell and lend course books.',
     visibility: 'public',
   });
-  await addMembers(forum.id, mara, [jun, amira, tom]);
-  const post = await createPost(tom.getContext(52), forum.id, {
+  await addMembers(forumId, mara, [jun, amira, tom]);
+  const post = await createPost(tom.getContext(52), forumId, {
     kind: 'info',
     body: 'Selling last year’s marked coursework for all second-year modules. Message me.',
   });
