@@ -42,10 +42,6 @@ export const notificationHandlers: RealtimeHandlers = {
   'notification:new': showNotification,
   'notifications:toggled': patchToggles,
 
-  'membership:changed': (change) => (dispatch) => {
-    dispatch(eventsApi.util.invalidateTags(['UpcomingEvents']));
-  },
-
   'post:removed': ({ post }) => dismissNotification(`posts/${post.id}`),
   'comment:deleted': ({ postId }) => dismissNotification(`posts/${postId}`),
   'message:deleted': ({ conversationId }) => dismissNotification(`messages/${conversationId}`),
