@@ -14,6 +14,8 @@ const MAX_DEPTH = 18;
 // Short table rows are padded, so a small text can produce tens of thousands of cells.
 const MAX_TOKEN_COUNT = 10_000;
 
+const MAX_FORMULA_LINE_COUNT = 100;
+
 const FORMULA_PATTERN = new RegExp(FORMULA_SOURCE, 'y');
 const ALLOWED_URL_PATTERN = /^(https?:\/\/|mailto:)/i;
 
@@ -69,7 +71,11 @@ function parseBlockFormula(
   const readLines = (lineLimit: number): string =>
     state.getLines(startLine, lineLimit, state.blkIndent, false).trim();
   if (!/^(\$\$|\\\[)/.test(readLines(startLine + 1))) return false;
-  const match = matchAt(FORMULA_PATTERN, readLines(endLine), 0);
+  const match = matchAt(
+    FORMULA_PATTERN,
+    readLines(Math.min(endLine, startLine + MAX_FORMULA_LINE_COUNT)),
+    0,
+  );
   if (!match) return false;
 
   const nextLine = startLine + match[0].split('\n').length;
