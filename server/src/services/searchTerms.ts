@@ -52,13 +52,23 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** Removes the differences of case, accents and character width. */
+export function normalizeText(text: string): string {
+  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_MARK_PATTERN, '')
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .normalize();
+}
+
 function normalizeTerm(text: string): string {
-  if (ASCII_PATTERN.test(text)) return text.slice(0, MAX_TERM_LENGTH).toLowerCase();
-  const letters = text.normalize('NFKD').toLowerCase().replace(IGNORED_MARK_PATTERN, '');
-  return Array.from(letters.normalize())
-    .flatMap((letter) => [...(LETTER_REPLACEMENTS[letter] ?? letter)])
-    .slice(0, MAX_TERM_LENGTH)
-    .join('');
+  const term = normalizeText(text);
+  if (term.length <= MAX_TERM_LENGTH) return term;
+  return Array.from(term).slice(0, MAX_TERM_LENGTH).join('');
 }
 
 function createToken(text: string, startIndex: number, nextCharacter = ''): SearchToken {

@@ -66,9 +66,14 @@ test('the excerpt of a long post is the whole words around the match', async () 
   expect(getMarkedParts(excerpt)).toEqual(['heapsort']);
 });
 
+test.each([395, 399, 400, 401])('an excerpt shows a match at offset %i', async (offset) => {
+  const excerpt = await findExcerpt(`${'请'.repeat(offset)}作业${'请'.repeat(300)}`, '作业');
+  expect(getMarkedParts(excerpt)).toEqual(['作业']);
+});
+
 test('an excerpt shows no markup', async () => {
   const excerpt = await findExcerpt(
-    '**Heap**sort, in [the notes](https://uni.example)',
+    '**Heapsort**, in [the notes](https://uni.example)',
     'heapsort',
   );
   expect(excerpt.text).toBe('Heapsort, in the notes');

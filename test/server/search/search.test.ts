@@ -103,6 +103,12 @@ test('someone who left a forum finds nothing in it', async () => {
   expect(await searchContent(formerMember, 'farewell')).toEqual([]);
 });
 
+test('an anonymous question names its author to teachers and not to classmates', async () => {
+  await createPost(classmate, forum, { kind: 'question', body: 'Recursion?', anonymous: true });
+  expect(await searchContent(lecturer, 'recurs')).toMatchObject([{ author: { id: classmate.id } }]);
+  expect(await searchContent(student, 'recurs')).toMatchObject([{ author: { id: null } }]);
+});
+
 test('a mention is shown by name, and neither the name nor the id is indexed', async () => {
   const mention = formatMention({ userId: classmate.id, name: classmate.name });
   await createPost(student, forum, { body: `Kudos ${mention}` });
