@@ -8,7 +8,7 @@ export interface BackgroundSession {
   userId: string;
   t: TFunction<'notifications'>;
   /** Rejects if the request fails, or if the session ends before the response arrives. */
-  fetchData<Data>(url: string, limit?: number): Promise<Data>;
+  fetchData<Data>(url: string, params?: Record<string, string | number>): Promise<Data>;
   /** Server time minus device time, as of the latest response. */
   getClockOffsetMs(): number;
 }
@@ -33,9 +33,9 @@ export async function openBackgroundSession(
     userId: session.user.id,
     t: i18n.getFixedT(null, 'notifications'),
     getClockOffsetMs: () => clockOffsetMs,
-    async fetchData<Data>(url: string, limit?: number): Promise<Data> {
+    async fetchData<Data>(url: string, params?: Record<string, string | number>): Promise<Data> {
       const outcome = await httpClient.send<Data>(
-        { url, params: { limit } },
+        { url, params },
         { serverUrl, token, language: i18n.language },
       );
       if ((await tokenVault.readToken()) !== token) throw new Error(`Signed out during GET ${url}`);

@@ -13,7 +13,7 @@ async function refreshReminders(
   i18n: I18n,
   session: BackgroundSession,
 ): Promise<void> {
-  const { items } = await session.fetchData<Page<AgendaItem>>('/agenda', MAX_PAGE_SIZE);
+  const { items } = await session.fetchData<Page<AgendaItem>>('/agenda', { limit: MAX_PAGE_SIZE });
   await notifier.replaceReminders(buildReminders(i18n, items, session.getClockOffsetMs()));
 }
 
@@ -33,8 +33,10 @@ export async function refreshNotifications(services: AppServices, i18n: I18n): P
     ? refreshReminders(services, i18n, session)
     : notifier.replaceReminders([]));
 
-  const url = `/notifications?after=${new Date(cursorMs).toISOString()}`;
-  const { items } = await session.fetchData<{ items: UserNotification[] }>(url);
+  const after = new Date(cursorMs).toISOString();
+  const { items } = await session.fetchData<{ items: UserNotification[] }>('/notifications', {
+    after,
+  });
   for (const item of items) {
     if (toggles[item.category]) await notifier.showNotification({ ...item, id: item.path });
     await saveNotificationCursor(storage, Date.parse(item.createdAt));

@@ -3,13 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { createI18n } from '../../../src/localization/createI18n';
 import { refreshNotifications } from '../../../src/store/notifications/refreshNotifications';
 import type { FakeServices } from '../../fakes/fakeServices';
-import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { buildForum, FORUM_ID } from '../forums/fixtures';
-import { buildPost } from '../posts/fixtures';
+import { createErrorResponse } from '../../fakes/scriptedServer';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
-  buildDelivery,
+  buildNotification,
   buildUpcomingEvent,
   createNotifyingServices,
   setAppState,
@@ -27,22 +25,17 @@ async function openAndCloseApp(services = createNotifyingServices()) {
 }
 
 function addUnreadPost({ server }: FakeServices) {
-  server.setResponse('GET /forums', createPageResponse([buildForum({ unreadCount: 1 })]));
-  server.setResponse(`GET /forums/${FORUM_ID}/posts`, createPageResponse([buildPost()]));
+  const notification = buildNotification();
+  server.setResponse('GET /notifications', ({ params }) => ({
+    body: { items: notification.createdAt > params.after ? [notification] : [] },
+  }));
 }
 
-function buildUnreadConversations() {
-  return createPageResponse([
-    { otherMember: LECTURER, lastMessage: buildDelivery(), unreadCount: 1 },
-  ]);
-}
-
-test('announces the messages and posts that arrived after the app closed', async () => {
+test('announces what arrived after the app closed', async () => {
   const { services, device } = await openAndCloseApp();
-  services.server.setResponse('GET /conversations', buildUnreadConversations());
   addUnreadPost(services);
   await refreshNotifications(services, i18n);
-  expect(device.notifications.map(({ title }) => title)).toEqual(['Mara Okafor', 'Algorithms']);
+  expect(device.notifications).toMatchObject([{ title: 'Algorithms' }]);
 });
 
 test('announces a post once over two runs', async () => {
@@ -106,9 +99,9 @@ test('unregisters the device when its token is refused', async () => {
 
 test('announces nothing that arrives after a sign-out', async () => {
   const { services, device } = await openAndCloseApp();
-  services.server.setResponse('GET /conversations', async () => {
+  services.server.setResponse('GET /notifications', async () => {
     await services.tokenVault.deleteToken();
-    return buildUnreadConversations();
+    return { body: { items: [buildNotification()] } };
   });
   await expect(refreshNotifications(services, i18n)).rejects.toThrow('Signed out');
   expect(device.notifications).toEqual([]);

@@ -1,30 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
-import { buildAuthor, buildComment, buildPost } from '../posts/fixtures';
+import { buildPost } from '../posts/fixtures';
 import { emitEvent } from '../realtime/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { LECTURER, STUDENT } from '../support/users';
-import { buildDelivery, createNotifyingServices, setAppState } from './support';
+import { STUDENT } from '../support/users';
+import { buildDelivery, buildNotification, createNotifyingServices, setAppState } from './support';
 
-const forum = { forumId: FORUM_ID, forumName: 'Algorithms' };
 const post = buildPost({ forumId: FORUM_ID });
-const newPost = { post, ...forum };
+const newPost = buildNotification({ path: `posts/${post.id}` });
 const message = buildDelivery();
-const newComment = {
-  ...forum,
-  postAuthorId: STUDENT.id,
-  comment: buildComment(post, { author: buildAuthor(LECTURER) }),
-  commentCount: 1,
-};
-const grade = {
-  ...forum,
-  postId: post.id,
-  title: 'Sheet 3',
-  maxScore: 100,
-  answer: { id: '1', score: 87 },
-};
-const approval = { ...forum, status: 'active', previousStatus: 'pending' };
+const newMessage = buildNotification({
+  category: 'messages',
+  path: `messages/${message.conversationId}`,
+});
 
 async function launchApp({
   toggles = {},
@@ -40,72 +29,41 @@ async function launchApp({
   return { services, device: services.notifier.device };
 }
 
-describe.each([
-  ['message:new', message, 'messages', 'Mara Okafor', 'See you at five'],
-  ['post:created', newPost, 'posts', 'Algorithms', 'Mara Okafor: Lecture notes are up.'],
-  ['comment:created', newComment, 'comments', 'Mara Okafor commented on your post', 'Thank you!'],
-  ['answer:graded', grade, 'grades', 'Sheet 3', 'Your answer has been graded.'],
-  ['membership:changed', approval, 'requests', 'Algorithms', 'Your request to join was approved.'],
-  [
-    'forum:requests',
-    { ...forum, requesterName: 'Noor' },
-    'requests',
-    'Algorithms',
-    'Noor asked to join.',
-  ],
-])('%s', (eventName, payload, category, title, body) => {
-  test('raises a notification', async () => {
-    const { services, device } = await launchApp();
-    await emitEvent(services, eventName, payload);
-    expect(device.notifications).toMatchObject([{ category, title, body }]);
-  });
-
-  test('raises none while its toggle is off', async () => {
-    const { services, device } = await launchApp({ toggles: { [category]: false } });
-    await emitEvent(services, eventName, payload);
-    expect(device.notifications).toEqual([]);
-  });
+test('a notification from the server is shown as worded', async () => {
+  const { services, device } = await launchApp();
+  await emitEvent(services, 'notification:new', newPost);
+  expect(device.notifications).toMatchObject([newPost]);
 });
 
-test.each([
-  ['an own message', 'message:new', { ...message, senderId: STUDENT.id }],
-  ['an own post', 'post:created', { ...newPost, post: { ...post, author: buildAuthor() } }],
-  ['an own comment', 'comment:created', { ...newComment, comment: buildComment(post) }],
-  [
-    'a comment on another member’s post',
-    'comment:created',
-    { ...newComment, postAuthorId: LECTURER.id },
-  ],
-  ['joining a public forum', 'membership:changed', { ...approval, previousStatus: 'removed' }],
-])('%s raises no notification', async (_description, eventName, payload) => {
-  const { services, device } = await launchApp();
-  await emitEvent(services, eventName, payload);
+test('a notification is not shown while its toggle is off', async () => {
+  const { services, device } = await launchApp({ toggles: { posts: false } });
+  await emitEvent(services, 'notification:new', newPost);
   expect(device.notifications).toEqual([]);
 });
 
 test('a post in the forum on screen raises no notification', async () => {
   const { services, device } = await launchApp({ path: `forums/${FORUM_ID}` });
-  await emitEvent(services, 'post:created', newPost);
+  await emitEvent(services, 'notification:new', newPost);
   expect(device.notifications).toEqual([]);
 });
 
 test('a post in the open forum raises a notification while the app is in the background', async () => {
   const { services, device } = await launchApp({ path: `forums/${FORUM_ID}` });
   await setAppState('background');
-  await emitEvent(services, 'post:created', newPost);
+  await emitEvent(services, 'notification:new', newPost);
   expect(device.notifications).toHaveLength(1);
 });
 
 test('a toggle that is turned off on another device takes effect at once', async () => {
   const { services, device } = await launchApp();
   await emitEvent(services, 'notifications:toggled', { posts: false });
-  await emitEvent(services, 'post:created', newPost);
+  await emitEvent(services, 'notification:new', newPost);
   expect(device.notifications).toEqual([]);
 });
 
 test('a tap opens the post and dismisses the notification', async () => {
   const { services, device } = await launchApp();
-  await emitEvent(services, 'post:created', newPost);
+  await emitEvent(services, 'notification:new', newPost);
   act(() => services.notifier.tapNotification(device.notifications[0]));
   expect(await screen.findByText(post.body)).toBeOnTheScreen();
   expect(device.notifications).toEqual([]);
@@ -130,7 +88,7 @@ test.each([
   ],
 ])('a message that is %s loses its notification', async (_description, eventName, payload) => {
   const { services, device } = await launchApp();
-  await emitEvent(services, 'message:new', message);
+  await emitEvent(services, 'notification:new', newMessage);
   await emitEvent(services, eventName, payload);
   expect(device.notifications).toEqual([]);
 });

@@ -38,6 +38,7 @@ export function createNotifyingServices(toggles = {}) {
   services.notifier.device.permission = 'granted';
   services.server.setResponse(`GET ${TOGGLES_PATH}`, { body: { ...defaults, ...toggles } });
   services.server.setResponse('GET /conversations', createPageResponse([]));
+  services.server.setResponse('GET /notifications', { body: { items: [] } });
   setAgenda(services, []);
   return services;
 }
@@ -71,6 +72,18 @@ export function buildDelivery(overrides = {}) {
     deleted: false,
     recipientUnreadCount: 1,
     recipientUnreadRevision: 1,
+    ...overrides,
+  };
+}
+
+export function buildNotification(overrides = {}) {
+  return {
+    category: 'posts',
+    title: 'Algorithms',
+    body: 'Mara Okafor: Lecture notes are up.',
+    path: `posts/${randomUUID()}`,
+    relatedPath: `forums/${FORUM_ID}`,
+    createdAt: new Date().toISOString(),
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createUnsubscribeUrl } from '../../../server/src/access/unsubscribeLinks';
 import { requestPasswordReset, requestSignUp } from '../../support/accounts';
 import { enableCalendarFeed } from '../../support/agenda';
 import { requireSuccess } from '../../support/apiClient';
@@ -187,6 +188,7 @@ export async function createScene(server: TestServer) {
     deletedAvatar: await setAvatar(deleted),
     formerMemberFeedUrl: await enableCalendarFeed(removed),
     deletedFeedUrl: await enableCalendarFeed(deleted),
+    founderUnsubscribeUrl: createUnsubscribeUrl(server.createContext(), founder.id),
     signUp: await requestSignUp(server),
     passwordReset: await requestPasswordReset(server, founder.email),
   };

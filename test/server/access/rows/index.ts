@@ -1,5 +1,6 @@
 import type { AccessRow } from '../requests';
 import { accountRows } from './accounts';
+import { activityRows } from './activity';
 import { agendaRows } from './agenda';
 import { assignmentRows } from './assignments';
 import { dataExportRows } from './dataExport';
@@ -43,4 +44,5 @@ export const accessRows: AccessRow[] = [
   ...fileRows,
   ...messageRows,
   ...safetyRows,
+  ...activityRows,
 ];
