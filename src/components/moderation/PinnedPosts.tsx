@@ -24,7 +24,7 @@ export function PinnedPosts({ pins = [] }: PinnedPostsProps): ReactElement | nul
         <EmbeddedStrip
           key={id}
           icon="pin-outline"
-          title={preview}
+          title={preview || t('pinned')}
           aria-label={t('pinnedPost', { preview })}
           onPress={() => navigation.navigate('Post', { postId: id })}
         />

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -48,6 +49,7 @@ export function PostComposer({
   const viewer = useCurrentUser();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
+  const isWide = useBreakpoint() === 'wide';
   const confirm = useConfirmation();
   const showSnackbar = useSnackbar();
   const { publishPost, editPost } = useSavePost();
@@ -117,7 +119,9 @@ export function PostComposer({
       title={t(editedPost ? 'post.edit' : 'composer.newTitle')}
       parent={parent}
       hasDraft={hasDraft}
+      // An on-screen keyboard may cover what is below the field, but never the footer.
       footer={
+        !isWide &&
         pickerProps && <MentionPicker {...pickerProps} forumId={forumId} style={styles.picker} />
       }
       actions={
@@ -153,6 +157,7 @@ export function PostComposer({
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}
+        {isWide && pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
         {isAuthor && <MarkupPreview text={form.values.body} />}
         {FieldsBelowBody && (
           <FieldsBelowBody form={form} forumId={forumId} editedPost={editedPost} />

@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
-import { buildComment } from '../posts/fixtures';
-import { createForumServices, POST, pressControl, typeText } from '../posts/support';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createPageResponse } from '../../fakes/scriptedServer';
+import { buildAuthor, buildComment } from '../posts/fixtures';
+import {
+  createForumServices,
+  FEED_URL,
+  FORUM,
+  POST,
+  pressControl,
+  typeText,
+} from '../posts/support';
 import { emitEvent } from '../realtime/emitEvent';
 import { renderApp } from '../support/renderApp';
-import { STUDENT } from '../support/users';
+import { LECTURER, STUDENT } from '../support/users';
 
 const LOCKED_POST = { ...POST, locked: true };
 
@@ -32,4 +40,22 @@ test('a lock keeps the comment that is being typed', async () => {
   await emitEvent(services, 'post:updated', { post: LOCKED_POST, latestPostPreview: null });
   expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('the composer sends a picked member by id', async () => {
+  const services = createForumServices();
+  const member = { userId: LECTURER.id, user: buildAuthor(LECTURER), teaches: true };
+  services.server.setResponse(`GET /forums/${FORUM.id}/members`, createPageResponse([member]));
+  services.server.setResponse(`POST ${FEED_URL}`, { body: POST });
+  await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}` });
+  await pressControl('New post');
+  await typeText('Text', '@m');
+  fireEvent(screen.getByLabelText('Text'), 'selectionChange', {
+    nativeEvent: { selection: { start: 2, end: 2 } },
+  });
+  await pressControl(`Mention ${LECTURER.name}`);
+  await pressControl('Post');
+  expect(services.server.getRequests(`POST ${FEED_URL}`)[0].body).toMatchObject({
+    body: `@[${LECTURER.name}](user:${LECTURER.id})`,
+  });
 });
