@@ -4,19 +4,24 @@ import { generateEmail, TEST_PASSWORD } from './users';
 import { waitUntil } from './waitUntil';
 
 /** Waits for a mail to `email`, and removes it so that the next call returns the next one. */
-export async function takeMail({ mailbox }: Pick<TestServer, 'mailbox'>, email: string) {
+export async function takeMail(
+  { mailbox }: Pick<TestServer, 'mailbox'>,
+  email: string,
+  subjectPattern = /./,
+) {
   const mail = await waitUntil(`a mail reaches ${email}`, () =>
-    mailbox.mails.find(({ recipients }) => recipients.includes(email)),
+    mailbox.mails.find(
+      ({ recipients, subject }) => recipients.includes(email) && subjectPattern.test(subject),
+    ),
   );
   mailbox.mails.splice(mailbox.mails.indexOf(mail), 1);
   return mail;
 }
 
 export async function takeCode(server: Pick<TestServer, 'mailbox'>, email: string) {
-  const mail = await takeMail(server, email);
-  const code = mail.subject.match(/\d{6}/)?.[0];
-  if (!code) throw new Error(`Expected a code in the subject "${mail.subject}"`);
-  return code;
+  const codePattern = /\d{6}/;
+  const { subject } = await takeMail(server, email, codePattern);
+  return String(subject.match(codePattern));
 }
 
 export function createIncorrectCode(code: string) {

@@ -2,10 +2,12 @@ import { io } from 'socket.io-client';
 import type { TestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
-type SocketTarget = Pick<TestServer, 'url'> & Partial<Pick<TestServer, 'services'>>;
+type SocketTarget = Pick<TestServer, 'url'> & Partial<Pick<TestServer, 'services' | 'waitForJobs'>>;
 
 /** Opens a socket that records every event. Rejects with the handshake error if it is refused. */
 export async function connectSocket(server: SocketTarget, { token }: { token: unknown }) {
+  // Otherwise the socket might record a notification that the test's setup caused.
+  await server.waitForJobs?.();
   const socket = io(server.url, {
     auth: { token },
     transports: ['websocket'],

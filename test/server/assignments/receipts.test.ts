@@ -34,7 +34,7 @@ test('the mailed receipt gives the server’s time and describes each file', asy
 
   const [{ subject, text }] = await listReceipts(student);
   expect(subject).toBe('Receipt for your answer to Problem set 4');
-  expect(text).toContain('Received: 2020-03-29 11:58:07 UTC');
+  expect(text).toContain('Received: Sun, 29 Mar 2020, 11:58:07 UTC');
   expect(text).toContain(`${FILE.fileName}\nSize: 3 bytes\nSHA-256: ${FILE_SHA256}`);
 });
 

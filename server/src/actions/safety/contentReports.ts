@@ -4,6 +4,7 @@ import { assertCanReport, assertCanReviewReports } from '../../access/reports';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
+import { recordActivity } from '../activity/recordActivity';
 import { listModeratorIds } from '../forums/forumEvents';
 
 const upsertReportStatement = defineStatement<{ createdAt: Date }>(`
@@ -41,6 +42,7 @@ function storeReport(
     const [row] = await db.runStatement(upsertReportStatement, values);
     if (!row) throw new RequestError(404, 'notFound');
     await publishReportsChange(context, forumId);
+    await recordActivity(context, { kind: 'report', forumId });
   });
 }
 
