@@ -5,7 +5,7 @@ import { requireSuccess } from '../../support/apiClient';
 import { buildSheetForm, createGradedFixtureClass, readRosterFixture } from '../../support/sheets';
 import { setUpTestServer } from '../setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ limits: { sheetsByUser: 1_000 } });
 const { lecturer, forum, post, students } = await createGradedFixtureClass(server, [91, null, 0]);
 const fillInPath = `/forums/${forum.id}/gradebook/fill-in`;
 

@@ -11,7 +11,7 @@ import {
 import { createLecturer } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer({ limits: { sheetsByUser: 1_000 } });
 const lecturer = await createLecturer(server);
 const previewPath = `/forums/${(await createClass(lecturer)).id}/roster/preview`;
 const fixtureNames = readdirSync(ROSTER_FIXTURE_DIRECTORY).filter((name) => !name.startsWith('.'));
