@@ -7,8 +7,7 @@ import { useIsArchived } from '../../hooks/useIsArchived';
 import { useShareLink } from '../../hooks/useShareLink';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useRemovePostMutation } from '../../store/api/postsApi';
-import { buildBottomBorder } from '../../styles/borders';
-import { sizes, spacing } from '../../styles/scales';
+import { spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
 import { PostFlags } from '../moderation/PostFlags';
 import { usePostModerationItems } from '../moderation/usePostModerationItems';
@@ -16,6 +15,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
 import { ContentMenu } from './ContentMenu';
+import { buildPostRowStyle } from './postRowStyle';
 
 interface PostLayoutProps {
   post: Post;
@@ -78,13 +78,7 @@ export function PostLayout({
 }
 
 const buildStyles = defineStyles((palette) => ({
-  row: {
-    ...buildBottomBorder(palette),
-    flexDirection: 'row',
-    gap: sizes.avatarGap,
-    paddingHorizontal: sizes.gutter,
-    paddingVertical: spacing.md,
-  },
+  row: buildPostRowStyle(palette),
   avatar: { pointerEvents: 'none' },
   content: { flex: 1, gap: 2, pointerEvents: 'box-none' },
   blocks: { gap: spacing.sm, pointerEvents: 'box-none' },

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { buildBottomBorder } from '../../styles/borders';
-import { sizes, spacing } from '../../styles/scales';
+import { spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
 import { formatFacts } from '../forums/formatFacts';
 import { Byline } from '../posts/Byline';
+import { buildPostRowStyle } from '../posts/postRowStyle';
 import { Icon, type GlyphName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -59,13 +59,7 @@ export const SearchResultRow = memo(function SearchResultRow({
 });
 
 const buildStyles = defineStyles((palette) => ({
-  row: {
-    ...buildBottomBorder(palette),
-    flexDirection: 'row',
-    gap: sizes.avatarGap,
-    paddingHorizontal: sizes.gutter,
-    paddingVertical: spacing.md,
-  },
+  row: buildPostRowStyle(palette),
   content: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));
