@@ -11,6 +11,7 @@ import { spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
 import { PostFlags } from '../moderation/PostFlags';
 import { usePostModerationItems } from '../moderation/usePostModerationItems';
+import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
@@ -63,7 +64,7 @@ export function PostLayout({
         <Touchable aria-hidden tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
       )}
       <View style={styles.avatar}>
-        <UserAvatar user={post.author} />
+        {post.author.id === null ? <Avatar icon="incognito" /> : <UserAvatar user={post.author} />}
       </View>
       <View style={styles.content}>
         <Byline content={post} status={status} menu={menu} />
