@@ -41,8 +41,8 @@ function listEntitlements(role: Role) {
   return Object.keys(secrets).filter((name) => secrets[name][0].includes(role));
 }
 
-function findLeaks(role: Role, payload: unknown, grantedSecret?: string) {
-  const entitlements = [...listEntitlements(role), grantedSecret];
+function findLeaks(role: Role, payload: unknown, grantedSecrets: string[] = []) {
+  const entitlements = [...listEntitlements(role), ...grantedSecrets];
   return findSecrets(secrets, payload).filter((name) => !entitlements.includes(name));
 }
 
@@ -61,8 +61,8 @@ test('every route and socket event has a row that some role is allowed', () => {
 // A marker that matched nothing would make the leak checks below pass vacuously.
 test.each(SIGNED_IN_ROLES)('%s can read exactly the secrets meant for that role', async (role) => {
   const readRows = accessRows.filter(
-    ([title, expected, , grantedSecret]) =>
-      title.startsWith('GET') && expected[role] === 'allowed' && !grantedSecret,
+    ([title, expected, , ...grantedSecrets]) =>
+      title.startsWith('GET') && expected[role] === 'allowed' && grantedSecrets.length === 0,
   );
   const responses = await Promise.all(readRows.map((row) => sendAs(role, row)));
   await snapshot.restoreState();
@@ -95,7 +95,7 @@ test('a socket that was open before its member’s removal receives nothing afte
 });
 
 for (const row of accessRows) {
-  const [title, expected, , grantedSecret] = row;
+  const [title, expected, , ...grantedSecrets] = row;
   const allowedRoles = ROLES.filter((role) => expected[role] === 'allowed');
   const refusedRoles = ROLES.filter((role) => expected[role] !== 'allowed');
 
@@ -107,13 +107,11 @@ for (const row of accessRows) {
       } = await observeCalls([caller], row);
 
       expect(response.status, JSON.stringify(response.body.error)).toBeLessThan(300);
-      expect(findLeaks(caller, response, grantedSecret)).toEqual([]);
+      expect(findLeaks(caller, response, grantedSecrets)).toEqual([]);
       for (const { role, name, payload } of events) {
         const description = `${name} sent to ${role}`;
         const isCaller = role === caller;
-        expect(findLeaks(role, payload, isCaller ? grantedSecret : undefined), description).toEqual(
-          [],
-        );
+        expect(findLeaks(role, payload, isCaller ? grantedSecrets : []), description).toEqual([]);
         if (!isCaller) expect(NON_MEMBER_ROLES, description).not.toContain(role);
       }
     });

@@ -18,8 +18,8 @@ export type AccessRow = [
   title: string,
   expected: Outcomes,
   buildRequest: BuildRequest,
-  /** The secret that an allowed call entitles its caller to. */
-  grantedSecret?: string,
+  /** The secrets that an allowed call entitles its caller to. */
+  ...grantedSecrets: string[],
 ];
 
 /** Builds a request whose `:id` is that of the scene's `resourceName`. */

@@ -82,7 +82,10 @@ async function createPosts({ student, removed, deleted }: Users, forum: TestForu
     comment: await createComment(student, post, 'Slide 12 has a typo.'),
     deletedPost,
     deletedPostComment,
-    formerMemberPost: await createPost(removed, forum, await attachPhoto(removed, 'former.jpg')),
+    formerMemberPost: await createPost(removed, forum, {
+      body: 'My notes from week one.',
+      ...(await attachPhoto(removed, 'former.jpg')),
+    }),
     formerMemberComment: await createComment(removed, post),
     eventPost,
     surveyPost,
@@ -122,7 +125,7 @@ async function createAssignments(users: Users, forum: TestForum) {
     /** Has ended and allows late answers. Of the roles, only `student` has answered. */
     lateAssignment,
     lecturerAssignment,
-    formerMemberAssignment: await createAssignment(removed, forum),
+    formerMemberAssignment: await createAssignment(removed, forum, { title: 'Warm-up sheet' }),
     studentExtension: await requestExtension(student, openAssignment),
     ...answers,
     gradedAnswer: await gradeAnswer(teacher, answers.gradedAnswer, grade),

@@ -41,6 +41,11 @@ export function listSecrets(scene: Scene): Record<string, Secret> {
     joinRequests: [['teacher', 'owner'], scene.applicant.name, (value) => value.requestCount > 0],
 
     post: [MEMBER_ROLES, ...getContentMarkers(scene.post)],
+    formerMemberPosts: [
+      MEMBER_ROLES,
+      ...getContentMarkers(scene.formerMemberPost),
+      scene.formerMemberAssignment.assignment.title,
+    ],
     comment: [MEMBER_ROLES, scene.comment.body],
     deletedPost: [[], ...getContentMarkers(scene.deletedPost), scene.deletedPostComment.body],
     event: [MEMBER_ROLES, scene.eventPost.event.title, scene.eventPost.event.location],
