@@ -53,10 +53,10 @@ test('concurrent requests send one mail', async () => {
 test('after the end only a student with an extension is reminded, of their own deadline', async () => {
   const course = await createClassWithAssignment(server);
   await endAssignment(course.lecturer, course.post);
-  const dueAt = getTimeInDays(9);
+  const dueAt = '2099-07-01T16:00:00Z';
   await grantExtension(course.lecturer, course.post, course.student, { dueAt });
   expect((await sendReminders(course)).sentCount).toBe(1);
-  expect((await listReminderMails(course.student))[0].text).toContain(dueAt.slice(0, 10));
+  expect((await listReminderMails(course.student))[0].text).toContain('1 Jul 2099');
 });
 
 test('a reminder in the late period says that the answer will be late', async () => {

@@ -96,6 +96,7 @@ describe('the erasure of a user who has used every feature', () => {
       avatar_id: null,
       language: 'en',
       notification_toggles: {},
+      time_zone: 'UTC',
     });
   });
 

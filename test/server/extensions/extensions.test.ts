@@ -39,7 +39,7 @@ async function createExtendedCourse(now: string) {
 async function listExtensionMails({ email }: { email: string }) {
   await server.waitForJobs();
   return server.mailbox.mails.filter(
-    ({ recipients, subject }) => recipients.includes(email) && subject.includes('Problem set 4'),
+    ({ recipients, subject }) => recipients.includes(email) && subject.includes('new due time'),
   );
 }
 
