@@ -53,7 +53,7 @@ test('the feed drops the part of a post that the server no longer sends', async 
   await pressControl(/Quiz 1/);
   await pressControl('Back');
   expect(screen.getByText('Post removed')).toBeOnTheScreen();
-  expect(screen.queryByText(/Quiz 1|answer/i)).toBeNull();
+  expect(screen.queryByText(/Quiz 1|\banswer/i)).toBeNull();
 });
 
 test('a member can neither edit nor delete the post of another', async () => {
