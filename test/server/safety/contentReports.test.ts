@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { listActivity } from '../../support/activity';
 import { requireSuccess } from '../../support/apiClient';
 import { createClass, getForum, leaveForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
@@ -72,6 +73,15 @@ test('only moderators get the count and the event', async () => {
   expect(await authorSocket.collectEvents('forum:reports')).toEqual([]);
   expect((await getForum(lecturer, forum)).reportCount).toBe(1);
   expect((await getForum(classmate, forum)).reportCount).toBe(0);
+});
+
+test('a moderator’s activity lists a repeated report once, without its reporter', async () => {
+  const { lecturer, student, post } = await setUpContent();
+  await sendReport(student, 'post', post);
+  await sendReport(student, 'post', post);
+  const reportItems = await listActivity(server, lecturer, 'report');
+  expect(reportItems).toHaveLength(1);
+  expect(JSON.stringify(reportItems)).not.toContain(student.name);
 });
 
 test('dismissing a post’s reports keeps the post and the reports on its comments', async () => {

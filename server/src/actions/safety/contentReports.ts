@@ -7,7 +7,8 @@ import { RequestError } from '../../errors';
 import { recordActivity } from '../activity/recordActivity';
 import { listModeratorIds } from '../forums/forumEvents';
 
-const upsertReportStatement = defineStatement<{ createdAt: Date }>(`
+// xmax is 0 in an inserted row, and nonzero in one that ON CONFLICT updated.
+const upsertReportStatement = defineStatement<{ isNew: boolean }>(`
   INSERT INTO content_reports (
     reporter_id, forum_id, post_id, comment_id, content_id, reason, note, created_at
   )
@@ -15,7 +16,7 @@ const upsertReportStatement = defineStatement<{ createdAt: Date }>(`
   WHERE $4 IS NULL OR EXISTS (SELECT FROM comments WHERE id = $4)
   ON CONFLICT (reporter_id, content_id)
     DO UPDATE SET reason = excluded.reason, note = excluded.note
-  RETURNING created_at AS "createdAt"`);
+  RETURNING xmax = 0 AS "isNew"`);
 
 const deleteReportsStatement = defineStatement(
   'DELETE FROM content_reports WHERE forum_id = $1 AND content_id = $2',
@@ -42,7 +43,7 @@ function storeReport(
     const [row] = await db.runStatement(upsertReportStatement, values);
     if (!row) throw new RequestError(404, 'notFound');
     await publishReportsChange(context, forumId);
-    await recordActivity(context, { kind: 'report', forumId });
+    if (row.isNew) await recordActivity(context, { kind: 'report', forumId });
   });
 }
 
