@@ -5,7 +5,7 @@ import { refreshNotifications } from '../../../src/store/notifications/refreshNo
 import type { FakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { LECTURER, STUDENT } from '../support/users';
+import { STUDENT } from '../support/users';
 import {
   buildNotification,
   buildUpcomingEvent,
