@@ -6,7 +6,7 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'dist', '.cache', '.data', 'test-results']),
+  globalIgnores(['android', 'ios', '**/dist', '.cache', '.data', 'test-results']),
   javascript.configs.recommended,
   typescript.configs.recommended,
   {

@@ -6,7 +6,8 @@ export default defineConfig({
   build: {
     ssr: true,
     target: 'node20',
-    outDir: '../dist/server',
+    // Inside the workspace, so that Node resolves the server's own versions of its dependencies.
+    outDir: 'dist',
     emptyOutDir: true,
     sourcemap: true,
     // Shared chunks stay beside the entry points, because they locate the worker by a relative URL.

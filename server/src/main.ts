@@ -5,8 +5,8 @@ import { createWebAppHandler } from './http/webApp';
 import { loadEnvironment, parseSettings } from './settings';
 import { stopOnSignals } from './stopOnSignals';
 
-// Relative to dist/server/main.js, which is the file that runs.
-const WEB_DIRECTORY = fileURLToPath(new URL(/* @vite-ignore */ '../web', import.meta.url));
+// Relative to server/dist/main.js, which is the file that runs.
+const WEB_DIRECTORY = fileURLToPath(new URL(/* @vite-ignore */ '../../dist/web', import.meta.url));
 
 try {
   const settings = parseSettings(loadEnvironment());

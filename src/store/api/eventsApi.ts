@@ -6,7 +6,7 @@ import { pagedQueryOptions, type Cursor } from './pagination';
 import { cachePost } from './postsApi';
 import { runOnSuccess } from './runOnSuccess';
 
-export const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Agenda'] }).injectEndpoints({
+const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Agenda'] }).injectEndpoints({
   endpoints: (build) => ({
     listAttendees: build.infiniteQuery<Page<Attendee>, string, Cursor>({
       infiniteQueryOptions: pagedQueryOptions,
