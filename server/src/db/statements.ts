@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
-import type { Client } from 'pg';
+import pg, { type Client } from 'pg';
 import type { Sequelize } from 'sequelize';
 import { getCurrentTransaction } from './transactions';
+
+const UNIQUE_VIOLATION_CODE = '23505';
 
 /** SQL that PostgreSQL parses and plans once per connection. */
 export interface Statement<Row> {
@@ -31,4 +33,8 @@ export async function runStatement<Row extends object>(
   } finally {
     if (!transaction) connectionManager.releaseConnection(connection);
   }
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_CODE;
 }

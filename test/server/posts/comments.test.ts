@@ -102,8 +102,8 @@ test('a comment is deleted by its author or a teacher, not by the author of the 
   expect(statuses).toEqual([204, 204, 403]);
 });
 
-test('adding a comment takes an insert and a queued job after authentication and access', async () => {
-  expect(await server.recordStatements(() => createComment(student, post))).toHaveLength(4);
+test('adding a comment takes one statement after authentication and access', async () => {
+  expect(await server.recordStatements(() => createComment(student, post))).toHaveLength(3);
 });
 
 test.each([1, 100])('a page of up to %i comments takes two statements', async (limit) => {

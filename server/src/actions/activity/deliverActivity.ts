@@ -73,7 +73,8 @@ export async function deliverActivity(
 
   const awaitsDigest = ACTIVITY_CATEGORIES[job.kind] !== 'deadlines';
   const subjectValues = [job.kind, job.forumId, job.postId, job.commentId, job.actorId];
-  await db.runTransaction(async () => {
+
+  async function storeActivity(): Promise<ActivityRow[]> {
     const rows = await db.runStatement(upsertActivityStatement, [
       recipientIds,
       getActivityId(job),
@@ -83,8 +84,12 @@ export async function deliverActivity(
       awaitsDigest,
     ]);
     emitActivity(context, rows);
-    if (!awaitsDigest) await mailActivity(context, rows);
-  });
+    return rows;
+  }
+
+  // Without mail the only write is one statement, which needs no BEGIN and COMMIT.
+  if (awaitsDigest) await storeActivity();
+  else await db.runTransaction(async () => mailActivity(context, await storeActivity()));
 }
 
 /** Alerts the members who have not muted the forum to an ordinary post. */

@@ -1,9 +1,21 @@
 import { getMentionedUserIds } from '@quadside/rules/mentions/format';
 import type { Context, UserContext } from '../../context';
-import { enqueueJob, type ActivitySubject } from '../../db/jobQueue';
+import { enqueueJob, type ActivitySubject, type JobPayloads } from '../../db/jobQueue';
 import type { PostRecord } from '../../db/models/posts';
 
 type ContentIds = Pick<ActivitySubject, 'forumId' | 'postId' | 'commentId'>;
+type ActivityJob = JobPayloads['deliverActivity'];
+
+function buildActivityJob(
+  context: Context | UserContext,
+  { excludedIds = [], ...subject }: ActivitySubject,
+): ActivityJob {
+  return {
+    ...subject,
+    excludedIds: 'viewer' in context ? [...excludedIds, context.viewer.id] : excludedIds,
+    occurredAt: context.now.toISOString(),
+  };
+}
 
 /**
  * Queues one job in the caller's transaction, so a request costs the same for any number of
@@ -11,13 +23,9 @@ type ContentIds = Pick<ActivitySubject, 'forumId' | 'postId' | 'commentId'>;
  */
 export function recordActivity(
   context: Context | UserContext,
-  { excludedIds = [], ...subject }: ActivitySubject,
+  subject: ActivitySubject,
 ): Promise<void> {
-  return enqueueJob(context.db, 'deliverActivity', {
-    ...subject,
-    excludedIds: 'viewer' in context ? [...excludedIds, context.viewer.id] : excludedIds,
-    occurredAt: context.now.toISOString(),
-  });
+  return enqueueJob(context.db, 'deliverActivity', buildActivityJob(context, subject));
 }
 
 /** Safe to repeat after an edit: a person is told of their mention in one text only once. */
@@ -46,12 +54,16 @@ export async function recordNewPost(
   }
 }
 
-export async function recordNewComment(
+/** A participant of the thread who is also mentioned is told of the mention only. */
+export function buildNewCommentJobs(
   context: UserContext,
   contentIds: ContentIds,
   body: string,
-): Promise<void> {
-  await recordMentions(context, contentIds, body);
-  const excludedIds = getMentionedUserIds(body);
-  await recordActivity(context, { kind: 'reply', ...contentIds, excludedIds });
+): ActivityJob[] {
+  const mentionedIds = getMentionedUserIds(body);
+  const subjects: ActivitySubject[] = [{ kind: 'reply', ...contentIds, excludedIds: mentionedIds }];
+  if (mentionedIds.length > 0) {
+    subjects.unshift({ kind: 'mention', ...contentIds, recipientIds: mentionedIds });
+  }
+  return subjects.map((subject) => buildActivityJob(context, subject));
 }

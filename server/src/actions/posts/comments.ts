@@ -5,7 +5,8 @@ import type { NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
 import { loadCommentAccess, loadPostAccess, lockPost } from '../../access/posts';
 import type { UserContext } from '../../context';
-import { defineStatement } from '../../db/statements';
+import { buildEnqueueSql } from '../../db/jobQueue';
+import { defineStatement, isUniqueViolation } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
@@ -13,28 +14,27 @@ import { buildStoredBody } from '../mentions/storedText';
 import { buildIndexCommentSql, extractBodyTerms } from '../search/indexDocuments';
 import { resolveCommentAnonymity } from '../questions/anonymity';
 import { updateAnsweredState } from '../questions/approvals';
-import { recordMentions, recordNewComment } from '../activity/recordActivity';
+import { buildNewCommentJobs, recordMentions } from '../activity/recordActivity';
 import { emitAuthoredEvent } from './authoredEvents';
 
-// One statement, so that the lock on the post is never held across a network round trip.
+// One statement, so that the lock on the post is never held across a network round trip. The UPDATE
+// takes that lock itself: after a locking SELECT it would revisit an older row version, and deadlock.
 const insertCommentStatement = defineStatement<CommentRow & { commentCount: number }>(`
-  WITH locked_post AS (
-    SELECT id, last_comment_sequence FROM posts
-    WHERE id = $2 AND NOT deleted AND NOT locked FOR NO KEY UPDATE
+  WITH updated_post AS (
+    UPDATE posts
+    SET comment_count = comment_count + 1, last_comment_sequence = last_comment_sequence + 1
+    WHERE id = $2 AND NOT deleted AND NOT locked
+      AND NOT EXISTS (SELECT FROM comments WHERE author_id = $1 AND post_id = $2 AND client_id = $4)
+    RETURNING comment_count, last_comment_sequence
   ), inserted_comment AS (
     INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at, anonymous)
-    SELECT $3, id, $1, $4, last_comment_sequence + 1, $5, $6, $8 FROM locked_post
-    ON CONFLICT (author_id, post_id, client_id) DO NOTHING
+    SELECT $3, $2, $1, $4, last_comment_sequence, $5, $6, $8 FROM updated_post
     RETURNING *
   ), indexed_comment AS (${buildIndexCommentSql('inserted_comment', '$7')}
-  ), updated_post AS (
-    UPDATE posts
-    SET comment_count = comment_count + 1, last_comment_sequence = inserted_comment.sequence
-    FROM inserted_comment
-    WHERE posts.id = $2
-    RETURNING comment_count AS "commentCount"
-  )
-  SELECT * FROM updated_post, (${selectComments('inserted_comment')}) AS comment`);
+  ), queued_jobs AS (${buildEnqueueSql('deliverActivity', 'inserted_comment', '$9')})
+  SELECT comment.*, updated_post.comment_count AS "commentCount",
+         (SELECT count(*) FROM queued_jobs) AS "jobCount"
+  FROM updated_post, (${selectComments('inserted_comment')}) AS comment`);
 
 const selectCommentByClientIdStatement = defineStatement<CommentRow>(`
   ${selectComments('comments')}
@@ -56,17 +56,25 @@ export async function createComment(
   const storedBody = await buildStoredBody(context, post.forumId, body);
   const searchTerms = extractBodyTerms(body);
   const isAnonymous = await resolveCommentAnonymity(context, post, anonymous);
+  const contentIds = { forumId: post.forumId, postId, commentId: randomUUID() };
   const insertValues = [
     viewer.id,
     postId,
-    randomUUID(),
+    contentIds.commentId,
     clientId,
     storedBody,
     now,
     searchTerms,
     isAnonymous,
+    JSON.stringify(buildNewCommentJobs(context, contentIds, storedBody)),
   ];
-  const [insertedRow] = await db.runStatement(insertCommentStatement, insertValues);
+  const [insertedRow] = await db
+    .runStatement(insertCommentStatement, insertValues)
+    .catch((error: unknown) => {
+      // A concurrent request with the same clientId committed first.
+      if (isUniqueViolation(error)) return [];
+      throw error;
+    });
   if (insertedRow) {
     const comment = presentComment(context, insertedRow);
     await emitAuthoredEvent(context, post.forumId, 'comment:created', {
@@ -74,11 +82,6 @@ export async function createComment(
       comment,
       commentCount: insertedRow.commentCount,
     });
-    await recordNewComment(
-      context,
-      { forumId: post.forumId, postId, commentId: comment.id },
-      storedBody,
-    );
     return comment;
   }
 
@@ -101,18 +104,24 @@ export async function updateComment(
   if (post.locked) throw new RequestError(409, 'commentsLocked');
 
   const storedBody = await buildStoredBody(context, post.forumId, body, comment.body);
-  const [row] = await db.runStatement(updateCommentStatement, [
-    viewer.id,
-    commentId,
-    storedBody,
-    now,
-    extractBodyTerms(body),
-  ]);
-  if (!row) throw new RequestError(404, 'notFound');
-  const updatedComment = presentComment(context, row);
-  await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });
-  await recordMentions(context, { forumId: post.forumId, postId: post.id, commentId }, storedBody);
-  return updatedComment;
+  return db.runTransaction(async () => {
+    const [row] = await db.runStatement(updateCommentStatement, [
+      viewer.id,
+      commentId,
+      storedBody,
+      now,
+      extractBodyTerms(body),
+    ]);
+    if (!row) throw new RequestError(404, 'notFound');
+    const updatedComment = presentComment(context, row);
+    await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });
+    await recordMentions(
+      context,
+      { forumId: post.forumId, postId: post.id, commentId },
+      storedBody,
+    );
+    return updatedComment;
+  });
 }
 
 export async function deleteComment(context: UserContext, commentId: string): Promise<void> {
