@@ -1,5 +1,8 @@
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
+import { canModerate } from '@quadside/rules/forums/permissions';
+import type { MembershipRights } from '@quadside/rules/forums/types';
 import type { ReportedContent } from '@quadside/rules/safety/types';
+import { joinViewerMembership } from '../../access/forums';
 import { assertCanReviewReports } from '../../access/reports';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
@@ -12,14 +15,18 @@ const MAX_NOTE_COUNT = 10;
 interface ReportGroupRow extends Omit<ReportedContent, 'post' | 'comment'> {
   postId: string;
   firstReportedAt: Date;
+  viewerRights: MembershipRights;
 }
 
 const selectReportGroupsStatement = defineStatement<ReportGroupRow>(`
   SELECT content_id AS id, post_id AS "postId", min(created_at) AS "firstReportedAt",
          count(*)::integer AS "reporterCount", array_agg(DISTINCT reason) AS reasons,
-         (array_remove(array_agg(note ORDER BY created_at DESC), ''))[1:${MAX_NOTE_COUNT}] AS notes
-  FROM content_reports WHERE forum_id = $1
-  GROUP BY content_id, post_id
+         (array_remove(array_agg(note ORDER BY created_at DESC), ''))[1:${MAX_NOTE_COUNT}] AS notes,
+         json_build_object('role', role, 'teaches', teaches) AS "viewerRights"
+  FROM content_reports
+  ${joinViewerMembership('$1', '$5')}
+  WHERE content_reports.forum_id = $1
+  GROUP BY content_id, post_id, role, teaches
   HAVING (min(created_at), content_id) > ($3, $4)
   ORDER BY "firstReportedAt", content_id
   LIMIT $2`);
@@ -33,15 +40,18 @@ export async function listReportedContent(
   forumId: string,
   query: PageQuery,
 ): Promise<Page<ReportedContent>> {
-  await assertCanReviewReports(context, forumId);
   const page = parsePageRequest(query, ['timestamp', 'uuid']);
   const afterKey = page.afterKey ?? [KEY_BOUNDS.minTimestamp, KEY_BOUNDS.minUuid];
-  const values = [forumId, page.rowLimit, ...afterKey];
+  const values = [forumId, page.rowLimit, ...afterKey, context.viewer.id];
+  const rows = await context.db.runStatement(selectReportGroupsStatement, values);
+  // A row carries the viewer's rights, so a moderator's non-empty page needs no separate check.
+  if (!rows[0] || !canModerate(rows[0].viewerRights))
+    await assertCanReviewReports(context, forumId);
   const { items: groups, nextCursor } = buildPage(
-    await context.db.runStatement(selectReportGroupsStatement, values),
+    rows,
     page,
     (row) => [row.firstReportedAt, row.id],
-    ({ firstReportedAt, ...group }) => group,
+    ({ firstReportedAt, viewerRights, ...group }) => group,
   );
   const postIds = groups.map(({ postId }) => postId);
   const contentIds = groups.map(({ id }) => id);
