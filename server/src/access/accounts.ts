@@ -2,6 +2,7 @@ import type { VerificationPurpose } from '@quadside/rules/accounts/types';
 import { Transaction, type LOCK } from 'sequelize';
 import type { Context, UserContext } from '../context';
 import type { UserRecord, VerificationRecord } from '../db/models/accounts';
+import { defineStatement } from '../db/statements';
 import { InvalidInputError, RequestError } from '../errors';
 import { hashToken } from '../services/tokens';
 
@@ -30,9 +31,13 @@ export async function lockOwnUser({ db, viewer }: UserContext): Promise<UserReco
   return user;
 }
 
+const selectLiveUserStatement = defineStatement<{ id: string }>(
+  'SELECT id FROM users WHERE id = $1 AND deletion_requested_at IS NULL',
+);
+
 /** An avatar's random id is served only with its user's name, so it has the same audience. */
 export async function canReadAvatar({ db }: UserContext, userId: string): Promise<boolean> {
-  return (await db.models.User.count({ where: { id: userId, deletionRequestedAt: null } })) > 0;
+  return (await db.runStatement(selectLiveUserStatement, [userId])).length > 0;
 }
 
 /** Locks the verification that `ticket` identifies, which must have `purpose` if one is given. */

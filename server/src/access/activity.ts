@@ -6,7 +6,11 @@ import { joinViewerMembership } from './forums';
  * recipient may still read. The LIMITs keep each join an index lookup per row.
  */
 export const VISIBLE_ACTIVITY = `
-  ${joinViewerMembership('activities.forum_id', 'activities.user_id')}
+  CROSS JOIN LATERAL (
+    SELECT viewer_membership.* FROM (SELECT) AS empty_row
+    ${joinViewerMembership('activities.forum_id', 'activities.user_id')}
+    LIMIT 1
+  ) AS viewer_membership
   LEFT JOIN LATERAL (SELECT * FROM posts WHERE id = activities.post_id LIMIT 1) AS posts ON true
   LEFT JOIN LATERAL (
     SELECT * FROM assignments WHERE post_id = activities.post_id LIMIT 1

@@ -6,6 +6,8 @@ export const THUMBNAIL_MIME_TYPE = 'image/webp';
 
 const SOURCE_MIME_TYPE_PATTERN = /^image\/(jpeg|a?png|gif|webp|avif)$/;
 const MAX_EDGE_PIXELS = 800;
+// The largest avatar is 96 points wide, on a screen with 3 pixels per point.
+const AVATAR_EDGE_PIXELS = 288;
 
 // A baseline JPEG is shrunk while it is decoded. Other encodings need far more memory per pixel.
 const MAX_BASELINE_JPEG_PIXELS = 65_000_000;
@@ -63,4 +65,11 @@ export async function createThumbnail(
 ): Promise<Thumbnail | null> {
   if (!SOURCE_MIME_TYPE_PATTERN.test(detectedMimeType)) return null;
   return limitConcurrency(renderThumbnail, filePath).catch(() => null);
+}
+
+/** Writes the centre of the thumbnail at `sourcePath`, at the size of an avatar. */
+export async function cropToAvatar(sourcePath: string, outputPath: string): Promise<void> {
+  await sharp(sourcePath)
+    .resize(AVATAR_EDGE_PIXELS, AVATAR_EDGE_PIXELS, { fit: 'cover', withoutEnlargement: true })
+    .toFile(outputPath);
 }

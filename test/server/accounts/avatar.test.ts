@@ -1,5 +1,7 @@
 import { DAY_MS } from '@quadside/rules/common/durations';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { requireSuccess } from '../../support/apiClient';
 import { createSamplePhoto, listStoredFiles, uploadFile } from '../../support/files';
 import { addMembers, createForum } from '../../support/forums';
 import { createPost } from '../../support/posts';
@@ -20,6 +22,19 @@ test('another member loads the avatar from the URL on its owner’s post', async
   const { headers } = await reader.get(body.author.avatarUrl);
 
   expect(headers.get('content-type')).toBe('image/webp');
+});
+
+test('an avatar is served as a small square', async () => {
+  const student = await createStudent(server);
+  const { avatarUrl } = await setAvatar(student);
+
+  const content = await requireSuccess(student.get(avatarUrl));
+
+  expect(await sharp(content).metadata()).toMatchObject({
+    format: 'webp',
+    width: 288,
+    height: 288,
+  });
 });
 
 test('an avatar requires a token', async () => {

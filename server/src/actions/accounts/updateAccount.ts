@@ -3,7 +3,9 @@ import { lockOwnUser } from '../../access/accounts';
 import type { UserContext } from '../../context';
 import type { UserRecord } from '../../db/models/accounts';
 import { InvalidInputError } from '../../errors';
+import { cropToAvatar, getThumbnailKey } from '../../services/thumbnails';
 import { claimAttachments, deleteAttachments } from '../files/claimAttachments';
+import { rewriteStoredFile } from '../files/rewriteStoredFile';
 
 /** Deletes the previous avatar's file. */
 async function replaceAvatar(context: UserContext, avatarId: string | null): Promise<void> {
@@ -17,6 +19,7 @@ async function replaceAvatar(context: UserContext, avatarId: string | null): Pro
   if (!upload) throw new InvalidInputError({ avatarId: { code: 'attachmentUnavailable' } });
   if (!upload.image) throw new InvalidInputError({ avatarId: { code: 'avatarRequiresImage' } });
   await claimAttachments(context, owner, [avatarId]);
+  if (!upload.isClaimed) await rewriteStoredFile(context, getThumbnailKey(upload.id), cropToAvatar);
 }
 
 export function updateAccount(

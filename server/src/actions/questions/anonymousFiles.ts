@@ -1,31 +1,20 @@
 import { createReadStream } from 'node:fs';
-import { stat, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { stat } from 'node:fs/promises';
 import type { Context, UserContext } from '../../context';
 import type { AttachmentRecord } from '../../db/models/files';
-import { RequestError } from '../../errors';
 import { computeSha256 } from '../../services/checksums';
-import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
 import { copyWithoutMetadata } from '../../services/thumbnails';
+import { rewriteStoredFile } from '../files/rewriteStoredFile';
 
 // Longer suffixes are dropped, because "notes.lindqvist" has a name where its extension would be.
 const EXTENSION_PATTERN = /(\.tar)?\.[a-z\d]{1,5}$/i;
 
-async function rewriteImage({ fileStore, now }: Context, image: AttachmentRecord): Promise<void> {
-  const directory = await createUploadDirectory(fileStore.stagingDirectory, now);
-  const sourcePath = path.join(directory, 'source');
-  const outputPath = path.join(directory, 'output');
-  try {
-    await writeFile(sourcePath, await fileStore.readFile(image.id));
+function rewriteImage(context: Context, image: AttachmentRecord): Promise<void> {
+  return rewriteStoredFile(context, image.id, async (sourcePath, outputPath) => {
     await copyWithoutMetadata(sourcePath, outputPath);
     const { size: sizeBytes } = await stat(outputPath);
     await image.update({ sizeBytes, sha256: await computeSha256(createReadStream(outputPath)) });
-    await fileStore.writeFile(image.id, outputPath);
-  } catch (error) {
-    throw new RequestError(503, 'serviceUnavailable', { cause: error });
-  } finally {
-    await deleteUploadDirectory(directory);
-  }
+  });
 }
 
 /**

@@ -20,10 +20,16 @@ export const assignmentsMigration = {
       revision integer NOT NULL,
       -- Copied from users.name by the triggers below, so that one index pages answers by name.
       sort_name text COLLATE "C" NOT NULL,
+      -- Copied from the latest version and its grade by triggers, for filters and statistics.
+      is_late boolean NOT NULL DEFAULT false,
+      current_score integer,
       UNIQUE (post_id, student_id)
     );
     CREATE INDEX ON answers (student_id, post_id);
     CREATE INDEX ON answers (post_id, sort_name, id);
+    CREATE INDEX answers_late ON answers (post_id, sort_name, id) WHERE is_late;
+    CREATE INDEX answers_to_grade ON answers (post_id, sort_name, id) WHERE current_score IS NULL;
+    CREATE INDEX answers_graded ON answers (post_id, sort_name, id) WHERE current_score IS NOT NULL;
 
     CREATE FUNCTION set_answer_sort_name() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
@@ -57,6 +63,16 @@ export const assignmentsMigration = {
     CREATE TRIGGER unlink_attachments AFTER DELETE ON answer_versions
       REFERENCING OLD TABLE AS deleted_owners EXECUTE FUNCTION unlink_attachments();
 
+    CREATE FUNCTION copy_version_to_answer() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE answers SET is_late = NEW.late, current_score = NULL
+      WHERE id = NEW.answer_id AND (is_late <> NEW.late OR current_score IS NOT NULL);
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER copy_to_answer AFTER INSERT ON answer_versions
+      FOR EACH ROW WHEN (NEW.late OR NEW.version_number > 1)
+      EXECUTE FUNCTION copy_version_to_answer();
+
     -- Append-only. A version's grade is its row with the highest revision.
     CREATE TABLE grades (
       version_id uuid NOT NULL REFERENCES answer_versions ON DELETE CASCADE,
@@ -67,6 +83,17 @@ export const assignmentsMigration = {
       graded_at timestamptz(3) NOT NULL,
       PRIMARY KEY (version_id, revision)
     );
+
+    CREATE FUNCTION copy_grade_to_answer() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE answers SET current_score = NEW.score
+      FROM answer_versions
+      WHERE answer_versions.id = NEW.version_id AND answers.id = answer_versions.answer_id
+        AND answers.latest_version_number = answer_versions.version_number;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER copy_to_answer AFTER INSERT ON grades
+      FOR EACH ROW EXECUTE FUNCTION copy_grade_to_answer();
 
     -- Students who have been shown a classmate's answer.
     CREATE TABLE answer_readers (

@@ -41,6 +41,6 @@ export const messagesMigration = {
       REFERENCING OLD TABLE AS deleted_owners EXECUTE FUNCTION unlink_attachments();
 
     CREATE INDEX memberships_contacts ON memberships (forum_id, search_name, user_id)
-      WHERE status = 'active';
+      INCLUDE (teaches) WHERE status = 'active';
   `,
 };

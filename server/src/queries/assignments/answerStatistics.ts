@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { buildHistogram, getMedian } from '../../presenters/scoreDistribution';
-import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from './answerJoins';
+import { JOIN_CURRENT_GRADE } from './answerJoins';
 import { MISSING_MEMBERSHIPS } from './missingStudents';
 
 interface StatisticsRow {
@@ -19,11 +19,10 @@ const selectStatisticsStatement = defineStatement<StatisticsRow>(`
          (SELECT count(*)::integer FROM (${MISSING_MEMBERSHIPS}) AS missing) AS "missingCount"
   FROM assignments JOIN posts ON posts.id = assignments.post_id, (
     SELECT count(*)::integer AS "answerCount",
-           count(*) FILTER (WHERE answer_versions.late)::integer AS "lateCount",
-           coalesce(array_remove(array_agg(grade.score ORDER BY grade.score), NULL), '{}')
+           count(*) FILTER (WHERE is_late)::integer AS "lateCount",
+           coalesce(array_remove(array_agg(current_score ORDER BY current_score), NULL), '{}')
              AS "sortedScores"
-    FROM answers ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
-    WHERE answers.post_id = $1
+    FROM answers WHERE answers.post_id = $1
   ) AS handed_in
   WHERE posts.id = $1`);
 

@@ -57,17 +57,11 @@ function defineAnswerPageStatement(conditionSql: string): Statement<AnswerPageRo
     ORDER BY answers.sort_name, answers.id`);
 }
 
-function selectFromLatestVersion(columnSql: string): string {
-  return `(
-    SELECT ${columnSql} FROM answer_versions ${JOIN_CURRENT_GRADE}
-    WHERE answer_id = answers.id AND version_number = answers.latest_version_number)`;
-}
-
 const answerPageStatements: Record<AnswerFilter, Statement<AnswerPageRow>> = {
   all: defineAnswerPageStatement('true'),
-  toGrade: defineAnswerPageStatement(selectFromLatestVersion('grade.score IS NULL')),
-  graded: defineAnswerPageStatement(selectFromLatestVersion('grade.score IS NOT NULL')),
-  late: defineAnswerPageStatement(selectFromLatestVersion('answer_versions.late')),
+  toGrade: defineAnswerPageStatement('current_score IS NULL'),
+  graded: defineAnswerPageStatement('current_score IS NOT NULL'),
+  late: defineAnswerPageStatement('is_late'),
 };
 
 const selectGradePageStatement = defineStatement<GradeChangeRow>(`

@@ -14,16 +14,23 @@ const RECENT_DOCUMENTS_PER_RESULT = 5;
 const AFTER_CURSOR_SQL = '(created_at, id) < ($3, $4)';
 const NEWEST_FIRST_SQL = 'ORDER BY created_at DESC, id DESC';
 
-// A GIN scan is unordered, so it reads every match. A common word avoids it by filling the page
-// from the newest documents. OFFSET 0 keeps the planner from scanning the forum's B-tree instead.
-const SELECT_FORUM_MATCHES_SQL = `
-  WITH recent_matches AS (
+function selectRecentMatches(documentCountSql: string): string {
+  return `
     SELECT * FROM (
       SELECT * FROM search_documents
       WHERE forum_id = viewer_membership.forum_id AND ${AFTER_CURSOR_SQL}
-      ${NEWEST_FIRST_SQL} LIMIT $5 * ${RECENT_DOCUMENTS_PER_RESULT}
+      ${NEWEST_FIRST_SQL} LIMIT ${documentCountSql}
     ) AS recent_documents
-    WHERE terms @@ query
+    WHERE terms @@ query`;
+}
+
+// A GIN scan is unordered, so it reads every match. A common word avoids it by filling the page
+// from the newest documents, which is tried only if a smaller sample of them has a match.
+// OFFSET 0 keeps the planner from scanning the forum's B-tree instead.
+const SELECT_FORUM_MATCHES_SQL = `
+  WITH recent_matches AS (
+    ${selectRecentMatches(`$5 * ${RECENT_DOCUMENTS_PER_RESULT}`)}
+      AND EXISTS (${selectRecentMatches('$5')})
     ${NEWEST_FIRST_SQL} LIMIT $5
   )
   SELECT * FROM recent_matches WHERE (SELECT count(*) FROM recent_matches) = $5
