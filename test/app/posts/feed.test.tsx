@@ -59,7 +59,8 @@ test('the feed drops the part of a post that the server no longer sends', async 
 test('a member can neither edit nor delete the post of another', async () => {
   await openFeed();
   await pressControl('Post options');
-  expect(screen.getByRole('menuitem')).toHaveAccessibleName(/Share post/);
+  expect(screen.getByRole('menuitem', { name: /Share post/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('menuitem', { name: /Edit|Delete/ })).toBeNull();
 });
 
 test('a post that the owner deletes becomes "Post removed"', async () => {
