@@ -4,10 +4,15 @@ import { waitUntil } from './waitUntil';
 
 type SocketTarget = Pick<TestServer, 'url'> & Partial<Pick<TestServer, 'services' | 'waitForJobs'>>;
 
+async function waitForBackgroundEvents(server: SocketTarget) {
+  await server.waitForJobs?.();
+  await server.services?.events.flush();
+}
+
 /** Opens a socket that records every event. Rejects with the handshake error if it is refused. */
 export async function connectSocket(server: SocketTarget, { token }: { token: unknown }) {
-  // Otherwise the socket might record a notification that the test's setup caused.
-  await server.waitForJobs?.();
+  // Otherwise the socket might record an event that the test's setup caused.
+  await waitForBackgroundEvents(server);
   const socket = io(server.url, {
     auth: { token },
     transports: ['websocket'],
@@ -32,7 +37,7 @@ export async function connectSocket(server: SocketTarget, { token }: { token: un
       waitUntil(`${name} arrives`, () => getPayloads(name).find(isMatch)),
     /** Resolves to the payloads of `name`, or to all events, that the server has emitted so far. */
     async collectEvents(name?: string) {
-      await server.services?.events.flush();
+      await waitForBackgroundEvents(server);
       // Packets arrive in order, so this acknowledgement follows every earlier event.
       await socket.emitWithAck('round-trip');
       return name ? getPayloads(name) : [...events];

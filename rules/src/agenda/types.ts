@@ -1,7 +1,8 @@
 export const AGENDA_KINDS = ['assignment', 'event', 'survey'] as const;
 export type AgendaKind = (typeof AGENDA_KINDS)[number];
 
-export type AgendaState = 'toDo' | 'handedIn' | 'going' | 'notGoing' | 'voted';
+/** An assignment is overdue if its deadline has passed and it still takes the viewer's answer. */
+export type AgendaState = 'toDo' | 'overdue' | 'handedIn' | 'going' | 'notGoing' | 'voted';
 
 /** A deadline, an event or a closing survey, as it applies to the viewer. */
 export interface AgendaItem {

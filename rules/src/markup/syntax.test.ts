@@ -6,6 +6,7 @@ test.each([
   'Between $5-$10, or 5$ and 10$',
   'cd $HOME/$USER',
   '2*3*4 = 24, and a * b * c',
+  'width*height*depth, x**2 + y**2 and a**b**c',
   'Call __init__ from my_class_name',
   'C:\\Users\\mia and \\\\server\\share',
   '#1 priority\n\n  <b>indented</b> &amp;',
@@ -20,6 +21,10 @@ test.each([
   ['**Read [the notes](https://uni.example/Tree_(graph))**', 'Read the notes'],
   ['> quoted\n- first\n1. second', 'quoted\nfirst\n1. second'],
   ['```python\nf(*args, **options)\n```', 'f(*args, **options)\n'],
+  [
+    '**Heap**sort, *Quick*sort, Tim**sort**, un**sort**ed',
+    'Heapsort, Quicksort, Timsort, unsorted',
+  ],
   ['Use `*pointer*`', 'Use *pointer*'],
   ['The $n$th term is $$a_1 r^n$$', 'The nth term is a_1 r^n'],
   ['\\$x\\$', '$x$'],

@@ -9,6 +9,11 @@ const INLINE_FORMULA_SOURCE =
 /** Groups 1 and 2 capture the TeX of a display formula, and groups 3 and 4 that of an inline one. */
 export const FORMULA_SOURCE = `${DISPLAY_FORMULA_SOURCE}|${INLINE_FORMULA_SOURCE}`;
 
+const LETTERS_SOURCE = /([A-Za-zÀ-ɏ]{2,})/.source;
+
+/** Emphasis of part of a word. It spans only letters, unlike arithmetic such as x**2 + y**2. */
+export const WORD_EMPHASIS_SOURCE = `\\*\\*${LETTERS_SOURCE}\\*\\*|(?<![\\w*)])\\*${LETTERS_SOURCE}\\*(?!\\*)`;
+
 /** The groups of each pattern capture what remains of the construct in plain text. */
 const MARKUP_SOURCES = [
   /^[ \t]*(?:`{3,}|~{3,})[^`~\n]*\n([\s\S]*?)(?:^[ \t]*(?:`{3,}|~{3,})|(?![\s\S]))/.source,
@@ -24,6 +29,7 @@ const MARKUP_SOURCES = [
 /** The text that these capture may contain further markup. */
 const CONTAINER_SOURCES = [
   /!?\[([^[\]\n]*)\]\((?:https?:\/\/|mailto:)(?:[^\s()]|\([^\s()]*\))+\)/.source,
+  WORD_EMPHASIS_SOURCE,
   /(?<![\w*)])\*{1,3}(?![\s*])(.+?)(?<![\s*])\*{1,3}(?![\w*(])/.source,
   /(?<!\w)_(?![\s_])([^_\n]+)(?<!\s)_(?!\w)/.source,
   /~~(?![\s~])(.+?)~~/.source,

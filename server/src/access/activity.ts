@@ -24,7 +24,8 @@ export const VISIBLE_ACTIVITY = `
   WHERE CASE activities.kind
     WHEN 'joinRequest' THEN actor.status = 'pending'
       AND (viewer_membership.teaches OR viewer_membership.role = 'owner')
-    WHEN 'report' THEN viewer_membership.teaches OR viewer_membership.role = 'owner'
+    WHEN 'report' THEN (viewer_membership.teaches OR viewer_membership.role = 'owner')
+      AND (SELECT true FROM content_reports WHERE forum_id = activities.forum_id LIMIT 1)
     WHEN 'lecturerJoined' THEN actor.status = 'active' AND viewer_membership.teaches
     WHEN 'extensionRequest' THEN actor.status = 'active' AND NOT posts.deleted
       AND (viewer_membership.teaches OR ${selectIsGradingAuthor('activities.user_id')})

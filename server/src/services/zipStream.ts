@@ -1,5 +1,5 @@
 import { addAbortSignal, type PassThrough, type Readable } from 'node:stream';
-import { callbackify } from 'node:util';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { FileContent } from './generatedFile';
 
@@ -9,7 +9,23 @@ export interface ZipEntry {
   /** If given, content of another size fails the stream. */
   sizeBytes?: number;
   modifiedAt: Date;
-  openContent(): Promise<Readable>;
+  /** Resolves to null if the content has been deleted, which omits the entry. */
+  openContent(): Promise<Readable | null>;
+}
+
+async function writeEntries(
+  zipFile: ZipFile,
+  entries: ZipEntry[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const { path, sizeBytes, modifiedAt, openContent } of entries) {
+    const content = await openContent();
+    if (!content) continue;
+    const options = { size: sizeBytes, mtime: modifiedAt, compress: false };
+    zipFile.addReadStream(addAbortSignal(signal, content), path, options);
+    await finished(content);
+  }
+  zipFile.end();
 }
 
 /**
@@ -25,13 +41,7 @@ export function createZipStream(entries: ZipEntry[]): FileContent {
   stream.on('close', () => abortController.abort());
   zipFile.on('error', failStream);
 
-  for (const { path, sizeBytes, modifiedAt, openContent } of entries) {
-    const openEntry = async (): Promise<Readable> =>
-      addAbortSignal(abortController.signal, await openContent()).on('error', failStream);
-    const options = { size: sizeBytes, mtime: modifiedAt, compress: false };
-    zipFile.addReadStreamLazy(path, options, callbackify(openEntry));
-  }
-  zipFile.end();
+  writeEntries(zipFile, entries, abortController.signal).catch(failStream);
   // No sizeBytes: yazl's predicted size is too large once the central directory exceeds 64 KB.
   return { stream };
 }

@@ -17,6 +17,7 @@ const KIND_ICONS: Record<AgendaKind, GlyphName> = {
 
 const STATE_TONES: Record<AgendaState, StatusTone> = {
   toDo: 'warning',
+  overdue: 'error',
   handedIn: 'success',
   going: 'success',
   notGoing: 'muted',

@@ -1,4 +1,4 @@
-import { FORMULA_SOURCE } from '@quadside/rules/markup/syntax';
+import { FORMULA_SOURCE, WORD_EMPHASIS_SOURCE } from '@quadside/rules/markup/syntax';
 import type { FormulaSource } from '@quadside/rules/markup/types';
 import { MENTION_PATTERN } from '@quadside/rules/mentions/format';
 import MarkdownIt, { type StateBlock, type StateInline, type Token } from 'markdown-it';
@@ -26,7 +26,7 @@ const LITERAL_PATTERN = new RegExp(
     /(?<=https?):\/\/[^\s<>[\]`]*[^\s<>[\]`*_~.,;:!?]/.source,
     /\\(?![$*`])/.source,
     /__+/.source,
-    /(?<=[\w)])\*+(?=[\w(])/.source,
+    `(?!${WORD_EMPHASIS_SOURCE})${/(?<=[\w)])\*+(?=[\w(])/.source}(?<!${WORD_EMPHASIS_SOURCE})`,
     MENTION_PATTERN.source,
   ].join('|'),
   'y',

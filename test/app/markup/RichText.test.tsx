@@ -39,6 +39,15 @@ test.each([
   expect(screen.getByText(text, { normalizer: (content) => content })).toBeOnTheScreen();
 });
 
+test.each([
+  ['**Heap**sort', 'Heapsort'],
+  ['*Quick*sort', 'Quicksort'],
+  ['un**sort**ed', 'unsorted'],
+])('%j has emphasis inside the word', async (text, expected) => {
+  await renderMarkdown(text);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('a picture becomes a link', async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   await renderMarkdown('![The graph](https://uni.example/graph.png)');

@@ -8,7 +8,7 @@ import { takeSnapshot } from './snapshot';
 
 // Every write that is not named here must be refused, so a new endpoint is covered by default.
 const NON_CLASS_ENDPOINT_PATTERN =
-  /^(POST \/forums$|SOCKET (message|conversation):|\w+ \/(auth|me|attachments|formulas|blocks|conversations|messages)(\/|$))/;
+  /^(POST \/forums$|SOCKET (message|conversation):|\w+ \/(auth|me|activity|unsubscribe|attachments|formulas|blocks|conversations|messages)(\/|$))/;
 const ALLOWED_ENDPOINTS = [
   'PUT /forums/:id/archive',
   'DELETE /forums/:id/archive',

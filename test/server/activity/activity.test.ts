@@ -15,6 +15,7 @@ import { grantExtension, requestExtension } from '../../support/extensions';
 import { createClass, joinByCode, removeMember } from '../../support/forums';
 import { sendMessage, setUpConversation } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
+import { sendReport } from '../../support/safety';
 import { connectSocket } from '../../support/sockets';
 import { createLecturer, createStudent, type TestUser } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
@@ -92,6 +93,21 @@ describe('moved times', () => {
       expect(await listTitles(student, 'eventMoved')).toHaveLength(count);
     },
   );
+});
+
+test('a grade that is saved empty is not announced', async () => {
+  const { lecturer, student, post } = await createClassWithAssignment(server);
+  await gradeAnswer(lecturer, await handInAnswer(student, post), { score: null });
+  expect(await listTitles(student, 'grade')).toEqual([]);
+});
+
+test('a report is no longer listed once none is left to review', async () => {
+  const { lecturer, student, classmate, forum } = await createClassWithAssignment(server);
+  const post = await createPost(classmate, forum);
+  await sendReport(student, 'post', post);
+  expect(await listTitles(lecturer, 'report')).toHaveLength(1);
+  await requireSuccess(lecturer.delete(`/posts/${post.id}`));
+  expect(await listTitles(lecturer, 'report')).toEqual([]);
 });
 
 describe('held scores', () => {

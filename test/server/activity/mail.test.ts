@@ -13,6 +13,7 @@ import {
   setUpConversation,
 } from '../../support/messages';
 import { createComment, createPost } from '../../support/posts';
+import { blockUser } from '../../support/safety';
 import { createStudent, type TestUser } from '../../support/users';
 import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
@@ -87,6 +88,13 @@ describe('the digest', () => {
     expect(await runDigest(server, recipient)).toMatchObject([
       { text: expect.stringMatching(/Library at five\?.*Good notes/s) },
     ]);
+  });
+
+  test('omits the unread message of a person who has since been blocked', async () => {
+    const { sender, recipient, conversation } = await setUpConversation(server);
+    await sendMessage(sender, conversation);
+    await blockUser(recipient, sender);
+    expect(await runDigest(server, recipient)).toEqual([]);
   });
 
   test('repeats nothing', async () => {

@@ -76,6 +76,34 @@ describe('assignments', () => {
     expect(await listAgenda(student)).toMatchObject([{ startsAt: dueAt, isExtended: false }]);
   });
 
+  test('an overdue assignment is listed only for those who can still hand in', async () => {
+    const course = await createClassWithAssignment(server, { allowLate: true });
+    await handInAnswer(course.classmate, course.post);
+    server.clock.freezeAt(getTimeInDays(10));
+    expect(await listAgenda(course.student)).toMatchObject([{ state: 'overdue' }]);
+    expect(await listAgenda(course.classmate)).toEqual([]);
+    expect(await listAgenda(course.lecturer)).toEqual([]);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('switching allowLate to %s after the end leaves %d items', async (allowLate, itemCount) => {
+    const course = await createClassWithAssignment(server, { allowLate: !allowLate });
+    server.clock.freezeAt(getTimeInDays(10));
+    await updateAssignment(course.lecturer, course.post, { allowLate });
+    expect(await listAgenda(course.student)).toHaveLength(itemCount);
+  });
+
+  test('an author who has been made a student has the assignment to do', async () => {
+    const { lecturer, forum } = await setUpClass(server);
+    const author = await createLecturer(server);
+    await addMembers(lecturer, forum, author);
+    await createAssignment(author, forum);
+    await server.db.models.User.update({ role: 'student' }, { where: { id: author.id } });
+    expect(await listAgenda(author)).toMatchObject([{ state: 'toDo' }]);
+  });
+
   test.each([
     ['it is due', ({ post }) => server.clock.freezeAt(post.assignment.dueAt)],
     ['it is ended', ({ lecturer, post }) => endAssignment(lecturer, post)],

@@ -33,15 +33,19 @@ async function downloadEntries(grader: TestUser, post: { id: string }) {
   );
 }
 
-/** Starts a download whose only file is read from the returned `storedContent`. */
+/** Starts a download whose first file is read from the returned `storedContent`. */
 async function startStalledDownload() {
-  const { lecturer, student, post } = await createClassWithAssignment(server);
-  await handInFiles(student, post, ['a.txt']);
+  const { lecturer, student, classmate, post } = await createClassWithAssignment(server);
+  await handInFiles(classmate, post, ['a.txt']);
+  const file = await uploadFile(student);
+  await handInAnswer(student, post, { attachmentIds: [file.id] });
   const storedContent = new PassThrough();
-  const readFile = vi.spyOn(server.services.fileStore, 'readFile').mockResolvedValue(storedContent);
+  const readFile = vi
+    .spyOn(server.services.fileStore, 'readFile')
+    .mockResolvedValueOnce(storedContent);
   onTestFinished(() => readFile.mockRestore());
   const { url } = await requireSuccess(lecturer.post(`/posts/${post.id}/answers.zip/link`));
-  return { storedContent, response: await fetch(server.url + url) };
+  return { storedContent, student, file, response: await fetch(server.url + url) };
 }
 
 test('has a directory for each student, with the text and files of their latest version', async () => {
@@ -144,4 +148,21 @@ test('closes the stored file when the client disconnects', async () => {
   const { storedContent, response } = await startStalledDownload();
   await Promise.all([once(storedContent, 'error'), response.body.cancel()]);
   expect(storedContent.destroyed).toBe(true);
+});
+
+test('omits an answer that is erased during the download', async () => {
+  const { storedContent, response, student } = await startStalledDownload();
+  await requireSuccess(student.delete('/me'));
+  await server.waitForJobs();
+  storedContent.end('0');
+
+  const entries = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  expect(Object.keys(entries)).toEqual([expect.stringMatching(/^Amira Benali/)]);
+});
+
+test('fails the transfer when the store has lost a file', async () => {
+  const { storedContent, response, file } = await startStalledDownload();
+  await server.services.fileStore.deleteFile(file.id);
+  storedContent.end('0');
+  await expect(response.arrayBuffer()).rejects.toThrow();
 });

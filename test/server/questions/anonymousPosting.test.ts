@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { createSamplePhoto, uploadFile } from '../../support/files';
-import { createForum } from '../../support/forums';
+import { createForum, removeMember } from '../../support/forums';
 import { createQuestion, createReply } from '../../support/questions';
 import { connectSocket } from '../../support/sockets';
 import { setUpClass } from '../posts/setUpClass';
@@ -98,4 +98,23 @@ test('files that an edit adds are renamed too', async () => {
   }
   const { body } = await student.patch(`/posts/${question.id}`, { attachmentIds });
   expect(body.attachments.map(({ fileName }) => fileName)).toEqual(['file-1.pdf', 'file-2']);
+});
+
+test('a refused question leaves its picture unchanged', async () => {
+  const { id, sha256 } = await uploadFile(student, await createSamplePhoto({ orientation: 6 }));
+  const input = { ...ANONYMOUS_QUESTION, attachmentIds: [id, randomUUID()] };
+  expect((await student.post(feedPath, input)).status).toBe(400);
+
+  const { body: content } = await student.get(`/attachments/${id}`);
+  expect(createHash('sha256').update(content).digest('hex')).toBe(sha256);
+});
+
+test('a removed asker hears nothing more of their question', async () => {
+  const scene = await setUpClass(server);
+  const question = await createQuestion(scene.student, scene.forum, ANONYMOUS_QUESTION);
+  await removeMember(scene.lecturer, scene.forum, scene.student);
+  const client = await connectSocket(server, scene.student);
+  await requireSuccess(scene.lecturer.delete(`/posts/${question.id}`));
+  expect(await client.collectEvents()).toEqual([]);
+  client.close();
 });

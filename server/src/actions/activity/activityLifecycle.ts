@@ -7,11 +7,24 @@ import { getUnseenActivity } from '../../queries/activity/activity';
 
 const RETENTION_MS = 90 * DAY_MS;
 
+/**
+ * SQL for a condition that locks the activities which match `conditionSql`. A cascading deletion
+ * locks rows in another order, so waiting for a row that is already locked could deadlock.
+ */
+export function buildLockActivitiesSql(conditionSql: string): string {
+  return `(user_id, id) IN (
+    SELECT user_id, id FROM activities WHERE ${conditionSql} FOR UPDATE SKIP LOCKED
+  )`;
+}
+
 const markSeenStatement = defineStatement(`
   UPDATE activities SET seen = true, awaits_digest = false
-  WHERE user_id = $1 AND NOT seen AND (id = ANY ($2) OR created_at <= $3)`);
+  WHERE user_id = $1
+    AND ${buildLockActivitiesSql('user_id = $1 AND NOT seen AND (id = ANY ($2) OR created_at <= $3)')}`);
 
-const deleteExpiredStatement = defineStatement('DELETE FROM activities WHERE created_at < $1');
+const deleteExpiredStatement = defineStatement(
+  `DELETE FROM activities WHERE ${buildLockActivitiesSql('created_at < $1')}`,
+);
 
 export async function markActivitySeen(
   context: UserContext,

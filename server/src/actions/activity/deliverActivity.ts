@@ -11,7 +11,8 @@ import { findMailRecipients } from '../../queries/notifications/mailRecipients';
 import { listPostNotifications } from '../../queries/notifications/unreadContent';
 import { enqueueMails } from '../mail/mailQueue';
 
-// Returns only the rows that it wrote, so a repeated job notifies nobody twice.
+// Returns only the rows that it wrote, so a repeated job notifies nobody twice. It locks the forum
+// and the comment before any activity row, in the order of a deletion that cascades from them.
 const upsertActivityStatement = defineStatement<ActivityRow>(`
   WITH written_activities AS (
     INSERT INTO activities (
@@ -20,7 +21,8 @@ const upsertActivityStatement = defineStatement<ActivityRow>(`
     )
     SELECT user_id, $2, $3, forum_id, $5, $6::uuid, $7, $8, $9, $10 FROM memberships
     WHERE forum_id = $4 AND user_id = ANY ($1) AND status = 'active'
-      AND ($6::uuid IS NULL OR EXISTS (SELECT FROM comments WHERE id = $6))
+      AND EXISTS (SELECT FROM forums WHERE id = $4 FOR KEY SHARE)
+      AND ($6::uuid IS NULL OR EXISTS (SELECT FROM comments WHERE id = $6 FOR KEY SHARE))
     ORDER BY user_id
     ON CONFLICT (user_id, id) DO UPDATE
     SET occurred_at = excluded.occurred_at, created_at = excluded.created_at, seen = false,

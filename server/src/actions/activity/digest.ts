@@ -11,6 +11,7 @@ import {
   type UnreadMessageRow,
 } from '../../queries/notifications/unreadContent';
 import { BULK_PRIORITY, enqueueMail } from '../mail/mailQueue';
+import { buildLockActivitiesSql } from './activityLifecycle';
 
 const DIGEST_LOCAL_HOUR = 7;
 
@@ -33,7 +34,9 @@ const startDigestRunStatement = defineStatement<JobPayloads['mailDigest']>(`
 
 const claimActivityStatement = defineStatement<ActivityRow>(`
   WITH claimed_activities AS (
-    UPDATE activities SET awaits_digest = false WHERE user_id = $1 AND awaits_digest RETURNING *
+    UPDATE activities SET awaits_digest = false
+    WHERE user_id = $1 AND ${buildLockActivitiesSql('user_id = $1 AND awaits_digest')}
+    RETURNING *
   )
   ${selectActivity('claimed_activities')}
   ORDER BY activities.created_at DESC`);

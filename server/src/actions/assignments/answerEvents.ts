@@ -1,3 +1,4 @@
+import type { GradeInput } from '@quadside/rules/assignments/schemas';
 import type { AssignmentEvents } from '@quadside/rules/realtime/assignments';
 import { selectIsGradingAuthor } from '../../access/assignments';
 import { joinViewerMembership } from '../../access/forums';
@@ -60,12 +61,13 @@ export function publishAnswerRevision(
 export async function publishGrade(
   context: Context,
   { postId, studentId }: { postId: string; studentId: string },
-  answer: GradeEvent['answer'],
+  { feedback, ...answer }: GradeEvent['answer'] & Pick<GradeInput, 'feedback'>,
 ): Promise<void> {
   const { db, events } = context;
   const [assignment] = await db.runStatement(selectAssignmentStatement, [studentId, postId]);
   if (!assignment) return;
   events.emitToUsers([studentId], 'answer:graded', { ...assignment, answer });
+  if (answer.score === null && !feedback) return;
   const { forumId } = assignment;
   await recordActivity(context, { kind: 'grade', forumId, postId, recipientIds: [studentId] });
 }

@@ -47,7 +47,7 @@ export async function gradeAnswer(
       gradedAt: now,
     });
     if (!access.participation.holdScores) {
-      await publishGrade(context, { postId, studentId }, { id: answerId, score });
+      await publishGrade(context, { postId, studentId }, { id: answerId, score, feedback });
     }
     publishAnswerRevision(context, { postId, answerId, revision: answer.revision });
     publishAnswersChange(context, postId);

@@ -5,14 +5,16 @@ import { defineStatement, type Statement } from '../../db/statements';
 import { presentAuthor, presentMaskedAuthor, type AuthorRow } from '../../presenters/authors';
 import { joinAuthor, selectAuthorColumns, type AuthoredTable } from '../../queries/posts/authors';
 
-/** Selects the author of the row `$1` as a teacher sees them. */
-function defineAuthorStatement(
-  table: AuthoredTable,
-): Statement<AuthorRow & { teacherIds: string[] }> {
+/** Selects the author of the row `$1` as a teacher sees them, and the members who may. */
+function defineAuthorStatement(table: AuthoredTable): Statement<AuthorRow & { userIds: string[] }> {
   return defineStatement(`
     SELECT ${selectAuthorColumns(table, 'true')},
-           ARRAY(SELECT user_id FROM memberships WHERE forum_id = posts.forum_id AND teaches)
-             AS "teacherIds"
+           ARRAY(
+             SELECT user_id FROM memberships WHERE forum_id = posts.forum_id AND teaches
+             UNION
+             SELECT user_id FROM memberships
+             WHERE forum_id = posts.forum_id AND user_id = ${table}.author_id AND status = 'active'
+           ) AS "userIds"
     FROM posts ${table === 'comments' ? 'JOIN comments ON comments.post_id = posts.id' : ''}
     ${joinAuthor(table)}
     WHERE ${table}.id = $1`);
@@ -41,7 +43,7 @@ export async function emitAuthoredEvent<Name extends ServerEventName>(
 
   const [row] = await db.runStatement(authorStatements[key], [content.id]);
   if (!row) return;
-  const userIds = [row.authorId, ...row.teacherIds];
+  const { userIds } = row;
   const identifiedContent = { ...content, author: presentAuthor(context, row) };
   const maskedContent = { ...content, author: presentMaskedAuthor(context) };
   events.emitToUsers(userIds, name, { ...payload, [key]: identifiedContent });

@@ -13,7 +13,12 @@ import { claimAttachments } from '../files/claimAttachments';
 import { buildStoredBody, buildStoredPreview } from '../mentions/storedText';
 import { indexPost } from '../search/indexDocuments';
 import { assertAnonymityAllowed } from '../questions/anonymity';
-import { replaceFileNames, stripImageMetadata } from '../questions/anonymousFiles';
+import {
+  replaceFileNames,
+  replaceImages,
+  runWithStrippedImages,
+  type StrippedImage,
+} from '../questions/anonymousFiles';
 import { recordMentions, recordNewPost } from '../activity/recordActivity';
 import { publishNewPost, publishPostChange } from './postEvents';
 import { postKindActions } from './postKinds';
@@ -36,8 +41,10 @@ async function setAttachments(
   context: UserContext,
   record: PostRecord,
   attachmentIds: string[],
+  strippedImages: StrippedImage[] = [],
 ): Promise<void> {
   await claimAttachments(context, { type: 'post', id: record.id }, attachmentIds);
+  await replaceImages(context, strippedImages);
   if (record.anonymous) await replaceFileNames(context, attachmentIds);
   await record.update({ hasAttachments: attachmentIds.length > 0 });
 }
@@ -49,8 +56,7 @@ export async function createPost(
 ): Promise<Post> {
   const { db, now, viewer } = context;
   const { kind, body = '', attachmentIds = [], clientId = null, anonymous = false } = input;
-  if (anonymous) await stripImageMetadata(context, attachmentIds);
-  return db.runTransaction(async () => {
+  return runWithStrippedImages(context, anonymous ? attachmentIds : [], async (images) => {
     // The lock makes posts commit in sequence order, with no gaps; unread counts rely on both.
     const { forum, membership } = await lockForumAsMember(context, forumId);
     if (!canCreatePost(kind, viewer.role, forum.type)) {
@@ -72,7 +78,7 @@ export async function createPost(
       createdAt: now,
     });
     await postKindActions[kind]?.insert(context, { post: record, membership }, input);
-    if (attachmentIds.length > 0) await setAttachments(context, record, attachmentIds);
+    if (attachmentIds.length > 0) await setAttachments(context, record, attachmentIds, images);
     await recordNewPost(context, record);
     await publishNewPost(context, record.id, forum.name);
     return updateDerivedContent(context, record);
@@ -110,9 +116,9 @@ export async function updatePost(
 ): Promise<Post> {
   const access = await loadPostAccess(context, postId);
   if (!canApplyChanges(context, access, changes)) throw new RequestError(403, 'forbidden');
-  if (access.post.anonymous) await stripImageMetadata(context, changes.attachmentIds);
+  const anonymousFileIds = access.post.anonymous ? (changes.attachmentIds ?? []) : [];
 
-  return context.db.runTransaction(async () => {
+  return runWithStrippedImages(context, anonymousFileIds, async (images) => {
     const record = await lockPost(context, postId);
     if (record.deleted) throw new RequestError(409, 'postRemoved');
     assertValidChanges(record, changes);
@@ -125,7 +131,7 @@ export async function updatePost(
     if (record.kind in changes) {
       await postKindActions[record.kind]?.update(context, access, changes);
     }
-    if (changes.attachmentIds) await setAttachments(context, record, changes.attachmentIds);
+    if (changes.attachmentIds) await setAttachments(context, record, changes.attachmentIds, images);
     if (changes.body)
       await recordMentions(context, { forumId: record.forumId, postId }, record.body);
     return finishChange(context, record);

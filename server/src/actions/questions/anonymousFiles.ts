@@ -1,37 +1,73 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import type { Context, UserContext } from '../../context';
 import type { AttachmentRecord } from '../../db/models/files';
+import { RequestError } from '../../errors';
 import { computeSha256 } from '../../services/checksums';
+import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
 import { copyWithoutMetadata } from '../../services/thumbnails';
-import { rewriteStoredFile } from '../files/rewriteStoredFile';
 
 // Longer suffixes are dropped, because "notes.lindqvist" has a name where its extension would be.
 const EXTENSION_PATTERN = /(\.tar)?\.[a-z\d]{1,5}$/i;
 
-function rewriteImage(context: Context, image: AttachmentRecord): Promise<void> {
-  return rewriteStoredFile(context, image.id, async (sourcePath, outputPath) => {
-    await copyWithoutMetadata(sourcePath, outputPath);
-    const { size: sizeBytes } = await stat(outputPath);
-    await image.update({ sizeBytes, sha256: await computeSha256(createReadStream(outputPath)) });
-  });
+/** A staged copy of an uploaded image, without its owner, camera and location. */
+export interface StrippedImage extends Pick<AttachmentRecord, 'id' | 'sizeBytes' | 'sha256'> {
+  filePath: string;
+}
+
+function throwUnavailable(cause: unknown): never {
+  throw new RequestError(503, 'serviceUnavailable', { cause });
+}
+
+async function stageStrippedImage(
+  { fileStore }: Context,
+  id: string,
+  directory: string,
+): Promise<StrippedImage> {
+  const filePath = path.join(directory, id);
+  const sourcePath = `${filePath}-source`;
+  await writeFile(sourcePath, await fileStore.readFile(id));
+  await copyWithoutMetadata(sourcePath, filePath);
+  const { size: sizeBytes } = await stat(filePath);
+  return { id, filePath, sizeBytes, sha256: await computeSha256(createReadStream(filePath)) };
 }
 
 /**
- * Removes the owner, camera and location from the viewer's unclaimed images in `attachmentIds`.
- * Call before the post's transaction, so that no forum is locked while an image is encoded.
+ * Runs `work` in a transaction, with copies of the viewer's unclaimed images in `attachmentIds`.
+ * They are encoded before it begins, so that no forum is locked meanwhile.
  */
-export async function stripImageMetadata(
+export async function runWithStrippedImages<Result>(
   context: UserContext,
-  attachmentIds: string[] = [],
+  attachmentIds: string[],
+  work: (strippedImages: StrippedImage[]) => Promise<Result>,
+): Promise<Result> {
+  const { db, fileStore, now, viewer } = context;
+  if (attachmentIds.length === 0) return db.runTransaction(() => work([]));
+
+  const uploads = await db.models.Attachment.findAll({
+    where: { id: attachmentIds, uploaderId: viewer.id, isClaimed: false },
+  });
+  const directory = await createUploadDirectory(fileStore.stagingDirectory, now);
+  try {
+    const strippedImages: StrippedImage[] = [];
+    for (const { id } of uploads.filter(({ image }) => image)) {
+      strippedImages.push(await stageStrippedImage(context, id, directory).catch(throwUnavailable));
+    }
+    return await db.runTransaction(() => work(strippedImages));
+  } finally {
+    await deleteUploadDirectory(directory);
+  }
+}
+
+/** Call once nothing can refuse the post, because a rollback does not restore the stored content. */
+export async function replaceImages(
+  { db, fileStore }: Context,
+  strippedImages: StrippedImage[],
 ): Promise<void> {
-  const { db, viewer } = context;
-  for (const id of new Set(attachmentIds)) {
-    await db.runTransaction(async () => {
-      const where = { id, uploaderId: viewer.id, isClaimed: false };
-      const attachment = await db.models.Attachment.findOne({ where, lock: true });
-      if (attachment?.image) await rewriteImage(context, attachment);
-    });
+  for (const { id, filePath, sizeBytes, sha256 } of strippedImages) {
+    await db.models.Attachment.update({ sizeBytes, sha256 }, { where: { id } });
+    await fileStore.writeFile(id, filePath).catch(throwUnavailable);
   }
 }
 

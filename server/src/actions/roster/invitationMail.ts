@@ -23,25 +23,33 @@ const lockQuotaStatement = defineStatement<{ mailCount: number }>(`
       mail_count = CASE WHEN excluded.utc_date > quotas.utc_date THEN 0 ELSE quotas.mail_count END
   RETURNING mail_count AS "mailCount"`);
 
+const SELECT_QUEUED_IDS = `
+  SELECT id FROM roster_entries AS entries
+  WHERE inviter_id = $1 AND ${IS_UNMAILED} AND inviter_id IN (${SELECT_TEACHER_IDS})
+    AND (SELECT archived_at FROM forums WHERE id = entries.forum_id) IS NULL
+  ORDER BY created_at, id`;
+
+// A batch skips locked entries to avoid deadlocks. This waits for one while it holds no lock, since
+// an entry left queued by a concurrent decline would reveal that its addressee has an account.
+const waitForNextEntryStatement = defineStatement(`
+  SELECT (SELECT id FROM roster_entries WHERE id = next_entry.id FOR UPDATE)
+  FROM (${SELECT_QUEUED_IDS} LIMIT 1) AS next_entry`);
+
 const claimEntriesStatement = defineStatement<InvitationMailRow & { isOpen: boolean }>(`
   UPDATE roster_entries SET mailed_at = $2
   FROM forums
   WHERE forums.id = roster_entries.forum_id AND roster_entries.id = ANY (ARRAY(
-    SELECT id FROM roster_entries AS entries
-    WHERE inviter_id = $1 AND ${IS_UNMAILED} AND inviter_id IN (${SELECT_TEACHER_IDS})
-      AND (SELECT archived_at FROM forums WHERE id = entries.forum_id) IS NULL
-    ORDER BY created_at, id
-    LIMIT $3 FOR UPDATE SKIP LOCKED
+    ${SELECT_QUEUED_IDS} LIMIT $3 FOR UPDATE SKIP LOCKED
   ))
   RETURNING email, forums.name AS "forumName", invitation_state = 'open' AS "isOpen"`);
 
-/** Returns the number of entries that the batch took from the queue. */
-function mailBatch(context: Context, inviter: UserRecord): Promise<number> {
+/** Returns whether any of today's quota remains. */
+function mailBatch(context: Context, inviter: UserRecord): Promise<boolean> {
   const { db, now, settings } = context;
   return db.runTransaction(async () => {
     const [quota] = await db.runStatement(lockQuotaStatement, [inviter.id, now]);
     const remainingCount = settings.INVITATIONS_PER_DAY - (quota?.mailCount ?? 0);
-    if (remainingCount <= 0) return 0;
+    if (remainingCount <= 0) return false;
 
     const rowLimit = Math.min(remainingCount, BATCH_SIZE);
     const entries = await db.runStatement(claimEntriesStatement, [inviter.id, now, rowLimit]);
@@ -52,7 +60,7 @@ function mailBatch(context: Context, inviter: UserRecord): Promise<number> {
     for (const entry of entries) {
       if (entry.isOpen) await enqueueMail(context, presentInvitationMail(context, inviter, entry));
     }
-    return entries.length;
+    return entries.length < remainingCount;
   });
 }
 
@@ -65,9 +73,10 @@ export async function mailInvitations(
     where: { id: inviterId, suspendedAt: null, deletionRequestedAt: null },
   });
   if (!inviter) return;
-  let entryCount: number;
-  do entryCount = await mailBatch(context, inviter);
-  while (entryCount === BATCH_SIZE);
+  while (await mailBatch(context, inviter)) {
+    const nextEntries = await context.db.runStatement(waitForNextEntryStatement, [inviterId]);
+    if (nextEntries.length === 0) return;
+  }
 }
 
 export function enqueueInvitationMailing({ db }: Context, inviterId: string): Promise<void> {

@@ -7,6 +7,7 @@ export const agenda = {
   },
   states: {
     toDo: 'You haven’t handed in an answer.',
+    overdue: 'You can still hand in a late answer.',
     handedIn: 'You’ve handed in your answer.',
     going: 'You’re going.',
     notGoing: 'You’re not going.',

@@ -1,5 +1,6 @@
 import type { AgendaItem } from '@quadside/rules/agenda/types';
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
+import { selectIsGradingAuthor } from '../../access/assignments';
 import { joinViewerMembership } from '../../access/forums';
 import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
@@ -13,9 +14,9 @@ const VIEWER_STATE = `
       FROM rsvps WHERE rsvps.post_id = posts.id AND rsvps.user_id = $1)
     WHEN posts.kind = 'survey' THEN (
       SELECT 'voted' FROM votes WHERE votes.post_id = posts.id AND votes.user_id = $1)
-    WHEN NOT viewer_membership.teaches AND posts.author_id <> $1 THEN coalesce(
+    WHEN NOT viewer_membership.teaches AND NOT ${selectIsGradingAuthor('$1')} THEN coalesce(
       (SELECT 'handedIn' FROM answers WHERE answers.post_id = posts.id AND answers.student_id = $1),
-      'toDo')
+      CASE WHEN item.allow_late AND item.ends_at <= $6 THEN 'overdue' ELSE 'toDo' END)
   END`;
 
 const CLASS_DEADLINE = 'coalesce(assignments.closed_at, assignments.due_at)';
@@ -30,32 +31,33 @@ const selectAgendaStatement = defineStatement<AgendaItemRow>(`
   JOIN agenda_entries AS entry ON entry.forum_id = forums.id AND entry.max_ends_at > $2
   JOIN posts ON posts.id = entry.post_id AND NOT posts.deleted
   CROSS JOIN LATERAL (
-    SELECT title, starts_at, ends_at, location, false AS is_extended
+    SELECT title, starts_at, ends_at, location, false AS is_extended, false AS allow_late
     FROM events WHERE events.post_id = entry.post_id
     UNION ALL
-    SELECT question, closes_at, closes_at, '', false
+    SELECT question, closes_at, closes_at, '', false, false
     FROM surveys WHERE surveys.post_id = entry.post_id
     UNION ALL
-    SELECT assignments.title, deadline, deadline, '', deadline > ${CLASS_DEADLINE}
+    SELECT assignments.title, deadline, deadline, '', deadline > ${CLASS_DEADLINE}, allow_late
     FROM assignments
     LEFT JOIN extensions ON extensions.post_id = assignments.post_id AND extensions.user_id = $1
     CROSS JOIN greatest(${CLASS_DEADLINE}, ${EXTENDED_DEADLINE}) AS deadline
     WHERE assignments.post_id = entry.post_id
     LIMIT 1
   ) AS item
-  WHERE forums.archived_at IS NULL AND item.ends_at > $2 AND (item.starts_at, posts.id) > ($3, $4)
+  WHERE forums.archived_at IS NULL AND (item.starts_at, posts.id) > ($3, $4)
+    AND (item.ends_at > $2 OR ${VIEWER_STATE} = 'overdue')
   ORDER BY item.starts_at, posts.id
   LIMIT $5`);
 
-/** Returns the items of `userId` that end after `endsAfter`, soonest first. */
+/** Returns the items of `userId` that end after `endsAfter` or are overdue, soonest first. */
 export function selectAgendaRows(
-  { db }: Context,
+  { db, now }: Context,
   userId: string,
   endsAfter: Date,
   { afterKey, rowLimit }: Pick<PageRequest, 'afterKey' | 'rowLimit'>,
 ): Promise<AgendaItemRow[]> {
   const lowerBound = afterKey ?? [KEY_BOUNDS.minTimestamp, KEY_BOUNDS.minUuid];
-  return db.runStatement(selectAgendaStatement, [userId, endsAfter, ...lowerBound, rowLimit]);
+  return db.runStatement(selectAgendaStatement, [userId, endsAfter, ...lowerBound, rowLimit, now]);
 }
 
 export async function listAgenda(

@@ -6,6 +6,7 @@ import { getTranslator } from '../../localization/translator';
 import type { GeneratedFile } from '../../services/generatedFile';
 import { createNameAllocator } from '../../services/portableNames';
 import { createZipStream, type ZipEntry } from '../../services/zipStream';
+import { openAttachment } from '../files/openAttachment';
 import type { ExportRecord } from './exportSection';
 import { exportSections } from './sections';
 
@@ -33,12 +34,8 @@ const selectFilesStatement = defineStatement<FileRow>(`
   ORDER BY created_at, id`);
 
 /** Returns the entries by attachment id. */
-async function loadFileEntries({
-  db,
-  fileStore,
-  viewer,
-}: UserContext): Promise<Map<string, ZipEntry>> {
-  const rows = await db.runStatement(selectFilesStatement, [viewer.id]);
+async function loadFileEntries(context: UserContext): Promise<Map<string, ZipEntry>> {
+  const rows = await context.db.runStatement(selectFilesStatement, [context.viewer.id]);
   const allocateName = createNameAllocator();
   const entries = new Map<string, ZipEntry>();
   for (const { id, ownerType, fileName, sizeBytes, createdAt } of rows) {
@@ -46,7 +43,7 @@ async function loadFileEntries({
       path: `${FILE_DIRECTORIES[ownerType]}/${allocateName(fileName)}`,
       sizeBytes,
       modifiedAt: createdAt,
-      openContent: () => fileStore.readFile(id),
+      openContent: () => openAttachment(context, id),
     });
   }
   return entries;

@@ -12,6 +12,7 @@ import { buildPortableName, createNameAllocator } from '../../services/portableN
 import { createZipStream, type ZipEntry } from '../../services/zipStream';
 import { JOIN_LATEST_VERSION } from '../assignments/answerJoins';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
+import { openAttachment } from '../files/openAttachment';
 import { joinRosterEntry } from '../roster/joinRosterEntry';
 
 interface AnswerFilesRow {
@@ -44,9 +45,9 @@ const selectTextStatement = defineStatement<{ text: string }>(
 );
 
 /** Texts are loaded one at a time, because those of a large class can exceed 100 MB together. */
-async function openAnswerText({ db }: Context, versionId: string): Promise<Readable> {
-  const rows = await db.runStatement(selectTextStatement, [versionId]);
-  return Readable.from(rows.map(({ text }) => Buffer.from(text)));
+async function openAnswerText({ db }: Context, versionId: string): Promise<Readable | null> {
+  const [row] = await db.runStatement(selectTextStatement, [versionId]);
+  return row ? Readable.from(Buffer.from(row.text)) : null;
 }
 
 function listAnswerEntries(
@@ -57,7 +58,7 @@ function listAnswerEntries(
   const files = answer.attachments.map(({ id, fileName, sizeBytes }) => ({
     fileName,
     sizeBytes,
-    openContent: (): Promise<Readable> => context.fileStore.readFile(id),
+    openContent: (): Promise<Readable | null> => openAttachment(context, id),
   }));
   if (answer.textSizeBytes > 0) {
     files.push({

@@ -1,4 +1,5 @@
 import type { UserNotification } from '@quadside/rules/notifications/types';
+import { buildIsBlockedSql } from '../../access/blocks';
 import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentMessage, type MessageRow } from '../../presenters/messages';
@@ -28,7 +29,7 @@ export const LATEST_UNREAD_MESSAGES = `
     ORDER BY sequence DESC LIMIT 1
   ) AS messages
   WHERE own_member.user_id = $1 AND own_member.unread_count > 0
-    AND sender.deletion_requested_at IS NULL`;
+    AND sender.deletion_requested_at IS NULL AND NOT ${buildIsBlockedSql('$1', 'sender.id')}`;
 
 const POST_COLUMNS = `
   posts.id AS "postId", posts.forum_id AS "forumId", posts.created_at AS "createdAt",
