@@ -7,10 +7,10 @@ const selectUnseenActivity = activityApi.endpoints.getUnseenActivity.select();
 type ActivityState = Parameters<typeof selectUnseenActivity>[0];
 
 /** Only members with an affected item refetch, so a change in a large forum causes few requests. */
-function refetchIfUnseen(pathPrefix = ''): RealtimeThunk {
+function refetchIfUnseen(...pathPrefixes: string[]): RealtimeThunk {
   return (dispatch, getState) => {
     const { data } = selectUnseenActivity(getState() as unknown as ActivityState);
-    if (data?.items.some(({ path }) => path.startsWith(pathPrefix))) {
+    if (data?.items.some(({ path }) => pathPrefixes.some((prefix) => path.startsWith(prefix)))) {
       dispatch(activityApi.util.invalidateTags(['Activity']));
     }
   };
@@ -21,8 +21,11 @@ export const activityHandlers: RealtimeHandlers = {
     if ('kind' in notification) dispatch(insertActivity(notification));
   },
   'activity:seen': replaceUnseenActivity,
-  'post:removed': ({ post }) => refetchIfUnseen(`posts/${post.id}`),
-  'comment:deleted': ({ postId }) => refetchIfUnseen(`posts/${postId}`),
+  'post:removed': ({ post }) =>
+    refetchIfUnseen(`posts/${post.id}`, `forums/${post.forumId}/reports`),
+  'comment:deleted': ({ forumId, postId }) =>
+    refetchIfUnseen(`posts/${postId}`, `forums/${forumId}/reports`),
+  'forum:reports': ({ forumId }) => refetchIfUnseen(`forums/${forumId}/reports`),
   'forum:requests': ({ forumId }) => refetchIfUnseen(`forums/${forumId}`),
-  'membership:changed': () => refetchIfUnseen(),
+  'membership:changed': () => refetchIfUnseen(''),
 };
