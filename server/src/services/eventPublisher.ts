@@ -19,7 +19,7 @@ export interface EventTransport {
   preparePayload(payload: unknown): unknown;
 }
 
-/** Inside a transaction, each call takes effect only after the commit. */
+/** Calls take effect in order, after the current task and after the commit of any transaction. */
 export interface EventPublisher {
   emitToUsers: EmitEvent<string[]>;
   emitToForum: EmitEvent<string>;
@@ -30,7 +30,7 @@ export interface EventPublisher {
   disconnectSessions(sessionIds: string[]): void;
   /** Runs only the latest `publish` of `key`, at most once per interval, outside any transaction. */
   coalesce(key: string, publish: CoalescedTask): void;
-  /** Resolves once every coalesced callback has run. */
+  /** Resolves once every coalesced callback has run and every earlier call has taken effect. */
   flush(): Promise<void>;
 }
 
@@ -54,10 +54,13 @@ export function createEventPublisher(
   ): void {
     // Socket.IO treats an empty list of rooms as every socket.
     if (ids.length === 0) return;
-    runAfterCommit(() => {
-      const sockets = transport.selectSockets(ids.map((id) => getRoomName(type, id)));
-      if (sockets) operation(sockets);
-    });
+    // Deferred, so that the caller's response does not wait for one write per recipient.
+    runAfterCommit(() =>
+      setImmediate(() => {
+        const sockets = transport.selectSockets(ids.map((id) => getRoomName(type, id)));
+        if (sockets) operation(sockets);
+      }),
+    );
   }
 
   return {
@@ -86,6 +89,9 @@ export function createEventPublisher(
     disconnectSessions: (sessionIds) =>
       applyToRooms('session', sessionIds, (sockets) => sockets.disconnectSockets(true)),
     coalesce: (key, publish) => runAfterCommit(() => coalescer.schedule(key, publish)),
-    flush: coalescer.flush,
+    async flush() {
+      await coalescer.flush();
+      await new Promise((resolve) => setImmediate(resolve));
+    },
   };
 }
