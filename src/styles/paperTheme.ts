@@ -1,4 +1,6 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+// DefaultTheme is MD3LightTheme, under the name that Paper's Babel plugin can import by itself.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 import type { Palette } from './palettes';
 import { fonts } from './typography';
@@ -6,7 +8,7 @@ import { fonts } from './typography';
 /** Sets every Material colour role, so that none of Paper's default colours can appear. */
 export function buildPaperTheme(palette: Palette): MD3Theme {
   return {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     dark: palette.scheme === 'dark',
     fonts: configureFonts({ config: { ...fonts.medium, letterSpacing: 0 } }),
     colors: {

@@ -77,8 +77,9 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
         data={items}
         keyExtractor={getChatItemKey}
         renderItem={renderChatItem}
-        initialNumToRender={20}
-        windowSize={11}
+        initialNumToRender={14}
+        maxToRenderPerBatch={3}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}

@@ -1,13 +1,16 @@
 import type { Comment, Post } from '@quadside/rules/posts/types';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useDeleteCommentMutation } from '../../store/api/commentsApi';
 import { radius, sizes, spacing } from '../../styles/scales';
 import { RichText } from '../markup/RichText';
 import { ReplyFooter } from '../questions/ReplyFooter';
+import { Menu } from '../ui/Menu';
 import { Byline } from './Byline';
-import { ContentMenu } from './ContentMenu';
+import { CONTENT_MENU_TRIGGER } from './contentMenuTrigger';
+import { useContentMenuItems } from './useContentMenuItems';
 
 interface CommentRowProps {
   post: Post;
@@ -31,21 +34,21 @@ export const CommentRow = memo(function CommentRow({
   editedCommentId,
   onEdit,
 }: CommentRowProps): ReactElement {
+  const { t } = useTranslation('posts');
   const styles = useStyles(buildStyles);
   const [deleteComment] = useDeleteCommentMutation();
   const isHighlighted = isTarget || comment.id === editedCommentId;
 
-  const menu = (
-    <ContentMenu
-      contentType="comment"
-      contentId={comment.id}
-      authorId={comment.author.id}
-      isModerator={isModerator}
-      isReadOnly={isReadOnly}
-      onEdit={onEdit && ((): void => onEdit(comment))}
-      onDelete={() => deleteComment(comment).unwrap()}
-    />
-  );
+  const menuItems = useContentMenuItems({
+    contentType: 'comment',
+    contentId: comment.id,
+    authorId: comment.author.id,
+    isModerator,
+    isReadOnly,
+    onEdit: onEdit && ((): void => onEdit(comment)),
+    onDelete: () => deleteComment(comment).unwrap(),
+  });
+  const menu = <Menu {...CONTENT_MENU_TRIGGER} label={t('comment.options')} items={menuItems} />;
 
   return (
     <View role="article" style={[styles.box, isHighlighted && styles.highlightedBox]}>

@@ -27,6 +27,9 @@ import { StatusBlock } from '../ui/StatusBlock';
 import { FeedRow } from './FeedRow';
 import { useLiveFeed } from './useLiveFeed';
 
+/** A post is tall and costly to mount, so a small batch fills the screen and blocks no frame for long. */
+const FEED_WINDOW = { initialNumToRender: 4, maxToRenderPerBatch: 2, windowSize: 7 };
+
 interface PostFeedProps {
   forum: Forum;
 }
@@ -111,6 +114,7 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
           query={query}
           keyExtractor={getItemId}
           renderItem={renderPost}
+          {...FEED_WINDOW}
           onRefresh={pinsQuery.refetch}
           ListHeaderComponent={
             filter === 'all' ? <PinnedPosts pins={pinsQuery.currentData?.items} /> : null

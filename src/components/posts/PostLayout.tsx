@@ -2,20 +2,17 @@ import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsArchived } from '../../hooks/useIsArchived';
-import { useShareLink } from '../../hooks/useShareLink';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { useRemovePostMutation } from '../../store/api/postsApi';
 import { spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
 import { PostFlags } from '../moderation/PostFlags';
-import { usePostModerationItems } from '../moderation/usePostModerationItems';
 import { Avatar } from '../ui/Avatar';
+import { MenuButton } from '../ui/Menu';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Byline } from './Byline';
-import { ContentMenu } from './ContentMenu';
+import { CONTENT_MENU_TRIGGER } from './contentMenuTrigger';
+import { PostMenu } from './PostMenu';
 import { buildPostRowStyle } from './postRowStyle';
 
 interface PostLayoutProps {
@@ -35,25 +32,14 @@ export function PostLayout({
   onPress,
   children,
 }: PostLayoutProps): ReactElement {
-  const { t } = useTranslation(['posts', 'common']);
+  const { t } = useTranslation('posts');
   const styles = useStyles(buildStyles);
-  const navigation = useAppNavigation();
-  const shareLink = useShareLink();
-  const isArchived = useIsArchived(post.forumId);
-  const [removePost] = useRemovePostMutation();
-  const moderatorItems = usePostModerationItems(post);
 
   const menu = !post.deleted && (
-    <ContentMenu
-      contentType="post"
-      contentId={post.id}
-      authorId={post.author.id}
-      isModerator={isModerator}
-      isReadOnly={isArchived}
-      moderatorItems={moderatorItems}
-      onShare={() => shareLink(t('common:links.postTitle'), `posts/${post.id}`)}
-      onEdit={() => navigation.navigate('EditPost', { postId: post.id })}
-      onDelete={() => removePost(post.id).unwrap()}
+    <MenuButton
+      {...CONTENT_MENU_TRIGGER}
+      label={t('post.options')}
+      renderMenu={(menuProps) => <PostMenu {...menuProps} post={post} isModerator={isModerator} />}
     />
   );
 

@@ -1,6 +1,6 @@
 import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutRectangle, View } from 'react-native';
+import type { View } from 'react-native';
 
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { ActionMenu, type MenuItem } from './ActionMenu';
@@ -11,31 +11,18 @@ type TriggerProps = Pick<
   'label' | 'icon' | 'iconSize' | 'tone' | 'style' | 'loading'
 >;
 
-interface MenuProps extends Partial<TriggerProps> {
-  /** The heading of the sheet on a phone. Defaults to the button's label. */
-  title?: string;
-  items: readonly MenuItem[];
+export type OpenedMenuProps = Omit<ComponentProps<typeof ActionMenu>, 'items'>;
+type MenuState = Pick<OpenedMenuProps, 'visible' | 'anchor'>;
+
+interface MenuButtonProps extends TriggerProps {
+  /** Not called until the first press, so that a list does not mount a menu for every row. */
+  renderMenu: (menuProps: OpenedMenuProps) => ReactElement;
 }
 
-interface MenuState {
-  visible: boolean;
-  anchor?: LayoutRectangle;
-}
-
-/** An overflow button and its menu. Draws nothing when there are no items. */
-export function Menu({
-  title,
-  items,
-  label,
-  icon = 'dots-horizontal',
-  ...triggerProps
-}: MenuProps): ReactElement | null {
-  const { t } = useTranslation('ui');
+export function MenuButton({ renderMenu, ...triggerProps }: MenuButtonProps): ReactElement {
   const isCompact = useBreakpoint() === 'compact';
   const triggerRef = useRef<View>(null);
-  // Null until the first press, so that a list does not mount a menu for every row.
   const [menuState, setMenuState] = useState<MenuState | null>(null);
-  const triggerLabel = label ?? t('moreOptions');
 
   function openMenu(): void {
     if (isCompact) {
@@ -47,28 +34,51 @@ export function Menu({
     }
   }
 
-  if (items.length === 0) {
-    return null;
-  }
   return (
     <>
       <IconButton
         {...triggerProps}
         ref={triggerRef}
-        icon={icon}
-        label={triggerLabel}
         aria-haspopup="menu"
         aria-expanded={menuState?.visible ?? false}
         onPress={openMenu}
       />
-      {menuState && (
-        <ActionMenu
-          {...menuState}
-          title={title ?? triggerLabel}
-          items={items}
-          onClose={() => setMenuState({ ...menuState, visible: false })}
-        />
-      )}
+      {menuState &&
+        renderMenu({
+          ...menuState,
+          title: triggerProps.label,
+          onClose: () => setMenuState({ ...menuState, visible: false }),
+        })}
     </>
+  );
+}
+
+interface MenuProps extends Partial<TriggerProps> {
+  /** The heading of the sheet on a phone. Defaults to the button's label. */
+  title?: string;
+  items: readonly MenuItem[];
+}
+
+/** An overflow button and its menu. Draws nothing when there are no items. */
+export function Menu({
+  title,
+  items,
+  label,
+  icon = 'dots-horizontal',
+  ...triggerProps
+}: MenuProps): ReactElement | null {
+  const { t } = useTranslation('ui');
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <MenuButton
+      {...triggerProps}
+      icon={icon}
+      label={label ?? t('moreOptions')}
+      renderMenu={(menuProps) => (
+        <ActionMenu {...menuProps} title={title ?? menuProps.title} items={items} />
+      )}
+    />
   );
 }

@@ -1,5 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { addHours, max, startOfHour, startOfMinute } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 import type { DateTimeInputProps } from '../dateTimeInput';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { PHOTO_FORMAT } from '../fileFormats';

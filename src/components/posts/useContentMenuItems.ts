@@ -1,16 +1,12 @@
 import { canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import { canReport } from '@quadside/rules/safety/permissions';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { spacing } from '../../styles/scales';
 import { useReportSheet } from '../safety/ReportSheetProvider';
 import type { MenuItem } from '../ui/ActionMenu';
-import { Menu } from '../ui/Menu';
 import { useContentDeletion } from './useContentDeletion';
 
-interface ContentMenuProps {
+interface ContentMenuOptions {
   contentType: 'post' | 'comment';
   contentId: string;
   authorId: string | null;
@@ -22,8 +18,8 @@ interface ContentMenuProps {
   onDelete: () => Promise<unknown>;
 }
 
-/** The overflow menu of a post or a comment, with the actions that the viewer may take. */
-export function ContentMenu({
+/** Returns the actions that the viewer may take on a post or a comment. */
+export function useContentMenuItems({
   contentType,
   contentId,
   authorId,
@@ -33,7 +29,7 @@ export function ContentMenu({
   onShare,
   onEdit,
   onDelete,
-}: ContentMenuProps): ReactElement {
+}: ContentMenuOptions): MenuItem[] {
   const { t } = useTranslation(['posts', 'common', 'safety']);
   const viewer = useCurrentUser();
   const confirmDeletion = useContentDeletion(contentType, onDelete);
@@ -67,18 +63,5 @@ export function ContentMenu({
     });
   }
 
-  return (
-    <Menu
-      label={t(`${contentType}.options`)}
-      items={items}
-      iconSize={20}
-      tone="muted"
-      style={styles.trigger}
-    />
-  );
+  return items;
 }
-
-const styles = StyleSheet.create({
-  // Keeps the full touch target without making the author's line taller.
-  trigger: { marginVertical: -spacing.md, marginRight: -spacing.md },
-});
