@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { MAX_SHEET_COLUMN_COUNT } from '@quadside/rules/sheets/limits';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -41,8 +42,14 @@ function getEncodingSample(content: Buffer): Buffer {
   );
 }
 
+/** Skips the costly detector for valid UTF-8. NUL and ESC bytes suggest UTF-16 and ISO-2022. */
+function detectEncoding(content: Buffer): string | null {
+  if (isUtf8(content) && !content.includes('\0') && !content.includes('\x1B')) return 'UTF-8';
+  return chardet.detect(getEncodingSample(content));
+}
+
 export function decodeText(content: Buffer): DecodedText {
-  const detectedEncoding = chardet.detect(getEncodingSample(content));
+  const detectedEncoding = detectEncoding(content);
   // The characters that distinguish these two, such as ’ and Š, may lie outside the sample.
   const encoding = detectedEncoding === 'ISO-8859-1' ? 'windows-1252' : detectedEncoding;
   if (!encoding || !iconv.encodingExists(encoding)) throw new SheetError('sheetUnreadable');
