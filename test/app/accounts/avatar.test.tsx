@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { pressControl } from './interactions';
+import { pressControl } from './support';
 
 const AVATAR_URL = '/attachments/photo/thumbnail';
 const MENU_CLOSE_MS = 1_000;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { createFieldErrorResponse, fillField, pressControl } from './interactions';
+import { createFieldErrorResponse, fillField, pressControl } from './support';
 
 async function submitPasswordChange(response) {
   const services = await renderApp({ user: STUDENT, path: 'profile' });

@@ -6,7 +6,7 @@ import { buildMember, FORUM_ID } from '../forums/fixtures';
 import { createTestStore } from '../support/createTestStore';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
-import { createFieldErrorResponse, fillField, pressControl } from './interactions';
+import { createFieldErrorResponse, fillField, pressControl } from './support';
 
 const OWNED_CLASS = {
   id: FORUM_ID,

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../fakes/fakeServices';
 import { createTestStore } from '../support/createTestStore';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { fillField, pressControl } from './interactions';
+import { fillField, pressControl } from './support';
 
 const DIALOG_CLOSE_MS = 1_000;
 

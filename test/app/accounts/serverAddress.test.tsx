@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { serverAddressSchema } from '../../../src/utils/serverAddress';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { fillField, pressControl } from './interactions';
+import { fillField, pressControl } from './support';
 
 async function submitAddress(address: string) {
   await fillField('Server address', address);

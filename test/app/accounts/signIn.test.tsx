@@ -8,7 +8,7 @@ import {
   fillField,
   findHomeTab,
   pressControl,
-} from './interactions';
+} from './support';
 
 async function submitSignIn(response) {
   const services = await renderApp();

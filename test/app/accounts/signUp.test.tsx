@@ -6,7 +6,7 @@ import {
   fillField,
   findHomeTab,
   pressControl,
-} from './interactions';
+} from './support';
 
 async function openCodeScreen() {
   const services = await renderApp();

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildNotification, createNotifyingServices } from '../notifications/support';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '@quadside/rules/common/durations';
 import { screen } from '@testing-library/react-native';
 import { getAgendaPeriod } from '../../../src/components/agenda/agendaItems';
 import { buildUpcomingEvent, createNotifyingServices, setAgenda } from '../notifications/support';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -10,7 +11,6 @@ import {
   buildAssignmentPost,
   createServicesWithAssignment,
   POST_PATH,
-  pressButton,
 } from './fixtures';
 
 const answer = buildAnswer({ revision: 1 });
@@ -63,7 +63,7 @@ async function chooseFilter(name) {
 }
 
 async function typeScore(score) {
-  await pressButton(/Jun Lindqvist/);
+  await pressControl(/Jun Lindqvist/);
   fireEvent.changeText(screen.getByLabelText('Score'), score);
   await advanceTime();
 }
@@ -76,7 +76,7 @@ test('each bar of the histogram has a label for screen readers', async () => {
 test('an empty filter leads back to all answers', async () => {
   await openDesk();
   await chooseFilter('Late');
-  await pressButton('Show all');
+  await pressControl('Show all');
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
@@ -85,7 +85,7 @@ test('"Save and next" stays within the chosen filter', async () => {
   server.setResponse(GRADE_ROUTE, { body: { ...answer, revision: 2, score: 55 } });
   await chooseFilter('To grade');
   await typeScore('55');
-  await pressButton('Save and next');
+  await pressControl('Save and next');
   expect(screen.getByRole('heading', { name: 'Olena Koval' })).toBeOnTheScreen();
 });
 
@@ -94,7 +94,7 @@ test('retrying a failed save does not adopt a revision that arrived meanwhile', 
   const { server } = services;
   server.setResponse(GRADE_ROUTE, 'timeout');
   await typeScore('55');
-  await pressButton('Save');
+  await pressControl('Save');
   server.setResponse(`GET /answers/${answer.id}`, { body: { ...answer, revision: 2, score: 70 } });
   await emitEvent(services, 'answer:updated', {
     postId: answer.postId,
@@ -102,7 +102,7 @@ test('retrying a failed save does not adopt a revision that arrived meanwhile', 
     revision: 2,
   });
   await screen.findByRole('button', { name: 'Save mine' });
-  await pressButton('Retry');
+  await pressControl('Retry');
   expect(server.getRequests(GRADE_ROUTE).map(({ body }) => body.revision)).toEqual([1, 1]);
 });
 
@@ -114,8 +114,8 @@ test.each([
   const { server } = await openDesk();
   server.setResponse(`POST /${POST_PATH}/reminders`, { body: result });
   await chooseFilter('Missing');
-  await pressButton('Remind those missing');
-  await pressButton('Send reminders');
+  await pressControl('Remind those missing');
+  await pressControl('Send reminders');
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
@@ -123,8 +123,8 @@ test('scores are released only after a confirmation', async () => {
   const { server } = await openDesk({ holdScores: true });
   const releaseRoute = `DELETE /${POST_PATH}/score-hold`;
   server.setResponse(releaseRoute, { body: buildAssignmentPost(AS_GRADER) });
-  await pressButton('Release scores');
+  await pressControl('Release scores');
   expect(server.getRequests(releaseRoute)).toHaveLength(0);
-  await pressButton('Release');
+  await pressControl('Release');
   expect(screen.getByRole('button', { name: 'Hold scores' })).toBeOnTheScreen();
 });

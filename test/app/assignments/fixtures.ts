@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Answer, Assignment } from '@quadside/rules/assignments/types';
 import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildPost } from '../posts/fixtures';
-import { advanceTime } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
 const POST_ID = randomUUID();
@@ -62,11 +60,4 @@ export function createServicesWithAssignment(overrides: Partial<Assignment> = {}
   services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost(overrides) });
   services.server.setResponse(`GET /${POST_PATH}/comments`, createPageResponse([]));
   return services;
-}
-
-/** Presses a button, and completes the dialog animations and requests that follow. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(500);
-  await advanceTime(500);
 }

@@ -1,14 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { pressControl, typeText } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
-import {
-  AS_GRADER,
-  buildAnswer,
-  createServicesWithAssignment,
-  POST_PATH,
-  pressButton,
-} from './fixtures';
+import { AS_GRADER, buildAnswer, createServicesWithAssignment, POST_PATH } from './fixtures';
 
 const answer = buildAnswer({ revision: 1 });
 const nextAnswer = buildAnswer({ revision: 1, student: { ...STUDENT, name: 'Noor Patel' } });
@@ -36,13 +31,8 @@ async function openAnswer(currentAnswer = answer) {
     body: { ...answer, ...body, revision: body.revision + 1 },
   }));
   await renderApp({ services, user: LECTURER, path: `${POST_PATH}/answers` });
-  await pressButton(/Jun Lindqvist/);
+  await pressControl(/Jun Lindqvist/);
   return server;
-}
-
-async function typeInto(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 function createConflictResponse(currentAnswer) {
@@ -56,8 +46,8 @@ test.each([
   ['-1', 'Score must be 0–100'],
 ])('the score %s is not sent, and says why', async (score, message) => {
   const server = await openAnswer();
-  await typeInto('Score', score);
-  await pressButton('Save');
+  await typeText('Score', score);
+  await pressControl('Save');
   expect(screen.getByText(message)).toBeVisible();
   expect(server.getRequests(GRADE_ROUTE)).toHaveLength(0);
 });
@@ -67,26 +57,26 @@ test.each([
   ['', null, /To grade/],
 ])('the score "%s" is saved as %s', async (scoreText, score, expectedRowText) => {
   const server = await openAnswer();
-  await typeInto('Score', scoreText);
-  await pressButton('Save');
-  await pressButton('Back');
+  await typeText('Score', scoreText);
+  await pressControl('Save');
+  await pressControl('Back');
   expect(server.getRequests(GRADE_ROUTE)[0].body).toEqual({ score, feedback: '', revision: 1 });
   expect(screen.getByRole('button', { name: /Jun Lindqvist/ })).toHaveTextContent(expectedRowText);
 });
 
 test('"Save and next" opens the first answer of the next page, with an empty form', async () => {
   await openAnswer();
-  await typeInto('Score', '92');
-  await pressButton('Save and next');
+  await typeText('Score', '92');
+  await pressControl('Save and next');
   expect(screen.getByRole('heading', { name: 'Noor Patel' })).toBeVisible();
   expect(screen.getByLabelText('Score')).toHaveDisplayValue('');
 });
 
 test('unsaved feedback is kept while another answer is open', async () => {
   await openAnswer();
-  await typeInto('Feedback', 'Check 2b');
-  await pressButton('Next answer');
-  await pressButton('Previous answer');
+  await typeText('Feedback', 'Check 2b');
+  await pressControl('Next answer');
+  await pressControl('Previous answer');
   expect(screen.getByLabelText('Feedback')).toHaveDisplayValue('Check 2b');
   expect(screen.getByText('Not saved yet')).toBeVisible();
 });
@@ -100,11 +90,11 @@ test('an untouched form follows a grade given since the list was loaded', async 
 test('"Keep theirs" takes over the other teacher’s grade', async () => {
   const server = await openAnswer();
   server.setResponse(GRADE_ROUTE, createConflictResponse(gradedByOther));
-  await typeInto('Score', '55');
-  await pressButton('Save');
+  await typeText('Score', '55');
+  await pressControl('Save');
   expect(screen.getByText('70 / 100')).toBeVisible();
 
-  await pressButton('Keep theirs');
+  await pressControl('Keep theirs');
   expect(screen.getByLabelText('Score')).toHaveDisplayValue('70');
   expect(server.getRequests(GRADE_ROUTE)).toHaveLength(1);
 });
@@ -113,8 +103,8 @@ test('a version that arrives during grading is shown before it can be graded', a
   const server = await openAnswer();
   const newVersion = { ...answer, revision: 2, versionNumber: 2, text: 'Rewritten' };
   server.setResponse(GRADE_ROUTE, createConflictResponse(newVersion));
-  await typeInto('Score', '55');
-  await pressButton('Save and next');
+  await typeText('Score', '55');
+  await pressControl('Save and next');
   expect(screen.getByText(/handed in a new version/)).toBeVisible();
   expect(screen.getByText('Rewritten')).toBeVisible();
 });

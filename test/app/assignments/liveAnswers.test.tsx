@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER } from '../support/users';
 import { AS_GRADER, buildAnswer, createServicesWithAssignment, POST_PATH } from './fixtures';

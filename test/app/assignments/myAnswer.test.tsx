@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -7,7 +8,6 @@ import {
   buildAssignmentPost,
   createServicesWithAssignment,
   POST_PATH,
-  pressButton,
 } from './fixtures';
 
 const ANSWER_PATH = `${POST_PATH}/answer`;
@@ -38,7 +38,7 @@ test('a draft survives an expired session, marked as not handed in', async () =>
     createErrorResponse(401, 'unauthenticated', 'Sign in'),
   );
   await typeAnswer('Half a proof');
-  await pressButton('Submit');
+  await pressControl('Submit');
   expect(screen.queryByLabelText('Your answer')).toBeNull();
 
   screen.unmount();
@@ -52,7 +52,7 @@ test('handing in deletes the draft', async () => {
   await typeAnswer('Use Bellman–Ford.\n');
   const myAnswer = { ...buildAnswer(), attachmentCount: 0 };
   services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ myAnswer }) });
-  await pressButton('Submit');
+  await pressControl('Submit');
   expect(screen.getByRole('button', { name: 'Edit and resubmit' })).toBeVisible();
   expect(screen.queryByText(/draft/i)).toBeNull();
 });
@@ -73,9 +73,9 @@ test('edits made after a lost response are handed in under a new client id', asy
   ];
   server.setResponse(HAND_IN_ROUTE, () => responses.shift());
   await typeAnswer('First');
-  await pressButton('Submit');
+  await pressControl('Submit');
   await typeAnswer('Second');
-  await pressButton('Submit');
+  await pressControl('Submit');
 
   const [lost, retried, resent] = server.getRequests(HAND_IN_ROUTE).map(({ body }) => body);
   expect(retried.clientId).toBe(lost.clientId);
@@ -86,9 +86,9 @@ test('edits made after a lost response are handed in under a new client id', asy
 test('a late answer is sent only after a confirmation', async () => {
   const { server } = await openMyAnswer({ state: 'ended', allowLate: true });
   await typeAnswer('Sorry for the delay');
-  await pressButton('Submit');
+  await pressControl('Submit');
   expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(0);
-  await pressButton('Hand in');
+  await pressControl('Hand in');
   expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(1);
 });
 
@@ -100,8 +100,8 @@ test('a late answer whose response was lost is not shown as an unsent draft', as
   server.setResponse(HAND_IN_ROUTE, 'timeout');
   server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ ...ENDED, myAnswer }) });
   server.setResponse(`GET /${ANSWER_PATH}`, { body: answer });
-  await pressButton('Submit');
-  await pressButton('Hand in');
+  await pressControl('Submit');
+  await pressControl('Hand in');
 
   expect(await screen.findByText(/^Received/)).toBeVisible();
   expect(screen.queryByText(/Not handed in/)).toBeNull();
@@ -131,7 +131,7 @@ test('a score stays with the earlier version that received it', async () => {
   server.setResponse(`GET /answers/${answer.id}/versions`, createPageResponse([firstVersion]));
   expect(screen.queryByText('60 / 100')).toBeNull();
 
-  await pressButton('Earlier versions (1)');
+  await pressControl('Earlier versions (1)');
   expect(screen.getByText('First try')).toBeVisible();
   expect(screen.getByText('60 / 100')).toBeVisible();
 });

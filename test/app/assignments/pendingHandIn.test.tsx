@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { addDuration, MINUTE_MS } from '@quadside/rules/common/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { buildAnswer, createServicesWithAssignment, POST_PATH, pressButton } from './fixtures';
+import { buildAnswer, createServicesWithAssignment, POST_PATH } from './fixtures';
 
 const ANSWER_PATH = `${POST_PATH}/answer`;
 const SEAL_ROUTE = `POST /${ANSWER_PATH}/seal`;
@@ -42,8 +43,8 @@ async function submitDuringUpload(responsesByRoute = {}, text = 'The proof is at
   services.pickers.queueFiles([{ fileName: 'proof.pdf' }]);
   await renderApp({ services, user: STUDENT, path: ANSWER_PATH });
   fireEvent.changeText(await screen.findByLabelText('Your answer'), text);
-  await pressButton('Add file');
-  await pressButton('Submit');
+  await pressControl('Add file');
+  await pressControl('Submit');
 
   async function finishUpload(response = { body: ATTACHMENT }) {
     resolveUpload(response);
@@ -72,7 +73,7 @@ test('a file-only answer is sealed, and not handed in, while the file uploads', 
 
 test('the same upload completes the hand-in after the student leaves the editor', async () => {
   const { server, finishUpload } = await submitDuringUpload();
-  await pressButton('Close');
+  await pressControl('Close');
   await finishUpload();
 
   expect(server.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
@@ -148,7 +149,7 @@ test.each([
 
 test('a refused file is reported outside the editor', async () => {
   const { finishUpload } = await submitDuringUpload();
-  await pressButton('Close');
+  await pressControl('Close');
   await finishUpload(createErrorResponse(415, 'fileIsExecutable', 'Programs can’t be attached'));
   expect(screen.getByText(/^Your answer isn’t handed in yet/)).toBeOnTheScreen();
 });
@@ -162,8 +163,8 @@ test('an answer with a refused file cannot be submitted', async () => {
 
 test('stopping returns to the editor with the text', async () => {
   await submitDuringUpload();
-  await pressButton('Stop handing in');
-  await pressButton('Stop');
+  await pressControl('Stop handing in');
+  await pressControl('Stop');
   expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('The proof is attached.');
 });
 
@@ -172,7 +173,7 @@ test('the receipt shows the exact size and checksum of each file', async () => {
   const services = createServicesWithAssignment({ myAnswer: { ...answer, attachmentCount: 1 } });
   services.server.setResponse(`GET /${ANSWER_PATH}`, { body: answer });
   await renderApp({ services, user: STUDENT, path: ANSWER_PATH });
-  await pressButton('Receipt');
+  await pressControl('Receipt');
   expect(screen.getByText('2,048 bytes · SHA-256')).toBeVisible();
   expect(screen.getByText(ATTACHMENT.sha256)).toBeVisible();
 });

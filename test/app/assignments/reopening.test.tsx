@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -7,7 +8,6 @@ import {
   buildAssignmentPost,
   createServicesWithAssignment,
   POST_PATH,
-  pressButton,
 } from './fixtures';
 
 const EDIT_ROUTE = `PATCH /${POST_PATH}`;
@@ -23,14 +23,14 @@ async function requestReopening() {
   services.server.setResponse(EDIT_ROUTE, () => responses.shift());
   await renderApp({ services, user: LECTURER, path: `${POST_PATH}/edit` });
   fireEvent.press(screen.getByRole('switch', { name: /Allow late answers/ }));
-  await pressButton('Save');
+  await pressControl('Save');
   return services.server;
 }
 
 test('reopening names the students who have seen other answers, then sends the confirmation', async () => {
   const server = await requestReopening();
   expect(screen.getByText(/Jun Lindqvist/)).toBeOnTheScreen();
-  await pressButton('Reopen');
+  await pressControl('Reopen');
   expect(server.getRequests(EDIT_ROUTE)[1].body.assignment).toMatchObject({
     allowLate: true,
     confirmReopening: true,
@@ -39,7 +39,7 @@ test('reopening names the students who have seen other answers, then sends the c
 
 test('declining to reopen sends nothing more and keeps the form', async () => {
   const server = await requestReopening();
-  await pressButton('Cancel');
+  await pressControl('Cancel');
   expect(server.getRequests(EDIT_ROUTE)).toHaveLength(1);
   expect(screen.getByRole('switch', { name: /Allow late answers/ })).toBeChecked();
 });

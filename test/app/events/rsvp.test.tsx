@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM, POST, pressControl } from '../posts/support';
+import { createForumServices, FORUM, POST } from '../posts/support';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildEventPost } from './fixtures';

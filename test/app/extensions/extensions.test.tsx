@@ -6,9 +6,9 @@ import {
   buildAssignmentPost,
   createServicesWithAssignment,
   POST_PATH,
-  pressButton,
 } from '../assignments/fixtures';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 
@@ -25,10 +25,10 @@ test('a request sends its reason and the end of the picked minute', async () => 
   services.server.setResponse(route, { body: NO_EXTENSION });
   await renderApp({ services, user: STUDENT, path: POST_PATH });
 
-  await pressButton(/Ask for more time/);
+  await pressControl(/Ask for more time/);
   fireEvent.changeText(await screen.findByLabelText('New due time'), '2099-03-31T12:00:00Z');
   fireEvent.changeText(screen.getByLabelText('Reason'), 'I have been ill.');
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(services.server.getRequests(route)[0].body).toMatchObject({
     dueAt: DUE_AT,
@@ -48,9 +48,9 @@ test('an extension for a student who has read the answers is confirmed first', a
   await renderApp({ services, user: LECTURER, path: EXTENSION_PATH });
 
   fireEvent.changeText(await screen.findByLabelText('New due time'), '2099-03-31T12:00:00Z');
-  await pressButton('Give more time');
+  await pressControl('Give more time');
   expect(screen.getByText(/Jun Lindqvist has seen their classmates’ answers/)).toBeOnTheScreen();
-  await pressButton('Give it anyway');
+  await pressControl('Give it anyway');
 
   expect(services.server.getRequests(route)[1].body).toEqual({
     dueAt: DUE_AT,
@@ -64,7 +64,7 @@ test('after the class’s deadline, End now names the students who still have ti
     body: { extendedStudents: [STUDENT], pendingRequestCount: 0 },
   });
   await renderApp({ services, user: LECTURER, path: POST_PATH });
-  await pressButton('End now');
+  await pressControl('End now');
   expect(screen.getByText(/also ends one student’s extension:\sJun Lindqvist/)).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
-import { emitEvent } from '../realtime/emitEvent';
+import { emitEvent } from '../support/emitEvent';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { buildForum, createServicesWithForums, FORUM_ID, TEACHING_OWNER } from './fixtures';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
-import { createForumServices, FORUM, pressControl } from '../posts/support';
+import { createForumServices, FORUM } from '../posts/support';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 

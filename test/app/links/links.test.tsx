@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM, POST, pressControl } from '../posts/support';
+import { createForumServices, FORUM, POST } from '../posts/support';
 import { getTestToken } from '../support/createTestStore';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/submitSignIn';
 import { LECTURER, STUDENT } from '../support/users';

@@ -1,15 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildAuthor, buildComment } from '../posts/fixtures';
-import {
-  createForumServices,
-  FEED_URL,
-  FORUM,
-  POST,
-  pressControl,
-  typeText,
-} from '../posts/support';
-import { emitEvent } from '../realtime/emitEvent';
+import { createForumServices, FEED_URL, FORUM, POST } from '../posts/support';
+import { emitEvent } from '../support/emitEvent';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 

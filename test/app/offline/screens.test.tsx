@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildForum, createServicesWithForums, TEACHING_OWNER } from '../forums/fixtures';
 import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
-import { createForumServices, POST, pressControl, typeText } from '../posts/support';
+import { createForumServices, POST } from '../posts/support';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 

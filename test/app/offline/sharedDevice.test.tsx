@@ -3,7 +3,7 @@ import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildForum } from '../forums/fixtures';
 import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
 import { buildUpcomingEvent, setAgenda, TOGGLES_PATH } from '../notifications/support';
-import { pressControl, typeText } from '../posts/support';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/submitSignIn';
 import { LECTURER, STUDENT } from '../support/users';

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildComment } from './fixtures';
-import { createForumServices, POST, pressControl, typeText } from './support';
+import { createForumServices, POST } from './support';
 
 const CREATE_ROUTE = `POST /posts/${POST.id}/comments`;
 const COMMENT = buildComment(POST);

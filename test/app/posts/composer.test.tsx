@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildAssignmentPost } from '../assignments/fixtures';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { buildAuthor } from './fixtures';
-import { createForumServices, FEED_URL, FORUM, POST, pressControl, typeText } from './support';
+import { createForumServices, FEED_URL, FORUM, POST } from './support';
 
 const CREATE_ROUTE = `POST ${FEED_URL}`;
 const UPDATE_ROUTE = `PATCH /posts/${POST.id}`;

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildPost } from './fixtures';
-import { createForumServices, FEED_URL, FORUM, POST, pressControl } from './support';
+import { createForumServices, FEED_URL, FORUM, POST } from './support';
 
 const READ_ROUTE = `PUT /forums/${FORUM.id}/read`;
 

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as bylineModule from '../../../src/components/posts/Byline';
 import * as postMenuModule from '../../../src/components/posts/PostMenu';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { createForumServices, FORUM, pressControl } from './support';
+import { createForumServices, FORUM } from './support';
 
 afterEach(() => jest.restoreAllMocks());
 

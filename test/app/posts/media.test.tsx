@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { createForumServices, FORUM, pressControl } from './support';
+import { createForumServices, FORUM } from './support';
 
 function openForum(subpath = '') {
   const path = `forums/${FORUM.id}${subpath}`;

@@ -1,9 +1,7 @@
 import type { Comment, Post } from '@quadside/rules/posts/types';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildForum } from '../forums/fixtures';
-import { advanceTime } from '../support/renderApp';
 import { buildPost } from './fixtures';
 
 export const FORUM = buildForum();
@@ -18,16 +16,4 @@ export function createForumServices(post: Post = POST, comments: Comment[] = [],
   services.server.setResponse(`GET /posts/${post.id}`, { body: post });
   services.server.setResponse(`GET /posts/${post.id}/comments`, createPageResponse(comments));
   return services;
-}
-
-/** Presses a control, then completes the animation and the requests that follow. */
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(500);
-  await advanceTime(500);
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime();
 }

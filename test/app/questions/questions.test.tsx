@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAuthor, buildComment, buildPost } from '../posts/fixtures';
-import { createForumServices, FEED_URL, FORUM, pressControl, typeText } from '../posts/support';
-import { emitEvent } from '../realtime/emitEvent';
+import { createForumServices, FEED_URL, FORUM } from '../posts/support';
+import { emitEvent } from '../support/emitEvent';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 

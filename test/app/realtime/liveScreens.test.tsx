@@ -3,10 +3,11 @@ import type { FakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { buildForum, createServicesWithForums } from '../forums/fixtures';
 import { buildAuthor, buildComment, buildPost } from '../posts/fixtures';
-import { createForumServices, FEED_URL, FORUM, POST, pressControl } from '../posts/support';
+import { createForumServices, FEED_URL, FORUM, POST } from '../posts/support';
+import { emitEvent } from '../support/emitEvent';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { emitEvent } from './emitEvent';
 
 const forumId = FORUM.id;
 const NEW_POST = buildPost({ forumId, sequence: 2, body: 'Room change' });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM, POST, pressControl, typeText } from '../posts/support';
+import { createForumServices, FORUM, POST } from '../posts/support';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 

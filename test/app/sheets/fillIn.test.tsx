@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM, pressControl } from '../posts/support';
+import { createForumServices, FORUM } from '../posts/support';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER } from '../support/users';
 

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  createForumServices,
-  FEED_URL,
-  FORUM,
-  POST,
-  pressControl,
-  typeText,
-} from '../posts/support';
+import { createForumServices, FEED_URL, FORUM, POST } from '../posts/support';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { buildSurveyPost } from './fixtures';

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from './renderApp';
+
+/** Presses a control, then completes the animation and the requests that follow. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(500);
+  await advanceTime(500);
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
