@@ -1,9 +1,9 @@
 import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
 import { requireSuccess } from './apiClient';
-import { addMembers, createClass } from './forums';
+import { setUpClass } from './classes';
 import { createPost } from './posts';
 import type { TestServer } from './testServer';
-import { createLecturer, createStudent, type TestUser } from './users';
+import type { TestUser } from './users';
 
 type TestPost = { id: string };
 
@@ -22,11 +22,7 @@ export function createAssignment(lecturer: TestUser, forum: { id: string }, fiel
 
 /** Creates a class with a lecturer, two students and one assignment. */
 export async function createClassWithAssignment(server: TestServer, assignmentFields = {}) {
-  const lecturer = await createLecturer(server);
-  const student = await createStudent(server, 'Jun Lindqvist');
-  const classmate = await createStudent(server, 'Amira Benali');
-  const forum = await createClass(lecturer);
-  await addMembers(lecturer, forum, student, classmate);
+  const { lecturer, student, classmate, forum } = await setUpClass(server);
   const post = await createAssignment(lecturer, forum, assignmentFields);
   return { lecturer, student, classmate, forum, post };
 }

@@ -1,4 +1,5 @@
 import { requireSuccess } from './apiClient';
+import { listAllPages } from './pagination';
 import type { TestUser } from './users';
 
 type TestForum = { id: string; joinCode: string };
@@ -56,4 +57,8 @@ export function restoreClass(teacher: TestUser, forum: TestForum) {
 
 export function getForum(member: TestUser, forum: TestForum) {
   return requireSuccess(member.get(`/forums/${forum.id}`));
+}
+
+export function listMembers(user: TestUser, forum: { id: string }, params = {}) {
+  return listAllPages(user, `/forums/${forum.id}/members`, params);
 }

@@ -33,6 +33,10 @@ export function createStudent(server: TestServer, name = 'Jun Lindqvist') {
   return createUser(server, { name });
 }
 
+export function createStudents(server: TestServer, count: number) {
+  return Promise.all(Array.from({ length: count }, () => createStudent(server)));
+}
+
 export function createLecturer(server: TestServer, name = 'Mara Okafor') {
   return createUser(server, { name, role: 'lecturer' });
 }

@@ -1,4 +1,4 @@
-import { setUpClass } from '../../server/posts/setUpClass';
+import { setUpClass } from '../../support/classes';
 import { createPost } from '../../support/posts';
 import { chooseMenuItem, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';

@@ -1,4 +1,4 @@
-import { setUpClass } from '../../server/posts/setUpClass';
+import { setUpClass } from '../../support/classes';
 import { createQuestion, createReply } from '../../support/questions';
 import { expect, test } from '../support/fixtures';
 

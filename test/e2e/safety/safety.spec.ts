@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { listMessageReports } from '../../../server/src/queries/admin/messageReports';
-import { setUpClass } from '../../server/posts/setUpClass';
+import { setUpClass } from '../../support/classes';
 import { sendMessage, setUpConversation } from '../../support/messages';
 import { createPost } from '../../support/posts';
 import { chooseMenuItem, fillField, pressAndConfirm, pressButton } from '../support/controls';

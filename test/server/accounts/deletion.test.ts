@@ -6,6 +6,7 @@ import { joinForum } from '../../../server/src/actions/forums/memberships';
 import { requestSignIn, requestSignUp } from '../../support/accounts';
 import { requireSuccess } from '../../support/apiClient';
 import { createClassWithAssignment, handInAnswer } from '../../support/assignments';
+import { createStaffedClass, createStudentOwnedClass } from '../../support/classes';
 import {
   addMembers,
   createClass,
@@ -17,8 +18,7 @@ import {
 import { createComment, createPost } from '../../support/posts';
 import { deleteAccount } from '../../support/profile';
 import { connectSocket } from '../../support/sockets';
-import { createLecturer, createStudent } from '../../support/users';
-import { createStaffedClass, createStudentOwnedClass, createStudents } from '../forums/helpers';
+import { createLecturer, createStudent, createStudents } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

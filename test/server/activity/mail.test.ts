@@ -5,6 +5,7 @@ import {
   createClassWithAssignment,
   getTimeInDays,
 } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { grantExtension } from '../../support/extensions';
 import {
   deleteMessage,
@@ -15,7 +16,6 @@ import {
 import { createComment, createPost } from '../../support/posts';
 import { blockUser } from '../../support/safety';
 import { createStudent, type TestUser } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -8,12 +8,12 @@ import {
   handInAnswer,
   updateAssignment,
 } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { buildEventTimes, createEvent, setRsvp, updateEvent } from '../../support/events';
 import { grantExtension } from '../../support/extensions';
 import { addMembers, archiveClass, createForum, leaveForum } from '../../support/forums';
 import { castVote, createSurvey } from '../../support/surveys';
 import { createLecturer } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -7,10 +7,10 @@ import {
   createClassWithAssignment,
   getTimeInDays,
 } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { createEvent, setRsvp } from '../../support/events';
 import { grantExtension } from '../../support/extensions';
 import { createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

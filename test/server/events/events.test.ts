@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import {
   buildEventInput,
   buildEventTimes,
@@ -6,7 +7,6 @@ import {
   getEvent,
   updateEvent,
 } from '../../support/events';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { createEvent, setRsvp } from '../../support/events';
 import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { createEvent, getEvent, setRsvp } from '../../support/events';
 import { addMembers, createForum, leaveForum, removeMember } from '../../support/forums';
 import { listAllPages } from '../../support/pagination';
 import { createPost } from '../../support/posts';
 import { createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const RACE_COUNT = 10;

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { createStaffedClass, createStudentOwnedClass } from '../../support/classes';
 import { createClass, createForum, getForum, joinByCode } from '../../support/forums';
+import { listAllPages } from '../../support/pagination';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStaffedClass, createStudentOwnedClass, listAllItems } from './helpers';
 
 const server = await setUpTestServer();
 
@@ -12,7 +13,7 @@ describe('creating a forum', () => {
     const student = await createStudent(server);
     const response = await student.post('/forums', { type: 'class', name: 'Algorithms' });
     expect(response.status).toBe(403);
-    expect(await listAllItems(student, '/forums')).toEqual([]);
+    expect(await listAllPages(student, '/forums')).toEqual([]);
   });
 
   test('a class is private by default, and its creator owns and teaches it', async () => {
@@ -67,7 +68,7 @@ describe('creating a forum', () => {
     const clientId = randomUUID();
     const results = await Promise.all([1, 2, 3, 4].map(() => createForum(student, { clientId })));
     expect(new Set(results.map(({ id }) => id)).size).toBe(1);
-    expect(await listAllItems(student, '/forums')).toHaveLength(1);
+    expect(await listAllPages(student, '/forums')).toHaveLength(1);
   });
 
   test('a clientId is scoped to its user', async () => {

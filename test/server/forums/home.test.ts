@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { addMembers, createClass, createForum, getForum, leaveForum } from '../../support/forums';
+import { listAllPages } from '../../support/pagination';
 import { createPost } from '../../support/posts';
-import { createLecturer, createStudent } from '../../support/users';
+import { createLecturer, createStudent, createStudents } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStudents, listAllItems } from './helpers';
 
 const server = await setUpTestServer();
 
@@ -16,7 +16,7 @@ async function createForumWithReader() {
     author,
     reader,
     markRead: (sequence: number) => reader.put(`/forums/${forum.id}/read`, { sequence }),
-    getUnreadCount: async () => (await listAllItems(reader, '/forums'))[0].unreadCount,
+    getUnreadCount: async () => (await listAllPages(reader, '/forums'))[0].unreadCount,
   };
 }
 
@@ -25,7 +25,7 @@ describe('the list of own forums', () => {
     const lecturer = await createLecturer(server);
     for (const name of ['Zoology', 'Écologie']) await createClass(lecturer, { name });
     for (const name of ['Thesis', 'archery', 'Thesis']) await createForum(lecturer, { name });
-    const forums = await listAllItems(lecturer, '/forums', { limit: 1 });
+    const forums = await listAllPages(lecturer, '/forums', { limit: 1 });
     expect(forums.map(({ name }) => name)).toEqual([
       'Écologie',
       'Zoology',

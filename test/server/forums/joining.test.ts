@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createStaffedClass } from '../../support/classes';
 import {
   addMembers,
   createClass,
@@ -7,11 +8,12 @@ import {
   getMemberPath,
   joinByCode,
   leaveForum,
+  listMembers,
   removeMember,
 } from '../../support/forums';
-import { createLecturer, createStudent } from '../../support/users';
+import { listAllPages } from '../../support/pagination';
+import { createLecturer, createStudent, createStudents } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStaffedClass, createStudents, listAllItems, listMembers } from './helpers';
 
 const server = await setUpTestServer();
 
@@ -82,8 +84,8 @@ describe('joining', () => {
 describe('a join request', () => {
   test('is listed apart from the requester’s forums', async () => {
     const { forum, requester } = await createClassWithRequest();
-    expect(await listAllItems(requester, '/forums')).toEqual([]);
-    expect(await listAllItems(requester, '/memberships/pending')).toEqual([
+    expect(await listAllPages(requester, '/forums')).toEqual([]);
+    expect(await listAllPages(requester, '/memberships/pending')).toEqual([
       { forumId: forum.id, forumName: 'Algorithms', status: 'pending' },
     ]);
   });
@@ -91,7 +93,7 @@ describe('a join request', () => {
   test('can be approved by a co-lecturer', async () => {
     const { forum, coLecturer, requester, requestPath } = await createClassWithRequest();
     await coLecturer.patch(requestPath, { status: 'active' });
-    expect(await listAllItems(requester, '/forums')).toMatchObject([{ id: forum.id }]);
+    expect(await listAllPages(requester, '/forums')).toMatchObject([{ id: forum.id }]);
   });
 
   test('cannot be approved by the requester or an ordinary member', async () => {
@@ -109,7 +111,7 @@ describe('a join request', () => {
   test('ends when it is rejected', async () => {
     const { owner, requester, requestPath } = await createClassWithRequest();
     expect((await owner.delete(requestPath)).status).toBe(204);
-    expect(await listAllItems(requester, '/memberships/pending')).toEqual([]);
+    expect(await listAllPages(requester, '/memberships/pending')).toEqual([]);
   });
 
   test('cannot be approved after it is withdrawn', async () => {

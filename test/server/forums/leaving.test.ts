@@ -6,6 +6,7 @@ import {
   gradeAnswer,
   handInAnswer,
 } from '../../support/assignments';
+import { createStaffedClass } from '../../support/classes';
 import { listStoredFiles, uploadFile } from '../../support/files';
 import {
   addMembers,
@@ -15,9 +16,9 @@ import {
   joinByCode,
   leaveForum,
 } from '../../support/forums';
-import { createStudent, type TestUser } from '../../support/users';
+import { listAllPages } from '../../support/pagination';
+import { createStudent, createStudents, type TestUser } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStaffedClass, createStudents, listAllItems } from './helpers';
 
 const server = await setUpTestServer();
 
@@ -136,7 +137,7 @@ describe('the last member', () => {
     await joinByCode(requester, forum);
     await leaveForum(lecturer, forum);
     expect(await server.db.models.Forum.findByPk(forum.id)).toBeNull();
-    expect(await listAllItems(requester, '/memberships/pending')).toEqual([]);
+    expect(await listAllPages(requester, '/memberships/pending')).toEqual([]);
   });
 
   test('deletes the forum’s stored files by leaving', async () => {

@@ -1,8 +1,14 @@
 import { describe, expect, test } from 'vitest';
-import { addMembers, createForum, getMemberPath, removeMember } from '../../support/forums';
+import { createStaffedClass, createStudentOwnedClass } from '../../support/classes';
+import {
+  addMembers,
+  createForum,
+  getMemberPath,
+  listMembers,
+  removeMember,
+} from '../../support/forums';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStaffedClass, createStudentOwnedClass, listMembers } from './helpers';
 
 const server = await setUpTestServer();
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createClass, createForum } from '../../support/forums';
+import { listAllPages } from '../../support/pagination';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { listAllItems } from './helpers';
 
 const server = await setUpTestServer();
 const lecturer = await createLecturer(server);
@@ -33,12 +33,12 @@ test.each([
   ['\\', []],
   ['staff', []],
 ])('searching for %j finds %j', async (searchText, expectedNames) => {
-  const results = await listAllItems(student, '/forums/search', { q: searchText });
+  const results = await listAllPages(student, '/forums/search', { q: searchText });
   expect(results.map(({ name }) => name)).toEqual(expectedNames);
 });
 
 test('an empty query pages through every public forum by name', async () => {
-  const results = await listAllItems(student, '/forums/search', { limit: 2 });
+  const results = await listAllPages(student, '/forums/search', { limit: 2 });
   expect(results.map(({ name }) => name)).toEqual([
     '100% Jazz',
     'Algorithms',
@@ -50,7 +50,7 @@ test('an empty query pages through every public forum by name', async () => {
 });
 
 test('a result has no join code or owner', async () => {
-  expect(await listAllItems(student, '/forums/search', { q: 'algorithms' })).toEqual([
+  expect(await listAllPages(student, '/forums/search', { q: 'algorithms' })).toEqual([
     {
       id: publicClass.id,
       type: 'class',
@@ -66,8 +66,8 @@ test('a result has no join code or owner', async () => {
 
 test('a result shows that the viewer is a member', async () => {
   const member = await createStudent(server);
-  const [{ id: forumId }] = await listAllItems(member, '/forums/search', { q: 'jazz' });
+  const [{ id: forumId }] = await listAllPages(member, '/forums/search', { q: 'jazz' });
   await member.post('/memberships', { forumId });
-  const [result] = await listAllItems(member, '/forums/search', { q: 'jazz' });
+  const [result] = await listAllPages(member, '/forums/search', { q: 'jazz' });
   expect(result.membershipStatus).toBe('active');
 });

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { createStaffedClass, createStudentOwnedClass } from '../../support/classes';
 import { addCoLecturer, getForum, getMemberPath, joinByCode } from '../../support/forums';
+import { listAllPages } from '../../support/pagination';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { createStaffedClass, createStudentOwnedClass, listAllItems } from './helpers';
 
 const server = await setUpTestServer();
 
@@ -63,7 +64,7 @@ describe('a lecturer who joins a public class', () => {
   test('is shown to its teachers', async () => {
     const { forum, coLecturer, lecturer } = await createClassWithJoiningLecturer('public');
     expect((await getForum(coLecturer, forum)).newLecturerCount).toBe(1);
-    expect(await listAllItems(coLecturer, `/forums/${forum.id}/new-lecturers`)).toMatchObject([
+    expect(await listAllPages(coLecturer, `/forums/${forum.id}/new-lecturers`)).toMatchObject([
       { userId: lecturer.id, email: lecturer.email, teaches: false },
     ]);
   });

@@ -12,7 +12,7 @@ import {
 import { createForum } from '../../support/forums';
 import { createStudent, generateEmail, TEST_PASSWORD } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { countStatuses, sendConcurrently } from './helpers';
+import { countStatuses, sendConcurrently } from './concurrentRequests';
 
 const IP_CEILING = 70;
 const OWN_IP = '192.0.2.1';

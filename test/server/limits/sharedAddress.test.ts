@@ -5,7 +5,7 @@ import { createClass } from '../../support/forums';
 import { createLecturer } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
 import { setUpTestServer } from '../setUpTestServer';
-import { countStatuses, sendConcurrently } from './helpers';
+import { countStatuses, sendConcurrently } from './concurrentRequests';
 
 const subjectsByRecipient = new Map();
 const server = await setUpTestServer({

@@ -5,7 +5,7 @@ import { setUpConversation } from '../../support/messages';
 import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { sendConcurrently } from './helpers';
+import { sendConcurrently } from './concurrentRequests';
 
 const limits = {
   writesByUser: 5,

@@ -1,10 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { getForum, leaveForum } from '../../support/forums';
 import { buildMention } from '../../support/mentions';
 import { createComment, createPost } from '../../support/posts';
 import { deleteAccount } from '../../support/profile';
 import { createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { addMembers, getForum, leaveForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
 import { connectSocket } from '../../support/sockets';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { formatMention } from '@quadside/rules/mentions/format';
 import { expect, onTestFinished, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { createComment, createPost } from '../../support/posts';
 import { setUpTestServer } from '../setUpTestServer';
-import { setUpClass } from './setUpClass';
 
 const server = await setUpTestServer({ environment: { LOG_LEVEL: 'silent' } });
 const { student, classmate, forum } = await setUpClass(server);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { listAllPages } from '../../support/pagination';
 import { createComment, createPost } from '../../support/posts';
 import { setUpTestServer } from '../setUpTestServer';
-import { setUpClass } from './setUpClass';
 
 const server = await setUpTestServer();
 const { lecturer, student, classmate, forum } = await setUpClass(server);

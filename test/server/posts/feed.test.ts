@@ -1,12 +1,12 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createAssignment } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { uploadFile } from '../../support/files';
 import { addMembers, createForum, joinByCode, removeMember } from '../../support/forums';
 import { listAllPages } from '../../support/pagination';
 import { createComment, createPost } from '../../support/posts';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { setUpClass } from './setUpClass';
 
 const server = await setUpTestServer();
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { uploadFile } from '../../support/files';
 import { createPost } from '../../support/posts';
 import { setUpTestServer } from '../setUpTestServer';
-import { setUpClass } from './setUpClass';
 
 const server = await setUpTestServer();
 const { student, classmate, forum, feedPath } = await setUpClass(server);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { uploadFile } from '../../support/files';
 import { addCoLecturer, addMembers, createForum, getForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
 import { createLecturer } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
-import { setUpClass } from './setUpClass';
 
 const server = await setUpTestServer();
 const ASSIGNMENT = { title: 'Problem set 4', dueAt: '2999-01-15T12:00:00Z', maxScore: 100 };

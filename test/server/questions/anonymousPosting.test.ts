@@ -2,11 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
+import { setUpClass } from '../../support/classes';
 import { createSamplePhoto, uploadFile } from '../../support/files';
 import { createForum, removeMember } from '../../support/forums';
 import { createQuestion, createReply } from '../../support/questions';
 import { connectSocket } from '../../support/sockets';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

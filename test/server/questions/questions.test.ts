@@ -1,10 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
+import { setUpClass } from '../../support/classes';
 import { createClass } from '../../support/forums';
 import { listAllPages } from '../../support/pagination';
 import { createComment, createPost } from '../../support/posts';
 import { createQuestion, createReply, markReply, markSameQuestion } from '../../support/questions';
 import { connectSocket } from '../../support/sockets';
-import { setUpClass } from '../posts/setUpClass';
 import { findCounterMismatches } from '../races/counters';
 import { setUpTestServer } from '../setUpTestServer';
 

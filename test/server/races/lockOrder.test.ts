@@ -3,11 +3,11 @@ import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { listActivity } from '../../support/activity';
 import { getTimeInDays } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { createComment, createPost } from '../../support/posts';
 import { importRoster, listRoster } from '../../support/roster';
 import { generateEmail } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

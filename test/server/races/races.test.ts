@@ -10,7 +10,7 @@ import { uploadFile } from '../../support/files';
 import { addMembers, createClass, createForum, leaveForum } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
 import { castVote, createSurvey, getSurvey, getVoteCounts } from '../../support/surveys';
-import { createLecturer, createStudent, type TestUser } from '../../support/users';
+import { createLecturer, createStudents, type TestUser } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 import { findCounterMismatches, RECOUNTS } from './counters';
 
@@ -24,9 +24,7 @@ const server = await setUpTestServer({
   limits: { all: 1_000_000 },
 });
 const lecturer = await createLecturer(server);
-const students = await Promise.all(
-  Array.from({ length: STUDENT_COUNT }, () => createStudent(server)),
-);
+const students = await createStudents(server, STUDENT_COUNT);
 const forum = await createClass(lecturer, { visibility: 'public' });
 await addMembers(lecturer, forum, ...students);
 

@@ -6,6 +6,7 @@ import {
   gradeAnswer,
   handInAnswer,
 } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import {
   addMembers,
   getMemberPath,
@@ -16,7 +17,6 @@ import {
 import { createComment, createPost } from '../../support/posts';
 import { connectSocket } from '../../support/sockets';
 import { createLecturer, createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

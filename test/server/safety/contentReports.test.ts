@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { listActivity } from '../../support/activity';
 import { requireSuccess } from '../../support/apiClient';
+import { setUpClass } from '../../support/classes';
 import { createClass, getForum, leaveForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
 import { listReportedContent, sendReport } from '../../support/safety';
 import { connectSocket } from '../../support/sockets';
 import { createLecturer } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();

@@ -1,6 +1,7 @@
 import { formatMention } from '@quadside/rules/mentions/format';
 import { expect, test } from 'vitest';
 import { createAssignment, handInAnswer } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { createEvent } from '../../support/events';
 import { uploadFile } from '../../support/files';
 import { addMembers, createForum, leaveForum } from '../../support/forums';
@@ -8,7 +9,6 @@ import { createComment, createPost } from '../../support/posts';
 import { searchContent } from '../../support/search';
 import { createSurvey } from '../../support/surveys';
 import { createStudent } from '../../support/users';
-import { setUpClass } from '../posts/setUpClass';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
