@@ -13,6 +13,7 @@ const ARROW_OFFSETS: Record<string, number> = {
   ArrowRight: 1,
   ArrowDown: 1,
 };
+const SUGGESTION_KEYS = ['ArrowUp', 'ArrowDown', 'Escape'];
 
 function activateControl(event: KeyboardEvent, target: HTMLElement): void {
   const selector = ACTIVATION_SELECTORS[event.key];
@@ -34,11 +35,28 @@ function moveFocusInGroup(event: KeyboardEvent, target: HTMLElement): void {
   }
 }
 
+/** Up and Down cycle through an input and the suggestions that it controls. Escape returns to it. */
+function moveFocusInSuggestions(event: KeyboardEvent, target: HTMLElement): void {
+  if (!SUGGESTION_KEYS.includes(event.key) || event.shiftKey || event.isComposing) return;
+  const listId = target.getAttribute('aria-controls') ?? target.closest('[role=group]')?.id;
+  if (!listId) return;
+  const list = document.getElementById(listId);
+  const input = document.querySelector<HTMLElement>(`textarea[aria-controls="${listId}"]`);
+  if (!list || !input) return;
+
+  event.preventDefault();
+  const controls = [input, ...list.querySelectorAll('button')];
+  const offset = ARROW_OFFSETS[event.key];
+  const nextIndex = offset ? (controls.indexOf(target) + offset) % controls.length : 0;
+  controls.at(nextIndex)?.focus();
+}
+
 function handleKeyDown(event: KeyboardEvent): void {
   const hasModifier = event.altKey || event.ctrlKey || event.metaKey;
   if (event.target instanceof HTMLElement && !hasModifier) {
     activateControl(event, event.target);
     moveFocusInGroup(event, event.target);
+    moveFocusInSuggestions(event, event.target);
   }
 }
 

@@ -38,10 +38,24 @@ body {
 }
 
 /* Inset, so that no scroll view clips it; two colours, so that it shows on an accent button. */
-html :focus-visible:not(input, textarea) {
+html :focus-visible:not(input, textarea, h1) {
   outline: 2px solid var(--accent-color);
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px var(--page-color);
+}
+
+/* A screen's heading takes the focus on navigation, but is not a control. */
+h1:focus {
+  outline: none;
+}
+
+/* The chat's inverted list has the newest message first in the DOM. This restores the visual order. */
+[role='log'] > div {
+  reading-flow: source-order;
+}
+
+[role='log'] > div > div {
+  reading-order: calc(-1 * sibling-index());
 }
 
 /* InputBox, which always sets aria-invalid, draws its own focus outline. */

@@ -10,7 +10,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { signedOutScreens } from './accountScreens';
-import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { ScreenContainer } from './ScreenContainer';
 import { SideNavigation } from './SideNavigation';
 import { signedInScreens } from './signedInScreens';
 import { TabNavigator } from './TabNavigator';
@@ -47,9 +47,9 @@ function renderScreen({
       // A link to another resource can reuse the open route. The key remounts the screen then, so
       // that its form state and draft never carry over.
       layout={({ route, children }) => (
-        <ScreenErrorBoundary key={handlesParamChanges ? path : fillPath(path, route.params)}>
+        <ScreenContainer key={handlesParamChanges ? path : fillPath(path, route.params)}>
           {children}
-        </ScreenErrorBoundary>
+        </ScreenContainer>
       )}
     />
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../hooks/useStyles';
 import { sizes } from '../styles/scales';
-import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { ScreenContainer } from './ScreenContainer';
 import { TabButton } from './TabButton';
 import { tabs } from './tabs';
 import type { TabParamList } from './types';
@@ -35,9 +35,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <ScreenErrorBoundary variant="tab">{children}</ScreenErrorBoundary>
-      )}
+      screenLayout={({ children }) => <ScreenContainer variant="tab">{children}</ScreenContainer>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {tabs.map(({ name, component }) => (

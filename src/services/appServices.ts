@@ -4,6 +4,7 @@ import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInput } from './dateTimeInput';
 import type { Downloads } from './downloads';
+import type { FocusScope } from './focusScope';
 import type { HardwareKeyboard } from './hardwareKeyboard';
 import type { HttpClient } from './httpClient';
 import type { Images } from './images';
@@ -34,6 +35,8 @@ export interface PlatformServices {
   browserTab?: BrowserTab;
   /** Absent where a PDF cannot be shown inside a screen, as on a phone. */
   PdfViewer?: PdfViewer;
+  /** Absent on a phone, whose native navigator moves the focus. */
+  FocusScope?: FocusScope;
   /** Absent on a touch screen. */
   hardwareKeyboard?: HardwareKeyboard;
   /** Whether a key press sends a chat message or a score. Absent on a phone. */

@@ -3,6 +3,7 @@ import type { PlatformServices } from '../../src/services/appServices';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserDownloads } from './browserDownloads';
+import { BrowserFocusScope } from './BrowserFocusScope';
 import { BrowserImage } from './BrowserImage';
 import { browserKeyboard } from './browserKeyboard';
 import { browserLocalFiles } from './browserLocalFiles';
@@ -30,6 +31,7 @@ export function createBrowserServices(): PlatformServices {
     notifier: createBrowserNotifier(),
     DateTimeInput: BrowserDateTimeInput,
     browserTab,
+    FocusScope: BrowserFocusScope,
     PdfViewer: navigator.pdfViewerEnabled ? BrowserPdfViewer : undefined,
     hardwareKeyboard: window.matchMedia('(pointer: coarse)').matches ? undefined : browserKeyboard,
     isSendShortcut,

@@ -18,7 +18,7 @@ export function CodeBlock({ code, language }: CodeBlockProps): ReactElement {
   const spans = useMemo(() => highlightCode(flattenMentions(code), language), [code, language]);
 
   return (
-    <ScrollView horizontal style={styles.block} contentContainerStyle={styles.content}>
+    <ScrollView horizontal tabIndex={0} style={styles.block} contentContainerStyle={styles.content}>
       <Text variant="code" selectable={selectable}>
         {spans.map(({ text, tone }, index) => (
           <Text key={index} variant="code" tone={tone}>

@@ -39,7 +39,7 @@ function MarkdownBlock({ node }: { node: MarkdownNode }): ReactElement {
       return <CodeBlock code={token.content.trimEnd()} language={token.info.trim()} />;
     case 'formula':
       return (
-        <ScrollView horizontal contentContainerStyle={styles.formula}>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.formula}>
           <Formula token={token} />
         </ScrollView>
       );

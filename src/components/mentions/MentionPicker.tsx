@@ -16,6 +16,8 @@ import { Touchable } from '../ui/Touchable';
 const VISIBLE_ROW_COUNT = 3.5;
 
 interface MentionPickerProps {
+  /** The `aria-controls` of the input that the suggestions are for. */
+  id: string;
   forumId: string;
   searchText: string;
   onSelect: (mention: Mention) => void;
@@ -24,6 +26,7 @@ interface MentionPickerProps {
 
 /** Lists the matching members. Without a match it shows nothing, since `@` has other uses. */
 export function MentionPicker({
+  id,
   forumId,
   searchText,
   onSelect,
@@ -38,6 +41,7 @@ export function MentionPicker({
 
   return (
     <ScrollView
+      id={id}
       role="group"
       aria-label={t('mentionSuggestions')}
       keyboardShouldPersistTaps="always"

@@ -1,5 +1,5 @@
 import { flattenMentions, type Mention } from '@quadside/rules/mentions/format';
-import { useRef, useState, type RefObject } from 'react';
+import { useId, useRef, useState, type RefObject } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { applyTextEdit, findMentionQuery, insertMention } from './mentionEditing';
 
@@ -7,15 +7,17 @@ interface MentionInput {
   inputProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'> & {
     ref: RefObject<TextInput | null>;
     value: string;
+    'aria-controls': string | undefined;
     onChangeText: (text: string) => void;
   };
   /** Null unless the caret follows an unfinished `@name`. */
-  pickerProps: { searchText: string; onSelect: (mention: Mention) => void } | null;
+  pickerProps: { id: string; searchText: string; onSelect: (mention: Mention) => void } | null;
 }
 
 /** Lets a text field edit `markup` while it shows each mention as `@Name`. */
 export function useMentionInput(markup: string, onChange: (markup: string) => void): MentionInput {
   const ref = useRef<TextInput>(null);
+  const pickerId = useId();
   const [caretIndex, setCaretIndex] = useState(0);
   // The selection is controlled only after an insertion: controlling it always disturbs typing.
   const [selection, setSelection] = useState<TextInputProps['selection']>();
@@ -33,6 +35,7 @@ export function useMentionInput(markup: string, onChange: (markup: string) => vo
     inputProps: {
       ref,
       selection,
+      'aria-controls': query ? pickerId : undefined,
       value: flattenMentions(markup),
       onChangeText(text): void {
         setSelection(undefined);
@@ -43,6 +46,6 @@ export function useMentionInput(markup: string, onChange: (markup: string) => vo
         setCaretIndex(nativeEvent.selection.end);
       },
     },
-    pickerProps: query && { searchText: query.searchText, onSelect: selectMention },
+    pickerProps: query && { id: pickerId, searchText: query.searchText, onSelect: selectMention },
   };
 }

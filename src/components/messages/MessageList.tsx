@@ -74,6 +74,9 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
       <FlatList
         ref={listRef}
         inverted
+        role="log"
+        // Rows mount as the list scrolls, which a live region would announce as new messages.
+        aria-live="off"
         data={items}
         keyExtractor={getChatItemKey}
         renderItem={renderChatItem}

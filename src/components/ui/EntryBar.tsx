@@ -21,6 +21,8 @@ interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionC
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
+  /** The id of the input's list of suggestions. */
+  'aria-controls'?: string;
   onChangeText: (text: string) => void;
   onSend: () => void;
   /** Identifies a key press that sends the text instead of editing it. */
@@ -43,6 +45,7 @@ interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionC
 export function EntryBar({
   label,
   value,
+  'aria-controls': suggestionsId,
   onChangeText,
   selection,
   onSelectionChange,
@@ -81,6 +84,7 @@ export function EntryBar({
           multiline
           aria-label={label}
           aria-describedby={messagesId}
+          aria-controls={suggestionsId}
           placeholder={label}
           value={value}
           onChangeText={onChangeText}
