@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { selectIsSignedIn } from '../store/sessionSlice';
-import { signedOutScreens } from './accountScreens';
+import { publicScreens, signedOutScreens } from './accountScreens';
 import { ScreenContainer } from './ScreenContainer';
 import { SideNavigation } from './SideNavigation';
 import { signedInScreens } from './signedInScreens';
@@ -79,6 +79,7 @@ export function AppStack(): ReactElement {
     >
       {isSignedIn && <Stack.Screen name="Tabs" component={TabNavigator} />}
       {(isSignedIn ? signedInScreens : signedOutScreens).map(renderScreen)}
+      {publicScreens.map(renderScreen)}
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { CodeScreen } from '../screens/account/CodeScreen';
 import { EditNameScreen } from '../screens/account/EditNameScreen';
 import { ForgotPasswordScreen } from '../screens/account/ForgotPasswordScreen';
+import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
@@ -14,6 +15,7 @@ declare module './types' {
     ForgotPassword: undefined;
     Code: undefined;
     ServerAddress: undefined;
+    Privacy: undefined;
     EditName: undefined;
     ChangePassword: undefined;
     DeleteAccount: undefined;
@@ -27,6 +29,11 @@ export const signedOutScreens: ScreenDefinition[] = [
   { name: 'ForgotPassword', component: ForgotPasswordScreen, path: 'forgot-password' },
   { name: 'Code', component: CodeScreen, path: 'code' },
   { name: 'ServerAddress', component: ServerAddressScreen, path: 'server' },
+];
+
+/** These open with or without a session. */
+export const publicScreens: ScreenDefinition[] = [
+  { name: 'Privacy', component: PrivacyScreen, path: 'privacy' },
 ];
 
 export const accountScreens: ScreenDefinition[] = [

@@ -1,5 +1,5 @@
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { signedOutScreens } from './accountScreens';
+import { publicScreens, signedOutScreens } from './accountScreens';
 import { signedInScreens } from './signedInScreens';
 import { tabs } from './tabs';
 import type { AppStackParamList } from './types';
@@ -26,7 +26,7 @@ export const linking: LinkingOptions<AppStackParamList> = {
     path: 'app',
     screens: {
       Tabs: { screens: mapNamesToPaths(tabs) },
-      ...mapNamesToPaths([...signedOutScreens, ...signedInScreens]),
+      ...mapNamesToPaths([...publicScreens, ...signedOutScreens, ...signedInScreens]),
     },
   },
 };

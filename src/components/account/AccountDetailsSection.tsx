@@ -7,7 +7,7 @@ import { SettingsRow } from '../ui/SettingsRow';
 import { DataExportRow } from './DataExportRow';
 
 export function AccountDetailsSection(): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'privacy']);
   const navigation = useAppNavigation();
   return (
     <SettingsGroup title={t('profile.account')}>
@@ -22,6 +22,11 @@ export function AccountDetailsSection(): ReactElement {
         onPress={() => navigation.navigate('ChangePassword')}
       />
       <BlockedUsersLink />
+      <SettingsRow
+        icon="shield-lock-outline"
+        label={t('privacy:title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <DataExportRow />
       <SettingsRow
         icon="account-remove-outline"

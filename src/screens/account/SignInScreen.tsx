@@ -15,7 +15,7 @@ import { selectPendingVerification } from '../../store/verificationSlice';
 import { spacing } from '../../styles/scales';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'privacy']);
   const { canChangeServer } = useServices();
   const store = useAppStore();
   const hasServer = useServerUrl() !== null;
@@ -36,15 +36,22 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         </Text>
       </View>
       {hasServer ? <SignInForm /> : <ServerAddressForm />}
-      {hasServer && canChangeServer && (
+      <View style={styles.links}>
         <Button
           variant="mutedText"
           size="small"
-          label={t('signIn.changeServer')}
-          onPress={() => navigation.navigate('ServerAddress')}
-          style={styles.changeServer}
+          label={t('privacy:title')}
+          onPress={() => navigation.navigate('Privacy')}
         />
-      )}
+        {hasServer && canChangeServer && (
+          <Button
+            variant="mutedText"
+            size="small"
+            label={t('signIn.changeServer')}
+            onPress={() => navigation.navigate('ServerAddress')}
+          />
+        )}
+      </View>
     </Screen>
   );
 }
@@ -58,5 +65,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxxl,
   },
   brand: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xxl },
-  changeServer: { alignSelf: 'center', marginTop: spacing.sm },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: spacing.sm,
+  },
 });

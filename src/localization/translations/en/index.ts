@@ -16,6 +16,7 @@ import messages from './messages.json';
 import moderation from './moderation.json';
 import notifications from './notifications.json';
 import posts from './posts.json';
+import privacy from './privacy.json';
 import questions from './questions.json';
 import roster from './roster.json';
 import safety from './safety.json';
@@ -50,6 +51,7 @@ export const englishNamespaces = {
   messages,
   notifications,
   safety,
+  privacy,
   updates,
   errors: errorCatalogues.en,
 };
