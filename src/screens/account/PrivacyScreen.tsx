@@ -10,23 +10,26 @@ export function PrivacyScreen(): ReactElement {
   const sections = Object.values(t('sections', { returnObjects: true }));
 
   return (
-    <Screen title={t('title')} scrollable contentStyle={styles.content}>
-      <Text>{t('introduction')}</Text>
-      {sections.map(({ heading, paragraphs }) => (
-        <View key={heading} style={styles.section}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {heading}
-          </Text>
-          {Object.values<string>(paragraphs).map((paragraph) => (
-            <Text key={paragraph}>{paragraph}</Text>
-          ))}
-        </View>
-      ))}
+    <Screen title={t('title')} scrollable>
+      {/* The page has no controls, so a keyboard needs this tab stop to scroll it. */}
+      <View tabIndex={0} style={styles.policy}>
+        <Text>{t('introduction')}</Text>
+        {sections.map(({ heading, paragraphs }) => (
+          <View key={heading} style={styles.section}>
+            <Text role="heading" aria-level={2} variant="heading">
+              {heading}
+            </Text>
+            {Object.values<string>(paragraphs).map((paragraph) => (
+              <Text key={paragraph}>{paragraph}</Text>
+            ))}
+          </View>
+        ))}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxl },
+  policy: { gap: spacing.xxl },
   section: { gap: spacing.md },
 });

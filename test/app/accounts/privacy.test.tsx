@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { pressControl } from './interactions';
 
 function findPolicyText() {
   return screen.findByText(/Your password is stored only as a hash/);
