@@ -19,7 +19,10 @@ export function ModalPanel({ position, children, ...modalProps }: ModalPanelProp
   const insets = useSafeAreaInsets();
   const isBottom = position === 'bottom';
   const positionStyle = isBottom
-    ? [styles.bottomPanel, { paddingBottom: insets.bottom }]
+    ? [
+        styles.bottomPanel,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]
     : [styles.centerPanel, { marginBottom: insets.bottom + sizes.gutter }];
 
   return (

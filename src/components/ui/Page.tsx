@@ -45,12 +45,6 @@ export function Page({
   const breakpoint = useBreakpoint();
   const isColumn = breakpoint !== 'compact' && !fullWidth;
   const bottomInset = hasTabBar && breakpoint !== 'wide' ? 0 : insets.bottom;
-  const safeAreaPadding = {
-    paddingTop: insets.top,
-    paddingRight: insets.right,
-    paddingBottom: bottomInset,
-    paddingLeft: insets.left,
-  };
 
   // Edge-to-edge Android does not resize the window for the keyboard, so it needs padding as iOS
   // does. The keyboard covers the bottom inset, which the negative offset takes back.
@@ -58,12 +52,12 @@ export function Page({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      style={styles.page}
+      style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View
         style={[
           styles.fill,
-          safeAreaPadding,
+          { paddingTop: insets.top, paddingBottom: bottomInset },
           isColumn && styles.column,
           isColumn && Boolean(header) && styles.columnBorders,
         ]}

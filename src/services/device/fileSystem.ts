@@ -18,3 +18,8 @@ export function convertPathToUri(path: string): string {
 export async function deletePath(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
 }
+
+/** Never rejects: a temporary file that cannot be deleted must not fail the import that read it. */
+export async function deleteTemporaryFiles(uris: string[]): Promise<void> {
+  await Promise.allSettled(uris.map(async (uri) => deletePath(convertUriToPath(uri))));
+}

@@ -24,7 +24,7 @@ export const fileSystemModule = {
   stat: async (filePath) => ({ size: fs.statSync(filePath).size }),
   hash: async (filePath, algorithm) =>
     createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
-  unlink: async (filePath) => fs.rmSync(filePath, { recursive: true }),
+  unlink: jest.fn(async (filePath) => fs.rmSync(filePath, { recursive: true })),
   mkdir: jest.fn(async (directory) => fs.mkdirSync(directory, { recursive: true })),
   copyFile: jest.fn(async (source, destination) =>
     fs.writeFileSync(destination, contentByUri.get(source) ?? fs.readFileSync(source)),

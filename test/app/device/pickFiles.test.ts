@@ -1,4 +1,5 @@
 import {
+  cacheDirectory,
   CANCELLATION_ERROR,
   contentByUri,
   documentDirectory,
@@ -10,6 +11,7 @@ import {
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { MAX_ATTACHMENT_BYTES } from '@quadside/rules/common/limits';
+import { Platform } from 'react-native';
 import { deviceLocalFiles } from '../../../src/services/device/deviceLocalFiles';
 import { pickFiles } from '../../../src/services/device/pickFiles';
 
@@ -17,6 +19,10 @@ function createContentDocument(name: string, content: Buffer, overrides = {}) {
   const uri = `content://com.android.providers.downloads/document/raw%3A${name}`;
   contentByUri.set(uri, content);
   return { uri, name, type: 'application/pdf', size: content.length, ...overrides };
+}
+
+function createFileDocument(name: string) {
+  return { uri: writeCacheFile(name, 'abc'), name, type: 'application/pdf', size: 3 };
 }
 
 function pickDocuments(documents, maxCount = 10) {
@@ -38,8 +44,7 @@ test('copies a content:// file byte for byte', async () => {
 
 test('copies a file whose file:// URI is percent-encoded', async () => {
   const name = 'Решение 作业 №2 100%.pdf';
-  const uri = writeCacheFile(name, 'abc');
-  const { files } = await pickDocuments([{ uri, name, type: 'application/pdf', size: 3 }]);
+  const { files } = await pickDocuments([createFileDocument(name)]);
   expect(files).toEqual([
     { id: expect.any(String), fileName: name, mimeType: 'application/pdf', sizeBytes: 3 },
   ]);
@@ -91,6 +96,24 @@ test('accepts files up to maxCount and reports the rest', async () => {
     files: [{ fileName: 'a' }, { fileName: 'b' }],
     rejectedFiles: [{ fileName: 'c', reason: 'tooMany' }],
   });
+});
+
+test('on iOS, deletes the temporary copies of accepted and rejected files', async () => {
+  await pickDocuments(['accepted.pdf', 'rejected.pdf'].map(createFileDocument), 1);
+  expect(listFiles(cacheDirectory)).toEqual([]);
+});
+
+test('on Android, keeps the original that a file:// URI refers to', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pickDocuments([createFileDocument('essay.pdf')]);
+  platform.restore();
+  expect(listFiles(cacheDirectory)).toEqual(['essay.pdf']);
+});
+
+test('accepts a file whose temporary copy cannot be deleted', async () => {
+  fileSystemModule.unlink.mockRejectedValueOnce(new Error('EPERM'));
+  const { files } = await pickDocuments([createFileDocument('essay.pdf')]);
+  expect(files).toMatchObject([{ fileName: 'essay.pdf' }]);
 });
 
 test('reports a dismissed picker as cancelled', async () => {

@@ -2,12 +2,13 @@ import { cacheDirectory, imagePickerModule, listFiles, writeCacheFile } from './
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { deviceLocalFiles } from '../../../src/services/device/deviceLocalFiles';
 import { pickPhotos } from '../../../src/services/device/pickPhotos';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 const image = {
@@ -53,6 +54,25 @@ test('names the photos as JPEGs in selection order', async () => {
     { fileName: expect.stringMatching(/^IMG_\d{8}_\d{6}_1\.jpg$/), mimeType: 'image/jpeg' },
     { fileName: expect.stringMatching(/^IMG_\d{8}_\d{6}_2\.jpg$/), mimeType: 'image/jpeg' },
   ]);
+});
+
+test.each([
+  ['android', 'image/png', 'image/webp'],
+  ['android', 'image/jpeg', 'image/jpeg'],
+  ['ios', 'image/png', 'image/jpeg'],
+] as const)('on %s, encodes %s as %s', async (platformName, type, mimeType) => {
+  const platform = jest.replaceProperty(Platform, 'OS', platformName);
+  const { files } = await pickWithResponse({ assets: [{ ...createAsset('a'), type }] });
+  platform.restore();
+  const copyPath = fileURLToPath(await deviceLocalFiles.getPreviewUri(files[0]));
+  expect(files).toMatchObject([{ mimeType }]);
+  expect(fs.readFileSync(copyPath, 'utf8')).toBe(mimeType.replace('image/', 'encoded as '));
+});
+
+test('deletes the temporary copy of a photo beyond maxCount', async () => {
+  const result = await pickWithResponse({ assets: ['a', 'b', 'c', 'd'].map(createAsset) });
+  expect(result.rejectedFiles).toMatchObject([{ reason: 'tooMany' }]);
+  expect(listFiles(cacheDirectory)).toEqual([]);
 });
 
 test('releases the temporary files and bitmaps', async () => {
