@@ -7,6 +7,9 @@ import { findFreePort } from './freePort';
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 50;
 
+// As in `npm run serve`. Node 24 otherwise grows its young generation several times larger.
+const SERVE_NODE_ARGUMENTS = ['--max-semi-space-size=16'];
+
 export interface ServerProcess {
   url: string;
   child: ChildProcess;
@@ -21,10 +24,11 @@ function isRunning(child: ChildProcess): boolean {
 export async function startServerProcess(
   scriptPath: string,
   environment: Environment,
+  nodeArguments = SERVE_NODE_ARGUMENTS,
 ): Promise<ServerProcess> {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [scriptPath], {
+  const child = spawn(process.execPath, [...nodeArguments, scriptPath], {
     env: { PUBLIC_URL: url, ...environment, HOST: '127.0.0.1', PORT: port },
     stdio: ['ignore', 'ignore', 'inherit'],
   });

@@ -7,6 +7,7 @@ import type { RequestHandler } from 'express';
 import type { ServerServices } from './context';
 import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/createApp';
+import { createMessageClasses } from './http/messageClasses';
 import { trackConnections } from './http/trackConnections';
 import { startJobWorker } from './jobs/worker';
 import { startMonitoring } from './monitoring/startMonitoring';
@@ -37,14 +38,16 @@ export async function createServer(
   await services.cluster.start();
   const jobWorker = await startJobWorker(services);
 
+  const app = createApp(services, allRoutes, webApp, monitoring.recordRequest);
   // Node's default requestTimeout would abort a slow upload that is still making progress.
   const httpServer = createHttpServer(
     {
+      ...createMessageClasses(app),
       requestTimeout: 0,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
       headersTimeout: HEADERS_TIMEOUT_MS,
     },
-    createApp(services, allRoutes, webApp, monitoring.recordRequest),
+    app,
   ).setTimeout(IDLE_TIMEOUT_MS);
   const { drainSockets } = attachSocketServer(
     services,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { UNCLAIMED_LIFETIME_MS } from '@quadside/rules/files/timeouts';
+import pLimit from 'p-limit';
 import type { Context, UserContext } from '../../context';
 import { enqueueJob } from '../../db/jobQueue';
 import type { AttachmentRecord } from '../../db/models/files';
@@ -11,6 +12,9 @@ import { computeSha256 } from '../../services/checksums';
 import { classifyUpload } from '../../services/contentTypes';
 import type { StagedUpload } from '../../services/stagedUploads';
 import { createThumbnail, getThumbnailKey, type Thumbnail } from '../../services/thumbnails';
+
+// Hashing hundreds of files at once is no faster, and holds read buffers for each of them.
+const limitHashing = pLimit(4);
 
 async function storeContent(
   { db, fileStore }: Context,
@@ -56,7 +60,7 @@ export async function createAttachment(
   }
   await assertUploadWithinQuota(context, upload.sizeBytes);
   const thumbnail = isInline ? await createThumbnail(upload.filePath, mimeType) : null;
-  const sha256 = await computeSha256(createReadStream(upload.filePath));
+  const sha256 = await limitHashing(() => computeSha256(createReadStream(upload.filePath)));
   await storeContent(context, id, upload.filePath, thumbnail);
 
   const attributes = {
