@@ -25,7 +25,7 @@ const serviceWorkerOptions: Partial<VitePWAOptions> = {
   manifest: false,
   injectRegister: 'script-defer',
   workbox: {
-    globPatterns: ['**/*.{html,js,css,svg,ttf}', '**/*-latin-{wght,500}-*.woff2'],
+    globPatterns: ['**/*.{html,js,css,svg,ttf}', '**/*-{latin,cyrillic}-{wght,500}-*.woff2'],
     maximumFileSizeToCacheInBytes: 5 * 1024 * 1024,
     // A new release applies from the next page load, even while other tabs stay open.
     skipWaiting: true,

@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next needs to choose between _one and _other.
 import 'intl-pluralrules';
-import { DEFAULT_LANGUAGE, type Language } from '@quadside/rules/common/languages';
+import { DEFAULT_LANGUAGE } from '@quadside/rules/common/languages';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { englishNamespaces } from './translations/en';
 
@@ -13,11 +13,10 @@ declare module 'i18next' {
   }
 }
 
-const resources: Record<Language, Namespaces> = { en: englishNamespaces };
-
+/** Returns an instance in English. `applyLanguage` loads the other languages. */
 export function createI18n(): I18n {
   const i18n = createInstance({
-    resources,
+    resources: { [DEFAULT_LANGUAGE]: englishNamespaces },
     lng: DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
     defaultNS: 'common',

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useMarkVisitedActivity } from '../components/activity/useMarkVisitedActivity';
+import { useLanguageReport } from '../components/notifications/useLanguageReport';
 import { useReminders } from '../components/notifications/useReminders';
 import { useNotifierSetup } from '../components/notifications/useNotifierSetup';
 import { useTimeZoneReport } from '../components/notifications/useTimeZoneReport';
@@ -25,6 +26,7 @@ export function NotificationController(): null {
   const isForeground = useIsForeground();
 
   useNotifierSetup(isForeground);
+  useLanguageReport(isForeground);
   useTimeZoneReport(isForeground);
   useMarkVisitedActivity();
   useReminders();

@@ -24,6 +24,8 @@ export interface PlatformServices {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   createUuid: CreateUuid;
+  /** Returns BCP 47 tags such as `es-MX`, most preferred first. */
+  getPreferredLocales: () => readonly string[];
   pickers: Pickers;
   localFiles: LocalFiles;
   downloads: Downloads;

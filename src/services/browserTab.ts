@@ -4,6 +4,8 @@ export interface BrowserTab {
   subscribeToStorageChanges(listener: (storageKey: string) => void): void;
   /** Makes the browser ask before the tab is closed, until the returned function is called. */
   warnBeforeClosing(): () => void;
+  /** Sets the language that screen readers pronounce the page in. */
+  setDocumentLanguage(language: string): void;
   /** Loads the app again, at its first screen. */
   restartApp(): void;
 }

@@ -14,6 +14,8 @@ import type { ThunkDependencies } from './appThunk';
 import { createCacheStorage } from './cache/cacheStorage';
 import { syncCache } from './cache/cacheThunks';
 import { createDraftStorage } from './draftStorage';
+import { chooseLanguage } from './languageThunks';
+import { selectLanguageChoice } from './preferencesSlice';
 import { createRootReducer, type StoreState } from './rootReducer';
 import { sessionEnded, sessionExpired } from './sessionSlice';
 import { clearSessionData, restoreSession } from './sessionThunks';
@@ -60,6 +62,7 @@ export async function createAppStore(services: AppServices, i18n: I18n): Promise
 
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
   services.browserTab?.subscribeToStorageChanges((key) => store.dispatch(applyStorageChange(key)));
+  await store.dispatch(chooseLanguage(selectLanguageChoice(store.getState())));
   await store.dispatch(restoreSession());
   return store;
 }

@@ -8,9 +8,11 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { uk } from 'date-fns/locale/uk';
 import type { TFunction } from 'i18next';
 
-const DATE_LOCALES: Record<Language, Locale> = { en: enGB };
+const DATE_LOCALES: Record<Language, Locale> = { en: enGB, es, uk };
 
 /** A Date or an ISO 8601 timestamp. */
 type DateInput = Date | string;

@@ -43,6 +43,7 @@ export function createFakeServices() {
     storage: createMemoryStorage(),
     connectivity: createFakeConnectivity(),
     createUuid: () => randomUUID(),
+    getPreferredLocales: () => ['en-GB'],
     pickers: createFakePickers(localFiles.storedFiles),
     localFiles,
     downloads: createFakeDownloads(),

@@ -23,6 +23,7 @@ export function createBrowserServices(): PlatformServices {
     storage: browserStorage,
     connectivity: browserConnectivity,
     createUuid,
+    getPreferredLocales: () => navigator.languages,
     pickers: browserPickers,
     localFiles: browserLocalFiles,
     downloads: browserDownloads,

@@ -12,5 +12,9 @@ export const browserTab: BrowserTab = {
     return () => window.removeEventListener('beforeunload', requestConfirmation);
   },
 
+  setDocumentLanguage(language) {
+    document.documentElement.lang = language;
+  },
+
   restartApp: () => location.replace(import.meta.env.BASE_URL),
 };

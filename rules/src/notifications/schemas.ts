@@ -1,5 +1,7 @@
+import { LANGUAGES } from '../common/languages';
 import {
   createBooleanSchema,
+  createEnumSchema,
   createMessage,
   createObjectSchema,
   createStringSchema,
@@ -30,5 +32,7 @@ export const timeZoneSchema = createObjectSchema({
     skipAbsent(isTimeZone),
   ),
 });
+
+export const languageSchema = createObjectSchema({ language: createEnumSchema(LANGUAGES) });
 
 export const unsubscribeQuerySchema = createObjectSchema({ signature: createStringSchema() });

@@ -1,11 +1,17 @@
 import { DEFAULT_LANGUAGE, type Language } from '@quadside/rules/common/languages';
-import { errorCatalogues } from '@quadside/rules/errors/catalogues';
+import { englishErrors } from '@quadside/rules/errors/en/index';
+import { spanishErrors } from '@quadside/rules/errors/es/index';
+import { ukrainianErrors } from '@quadside/rules/errors/uk/index';
 import type { ErrorDetail } from '@quadside/rules/errors/types';
 import { createInstance, type TFunction } from 'i18next';
 import { englishTexts } from './en';
+import { spanishTexts } from './es';
+import { ukrainianTexts } from './uk';
 
 const resources = {
-  en: { texts: englishTexts, errors: errorCatalogues.en },
+  en: { texts: englishTexts, errors: englishErrors },
+  es: { texts: spanishTexts, errors: spanishErrors },
+  uk: { texts: ukrainianTexts, errors: ukrainianErrors },
 } satisfies Record<Language, object>;
 
 declare module 'i18next' {

@@ -4,6 +4,7 @@ import {
   type ActivityKind,
 } from '@quadside/rules/activity/types';
 import { getStudentDeadline, type Participation } from '@quadside/rules/assignments/permissions';
+import type { Language } from '@quadside/rules/common/languages';
 import { stripMarkup } from '@quadside/rules/markup/syntax';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
@@ -22,6 +23,7 @@ export interface ActivityTarget {
 
 export interface ActivityRow extends ActivityTarget {
   userId: string;
+  language: Language;
   timeZone: string;
   seen: boolean;
   commentId: string | null;

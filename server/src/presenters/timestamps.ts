@@ -5,7 +5,7 @@ export interface TimeReader {
   timeZone: string;
 }
 
-const DATE_LOCALES: Record<Language, string> = { en: 'en-GB' };
+const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES', uk: 'uk-UA' };
 
 // Constructing a formatter costs about a hundred times as much as using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();

@@ -2,6 +2,7 @@ import { seenActivitySchema } from '@quadside/rules/activity/schemas';
 import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
 import {
+  languageSchema,
   notificationsQuerySchema,
   timeZoneSchema,
   unsubscribeQuerySchema,
@@ -10,6 +11,7 @@ import {
 import { verifyUnsubscribeLink } from '../access/unsubscribeLinks';
 import { markActivitySeen } from '../actions/activity/activityLifecycle';
 import { setTimeZone } from '../actions/notifications/setTimeZone';
+import { setUserLanguage } from '../actions/notifications/setUserLanguage';
 import { updateToggles } from '../actions/notifications/updateToggles';
 import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute';
 import { sendFormPage } from '../http/sendFormPage';
@@ -65,6 +67,13 @@ export const notificationRoutes: Route[] = [
     summary: 'Set the time zone for the times in notifications and mail',
     body: timeZoneSchema,
     handle: (context, { body }) => setTimeZone(context, body.timeZone),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/language',
+    summary: 'Set the language of notifications, mail and the calendar feed',
+    body: languageSchema,
+    handle: (context, { body }) => setUserLanguage(context, body.language),
   }),
   // Mail scanners open every link, so the GET changes nothing.
   definePublicRoute({

@@ -9,11 +9,12 @@ export const HEADER_NAMES = {
     adresse mail, adresse de courriel, adresse électronique, courriel, correo, correo electrónico,
     dirección de correo, indirizzo email, posta elettronica, endereço de email, e-mailadres,
     e-post, e-postadress, e-postadresse, sähköposti, sähköpostiosoite, adres e-mail,
-    e-mailová adresa`,
+    e-mailová adresa, електронна пошта, електронна адреса, пошта`,
   login: `
     sis login id, login id, login, username, netid, anmeldename, benutzername, kennung,
     nom d'utilisateur, identifiant, nombre de usuario, usuario, nome utente, nome de utilizador,
-    gebruikersnaam, användarnamn, brugernavn, brukernavn, käyttäjätunnus, nazwa użytkownika`,
+    gebruikersnaam, användarnamn, brugernavn, brukernavn, käyttäjätunnus, nazwa użytkownika,
+    логін, ім’я користувача`,
   // Canvas's "Student ID" is its internal one, so the SIS columns come first.
   studentId: `
     sis user id, student sis id, sis id, student id, student id number, student number, student no,
@@ -21,21 +22,22 @@ export const HEADER_NAMES = {
     roll number, roll no, matrikelnummer, matrikelnr, matr-nr, id-nummer, numéro d'étudiant,
     numéro étudiant, n° étudiant, numéro d'identification, número de id, matrícula, matricola,
     codice identificativo, número de identificação, número de aluno, studentnummer, studienummer,
-    opiskelijanumero, tunnistenumero, numer albumu, nr albumu, numer indeksu, numer id`,
+    opiskelijanumero, tunnistenumero, numer albumu, nr albumu, numer indeksu, numer id,
+    número de matrícula, студентський номер`,
   ambiguousId: 'id',
   fullName: `
     full name, student name, student, sortable name, display name, vollständiger name, nom complet,
     étudiant, nombre completo, estudiante, alumno, nome completo, studente, volledige naam,
-    imię i nazwisko`,
+    imię i nazwisko, повне ім’я, піб, студент`,
   firstName: `
     first name, first names, first, given name, given names, forename, forenames, vorname, prénom,
     nome próprio, voornaam, förnamn, fornavn, etunimi, imię, křestní jméno`,
   lastName: `
     last name, last, surname, family name, nachname, familienname, nom de famille, apellido,
     apellidos, cognome, sobrenome, apelido, achternaam, efternamn, efternavn, etternavn, sukunimi,
-    nazwisko, příjmení`,
+    nazwisko, příjmení, прізвище`,
   // The full name on its own, but the other part beside "Vorname" or "Apellidos".
-  ambiguousName: 'name, nom, nombre, nome, naam, namn, navn, nimi, jméno',
+  ambiguousName: 'name, nom, nombre, nome, naam, namn, navn, nimi, jméno, ім’я',
 };
 
 export type HeaderKind = keyof typeof HEADER_NAMES;

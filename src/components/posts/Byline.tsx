@@ -30,7 +30,8 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
             numberOfLines={1}
             style={styles.name}
           >
-            {author.name}
+            {/* A socket event is sent once for the readers of every language. */}
+            {author.id === null ? t('anonymousAuthor') : author.name}
           </Text>
           <Text variant={isCompact ? 'caption' : 'body'} tone="muted" style={styles.age}>
             {t(editedAt ? 'ageEdited' : 'age', { age: formatAge(createdAt) })}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AccountDetailsSection } from '../../components/account/AccountDetailsSection';
 import { AccountSummary } from '../../components/account/AccountSummary';
 import { AppearanceSection } from '../../components/account/AppearanceSection';
+import { LanguageSection } from '../../components/account/LanguageSection';
 import { SignOutSection } from '../../components/account/SignOutSection';
 import { Screen } from '../../components/common/Screen';
 import { NotificationsSection } from '../../components/notifications/NotificationsSection';
@@ -24,6 +25,7 @@ export function AccountScreen(): ReactElement {
       <AccountDetailsSection />
       <NotificationsSection />
       <AppearanceSection />
+      <LanguageSection />
       <SignOutSection />
       <Text variant="small" tone="muted" align="center">
         {t('profile.version', { version: appVersion })}

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LanguageButton } from '../../components/account/LanguageButton';
 import { ServerAddressForm } from '../../components/account/ServerAddressForm';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Screen } from '../../components/common/Screen';
@@ -37,6 +38,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       </View>
       {hasServer ? <SignInForm /> : <ServerAddressForm />}
       <View style={styles.links}>
+        <LanguageButton />
         <Button
           variant="mutedText"
           size="small"

@@ -18,6 +18,7 @@ export function createDeviceServices(): PlatformServices {
     storage: AsyncStorage,
     connectivity: createDeviceConnectivity(),
     createUuid: randomUUID,
+    getPreferredLocales: () => [new Intl.DateTimeFormat().resolvedOptions().locale],
     pickers: { pickFiles, pickPhotos },
     localFiles: deviceLocalFiles,
     downloads: deviceDownloads,

@@ -1,3 +1,4 @@
+import type { Language } from '@quadside/rules/common/languages';
 import type { NotificationToggles } from '@quadside/rules/notifications/types';
 import { baseApi } from './baseApi';
 
@@ -7,6 +8,9 @@ export const notificationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getNotificationToggles: build.query<NotificationToggles, void>({
       query: () => ({ url: TOGGLES_PATH }),
+    }),
+    setLanguage: build.mutation<void, Language>({
+      query: (language) => ({ url: '/me/language', method: 'PUT', data: { language } }),
     }),
     setTimeZone: build.mutation<void, string>({
       query: (timeZone) => ({ url: '/me/time-zone', method: 'PUT', data: { timeZone } }),
@@ -31,6 +35,7 @@ export function patchToggles(
 
 export const {
   useGetNotificationTogglesQuery,
+  useSetLanguageMutation,
   useSetTimeZoneMutation,
   useUpdateNotificationTogglesMutation,
 } = notificationsApi;

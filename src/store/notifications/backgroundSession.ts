@@ -1,5 +1,6 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 import { getStoredState } from 'redux-persist';
+import { applyLanguage, resolveLanguage } from '../../localization/applyLanguage';
 import type { AppServices } from '../../services/appServices';
 import type { PreferencesState } from '../preferencesSlice';
 import type { SessionState } from '../sessionSlice';
@@ -18,7 +19,7 @@ export interface BackgroundSession {
  * app's state, and would sign the user out whenever the keychain is locked.
  */
 export async function openBackgroundSession(
-  { storage, tokenVault, httpClient, notifier, defaultServerUrl }: AppServices,
+  { storage, tokenVault, httpClient, notifier, defaultServerUrl, getPreferredLocales }: AppServices,
   i18n: I18n,
 ): Promise<BackgroundSession | null> {
   const session: Partial<SessionState> = (await getStoredState({ key: 'session', storage })) ?? {};
@@ -27,6 +28,9 @@ export async function openBackgroundSession(
   const serverUrl = preferences.customServerUrl ?? defaultServerUrl;
   const token = await tokenVault.readToken();
   if (!session.user || token === null || serverUrl === null) return null;
+
+  const { languageChoice = 'system' } = preferences;
+  await applyLanguage(i18n, resolveLanguage(languageChoice, getPreferredLocales()));
 
   let clockOffsetMs = 0;
   return {

@@ -1,7 +1,7 @@
 import { checkConnection } from '../api/sendRequest';
 import { selectIsOffline, socketStatusChanged } from '../connectionSlice';
 import type { AppStore } from '../createAppStore';
-import { selectServerUrl } from '../preferencesSlice';
+import { selectLanguageChoice, selectServerUrl } from '../preferencesSlice';
 import { selectToken, sessionExpired } from '../sessionSlice';
 import { subscribeToSelector } from '../subscribeToSelector';
 import { allRealtimeHandlers } from './handlers';
@@ -63,6 +63,7 @@ function retryWhenOnline(): RealtimeThunk {
 export function startRealtime(store: AppStore): () => void {
   const unsubscribeFunctions = [
     subscribeToSelector(store, selectToken, () => store.dispatch(replaceSocket())),
+    subscribeToSelector(store, selectLanguageChoice, () => store.dispatch(replaceSocket())),
     subscribeToSelector(store, selectIsOffline, () => store.dispatch(retryWhenOnline())),
   ];
   store.dispatch(replaceSocket());

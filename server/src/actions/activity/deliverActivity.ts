@@ -41,7 +41,7 @@ function getActivityId({ kind, forumId, postId, commentId, actorId }: ActivitySu
 function emitActivity(context: Context, rows: ActivityRow[]): void {
   const groups = new Map<string, { activity: Activity; userIds: string[] }>();
   for (const row of rows) {
-    const activity = presentActivity(context, row);
+    const activity = presentActivity({ ...context, language: row.language }, row);
     const key = JSON.stringify(activity);
     const group = groups.get(key) ?? { activity, userIds: [] };
     group.userIds.push(row.userId);

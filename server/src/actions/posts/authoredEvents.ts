@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@quadside/rules/common/languages';
 import type { Comment, Post } from '@quadside/rules/posts/types';
 import type { ServerEventName, ServerEvents } from '@quadside/rules/realtime/events';
 import type { UserContext } from '../../context';
@@ -45,7 +46,9 @@ export async function emitAuthoredEvent<Name extends ServerEventName>(
   if (!row) return;
   const { userIds } = row;
   const identifiedContent = { ...content, author: presentAuthor(context, row) };
-  const maskedContent = { ...content, author: presentMaskedAuthor(context) };
+  // The request's language could identify the author.
+  const maskedAuthor = presentMaskedAuthor({ ...context, language: DEFAULT_LANGUAGE });
+  const maskedContent = { ...content, author: maskedAuthor };
   events.emitToUsers(userIds, name, { ...payload, [key]: identifiedContent });
   events.emitToOtherMembers({ forumId, userIds }, name, { ...payload, [key]: maskedContent });
 }

@@ -38,6 +38,7 @@ export function selectActivity(source: string): string {
            activities.created_at AS "createdAt", actor.name AS "actorName",
            expand_mentions(posts.preview) AS "postPreview", activities.comment_id AS "commentId",
            (SELECT name FROM forums WHERE id = activities.forum_id) AS "forumName",
+           (SELECT language FROM users WHERE id = activities.user_id) AS language,
            (SELECT time_zone FROM users WHERE id = activities.user_id) AS "timeZone",
            (SELECT ARRAY[starts_at, ends_at] FROM events WHERE post_id = posts.id) AS "eventTimes",
            CASE WHEN assignments.post_id IS NOT NULL

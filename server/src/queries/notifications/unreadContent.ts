@@ -1,3 +1,4 @@
+import type { Language } from '@quadside/rules/common/languages';
 import type { UserNotification } from '@quadside/rules/notifications/types';
 import { buildIsBlockedSql } from '../../access/blocks';
 import type { Context, UserContext } from '../../context';
@@ -53,16 +54,21 @@ const selectUnreadPostsStatement = defineStatement<PostNotificationRow>(`
   WHERE viewer_membership.user_id = $1 AND viewer_membership.status = 'active'
     AND NOT viewer_membership.muted AND posts.created_at > $2`);
 
-// One row for the teachers and one for the others, who may not see the same author.
-const selectPostReadersStatement = defineStatement<PostNotificationRow & { readerIds: string[] }>(`
+type PostReadersRow = PostNotificationRow & { readerIds: string[]; language: Language | null };
+
+// One row for the teachers and one for the others, who may not see the same author. An anonymous
+// post has them for each language, because its byline is translated.
+const selectPostReadersStatement = defineStatement<PostReadersRow>(`
   SELECT viewer_membership.user_ids AS "readerIds", viewer_membership.user_ids[1] AS "readerId",
-         ${POST_COLUMNS}
+         viewer_membership.language, ${POST_COLUMNS}
   FROM posts
   CROSS JOIN LATERAL (
-    SELECT teaches, array_agg(user_id) AS user_ids FROM memberships
+    SELECT teaches, array_agg(user_id) AS user_ids,
+           (SELECT language FROM users WHERE id = user_id AND posts.anonymous) AS language
+    FROM memberships
     WHERE forum_id = posts.forum_id AND status = 'active' AND NOT muted
       AND user_id <> posts.author_id AND last_read_sequence < posts.sequence
-    GROUP BY teaches
+    GROUP BY teaches, language
   ) AS viewer_membership
   ${joinAuthor('posts')}
   WHERE posts.id = $1 AND NOT posts.deleted`);
@@ -91,6 +97,9 @@ export async function listPostNotifications(
   const rows = await context.db.runStatement(selectPostReadersStatement, [postId]);
   return rows.map((row) => ({
     readerIds: row.readerIds,
-    notification: presentPostNotification(context, row),
+    notification: presentPostNotification(
+      { ...context, language: row.language ?? context.language },
+      row,
+    ),
   }));
 }

@@ -1,4 +1,4 @@
-import { errorCatalogues } from '@quadside/rules/errors/catalogues';
+import { englishErrors } from '@quadside/rules/errors/en/index';
 import accounts from './accounts.json';
 import agenda from './agenda.json';
 import archive from './archive.json';
@@ -53,5 +53,5 @@ export const englishNamespaces = {
   safety,
   privacy,
   updates,
-  errors: errorCatalogues.en,
+  errors: englishErrors,
 };

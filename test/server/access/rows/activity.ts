@@ -18,6 +18,7 @@ export const activityRows: AccessRow[] = [
   ],
   ['GET /notifications', SIGNED_IN, () => ({ query: { after: '2020-01-01T00:00:00Z' } })],
   ['PUT /me/time-zone', SIGNED_IN, () => ({ body: { timeZone: 'Europe/Berlin' } })],
+  ['PUT /me/language', SIGNED_IN, () => ({ body: { language: 'en' } })],
   ['GET /unsubscribe/:id', EVERYONE, buildUnsubscribeRequest('founder')],
   ['POST /unsubscribe/:id', EVERYONE, buildUnsubscribeRequest('founder')],
   [

@@ -1,0 +1,20 @@
+export const forumErrors = {
+  classRequiresLecturer: 'Solo los docentes pueden crear una clase',
+  courseCodeRequiresClass: 'Solo una clase tiene código de asignatura',
+  publicClassRequiresTeacher: 'Solo un propietario que imparta esta clase puede hacerla pública',
+  classArchived: 'Esta clase está archivada, así que no admite cambios ni nuevos miembros',
+  archiveRequiresTeacher:
+    'Solo se puede archivar o restaurar una clase, y debe hacerlo un docente que la imparta',
+  joinCodeLength: 'Un código de acceso tiene {{length}} letras y números',
+  joinCodeCharacters: 'Los códigos de acceso nunca llevan 0, O, 1, I, L ni símbolos',
+  joinCodeUnknown: 'Ninguna clase ni foro tiene este código. Revísalo o pide el actual',
+  joinTargetRequired: 'Indica un código de acceso o un foro',
+  membershipRequired: 'Solo los miembros pueden ver esto',
+  requestPending: 'Solicitud pendiente',
+  membershipEnded: 'Esta persona se ha ido o ha retirado su solicitud',
+  approvalRequired: 'Aprueba antes la solicitud de esta persona',
+  requestAlreadyApproved: 'Esta solicitud ya está aprobada',
+  teacherRequiresLecturer: 'Solo un docente puede ser codocente',
+  lastMemberRemaining: 'Todos los demás acaban de irse, así que si sales ahora se eliminará todo',
+  successorUnavailable: 'Esa persona ya no está en {{forumName}}. Elige a otro propietario',
+};
