@@ -2,6 +2,7 @@ import { useEffect, type ComponentProps, type ReactElement, type ReactNode } fro
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenTarget } from '../../navigation/types';
 import { Banner } from '../ui/Banner';
@@ -39,6 +40,8 @@ export function Screen({
   const navigation = useAppNavigation();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
+  const hasExitButton = header === undefined && variant !== 'tab';
+  useHardwareBack(goBack, hasExitButton);
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 

@@ -1,0 +1,57 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { pressControl, typeText } from '../support/interactions';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { STUDENT } from '../support/users';
+
+const handlers = new Set<() => boolean>();
+
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+  handlers.add(handler);
+  return { remove: () => handlers.delete(handler) };
+});
+
+/** Calls the newest handler first, as Android does. Returns false if the app would close. */
+async function pressBackButton() {
+  let isHandled = false;
+  act(() => {
+    isHandled = [...handlers].reverse().some((handler) => handler());
+  });
+  await advanceTime(500);
+  return isHandled;
+}
+
+test('opens the parent of a screen that a link launched', async () => {
+  await renderApp({ user: STUDENT, path: 'profile/name' });
+
+  await pressBackButton();
+
+  expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
+test('asks before discarding unsaved changes', async () => {
+  await renderApp({ user: STUDENT, path: 'profile/name' });
+  await typeText('Name', 'Jun Okafor');
+
+  await pressBackButton();
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('returns from another tab to Home', async () => {
+  await renderApp({ user: STUDENT });
+  await pressControl('Profile', 'tab');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test.each([
+  ['Home', STUDENT],
+  ['Sign in', undefined],
+])('closes the app from %s', async (_screenName, user) => {
+  await renderApp({ user });
+
+  expect(await pressBackButton()).toBe(false);
+});
