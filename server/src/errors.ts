@@ -26,3 +26,8 @@ export class InvalidInputError extends RequestError {
     super(400, firstError?.code ?? 'invalidValue', { values: firstError?.values, fields });
   }
 }
+
+/** Reports a failure of the disk or the file store as a 503, which the client may retry. */
+export function throwServiceUnavailable(cause: unknown): never {
+  throw new RequestError(503, 'serviceUnavailable', { cause });
+}

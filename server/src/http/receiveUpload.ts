@@ -6,7 +6,7 @@ import { MAX_SHEET_MEGABYTES } from '@quadside/rules/sheets/limits';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import type { Context, UserContext } from '../context';
-import { InvalidInputError, RequestError } from '../errors';
+import { InvalidInputError, RequestError, throwServiceUnavailable } from '../errors';
 import { parseInput } from '../parseInput';
 import {
   createUploadDirectory,
@@ -47,7 +47,7 @@ function createTooLargeError({ maxFileMegabytes }: UploadLimits): RequestError {
 }
 
 function throwRequestError(error: Error, limits: UploadLimits): never {
-  if ('syscall' in error) throw new RequestError(503, 'serviceUnavailable', { cause: error });
+  if ('syscall' in error) throwServiceUnavailable(error);
   if (!(error instanceof MulterError)) throw new RequestError(400, 'malformedRequest');
   if (error.code === 'LIMIT_FILE_SIZE') throw createTooLargeError(limits);
   if (error.code === 'LIMIT_UNEXPECTED_FILE') {

@@ -5,7 +5,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import type { Response } from 'express';
 import type { Context } from '../context';
 import type { AttachmentRecord } from '../db/models/files';
-import { RequestError } from '../errors';
+import { RequestError, throwServiceUnavailable } from '../errors';
 import type { ByteRange } from '../services/fileStore';
 import type { GeneratedFile } from '../services/generatedFile';
 import { getThumbnailKey, THUMBNAIL_MIME_TYPE } from '../services/thumbnails';
@@ -31,9 +31,7 @@ function getRequestedRange(
 }
 
 function openContent({ fileStore }: Context, key: string, range?: ByteRange): Promise<Readable> {
-  return fileStore.readFile(key, range).catch((error: unknown) => {
-    throw new RequestError(503, 'serviceUnavailable', { cause: error });
-  });
+  return fileStore.readFile(key, range).catch(throwServiceUnavailable);
 }
 
 async function sendContent(response: Response, content: Readable): Promise<void> {

@@ -1,17 +1,11 @@
 import type { GradebookAssignment } from '@quadside/rules/gradebook/types';
 import type { ColumnPair, ScoreColumn } from '@quadside/rules/sheets/fillIn';
+import { encodeText, type DecodedText } from '../services/textEncoding';
 import { findColumn, recognizeColumns } from './columns';
-import {
-  chooseDelimiter,
-  decodeText,
-  encodeText,
-  parseDelimitedText,
-  type DecodedText,
-  type DelimitedRow,
-} from './delimitedText';
+import { chooseDelimiter, parseDelimitedText, type DelimitedRow } from './delimitedText';
 import { isPersonHeader, normalizeLabel, splitAtHeader } from './headers';
 import { isPointsRow, listPeople, type SheetPerson } from './people';
-import { getSheetFormat } from './readSheet';
+import { decodeSheet, getSheetFormat } from './readSheet';
 import { getCell, listColumns, SheetError } from './sheet';
 
 /** Columns that Canvas, Moodle and Blackboard compute or use to describe a student. */
@@ -39,7 +33,7 @@ export function parseScore(cell: string): number | null {
 
 export function readCampusGradebook(content: Buffer): CampusGradebook {
   if (getSheetFormat(content) === 'workbook') throw new SheetError('campusGradebookIsWorkbook');
-  const source = decodeText(content);
+  const source = decodeSheet(content);
   if (!encodeText(source).equals(content)) throw new SheetError('campusGradebookEncoding');
   const { delimiter, hasHeader } = chooseDelimiter(source.text);
   const sheet = splitAtHeader(parseDelimitedText(source.text, delimiter));

@@ -1,7 +1,4 @@
-import { isUtf8 } from 'node:buffer';
 import { MAX_SHEET_COLUMN_COUNT } from '@quadside/rules/sheets/limits';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { findHeaderRow } from './headers';
 import {
@@ -13,54 +10,14 @@ import {
 } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const BYTE_ORDER_MARK = '\uFEFF';
 const MAX_LINE_COUNT = 100_000;
 const DELIMITER_SAMPLE_LENGTH = 16 * 1024;
-const ENCODING_BLOCK_BYTES = 16 * 1024;
-
-export interface DecodedText {
-  /** Without the byte order mark. */
-  text: string;
-  encoding: string;
-  hasByteOrderMark: boolean;
-}
 
 export interface DelimitedRow extends SheetRow {
   /** Where the row starts in the text. */
   offset: number;
   /** The cells without their quotes, but not yet normalised. */
   rawCells: string[];
-}
-
-/** chardet takes seconds on a large file, so it gets the bytes around the first non-ASCII one. */
-function getEncodingSample(content: Buffer): Buffer {
-  const firstIndex = content.toString('latin1').search(/[\x80-\xFF]/);
-  const blockIndex = Math.floor(Math.max(firstIndex, 0) / ENCODING_BLOCK_BYTES);
-  return content.subarray(
-    blockIndex * ENCODING_BLOCK_BYTES,
-    (blockIndex + 2) * ENCODING_BLOCK_BYTES,
-  );
-}
-
-/** Skips the costly detector for valid UTF-8. NUL and ESC bytes suggest UTF-16 and ISO-2022. */
-function detectEncoding(content: Buffer): string | null {
-  if (isUtf8(content) && !content.includes('\0') && !content.includes('\x1B')) return 'UTF-8';
-  return chardet.detect(getEncodingSample(content));
-}
-
-export function decodeText(content: Buffer): DecodedText {
-  const detectedEncoding = detectEncoding(content);
-  // The characters that distinguish these two, such as ’ and Š, may lie outside the sample.
-  const encoding = detectedEncoding === 'ISO-8859-1' ? 'windows-1252' : detectedEncoding;
-  if (!encoding || !iconv.encodingExists(encoding)) throw new SheetError('sheetUnreadable');
-  const text = iconv.decode(content, encoding, { stripBOM: false });
-  if (text.includes('\0')) throw new SheetError('sheetUnreadable');
-  const hasByteOrderMark = text.startsWith(BYTE_ORDER_MARK);
-  return { text: text.replace(/^\uFEFF+/, ''), encoding, hasByteOrderMark };
-}
-
-export function encodeText({ text, encoding, hasByteOrderMark }: DecodedText): Buffer {
-  return Buffer.from(iconv.encode(text, encoding, { addBOM: hasByteOrderMark }));
 }
 
 /** Papa Parse accepts one kind of line ending per file. The padding keeps every offset valid. */

@@ -1,6 +1,6 @@
 import type { ColumnPair, FillInCounts } from '@quadside/rules/sheets/fillIn';
+import { encodeText } from '../services/textEncoding';
 import { parseScore, type CampusGradebook } from './campusGradebook';
-import { encodeText } from './delimitedText';
 import type { StudentMatch } from './matchStudents';
 import { replaceCells } from './replaceCells';
 import { getCell } from './sheet';

@@ -1,5 +1,6 @@
+import { decodeText, type DecodedText } from '../services/textEncoding';
 import { isAddressList, parseAddressList } from './addressList';
-import { chooseDelimiter, decodeText, parseDelimitedText } from './delimitedText';
+import { chooseDelimiter, parseDelimitedText } from './delimitedText';
 import { splitAtHeader } from './headers';
 import { SheetError, type Sheet } from './sheet';
 import { parseWorkbook } from './workbook';
@@ -17,6 +18,12 @@ export function getSheetFormat(content: Buffer): 'workbook' | 'text' {
   return signature === ZIP_SIGNATURE ? 'workbook' : 'text';
 }
 
+export function decodeSheet(content: Buffer): DecodedText {
+  const decodedText = decodeText(content);
+  if (!decodedText) throw new SheetError('sheetUnreadable');
+  return decodedText;
+}
+
 export function readSheetText(text: string): Sheet {
   const { delimiter, hasHeader } = chooseDelimiter(text);
   if (!hasHeader && isAddressList(text, delimiter)) return parseAddressList(text);
@@ -25,5 +32,5 @@ export function readSheetText(text: string): Sheet {
 
 export async function readSheetFile(content: Buffer): Promise<Sheet> {
   if (getSheetFormat(content) === 'workbook') return splitAtHeader(await parseWorkbook(content));
-  return readSheetText(decodeText(content).text);
+  return readSheetText(decodeSheet(content).text);
 }

@@ -34,6 +34,11 @@ test.each(['', 'x', 'x = 1\n', 'π = 3\n'])(
   },
 );
 
+test('English prose in UTF-8 keeps its only accent', async () => {
+  const text = `${'The invariant holds at the start and at the end of the loop. '.repeat(20)}Voilà.`;
+  expect((await requestPreview(text)).body.text).toBe(text);
+});
+
 test('a long file is truncated, even inside a character', async () => {
   const { body } = await requestPreview('作'.repeat(MAX_TEXT_PREVIEW_BYTES));
   expect(body.isTruncated).toBe(true);

@@ -77,6 +77,15 @@ test('a Windows-1252 apostrophe far below the first accent is kept', async () =>
   expect(rows.at(-1).name).toBe('Pat O’Hara');
 });
 
+test.each([
+  ['windows-1252', ['José Núñez', 'María Peña']],
+  ['windows-1251', ['Олена Коваль', 'Андрій Шевченко', 'Ірина Бондаренко']],
+])('names in %s are kept', async (encoding, names) => {
+  const people = names.map((name, index) => [name, `p${index}@uni.example`, `0012${index}`]);
+  const { rows } = await readRoster(iconv.encode(joinRows([HEADER, ...people]), encoding));
+  expect(rows.map(({ name }) => name)).toEqual(names);
+});
+
 test('a workbook with a title gives the same people', async () => {
   const content = await writeXlsxFile([['Algorithms'], [], HEADER, ...ROWS]).toBuffer();
   expect((await readRoster(content)).rows).toEqual(FIXTURE_PEOPLE);

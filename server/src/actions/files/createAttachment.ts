@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import type { Context, UserContext } from '../../context';
 import { enqueueJob } from '../../db/jobQueue';
 import type { AttachmentRecord } from '../../db/models/files';
-import { RequestError } from '../../errors';
+import { RequestError, throwServiceUnavailable } from '../../errors';
 import { assertUploadWithinQuota } from '../../limits/storageQuota';
 import { computeSha256 } from '../../services/checksums';
 import { classifyUpload } from '../../services/contentTypes';
@@ -37,7 +37,7 @@ async function storeContent(
       await fileStore.writeFile(getThumbnailKey(attachmentId), thumbnailPath);
     }
   } catch (error) {
-    throw new RequestError(503, 'serviceUnavailable', { cause: error });
+    throwServiceUnavailable(error);
   }
 }
 

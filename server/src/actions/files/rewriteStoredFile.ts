@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Context } from '../../context';
-import { RequestError } from '../../errors';
+import { throwServiceUnavailable } from '../../errors';
 import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
 
 /** Replaces the content under `key` with the file that `convertFile` writes to `outputPath`. */
@@ -18,7 +18,7 @@ export async function rewriteStoredFile(
     await convertFile(sourcePath, outputPath);
     await fileStore.writeFile(key, outputPath);
   } catch (error) {
-    throw new RequestError(503, 'serviceUnavailable', { cause: error });
+    throwServiceUnavailable(error);
   } finally {
     await deleteUploadDirectory(directory);
   }

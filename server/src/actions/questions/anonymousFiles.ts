@@ -3,7 +3,7 @@ import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Context, UserContext } from '../../context';
 import type { AttachmentRecord } from '../../db/models/files';
-import { RequestError } from '../../errors';
+import { throwServiceUnavailable } from '../../errors';
 import { computeSha256 } from '../../services/checksums';
 import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
 import { copyWithoutMetadata } from '../../services/thumbnails';
@@ -14,10 +14,6 @@ const EXTENSION_PATTERN = /(\.tar)?\.[a-z\d]{1,5}$/i;
 /** A staged copy of an uploaded image, without its owner, camera and location. */
 export interface StrippedImage extends Pick<AttachmentRecord, 'id' | 'sizeBytes' | 'sha256'> {
   filePath: string;
-}
-
-function throwUnavailable(cause: unknown): never {
-  throw new RequestError(503, 'serviceUnavailable', { cause });
 }
 
 async function stageStrippedImage(
@@ -52,7 +48,9 @@ export async function runWithStrippedImages<Result>(
   try {
     const strippedImages: StrippedImage[] = [];
     for (const { id } of uploads.filter(({ image }) => image)) {
-      strippedImages.push(await stageStrippedImage(context, id, directory).catch(throwUnavailable));
+      strippedImages.push(
+        await stageStrippedImage(context, id, directory).catch(throwServiceUnavailable),
+      );
     }
     return await db.runTransaction(() => work(strippedImages));
   } finally {
@@ -67,7 +65,7 @@ export async function replaceImages(
 ): Promise<void> {
   for (const { id, filePath, sizeBytes, sha256 } of strippedImages) {
     await db.models.Attachment.update({ sizeBytes, sha256 }, { where: { id } });
-    await fileStore.writeFile(id, filePath).catch(throwUnavailable);
+    await fileStore.writeFile(id, filePath).catch(throwServiceUnavailable);
   }
 }
 

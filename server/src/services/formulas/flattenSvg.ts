@@ -81,20 +81,23 @@ function formatTransform({ x, y, scaleX, scaleY }: Placement): string {
 }
 
 function getGeometry(node: SvgNode): Omit<Shape, 'transform'> | null {
-  const read = (name: string): number => getNumber(node, name);
-  const strokeWidth = read('stroke-width') || TABLE_LINE_WIDTH;
+  const readNumber = (name: string): number => getNumber(node, name);
+  const strokeWidth = readNumber('stroke-width') || TABLE_LINE_WIDTH;
   switch (node.kind) {
     case 'path':
       return node.attributes?.d ? { path: node.attributes.d } : null;
     case 'line':
-      return { path: `M${read('x1')} ${read('y1')}L${read('x2')} ${read('y2')}`, strokeWidth };
+      return {
+        path: `M${readNumber('x1')} ${readNumber('y1')}L${readNumber('x2')} ${readNumber('y2')}`,
+        strokeWidth,
+      };
     case 'rect': {
-      const path = `M${read('x')} ${read('y')}h${read('width')}v${read('height')}H${read('x')}Z`;
+      const path = `M${readNumber('x')} ${readNumber('y')}h${readNumber('width')}v${readNumber('height')}H${readNumber('x')}Z`;
       const isFrame = node.attributes?.fill === 'none' || node.attributes?.['data-frame'];
       return isFrame ? { path, strokeWidth } : { path };
     }
     case 'text':
-      return { text: node.children?.[0]?.value ?? '', fontSize: read('font-size') };
+      return { text: node.children?.[0]?.value ?? '', fontSize: readNumber('font-size') };
     default:
       return null;
   }
