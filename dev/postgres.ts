@@ -51,6 +51,13 @@ export async function createPostgresDatabase(
   return getDatabaseUrl(name);
 }
 
+/** Commits no longer wait for the disk, so a crash of PostgreSQL may lose the latest ones. */
+export async function disableSynchronousCommit(name: string): Promise<void> {
+  await runMaintenanceSql(
+    `ALTER DATABASE ${pg.escapeIdentifier(name)} SET synchronous_commit = off`,
+  );
+}
+
 export async function dropPostgresDatabase(name: string): Promise<void> {
   await runMaintenanceSql(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }

@@ -59,3 +59,7 @@ export async function gradeAnswer(lecturer: TestUser, answer: { id: string }, gr
   const { revision } = await requireSuccess(lecturer.get(`/answers/${answer.id}`));
   return requireSuccess(lecturer.put(`/answers/${answer.id}/grade`, { revision, ...grade }));
 }
+
+export function getAnswerStatistics(lecturer: TestUser, post: TestPost) {
+  return requireSuccess(lecturer.get(`/posts/${post.id}/answers/statistics`));
+}

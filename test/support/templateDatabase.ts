@@ -20,5 +20,5 @@ export default async function createTemplateDatabase() {
 export async function cloneTemplateDatabase() {
   const name = generateDatabaseName();
   const url = await createPostgresDatabase(name, process.env.TEST_TEMPLATE_DATABASE);
-  return { url, drop: () => dropPostgresDatabase(name) };
+  return { name, url, drop: () => dropPostgresDatabase(name) };
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findFreePort } from '../../dev/freePort';
 import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
+import { disableSynchronousCommit } from '../../dev/postgres';
 import { createStatementRecorder } from '../../dev/statementRecorder';
 import { createContext, type ServerServices } from '../../server/src/context';
 import { createServer } from '../../server/src/createServer';
@@ -29,6 +30,7 @@ interface TestServerOptions {
 /** Starts the real server with its own database, files directory and SMTP mailbox. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const database = await cloneTemplateDatabase();
+  await disableSynchronousCommit(database.name);
   const mailbox = await startSmtpMailbox();
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-test-'));
   const port = await findFreePort();
@@ -36,7 +38,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const settings = parseSettings({
     DATABASE_URL: database.url,
     DATABASE_POOL_SIZE: '5',
-    SMTP_URL: mailbox.smtpUrl,
+    // Pooled, because the mailbox delays its greeting on every new connection.
+    SMTP_URL: `${mailbox.smtpUrl}?pool=true`,
     MAIL_FROM: 'Quadside <quadside@uni.example>',
     PUBLIC_URL: url,
     PORT: String(port),
@@ -66,6 +69,17 @@ export async function startTestServer(options: TestServerOptions = {}) {
     });
   }
 
+  /** Skips the delay of every queued job, and waits for those jobs to finish. */
+  async function runDelayedJobs() {
+    await selectRows(`
+      SELECT FROM graphile_worker.reschedule_jobs(
+        ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now()
+      )`);
+    // Unlike reschedule_jobs, add_jobs notifies the worker, which then does not wait for its poll.
+    await selectRows(`SELECT FROM graphile_worker.add_jobs('{}')`);
+    await waitForJobs();
+  }
+
   return {
     url,
     services,
@@ -82,6 +96,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     runJob: (name: JobName, payload = {}) =>
       jobHandlers[name](createContext(services, 'en'), payload as never),
     waitForJobs,
+    runDelayedJobs,
     async stop() {
       await server.stop();
       await Promise.all([mailbox.stop(), database.drop(), rm(filesDirectory, { recursive: true })]);

@@ -23,7 +23,7 @@ export type AccessRow = [
 ];
 
 /** Builds a request whose `:id` is that of the scene's `resourceName`. */
-export function target(resourceName: keyof Scene, body?: object): BuildRequest {
+export function targetResource(resourceName: keyof Scene, body?: object): BuildRequest {
   return (scene) => ({ params: { id: scene[resourceName].id }, body });
 }
 

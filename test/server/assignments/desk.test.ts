@@ -4,6 +4,7 @@ import {
   createAssignment,
   createClassWithAssignment,
   endAssignment,
+  getAnswerStatistics,
   getTimeInDays,
   gradeAnswer,
   handInAnswer,
@@ -37,10 +38,6 @@ async function createGradedClass() {
 
 const gradedClass = await createGradedClass();
 
-function getStatistics({ lecturer, post }) {
-  return requireSuccess(lecturer.get(`/posts/${post.id}/answers/statistics`));
-}
-
 function listMissingStudents({ lecturer, post }) {
   return listAllPages(lecturer, `/posts/${post.id}/missing-students?limit=1`);
 }
@@ -73,7 +70,7 @@ test('an answer moves in the list when its student changes name', async () => {
 });
 
 test('the statistics count only the scores of latest versions', async () => {
-  expect(await getStatistics(gradedClass)).toMatchObject({
+  expect(await getAnswerStatistics(gradedClass.lecturer, gradedClass.post)).toMatchObject({
     studentCount: 6,
     answerCount: 4,
     gradedCount: 2,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   createClassWithAssignment,
+  getAnswerStatistics,
   getOwnAnswer,
   gradeAnswer,
   handInAnswer,
@@ -22,10 +23,6 @@ async function createAnswerToGrade() {
   return { ...course, answer, sendGrade };
 }
 
-async function getStatistics(lecturer, post) {
-  return (await lecturer.get(`/posts/${post.id}/answers/statistics`)).body;
-}
-
 test('the student sees the score, the feedback, and who gave them and when', async () => {
   const { lecturer, student, post, answer } = await createAnswerToGrade();
   const gradedAt = new Date().toISOString();
@@ -42,7 +39,7 @@ test('the student sees the score, the feedback, and who gave them and when', asy
 test('a score of 0 counts as graded', async () => {
   const { lecturer, post, answer } = await createAnswerToGrade();
   expect((await gradeAnswer(lecturer, answer, { score: 0 })).score).toBe(0);
-  expect(await getStatistics(lecturer, post)).toMatchObject({
+  expect(await getAnswerStatistics(lecturer, post)).toMatchObject({
     studentCount: 2,
     answerCount: 1,
     gradedCount: 1,
@@ -53,7 +50,7 @@ test('a null score makes the answer ungraded again', async () => {
   const { lecturer, post, answer } = await createAnswerToGrade();
   await gradeAnswer(lecturer, answer, { score: 40 });
   expect((await gradeAnswer(lecturer, answer, { score: null })).score).toBeNull();
-  expect((await getStatistics(lecturer, post)).gradedCount).toBe(0);
+  expect((await getAnswerStatistics(lecturer, post)).gradedCount).toBe(0);
 });
 
 test.each([

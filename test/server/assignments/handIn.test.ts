@@ -52,8 +52,8 @@ test('a teacher cannot hand in', async () => {
 
 test('someone outside the class cannot find the assignment', async () => {
   const { post } = await createClassWithAssignment(server);
-  const outsider = await createStudent(server);
-  expect((await outsider.put(`/posts/${post.id}/answer`, { text: 'Mine' })).status).toBe(404);
+  const nonMember = await createStudent(server);
+  expect((await nonMember.put(`/posts/${post.id}/answer`, { text: 'Mine' })).status).toBe(404);
 });
 
 test('an info post takes no answer', async () => {

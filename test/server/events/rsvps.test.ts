@@ -49,8 +49,8 @@ describe('responding', () => {
 
   test('a non-member cannot respond', async () => {
     const { rsvpPath } = await setUpEvent();
-    const outsider = await createStudent(server);
-    expect((await outsider.put(rsvpPath, { going: true })).status).toBe(404);
+    const nonMember = await createStudent(server);
+    expect((await nonMember.put(rsvpPath, { going: true })).status).toBe(404);
   });
 
   test('a post of another kind takes no response', async () => {
@@ -112,8 +112,8 @@ describe('attendees', () => {
 
   test('a non-member cannot list them', async () => {
     const { post } = await setUpEvent();
-    const outsider = await createStudent(server);
-    expect((await outsider.get(`/posts/${post.id}/attendees`)).status).toBe(404);
+    const nonMember = await createStudent(server);
+    expect((await nonMember.get(`/posts/${post.id}/attendees`)).status).toBe(404);
   });
 
   test('a member who leaves is no longer going', async () => {

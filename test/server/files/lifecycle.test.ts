@@ -35,14 +35,6 @@ async function countStoredFiles(attachment: { id: string }) {
   return (await listStoredFiles(server)).filter((name) => name.startsWith(attachment.id)).length;
 }
 
-async function runDelayedJobs() {
-  await server.selectRows(`
-    SELECT FROM graphile_worker.reschedule_jobs(
-      ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now()
-    )`);
-  await server.waitForJobs();
-}
-
 describe('claiming', () => {
   test('keeps the given order and counts a repeated id once', async () => {
     const [first, second] = [await uploadFile(author), await uploadFile(author, photo)];
@@ -114,7 +106,7 @@ describe('stored content', () => {
     vi.spyOn(server.db.models.Attachment, 'bulkCreate').mockRejectedValueOnce(new Error('Failed'));
     await author.post('/attachments', buildUploadForm(photo));
     expect(await listStoredFiles(server)).toHaveLength(initialFiles.length + 2);
-    await runDelayedJobs();
+    await server.runDelayedJobs();
     expect(await listStoredFiles(server)).toEqual(initialFiles);
   });
 });

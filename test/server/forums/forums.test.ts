@@ -85,9 +85,9 @@ describe('reading a forum as a non-member', () => {
     ['private', 404],
   ])('a %s forum gives %i', async (visibility, expectedStatus) => {
     const forum = await createForum(await createStudent(server), { visibility });
-    const outsider = await createStudent(server);
+    const nonMember = await createStudent(server);
     for (const suffix of ['', '/members', '/new-lecturers', '/leave-preview']) {
-      expect((await outsider.get(`/forums/${forum.id}${suffix}`)).status).toBe(expectedStatus);
+      expect((await nonMember.get(`/forums/${forum.id}${suffix}`)).status).toBe(expectedStatus);
     }
   });
 

@@ -18,7 +18,7 @@ const { QueuedMail } = server.db.models;
 afterEach(async () => {
   await server.waitForJobs();
   await QueuedMail.truncate();
-  await runRetriesNow();
+  await server.runDelayedJobs();
 });
 
 async function startMailbox() {
@@ -45,13 +45,6 @@ async function attemptDelivery(mail = MAIL) {
   await server.waitForJobs();
 }
 
-/** Skips the delay before each scheduled retry, and waits for those attempts to finish. */
-async function runRetriesNow() {
-  await server.selectRows(`
-    SELECT FROM graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now())`);
-  await server.waitForJobs();
-}
-
 function selectMailJobs() {
   return server.selectRows(`
     SELECT priority, extract(epoch FROM run_at - now())::float AS "delaySeconds"
@@ -75,7 +68,7 @@ test('a sign-up during an outage gets one working code after recovery', async ()
   await server.waitForJobs();
 
   const mailbox = await startMailbox();
-  await runRetriesNow();
+  await server.runDelayedJobs();
 
   expect(mailbox.mails).toHaveLength(1);
   const code = await takeCode({ mailbox }, input.email);
@@ -85,7 +78,7 @@ test('a sign-up during an outage gets one working code after recovery', async ()
 test('after five failed attempts the next is still due within 30 seconds', async () => {
   await attemptDelivery();
 
-  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) await runRetriesNow();
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) await server.runDelayedJobs();
 
   const jobs = await selectMailJobs();
   expect(jobs).toHaveLength(1);

@@ -8,7 +8,7 @@ import { createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
-const outsider = await createStudent(server, 'Olena Koval');
+const nonMember = await createStudent(server, 'Olena Koval');
 
 let lecturer, student, classmate, forum, post, comment;
 beforeEach(async () => {
@@ -71,14 +71,14 @@ test.each([
   ['a new comment', (body) => student.post(`/posts/${post.id}/comments`, { body })],
   ['an edited comment', (body) => student.patch(`/comments/${comment.id}`, { body })],
 ])('%s cannot mention a non-member', async (_description, sendBody) => {
-  expect(await sendBody(buildMention(outsider, 'Olena'))).toMatchObject({
+  expect(await sendBody(buildMention(nonMember, 'Olena'))).toMatchObject({
     status: 400,
     body: { error: { fields: { body: '@Olena isn’t a member here. Remove the mention.' } } },
   });
 });
 
 test('mention markup in a title names nobody', async () => {
-  const survey = { question: buildMention(outsider, ''), options: ['Yes', 'No'], multiple: false };
+  const survey = { question: buildMention(nonMember, ''), options: ['Yes', 'No'], multiple: false };
   await createPost(student, forum, { kind: 'survey', survey });
   expect(await getHomePreview()).not.toContain('Olena');
 });

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import pg from 'pg';
+import { runAsClusterPeer } from '../../../server/src/admin/runAsClusterPeer';
 import { createServices } from '../../../server/src/createServices';
 import { createForum } from '../../support/forums';
 import { connectSocket } from '../../support/sockets';
@@ -54,10 +55,10 @@ test('a process publishes events to PostgreSQL only once it has a peer', async (
 
 test('a peer that stops delivers its pending events and disconnects nobody', async () => {
   const { student, client } = await connectStudent();
-  const peer = await startPeer();
 
-  peer.events.emitToUsers([student.id], EVENT_NAME, PAYLOAD);
-  await peer.cluster.stop();
+  await runAsClusterPeer(createServices(settings), async (peer) =>
+    peer.events.emitToUsers([student.id], EVENT_NAME, PAYLOAD),
+  );
 
   expect(await client.waitForEvent(EVENT_NAME)).toEqual(PAYLOAD);
   expect(await server.selectRows('SELECT id FROM server_processes')).toHaveLength(1);
@@ -76,10 +77,10 @@ test('a payload above the NOTIFY limit arrives unchanged', async () => {
 
 test('a peer can unsubscribe a socket from a forum', async () => {
   const { student, forum, client } = await connectStudent();
-  const peer = await startPeer();
 
-  peer.events.unsubscribeFromForum(student.id, forum.id);
-  await peer.cluster.stop();
+  await runAsClusterPeer(createServices(settings), async (peer) =>
+    peer.events.unsubscribeFromForum(student.id, forum.id),
+  );
   const { rooms } = server.services.socketServer.sockets.adapter;
   await waitUntil('the room is empty', () => !rooms.has(`forum:${forum.id}`));
   events.emitToForum(forum.id, EVENT_NAME, PAYLOAD);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@quadside/rules/common/durations';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createSession,
   deleteExpiredSessions,
@@ -24,20 +24,20 @@ socketServer.use(async (_socket, next) => {
 });
 
 describe('handshake', () => {
-  it.each([undefined, 'unknown', 7, { length: 1 }])('refuses the token %j', async (token) => {
+  test.each([undefined, 'unknown', 7, { length: 1 }])('refuses the token %j', async (token) => {
     await expect(connectSocket(server, { token })).rejects.toMatchObject({
       data: { status: 401, code: 'unauthenticated', message: 'Sign in to continue' },
     });
   });
 
-  it('closes a socket whose session ends during the handshake', async () => {
+  test('closes a socket whose session ends during the handshake', async () => {
     const student = await createStudent(server);
     handshakeHooks.push(() => student.post('/auth/signout'));
     const socket = await connectSocket(server, student);
     expect(await socket.waitForDisconnect()).toBe(true);
   });
 
-  it('unsubscribes a member who is removed during the handshake', async () => {
+  test('unsubscribes a member who is removed during the handshake', async () => {
     const [owner, member] = [await createStudent(server), await createStudent(server)];
     const forum = await createForum(owner);
     await addMembers(owner, forum, member);
@@ -59,7 +59,7 @@ describe('revoked sessions', () => {
     return { student, phone, laptop: await connectSocket(server, { token }) };
   }
 
-  it('closes only the socket of the device that signs out', async () => {
+  test('closes only the socket of the device that signs out', async () => {
     const { student, phone, laptop } = await connectTwoDevices();
     await student.post('/auth/signout');
     await phone.waitForDisconnect();
@@ -68,14 +68,14 @@ describe('revoked sessions', () => {
     expect(await laptop.collectEvents(EVENT_NAME)).toEqual([PAYLOAD]);
   });
 
-  it('closes every socket when all sessions of the user are revoked', async () => {
+  test('closes every socket when all sessions of the user are revoked', async () => {
     const { student, phone, laptop } = await connectTwoDevices();
     await revokeUserSessions(server.createContext(), student.id);
     expect(await phone.waitForDisconnect()).toBe(true);
     expect(await laptop.waitForDisconnect()).toBe(true);
   });
 
-  it('closes the socket of an expired session', async () => {
+  test('closes the socket of an expired session', async () => {
     const { phone } = await connectTwoDevices();
     const now = new Date(Date.now() + 61 * DAY_MS);
     await deleteExpiredSessions({ ...server.createContext(), now });
@@ -84,12 +84,12 @@ describe('revoked sessions', () => {
 });
 
 describe('client events', () => {
-  it.each(['unknown', 'error', '__proto__'])('acknowledges %s with an error', async (name) => {
+  test.each(['unknown', 'error', '__proto__'])('acknowledges %s with an error', async (name) => {
     const socket = await connectSocket(server, await createStudent(server));
     expect(await socket.send(name, {})).toMatchObject({ error: { status: 404, code: 'notFound' } });
   });
 
-  it('checks the token again for each event', async () => {
+  test('checks the token again for each event', async () => {
     const student = await createStudent(server);
     const socket = await connectSocket(server, student);
     await server.db.models.Session.update(
@@ -99,7 +99,7 @@ describe('client events', () => {
     expect(await socket.send('message:send', {})).toMatchObject({ error: { status: 401 } });
   });
 
-  it('keeps serving after an event that asks for no acknowledgement', async () => {
+  test('keeps serving after an event that asks for no acknowledgement', async () => {
     const { socket, send } = await connectSocket(server, await createStudent(server));
     socket.emit('unknown', 'not a callback');
     expect(await send('unknown')).toHaveProperty('error');
@@ -107,7 +107,7 @@ describe('client events', () => {
 });
 
 describe('publishing', () => {
-  it('emits nothing for a transaction that rolls back', async () => {
+  test('emits nothing for a transaction that rolls back', async () => {
     const student = await createStudent(server);
     const socket = await connectSocket(server, student);
     const transaction = server.db.runTransaction(async () => {
@@ -118,13 +118,13 @@ describe('publishing', () => {
     expect(await socket.collectEvents()).toEqual([]);
   });
 
-  it('emits to nobody when the list of users is empty', async () => {
+  test('emits to nobody when the list of users is empty', async () => {
     const socket = await connectSocket(server, await createStudent(server));
     events.emitToUsers([], EVENT_NAME, PAYLOAD);
     expect(await socket.collectEvents()).toEqual([]);
   });
 
-  it('coalesces a burst into its first and its last event', async () => {
+  test('coalesces a burst into its first and its last event', async () => {
     const publishedValues: number[] = [];
     for (const value of [1, 2, 3, 4])
       events.coalesce('key', () => void publishedValues.push(value));

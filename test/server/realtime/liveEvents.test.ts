@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createAssignment,
   createClassWithAssignment,
@@ -22,7 +22,7 @@ import { setUpTestServer } from '../setUpTestServer';
 const server = await setUpTestServer();
 
 describe('posts and comments', () => {
-  it('sends a new assignment as a student would load it', async () => {
+  test('sends a new assignment as a student would load it', async () => {
     const { lecturer, student, forum } = await setUpClass(server);
     const socket = await connectSocket(server, student);
     const { id } = await createAssignment(lecturer, forum);
@@ -30,7 +30,7 @@ describe('posts and comments', () => {
     expect(await socket.collectEvents('post:created')).toEqual([{ post, forumName: 'Algorithms' }]);
   });
 
-  it('announces a retried post once', async () => {
+  test('announces a retried post once', async () => {
     const { lecturer, student, forum } = await setUpClass(server);
     const socket = await connectSocket(server, student);
     const clientId = crypto.randomUUID();
@@ -39,7 +39,7 @@ describe('posts and comments', () => {
     expect(await socket.collectEvents('post:created')).toHaveLength(1);
   });
 
-  it('sends an edit with the new preview', async () => {
+  test('sends an edit with the new preview', async () => {
     const { lecturer, student, forum } = await setUpClass(server);
     const post = await createPost(lecturer, forum);
     const socket = await connectSocket(server, student);
@@ -49,7 +49,7 @@ describe('posts and comments', () => {
     ]);
   });
 
-  it('sends a removal without the text, and with the preview of the previous post', async () => {
+  test('sends a removal without the text, and with the preview of the previous post', async () => {
     const { lecturer, student, forum } = await setUpClass(server);
     await createPost(lecturer, forum, { body: 'First' });
     const post = await createPost(lecturer, forum, { body: 'Second' });
@@ -60,7 +60,7 @@ describe('posts and comments', () => {
     ]);
   });
 
-  it('sends each change of a comment, with the resulting count', async () => {
+  test('sends each change of a comment, with the resulting count', async () => {
     const { lecturer, student, classmate, forum } = await setUpClass(server);
     const post = await createPost(lecturer, forum);
     await createComment(lecturer, post);
@@ -80,7 +80,7 @@ describe('posts and comments', () => {
 });
 
 describe('memberships', () => {
-  it('sends nothing of a forum to someone whose request is pending', async () => {
+  test('sends nothing of a forum to someone whose request is pending', async () => {
     const { lecturer, forum } = await setUpClass(server);
     const requester = await createStudent(server);
     await joinByCode(requester, forum);
@@ -89,7 +89,7 @@ describe('memberships', () => {
     expect(await socket.collectEvents()).toEqual([]);
   });
 
-  it('tells a requester of the approval, and then sends them posts', async () => {
+  test('tells a requester of the approval, and then sends them posts', async () => {
     const { lecturer, forum } = await setUpClass(server);
     const requester = await createStudent(server);
     const socket = await connectSocket(server, requester);
@@ -102,7 +102,7 @@ describe('memberships', () => {
     expect(await socket.collectEvents('post:created')).toHaveLength(1);
   });
 
-  it('tells a removed member of the removal and of nothing after it', async () => {
+  test('tells a removed member of the removal and of nothing after it', async () => {
     const { lecturer, student, forum, post } = await createClassWithAssignment(server);
     const answer = await handInAnswer(student, post);
     await server.services.events.flush();
@@ -116,7 +116,7 @@ describe('memberships', () => {
     ]);
   });
 
-  it('announces a join request to the moderators only', async () => {
+  test('announces a join request to the moderators only', async () => {
     const { lecturer, student, forum } = await setUpClass(server);
     const lecturerSocket = await connectSocket(server, lecturer);
     const studentSocket = await connectSocket(server, student);
@@ -128,7 +128,7 @@ describe('memberships', () => {
     expect(await studentSocket.collectEvents('forum:requests')).toEqual([]);
   });
 
-  it('tells a member who becomes a co-lecturer', async () => {
+  test('tells a member who becomes a co-lecturer', async () => {
     const { lecturer, forum } = await setUpClass(server);
     const colleague = await createLecturer(server);
     await addMembers(lecturer, forum, colleague);
@@ -139,7 +139,7 @@ describe('memberships', () => {
     ]);
   });
 
-  it('announces the new owner and member count after a handover', async () => {
+  test('announces the new owner and member count after a handover', async () => {
     const { lecturer, student, classmate, forum } = await setUpClass(server);
     const socket = await connectSocket(server, classmate);
     await leaveForum(lecturer, forum);
@@ -147,7 +147,7 @@ describe('memberships', () => {
     expect(updates.at(-1)).toMatchObject({ ownerId: student.id, memberCount: 2 });
   });
 
-  it('tells only the reader’s own devices what was read', async () => {
+  test('tells only the reader’s own devices what was read', async () => {
     const { lecturer, student, classmate, forum } = await setUpClass(server);
     await createPost(lecturer, forum);
     await createPost(lecturer, forum);
@@ -162,7 +162,7 @@ describe('memberships', () => {
 });
 
 describe('assignments', () => {
-  it('sends "End now" to the class without the lecturer’s rights', async () => {
+  test('sends "End now" to the class without the lecturer’s rights', async () => {
     const { lecturer, student, post } = await createClassWithAssignment(server);
     const socket = await connectSocket(server, student);
     await endAssignment(lecturer, post);
@@ -170,7 +170,7 @@ describe('assignments', () => {
     expect(change.post.assignment).toMatchObject({ state: 'ended', isGrader: false });
   });
 
-  it('sends a grade to its student', async () => {
+  test('sends a grade to its student', async () => {
     const { lecturer, student, post } = await createClassWithAssignment(server);
     const socket = await connectSocket(server, student);
     await gradeAnswer(lecturer, await handInAnswer(student, post), { score: 0 });
@@ -179,7 +179,7 @@ describe('assignments', () => {
     ]);
   });
 
-  it('tells a classmate nothing of a hand-in or its grade', async () => {
+  test('tells a classmate nothing of a hand-in or its grade', async () => {
     const { lecturer, student, classmate, post } = await createClassWithAssignment(server);
     await server.services.events.flush();
     const socket = await connectSocket(server, classmate);
@@ -187,7 +187,7 @@ describe('assignments', () => {
     expect(await socket.collectEvents()).toEqual([]);
   });
 
-  it('announces a hand-in to a lecturer who does not teach only for their own assignment', async () => {
+  test('announces a hand-in to a lecturer who does not teach only for their own assignment', async () => {
     const { lecturer, student, forum, post } = await createClassWithAssignment(server);
     const guest = await createLecturer(server);
     await addMembers(lecturer, forum, guest);

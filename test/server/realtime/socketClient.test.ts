@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSocketClient } from '../../../src/services/socketClient';
 import { createStudent } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
@@ -31,26 +31,26 @@ function withholdAcknowledgements() {
   for (const socket of server.services.socketServer.sockets.sockets.values()) socket.offAny();
 }
 
-it('connects after a handshake error that is not about the token', async () => {
+test('connects after a handshake error that is not about the token', async () => {
   handshakeErrors.push(new Error('The database is down'));
   const { listener } = await connectAppClient();
   expect(handshakeErrors).toEqual([]);
   expect(listener.onTokenRefused).not.toHaveBeenCalled();
 });
 
-it('reports a refused token after its session is revoked', async () => {
+test('reports a refused token after its session is revoked', async () => {
   const { student, listener } = await connectAppClient();
   await student.post('/auth/signout');
   await waitUntil('the token is refused', () => listener.onTokenRefused.mock.calls.length);
   expect(listener.onConnect).toHaveBeenCalledOnce();
 });
 
-it('returns a refusal as a server error', async () => {
+test('returns a refusal as a server error', async () => {
   const { client } = await connectAppClient();
   expect(await sendUnknownEvent(client)).toMatchObject({ error: { kind: 'server', status: 404 } });
 });
 
-it('returns an offline error when the connection drops before the acknowledgement', async () => {
+test('returns an offline error when the connection drops before the acknowledgement', async () => {
   const { client } = await connectAppClient();
   withholdAcknowledgements();
   const result = sendUnknownEvent(client);
@@ -58,7 +58,7 @@ it('returns an offline error when the connection drops before the acknowledgemen
   expect(await result).toEqual({ error: { kind: 'offline' } });
 });
 
-it('times out without an acknowledgement, and drops the connection', async () => {
+test('times out without an acknowledgement, and drops the connection', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
   onTestFinished(() => void vi.useRealTimers());
   const { client, listener } = await connectAppClient();

@@ -118,9 +118,9 @@ test('an invitation waits for an account that is created later', async () => {
   const email = generateEmail();
   await importRoster(lecturer, forum, [{ email: email.toUpperCase() }]);
 
-  const newcomer = await createUser(server, { email });
+  const newUser = await createUser(server, { email });
 
-  expect((await acceptInvitation(newcomer, forum)).status).toBe('active');
+  expect((await acceptInvitation(newUser, forum)).status).toBe('active');
 });
 
 test('accepting replaces an earlier request', async () => {

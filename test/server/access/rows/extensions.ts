@@ -1,5 +1,5 @@
 import { getTimeInDays } from '../../../support/assignments';
-import { target, type AccessRow, type BuildRequest } from '../requests';
+import { targetResource, type AccessRow, type BuildRequest } from '../requests';
 import { allowOnly, MEMBERS, TEACHER } from '../roles';
 import type { Scene } from '../scene';
 
@@ -13,8 +13,8 @@ function targetStudent(postName: keyof Scene, body?: object): BuildRequest {
 }
 
 export const extensionRows: AccessRow[] = [
-  ['GET /posts/:id/extensions', TEACHER, target('openAssignment')],
-  ['GET /posts/:id/extension-summary', TEACHER, target('openAssignment')],
+  ['GET /posts/:id/extensions', TEACHER, targetResource('openAssignment')],
+  ['GET /posts/:id/extension-summary', TEACHER, targetResource('openAssignment')],
   [
     'GET /posts/:id/extensions/:userId',
     allowOnly('student', 'teacher'),
@@ -26,12 +26,12 @@ export const extensionRows: AccessRow[] = [
   [
     'PUT /posts/:id/extension-request',
     { ...MEMBERS, teacher: 403 },
-    target('openAssignment', request),
+    targetResource('openAssignment', request),
   ],
   [
     'GET /posts/:id/extensions set by the lecturer',
     AUTHOR_AND_TEACHER,
-    target('lecturerAssignment'),
+    targetResource('lecturerAssignment'),
   ],
   [
     'PUT /posts/:id/extensions/:userId set by the lecturer',

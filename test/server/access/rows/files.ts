@@ -1,5 +1,5 @@
 import { buildUploadForm } from '../../../support/files';
-import { target, type AccessRow, type BuildRequest } from '../requests';
+import { targetResource, type AccessRow, type BuildRequest } from '../requests';
 import { EVERYONE, HIDDEN, MEMBER_ROLES, refuseEveryone, showOnlyTo, SIGNED_IN } from '../roles';
 import type { Scene } from '../scene';
 
@@ -39,9 +39,9 @@ const readVariants: AccessRow[] = [
   ['of an earlier version', showOnlyTo('teacher'), targetFile('supersededAnswer')],
   ['of a message', showOnlyTo('student'), targetFile('sentMessage')],
   ['of a deleted message', HIDDEN, targetFile('deletedMessage')],
-  ['of an unclaimed upload', showOnlyTo('student'), target('upload')],
-  ['of an avatar', SIGNED_IN, target('avatar')],
-  ['of a deleted account’s avatar', HIDDEN, target('deletedAvatar')],
+  ['of an unclaimed upload', showOnlyTo('student'), targetResource('upload')],
+  ['of an avatar', SIGNED_IN, targetResource('avatar')],
+  ['of a deleted account’s avatar', HIDDEN, targetResource('deletedAvatar')],
 ];
 
 export const fileRows: AccessRow[] = [
@@ -49,7 +49,7 @@ export const fileRows: AccessRow[] = [
   ...READ_ENDPOINTS.flatMap((endpoint) =>
     readVariants.map(([variant, ...columns]): AccessRow => [`${endpoint} ${variant}`, ...columns]),
   ),
-  ['GET /attachments/:id/text', showOnlyTo('student'), target('textUpload')],
+  ['GET /attachments/:id/text', showOnlyTo('student'), targetResource('textUpload')],
   [
     'GET /attachments/:id/signed/:fileName',
     EVERYONE,

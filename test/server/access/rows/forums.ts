@@ -1,4 +1,4 @@
-import { target, type AccessRow, type BuildRequest } from '../requests';
+import { targetResource, type AccessRow, type BuildRequest } from '../requests';
 import {
   HIDDEN,
   MEMBERS,
@@ -31,18 +31,18 @@ export const forumRows: AccessRow[] = [
     { ...SIGNED_IN, student: 403 },
     () => ({ body: { type: 'class', name: 'Compilers', courseCode: 'CS 340' } }),
   ],
-  ['GET /forums/:id', MEMBERS, target('forum')],
-  ['GET /forums/:id of a public forum', refuseSignedIn(403), target('publicForum')],
-  ['PATCH /forums/:id', OWNER, target('forum', { name: 'Algorithms II' })],
+  ['GET /forums/:id', MEMBERS, targetResource('forum')],
+  ['GET /forums/:id of a public forum', refuseSignedIn(403), targetResource('publicForum')],
+  ['PATCH /forums/:id', OWNER, targetResource('forum', { name: 'Algorithms II' })],
   [
     'PATCH /forums/:id to make a class public',
     NO_MEMBER,
-    target('forum', { visibility: 'public' }),
+    targetResource('forum', { visibility: 'public' }),
   ],
-  ['POST /forums/:id/join-code', OWNER, target('forum')],
-  ['PUT /forums/:id/archive', TEACHER, target('forum')],
-  ['DELETE /forums/:id/archive', TEACHER, target('forum')],
-  ['PUT /forums/:id/read', MEMBERS, target('forum', { sequence: 1 })],
+  ['POST /forums/:id/join-code', OWNER, targetResource('forum')],
+  ['PUT /forums/:id/archive', TEACHER, targetResource('forum')],
+  ['DELETE /forums/:id/archive', TEACHER, targetResource('forum')],
+  ['PUT /forums/:id/read', MEMBERS, targetResource('forum', { sequence: 1 })],
 
   [
     'POST /memberships',
@@ -61,15 +61,15 @@ export const forumRows: AccessRow[] = [
     ({ forum }) => ({ body: { forumId: forum.id } }),
   ],
   ['GET /memberships/pending', SIGNED_IN, () => ({})],
-  ['GET /forums/:id/members', MEMBERS, target('forum')],
-  ['GET /forums/:id/members of a public forum', refuseSignedIn(403), target('publicForum')],
+  ['GET /forums/:id/members', MEMBERS, targetResource('forum')],
+  ['GET /forums/:id/members of a public forum', refuseSignedIn(403), targetResource('publicForum')],
   [
     'GET /forums/:id/members who are pending',
     MODERATORS,
     ({ forum }) => ({ params: { id: forum.id }, query: { status: 'pending' } }),
   ],
-  ['GET /forums/:id/new-lecturers', TEACHER, target('forum')],
-  ['GET /forums/:id/leave-preview', MEMBERS, target('forum')],
+  ['GET /forums/:id/new-lecturers', TEACHER, targetResource('forum')],
+  ['GET /forums/:id/leave-preview', MEMBERS, targetResource('forum')],
 
   [`PATCH ${MEMBER_PATH} to approve`, MODERATORS, targetMember('applicant', { status: 'active' })],
   [

@@ -1,4 +1,4 @@
-import { target, type AccessRow, type BuildRequest } from '../requests';
+import { targetResource, type AccessRow, type BuildRequest } from '../requests';
 import { HIDDEN, MEMBER_ROLES, refuseSignedIn, showOnlyTo, SIGNED_IN } from '../roles';
 import type { Scene } from '../scene';
 
@@ -31,29 +31,33 @@ export const messageRows: AccessRow[] = [
     refuseSignedIn(403),
     ({ founder }) => ({ body: { userId: founder.id } }),
   ],
-  ['GET /conversations/:id', PARTICIPANT, target('conversation')],
-  ['PUT /conversations/:id/read', PARTICIPANT, target('conversation', { sequence: 1 })],
-  ['GET /conversations/:id/messages', PARTICIPANT, target('conversation')],
-  ['POST /conversations/:id/messages', PARTICIPANT, target('conversation', message)],
+  ['GET /conversations/:id', PARTICIPANT, targetResource('conversation')],
+  ['PUT /conversations/:id/read', PARTICIPANT, targetResource('conversation', { sequence: 1 })],
+  ['GET /conversations/:id/messages', PARTICIPANT, targetResource('conversation')],
+  ['POST /conversations/:id/messages', PARTICIPANT, targetResource('conversation', message)],
   [
     'GET /conversations/:id/changes',
     PARTICIPANT,
     ({ conversation }) => ({ params: { id: conversation.id }, query: { after: '0' } }),
   ],
-  ['DELETE /messages/:id', PARTICIPANT, target('sentMessage')],
-  ['DELETE /messages/:id as its recipient', { ...HIDDEN, student: 403 }, target('receivedMessage')],
+  ['DELETE /messages/:id', PARTICIPANT, targetResource('sentMessage')],
+  [
+    'DELETE /messages/:id as its recipient',
+    { ...HIDDEN, student: 403 },
+    targetResource('receivedMessage'),
+  ],
   ['SOCKET message:send', PARTICIPANT, targetConversation('conversation', message)],
   ['SOCKET conversation:read', PARTICIPANT, targetConversation('conversation', { sequence: 1 })],
 
   [
     'GET /conversations/:id/messages with no shared forum',
     showOnlyTo('removed'),
-    target('formerConversation'),
+    targetResource('formerConversation'),
   ],
   [
     'POST /conversations/:id/messages with no shared forum',
     NO_SHARED_FORUM,
-    target('formerConversation', message),
+    targetResource('formerConversation', message),
   ],
   [
     'SOCKET message:send with no shared forum',

@@ -1,4 +1,4 @@
-import { target, type AccessRow } from '../requests';
+import { targetResource, type AccessRow } from '../requests';
 import { allowOnly, MEMBERS, TEACHER } from '../roles';
 
 const OTHER_MEMBERS = allowOnly('lecturer', 'teacher', 'owner');
@@ -7,15 +7,15 @@ const mark = { marked: true };
 const question = { kind: 'question', body: 'Is the exam open book?', anonymous: true };
 
 export const questionRows: AccessRow[] = [
-  ['POST /forums/:id/posts for an anonymous question', MEMBERS, target('forum', question)],
+  ['POST /forums/:id/posts for an anonymous question', MEMBERS, targetResource('forum', question)],
   [
     'GET /forums/:id/similar-questions',
     MEMBERS,
     ({ forum }) => ({ params: { id: forum.id }, query: { q: 'Dijkstra' } }),
   ],
-  ['PUT /posts/:id/same-question', OTHER_MEMBERS, target('questionPost', mark)],
-  ['PUT /comments/:id/helpful', OTHER_MEMBERS, target('reply', mark)],
-  ['PUT /comments/:id/endorsed', TEACHER, target('reply', mark)],
-  ['PUT /comments/:id/accepted', allowOnly('student'), target('reply', mark)],
-  ['PUT /forums/:id/anonymity', TEACHER, target('forum', { allowsAnonymous: true })],
+  ['PUT /posts/:id/same-question', OTHER_MEMBERS, targetResource('questionPost', mark)],
+  ['PUT /comments/:id/helpful', OTHER_MEMBERS, targetResource('reply', mark)],
+  ['PUT /comments/:id/endorsed', TEACHER, targetResource('reply', mark)],
+  ['PUT /comments/:id/accepted', allowOnly('student'), targetResource('reply', mark)],
+  ['PUT /forums/:id/anonymity', TEACHER, targetResource('forum', { allowsAnonymous: true })],
 ];

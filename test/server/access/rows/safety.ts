@@ -1,4 +1,4 @@
-import { target, type AccessRow, type BuildRequest } from '../requests';
+import { targetResource, type AccessRow, type BuildRequest } from '../requests';
 import {
   allowOnly,
   HIDDEN,
@@ -25,20 +25,20 @@ export const safetyRows: AccessRow[] = [
   ['PUT /blocks/:userId of an applicant', HIDDEN, targetUser('applicant')],
   ['DELETE /blocks/:userId', SIGNED_IN, targetUser('classmate')],
 
-  ['PUT /posts/:id/report', OTHER_MEMBERS, target('post', report)],
+  ['PUT /posts/:id/report', OTHER_MEMBERS, targetResource('post', report)],
   [
     'PUT /posts/:id/report once removed',
     { ...refuseMembers(409), student: 403 },
-    target('deletedPost', report),
+    targetResource('deletedPost', report),
   ],
-  ['PUT /comments/:id/report', OTHER_MEMBERS, target('comment', report)],
-  ['PUT /messages/:id/report', showOnlyTo('student'), target('receivedMessage', report)],
+  ['PUT /comments/:id/report', OTHER_MEMBERS, targetResource('comment', report)],
+  ['PUT /messages/:id/report', showOnlyTo('student'), targetResource('receivedMessage', report)],
   [
     'PUT /messages/:id/report as its sender',
     { ...HIDDEN, student: 403 },
-    target('sentMessage', report),
+    targetResource('sentMessage', report),
   ],
-  ['GET /forums/:id/reports', MODERATORS, target('forum')],
+  ['GET /forums/:id/reports', MODERATORS, targetResource('forum')],
   [
     'DELETE /forums/:id/reports/:contentId',
     MODERATORS,

@@ -1,4 +1,4 @@
-import { target, type AccessRow } from '../requests';
+import { targetResource, type AccessRow } from '../requests';
 import { MEMBERS, refuseMembers } from '../roles';
 
 const seal = {
@@ -7,10 +7,14 @@ const seal = {
 };
 
 export const sealRows: AccessRow[] = [
-  ['POST /posts/:id/answer/seal', { ...MEMBERS, teacher: 403 }, target('openAssignment', seal)],
+  [
+    'POST /posts/:id/answer/seal',
+    { ...MEMBERS, teacher: 403 },
+    targetResource('openAssignment', seal),
+  ],
   [
     'POST /posts/:id/answer/seal after the end',
     { ...refuseMembers(409), teacher: 403 },
-    target('endedAssignment', seal),
+    targetResource('endedAssignment', seal),
   ],
 ];

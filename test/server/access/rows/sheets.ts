@@ -1,12 +1,16 @@
 import { buildSheetForm, readRosterFixture } from '../../../support/sheets';
-import { target, type AccessRow } from '../requests';
+import { targetResource, type AccessRow } from '../requests';
 import { TEACHER } from '../roles';
 
 const content = readRosterFixture('moodle-gradebook.csv');
 
 export const sheetRows: AccessRow[] = [
-  ['POST /forums/:id/roster/preview', TEACHER, target('forum', buildSheetForm(content))],
-  ['POST /forums/:id/gradebook/fill-in/preview', TEACHER, target('forum', buildSheetForm(content))],
+  ['POST /forums/:id/roster/preview', TEACHER, targetResource('forum', buildSheetForm(content))],
+  [
+    'POST /forums/:id/gradebook/fill-in/preview',
+    TEACHER,
+    targetResource('forum', buildSheetForm(content)),
+  ],
   [
     'POST /forums/:id/gradebook/fill-in',
     TEACHER,

@@ -1,5 +1,5 @@
 import { getOptionIds } from '../../../support/surveys';
-import { target, type AccessRow } from '../requests';
+import { targetResource, type AccessRow } from '../requests';
 import { MEMBERS, allowOnly } from '../roles';
 
 const newSurvey = {
@@ -9,9 +9,9 @@ const newSurvey = {
 const changes = { survey: { closesAt: null } };
 
 export const surveyRows: AccessRow[] = [
-  ['POST /forums/:id/posts for a survey', MEMBERS, target('forum', newSurvey)],
-  ['GET /posts/:id of a survey', MEMBERS, target('surveyPost')],
-  ['PATCH /posts/:id of a survey', allowOnly('student'), target('surveyPost', changes)],
+  ['POST /forums/:id/posts for a survey', MEMBERS, targetResource('forum', newSurvey)],
+  ['GET /posts/:id of a survey', MEMBERS, targetResource('surveyPost')],
+  ['PATCH /posts/:id of a survey', allowOnly('student'), targetResource('surveyPost', changes)],
   [
     'PUT /posts/:id/vote',
     MEMBERS,
