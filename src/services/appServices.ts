@@ -30,6 +30,7 @@ export interface PlatformServices {
   localFiles: LocalFiles;
   downloads: Downloads;
   sharing: Sharing;
+  copyToClipboard: (text: string) => Promise<unknown>;
   images: Images;
   notifier: Notifier;
   DateTimeInput: DateTimeInput;

@@ -48,6 +48,7 @@ export function createFakeServices() {
     localFiles,
     downloads: createFakeDownloads(),
     sharing: { shareLink: jest.fn().mockResolvedValue('sheetOpened') },
+    copyToClipboard: jest.fn().mockResolvedValue(true),
     images: { Image: FakeImage, clearCache: jest.fn(async () => {}) },
     notifier: createRecordingNotifier(),
     DateTimeInput: FakeDateTimeInput,

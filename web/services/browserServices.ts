@@ -28,6 +28,7 @@ export function createBrowserServices(): PlatformServices {
     localFiles: browserLocalFiles,
     downloads: browserDownloads,
     sharing: browserSharing,
+    copyToClipboard: async (text) => navigator.clipboard.writeText(text),
     images: { Image: BrowserImage, clearCache: clearImageCache },
     notifier: createBrowserNotifier(),
     DateTimeInput: BrowserDateTimeInput,

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
 import { splitLinks } from '../../utils/splitLinks';
-import { ActionMenu } from '../ui/ActionMenu';
-import { useConfirmation } from '../ui/Confirmation';
 import { IconButton } from '../ui/IconButton';
 import { Bubble } from './Bubble';
+import { MessageMenu } from './MessageMenu';
 
 interface MessageLayoutProps {
   text: string;
@@ -32,23 +31,12 @@ export function MessageLayout({
   accessory,
   children,
 }: MessageLayoutProps): ReactElement {
-  const { t } = useTranslation(['messages', 'common']);
-  const requestConfirmation = useConfirmation();
+  const { t } = useTranslation('messages');
   // Null until the first press, so that the list does not mount a menu for every row.
   const [isMenuVisible, setIsMenuVisible] = useState<boolean | null>(null);
   const openMenu = (): void => setIsMenuVisible(true);
   // Files and links are controls themselves, so a message that has any cannot be one button.
   const hasMenuButton = isOwn && (files !== null || splitLinks(text).some(({ url }) => url));
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.deleteTitle'),
-      message: deletionWarning,
-      confirmLabel: t('common:actions.delete'),
-      destructive: true,
-    });
-    if (isConfirmed) onDelete();
-  }
 
   return (
     <View style={[styles.row, isOwn && styles.own]}>
@@ -75,18 +63,12 @@ export function MessageLayout({
       </View>
       {children}
       {isMenuVisible !== null && (
-        <ActionMenu
-          title={t('chat.options')}
+        <MessageMenu
+          text={text}
+          deletionWarning={deletionWarning}
+          onDelete={onDelete}
           visible={isMenuVisible}
           onClose={() => setIsMenuVisible(false)}
-          items={[
-            {
-              label: t('chat.delete'),
-              icon: 'trash-can-outline',
-              destructive: true,
-              onPress: confirmDeletion,
-            },
-          ]}
         />
       )}
     </View>

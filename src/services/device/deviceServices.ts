@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import type { PlatformServices } from '../appServices';
 import { createDeviceConnectivity } from './deviceConnectivity';
@@ -23,6 +24,7 @@ export function createDeviceServices(): PlatformServices {
     localFiles: deviceLocalFiles,
     downloads: deviceDownloads,
     sharing: deviceSharing,
+    copyToClipboard: setStringAsync,
     images: deviceImages,
     notifier: createDeviceNotifier(),
     DateTimeInput: DeviceDateTimeInput,

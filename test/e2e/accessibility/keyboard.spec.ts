@@ -95,6 +95,20 @@ test.describe('by keyboard alone', () => {
     await expect(getField(page, 'Add a comment')).toHaveValue('@Mara Okafor ');
     await expect(getField(page, 'Add a comment')).toBeFocused();
   });
+
+  test('a member copies their own message', async ({ server, openApp }) => {
+    const { sender, conversation } = await setUpConversation(server);
+    await sendMessages(sender, conversation, 1);
+    const permissions = ['clipboard-read', 'clipboard-write'];
+    const page = await openApp(sender, `/messages/${conversation.id}`, { permissions });
+
+    await activateControl(getButton(page, 'You: Message 1'));
+    await expect(getButton(page.getByRole('dialog'), 'Close')).toBeFocused();
+    await activateControl(page.getByRole('menuitem', { name: 'Copy text' }));
+
+    await expect(page.getByRole('status')).toHaveText('Text copied');
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Message 1');
+  });
 });
 
 test.describe('the focus', () => {
