@@ -1,11 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { createForum } from '../../support/forums';
 import { createStudent } from '../../support/users';
+import { expectNoViolations } from '../accessibility/violations';
 import { expect, test } from '../support/fixtures';
 
-const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_ICON_FONT_BYTES = 30_000;
 
 let page: Page;
@@ -38,9 +37,8 @@ test('a menu holds the focus and returns it after Escape', async () => {
 
 test('an open menu has no WCAG AA violation', async () => {
   await getMenuButton().click();
-  await expect(page.getByRole('dialog').getByRole('group')).toHaveCSS('opacity', '1');
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA_TAGS).analyze();
-  expect(violations).toEqual([]);
+  await expect(page.getByRole('menu')).toBeVisible();
+  await expectNoViolations(page);
 });
 
 test('the icon font is a small subset', async () => {

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { createCampus, type Campus } from './campus';
+import { screenVisits, type ScreenVisit } from './screenVisits';
+import { expectNoViolations } from './violations';
+
+async function checkScreens(page: Page, visits: ScreenVisit[], campus?: Campus) {
+  for (const { screen, path, prepare, text } of visits) {
+    await test.step(`${screen} at ${path}`, async () => {
+      await page.goto(`/app${path.replace(/{(\w+)}/g, (_match, name) => campus[name].id)}`);
+      await prepare?.(page);
+      await expect.soft(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+      await expect.soft(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+      await expectNoViolations(page);
+    });
+  }
+}
+
+test.describe('no WCAG 2.2 AA violation in either theme', () => {
+  test.slow();
+
+  test('before sign-in', async ({ openApp }) => {
+    await checkScreens(await openApp(null), screenVisits.signedOut);
+  });
+
+  test('on a student’s screens', async ({ server, openApp }) => {
+    const campus = await createCampus(server);
+    await checkScreens(await openApp(campus.student), screenVisits.student, campus);
+  });
+
+  test('on a lecturer’s screens', async ({ server, openApp }) => {
+    const campus = await createCampus(server);
+    await checkScreens(await openApp(campus.lecturer), screenVisits.lecturer, campus);
+  });
+
+  test('in the wide layouts', async ({ server, openApp }) => {
+    const campus = await createCampus(server);
+    const page = await openApp(campus.lecturer, '/', { viewport: { width: 1280, height: 800 } });
+    await checkScreens(page, screenVisits.wide, campus);
+  });
+});
