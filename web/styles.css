@@ -63,6 +63,10 @@ h1:focus {
   outline: none;
 }
 
+input:placeholder-shown {
+  text-overflow: ellipsis;
+}
+
 input:autofill {
   background-clip: text;
 }

@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useBreakpoint } from '../hooks/useBreakpoint';
+import { useHasSidebar } from '../hooks/useHasSidebar';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { publicScreens, signedOutScreens } from './accountScreens';
 import { ScreenContainer } from './ScreenContainer';
@@ -57,7 +57,7 @@ function renderScreen({
 
 export function AppStack(): ReactElement {
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const hasSidebar = useBreakpoint() === 'wide' && isSignedIn;
+  const hasSidebar = useHasSidebar();
   usePendingLink();
 
   return (

@@ -8,7 +8,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { useAppSelector } from '../hooks/useAppStore';
 import { defineStyles, useStyles } from '../hooks/useStyles';
 import { radius, sizes, spacing } from '../styles/scales';
-import { fonts } from '../styles/typography';
+import { fonts, MAX_BAR_FONT_SCALE } from '../styles/typography';
 import type { TabDefinition } from './tabs';
 
 interface TabButtonProps {
@@ -45,6 +45,7 @@ export function TabButton({ tab, placement, isActive, onPress }: TabButtonProps)
         variant={isInSidebar ? 'heading' : 'small'}
         tone={tone}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={isInSidebar && !isActive && styles.idleSidebarLabel}
       >
         {label}

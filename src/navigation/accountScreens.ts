@@ -37,13 +37,14 @@ export const publicScreens: ScreenDefinition[] = [
 ];
 
 export const accountScreens: ScreenDefinition[] = [
-  { name: 'EditName', component: EditNameScreen, path: 'profile/name' },
+  { name: 'EditName', component: EditNameScreen, path: 'profile/name', tabName: 'Account' },
   {
     name: 'ChangePassword',
     component: createLazyScreen(
       async () => (await import('../screens/account/ChangePasswordScreen')).ChangePasswordScreen,
     ),
     path: 'profile/password',
+    tabName: 'Account',
   },
   {
     name: 'DeleteAccount',
@@ -51,5 +52,6 @@ export const accountScreens: ScreenDefinition[] = [
       async () => (await import('../screens/account/DeleteAccountScreen')).DeleteAccountScreen,
     ),
     path: 'profile/delete',
+    tabName: 'Account',
   },
 ];

@@ -19,6 +19,7 @@ export const safetyScreens: ScreenDefinition[] = [
   {
     name: 'BlockedUsers',
     path: 'profile/blocked',
+    tabName: 'Account',
     component: createLazyScreen(
       async () => (await import('../screens/safety/BlockedUsersScreen')).BlockedUsersScreen,
     ),

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 interface Font {
   fontFamily: string;
@@ -50,5 +50,13 @@ export const textVariants = {
   code: { ...fonts.monospace, fontSize: 13, lineHeight: 18 },
   codeLarge: { ...fonts.monospace, fontSize: 24, lineHeight: 32, letterSpacing: 4 },
 } as const satisfies Record<string, TextStyle>;
+
+/** The limit of text scaling in headers, tabs and badges, which stay in view above the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Scales a `numberOfLines` limit with the text size, so that large text shows as many words. */
+export function scaleLineCount(lineCount: number): number {
+  return Math.round(lineCount * PixelRatio.getFontScale());
+}
 
 export type TextVariant = keyof typeof textVariants;

@@ -6,6 +6,7 @@ import { AppearanceProvider } from '../../contexts/AppearanceContext';
 import { ServicesContext } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useConnectionMonitor } from '../../hooks/useConnectionMonitor';
+import { useHasSidebar } from '../../hooks/useHasSidebar';
 import { useRealtimeConnection } from '../../hooks/useRealtimeConnection';
 import { createI18n } from '../../localization/createI18n';
 import type { AppServices } from '../../services/appServices';
@@ -21,11 +22,12 @@ interface AppProvidersProps {
 
 function StoreDependentProviders({ children }: { children: ReactNode }): ReactElement {
   const appearanceMode = useAppSelector(selectAppearanceMode);
+  const hasSidebar = useHasSidebar();
   useConnectionMonitor();
   useRealtimeConnection();
   return (
     <AppearanceProvider mode={appearanceMode}>
-      <FeedbackProvider>
+      <FeedbackProvider hasSidebar={hasSidebar}>
         <ReportSheetProvider>{children}</ReportSheetProvider>
       </FeedbackProvider>
     </AppearanceProvider>

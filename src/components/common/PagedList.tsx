@@ -30,6 +30,8 @@ interface PagedListProps<Item> extends Omit<
   keyExtractor: (item: Item) => string;
   empty: ReactElement | null;
   skeleton?: ReactElement;
+  /** Content after the last row. */
+  footer?: ReactElement | null;
   /** Leaves room under the last row. */
   hasFloatingButton?: boolean;
   /** Runs on pull to refresh, together with the list's own refetch. */
@@ -43,6 +45,7 @@ export function PagedList<Item>({
   keyExtractor,
   empty,
   skeleton = <SkeletonRows />,
+  footer,
   hasFloatingButton = false,
   onRefresh,
   contentContainerStyle,
@@ -80,7 +83,7 @@ export function PagedList<Item>({
     return query.isError ? <QueryError error={query.error} onRetry={query.refetch} /> : skeleton;
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderPagingStatus(): ReactElement | null {
     if (data === undefined) return null;
     // The offline banner already explains a complete list that could not be refreshed.
     if (query.isError && (query.hasNextPage || !isOffline)) {
@@ -112,7 +115,12 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyExtractor}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={
+        <>
+          {renderPagingStatus()}
+          {footer}
+        </>
+      }
       onEndReached={loadNextPage}
       refreshControl={
         <RefreshControl

@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from '@quadside/rules/common/pagination';
 import {
   canAppointTeachers,
   canArchiveClass,
@@ -6,7 +7,7 @@ import {
 import type { Forum } from '@quadside/rules/forums/types';
 import { canSetAnonymity } from '@quadside/rules/questions/permissions';
 import { canManageRoster } from '@quadside/rules/roster/permissions';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
@@ -36,6 +37,11 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
   const { t } = useTranslation('forums');
   const { id: forumId, membership, requestCount, newLecturerCount } = forum;
   const query = useListMembersInfiniteQuery({ forumId, status: 'pending' });
+  // People who are waiting come before the settings, unless they fill more than a page. The order
+  // is fixed at mount, so that a decision or a new request does not move the controls.
+  const [areRequestsFirst] = useState(
+    requestCount + newLecturerCount > 0 && requestCount <= DEFAULT_PAGE_SIZE,
+  );
 
   // Requests that arrive while this tab is open show up in the forum's count first.
   const loadMissingRequests = useEffectEvent(() => {
@@ -43,6 +49,16 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
     if (isListComplete && flattenPages(query.data).length !== requestCount) void query.refetch();
   });
   useEffect(() => loadMissingRequests(), [forum]);
+
+  const settingRows = (
+    <View style={[styles.settings, areRequestsFirst ? styles.afterRequests : styles.afterJoinCode]}>
+      <ReportsLink forum={forum} />
+      {canManageRoster(membership) && <RosterLink forumId={forumId} />}
+      {canEditForum(membership) && <OwnerSettings forum={forum} />}
+      {canSetAnonymity(membership) && <AnonymitySetting forum={forum} />}
+      {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
+    </View>
+  );
 
   return (
     <PagedList
@@ -56,12 +72,8 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
         <>
           <View style={styles.settings}>
             <JoinCodeCard forum={forum} />
-            <ReportsLink forum={forum} />
-            {canManageRoster(membership) && <RosterLink forumId={forumId} />}
-            {canEditForum(membership) && <OwnerSettings forum={forum} />}
-            {canSetAnonymity(membership) && <AnonymitySetting forum={forum} />}
-            {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
           </View>
+          {!areRequestsFirst && settingRows}
           {newLecturerCount > 0 && <NewLecturers forumId={forumId} />}
           <SectionHeader
             title={
@@ -73,6 +85,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
           {requestCount > 1 && <ApproveAllButton forumId={forumId} />}
         </>
       }
+      footer={areRequestsFirst ? settingRows : null}
       empty={
         <StatusBlock
           status="empty"
@@ -87,4 +100,6 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
 
 const styles = StyleSheet.create({
   settings: { gap: spacing.md, padding: sizes.gutter, paddingBottom: spacing.xs },
+  afterJoinCode: { paddingTop: spacing.sm },
+  afterRequests: { paddingBottom: sizes.gutter },
 });

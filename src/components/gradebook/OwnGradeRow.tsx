@@ -8,8 +8,17 @@ import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 
-export function OwnGradeRow({ postId, isRemoved, assignment }: OwnGrade): ReactElement {
-  const { t } = useTranslation('gradebook');
+interface OwnGradeRowProps extends OwnGrade {
+  isArchived: boolean;
+}
+
+export function OwnGradeRow({
+  postId,
+  isRemoved,
+  assignment,
+  isArchived,
+}: OwnGradeRowProps): ReactElement {
+  const { t } = useTranslation(['gradebook', 'assignments']);
   const navigation = useAppNavigation();
   const { formatDayAndTime } = useDateFormatters();
   const { title, myAnswer, maxScore, deadline, state } = assignment;
@@ -20,7 +29,13 @@ export function OwnGradeRow({ postId, isRemoved, assignment }: OwnGrade): ReactE
   }
 
   function renderStatus(): ReactElement {
-    if (!myAnswer && state === 'open') return <StatusPill label={t('own.toDo')} />;
+    if (!myAnswer && state === 'open') {
+      return isArchived ? (
+        <StatusPill tone="muted" label={t('assignments:state.archived')} />
+      ) : (
+        <StatusPill tone="warning" label={t('own.toDo')} />
+      );
+    }
     if (!myAnswer) return <StatusPill tone="warning" label={t('own.missing')} />;
     if (myAnswer.score !== null) return <Score score={myAnswer.score} maxScore={maxScore} />;
     return (

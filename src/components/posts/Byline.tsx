@@ -1,7 +1,7 @@
 import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { spacing } from '../../styles/scales';
 import { StatusPill } from '../ui/StatusPill';
@@ -20,11 +20,12 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
   const { t } = useTranslation(['posts', 'questions']);
   const { formatAge } = useDateFormatters();
   const { author, createdAt, editedAt } = content;
+  const isTextEnlarged = PixelRatio.getFontScale() > 1;
 
   return (
     <View style={styles.line}>
       <View style={styles.details}>
-        <View style={styles.nameAndAge}>
+        <View style={[styles.nameAndAge, isTextEnlarged && styles.wrapped]}>
           <Text
             variant={isCompact ? 'captionBold' : 'bodyBold'}
             numberOfLines={1}
@@ -59,6 +60,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   nameAndAge: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  // A large date would leave no room for the name beside it.
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1 },
   age: { flexShrink: 0 },
 });

@@ -45,7 +45,7 @@ export function PostComposer({
   editedPost,
   parent,
 }: PostComposerProps): ReactElement {
-  const { t } = useTranslation(['posts', 'common']);
+  const { t } = useTranslation(['posts', 'common', 'moderation']);
   const viewer = useCurrentUser();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
@@ -151,6 +151,7 @@ export function PostComposer({
             {...inputProps}
             error={form.getError('body')}
             label={t(`kinds.${kind}.bodyLabel`)}
+            placeholder={t('moderation:mentionHint')}
             multiline
             autoFocus={kind === 'info' || kind === 'question'}
             readOnly={form.isSubmitting}

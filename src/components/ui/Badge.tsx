@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { radius } from '../../styles/scales';
-import { fonts } from '../../styles/typography';
+import { fonts, MAX_BAR_FONT_SCALE } from '../../styles/typography';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -23,7 +23,13 @@ export function Badge({ count, label, size = 'medium' }: BadgeProps): ReactEleme
   }
   return (
     <View role={label ? 'img' : undefined} aria-label={label} style={[styles.badge, styles[size]]}>
-      <Text variant="small" tone="onAccent" align="center" style={styles.count}>
+      <Text
+        variant="small"
+        tone="onAccent"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.count}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

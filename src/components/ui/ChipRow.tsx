@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder, buildRoundedBorder } from '../../styles/borders';
 import { radius, sizes, spacing } from '../../styles/scales';
@@ -18,7 +19,7 @@ interface ChipRowProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A full-width scrolling row of pills, of which one is chosen. */
+/** A full-width row of pills, of which one is chosen. */
 export function ChipRow<Value extends string>({
   label,
   options,
@@ -26,13 +27,16 @@ export function ChipRow<Value extends string>({
   onChange,
 }: ChipRowProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
+  // A mouse cannot drag the row, so the pills wrap in a wider window.
+  const isScrollable = useBreakpoint() === 'compact';
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <ScrollView
         horizontal
+        scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, !isScrollable && styles.wrappedChips]}
       >
         {options.map((option) => {
           const isChecked = option.value === value;
@@ -59,6 +63,7 @@ export function ChipRow<Value extends string>({
 const buildStyles = defineStyles((palette) => ({
   group: buildBottomBorder(palette),
   chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
+  wrappedChips: { width: '100%', flexWrap: 'wrap', rowGap: spacing.md },
   chip: {
     ...buildRoundedBorder(palette, radius.pill),
     minHeight: CHIP_HEIGHT,

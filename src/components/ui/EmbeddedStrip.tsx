@@ -5,6 +5,7 @@ import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildRoundedBorder } from '../../styles/borders';
 import type { Tone } from '../../styles/palettes';
 import { radius, sizes, spacing } from '../../styles/scales';
+import { scaleLineCount } from '../../styles/typography';
 import { Icon, type GlyphName } from './Icon';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
@@ -45,7 +46,7 @@ export function EmbeddedStrip({
         <PressableArea onPress={onPress} label={label} style={[styles.row, styles.main]}>
           {leading ?? <Icon name={icon} size={20} tone="accent" />}
           <View style={styles.texts}>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={scaleLineCount(2)}>
               {title}
             </Text>
             {subtitle ? (

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius, spacing } from '../../styles/scales';
 import { Text } from './Text';
+
+// Three tiles fit a window of 320 at the default text size.
+const MIN_TILE_WIDTH = 80;
 
 interface FactTileProps {
   label: string;
@@ -13,8 +16,9 @@ interface FactTileProps {
 
 export function FactTile({ label, value }: FactTileProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -27,14 +31,14 @@ interface FactTileRowProps {
   children: ReactNode;
 }
 
-/** Lays out fact tiles side by side, at equal widths. */
+/** Lays out fact tiles side by side, at equal widths, and wraps them when the text is large. */
 export function FactTileRow({ children }: FactTileRowProps): ReactElement {
   const styles = useStyles(buildStyles);
   return <View style={styles.row}>{children}</View>;
 }
 
 const buildStyles = defineStyles((palette) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     ...buildRoundedBorder(palette, radius.md),
     flex: 1,

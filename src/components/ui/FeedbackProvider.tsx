@@ -4,13 +4,14 @@ import { ConfirmationProvider } from './Confirmation';
 import { SnackbarProvider } from './Snackbar';
 
 interface FeedbackProviderProps {
+  hasSidebar?: boolean;
   children: ReactNode;
 }
 
 /** Provides `useSnackbar` and `useConfirmation`. */
-export function FeedbackProvider({ children }: FeedbackProviderProps): ReactElement {
+export function FeedbackProvider({ hasSidebar, children }: FeedbackProviderProps): ReactElement {
   return (
-    <SnackbarProvider>
+    <SnackbarProvider hasSidebar={hasSidebar}>
       <ConfirmationProvider>{children}</ConfirmationProvider>
     </SnackbarProvider>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
+import { MAX_BAR_FONT_SCALE } from '../../styles/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -37,7 +38,7 @@ export function InnerHeader({
 
   return (
     <View style={[styles.header, isEditor && styles.editorHeader]}>
-      <View style={!isEditor && { minWidth: actionsWidth }}>
+      <View style={!isEditor && [styles.leading, { flexBasis: actionsWidth }]}>
         {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={() => onBack()} />}
         {onClose && <IconButton icon="close" label={t('close')} onPress={() => onClose()} />}
         {leading}
@@ -49,12 +50,19 @@ export function InnerHeader({
             variant={isEditor ? 'heading' : 'bodyBold'}
             align={align}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
         )}
         {subtitle ? (
-          <Text variant="small" tone="muted" align={align} numberOfLines={1}>
+          <Text
+            variant="small"
+            tone="muted"
+            align={align}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -79,6 +87,8 @@ const buildStyles = defineStyles((palette) => ({
     paddingHorizontal: spacing.xs,
   },
   editorHeader: { paddingRight: sizes.gutter },
-  titles: { flex: 1, paddingVertical: spacing.xs },
+  // Shrinks to its button before a long title is truncated.
+  leading: { minWidth: sizes.touchTarget, flexShrink: 100 },
+  titles: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
+import { scaleLineCount } from '../../styles/typography';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
 
@@ -52,13 +53,13 @@ export function ListRow({
           {leading}
           <View style={styles.texts}>
             <View style={[styles.row, styles.titleLine]}>
-              <Text variant="bodyBold" numberOfLines={2} style={styles.title}>
+              <Text variant="bodyBold" numberOfLines={scaleLineCount(2)} style={styles.title}>
                 {title}
               </Text>
               {titleAccessory}
             </View>
             {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={2}>
+              <Text variant="caption" tone="muted" numberOfLines={scaleLineCount(2)}>
                 {subtitle}
               </Text>
             ) : null}

@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { ReactNativeModal } from 'react-native-modal';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { IsGroupedContext } from './SettingsGroup';
 
 const ENTER_DURATION_MS = 160;
@@ -61,7 +61,7 @@ export function Modal({
   children,
 }: ModalProps): ReactElement | null {
   const styles = useStyles(buildStyles);
-  const frame = useSafeAreaFrame();
+  const frame = useWindowSize();
   // True from the start of the entry animation to the end of the exit animation.
   const [isPresented, setIsPresented] = useState(false);
   const isNative = Platform.OS !== 'web';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius, sizes, spacing } from '../../styles/scales';
 import { Modal, type ModalVisibilityProps } from './Modal';
@@ -28,7 +28,7 @@ function getPosition(anchor: LayoutRectangle, windowHeight: number): ViewStyle {
 
 export function Popover({ anchor, children, ...modalProps }: PopoverProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowSize();
   return (
     <Modal {...modalProps} dimmed={false}>
       <View style={[styles.panel, getPosition(anchor, height)]}>

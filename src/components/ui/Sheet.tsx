@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { spacing } from '../../styles/scales';
+import { sizes, spacing } from '../../styles/scales';
+import { textVariants } from '../../styles/typography';
 import { IconButton } from './IconButton';
 import type { ModalVisibilityProps } from './Modal';
 import { ModalPanel } from './ModalPanel';
@@ -51,10 +52,11 @@ export function Sheet({ title, children, ...visibilityProps }: SheetProps): Reac
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     padding: spacing.sm,
     paddingLeft: spacing.xl,
   },
-  title: { flex: 1 },
+  // The margin centres the first line on the close button.
+  title: { flex: 1, marginVertical: (sizes.touchTarget - textVariants.heading.lineHeight) / 2 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

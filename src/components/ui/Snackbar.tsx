@@ -21,10 +21,12 @@ type ShowSnackbar = (message: string, action?: ButtonAction) => void;
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 interface SnackbarProviderProps {
+  /** Centres the snackbar on the page beside the sidebar instead of on the window. */
+  hasSidebar?: boolean;
   children: ReactNode;
 }
 
-export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElement {
+export function SnackbarProvider({ hasSidebar, children }: SnackbarProviderProps): ReactElement {
   const [entry, setEntry] = useState<SnackbarEntry | null>(null);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
@@ -40,7 +42,10 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, hasSidebar && styles.besideSidebar]}
+      >
         <View role="status" style={styles.region}>
           {entry && (
             <Snackbar
@@ -70,6 +75,7 @@ export function useSnackbar(): ShowSnackbar {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  besideSidebar: { paddingLeft: sizes.sidebar },
   region: {
     flex: 1,
     width: '100%',

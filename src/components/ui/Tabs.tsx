@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
-import { fonts } from '../../styles/typography';
+import { fonts, MAX_BAR_FONT_SCALE } from '../../styles/typography';
 import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -39,6 +39,7 @@ export function Tabs<Value extends string>({
               variant="bodyBold"
               tone={isSelected ? 'default' : 'muted'}
               align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={[styles.label, !isSelected && styles.idleLabel]}
             >
               {option.label}

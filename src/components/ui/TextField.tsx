@@ -1,6 +1,6 @@
 import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../styles/scales';
 import { fonts, textVariants } from '../../styles/typography';
@@ -21,7 +21,7 @@ interface TextFieldProps extends Omit<InputBoxProps, 'invalid' | 'borderRadius' 
   maxCharacters?: number;
   /** The initial height of a `multiline` field, which then grows with its text. */
   minLines?: number;
-  /** A fixed width for a short value such as a score. */
+  /** The width at the default text size, for a short value such as a score. */
   width?: number;
   /** Text after the outline, such as "/ 100". */
   suffix?: string;
@@ -44,6 +44,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const messagesId = useId();
+  const { fontScale } = useWindowDimensions();
   const [isRevealed, setIsRevealed] = useState(false);
   const minHeight = minLines * textVariants.body.lineHeight + 2 * spacing.md;
 
@@ -75,7 +76,7 @@ export function TextField({
           invalid={Boolean(error)}
           secureTextEntry={secureTextEntry && !isRevealed}
           trailing={secureTextEntry ? revealButton : trailing}
-          boxStyle={width === undefined ? styles.fill : { width }}
+          boxStyle={width === undefined ? styles.fill : { width: width * fontScale }}
           style={[inputProps.multiline && { minHeight }, style]}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}

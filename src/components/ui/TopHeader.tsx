@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
+import { MAX_BAR_FONT_SCALE } from '../../styles/typography';
 import { Text } from './Text';
 import { Wordmark } from './Wordmark';
 
@@ -20,7 +21,7 @@ export function TopHeader({ title, actions }: TopHeaderProps): ReactElement {
     <View style={styles.header}>
       <View accessible role="heading" style={styles.title}>
         {title ? (
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         ) : (

@@ -39,7 +39,7 @@ export function MyGradesScreen({ route }: ScreenProps<'MyGrades'>): ReactElement
       <FlatList
         data={grades}
         keyExtractor={({ postId }) => postId}
-        renderItem={({ item }) => <OwnGradeRow {...item} />}
+        renderItem={({ item }) => <OwnGradeRow {...item} isArchived={Boolean(forum?.archivedAt)} />}
         ListHeaderComponent={<OwnGradeSummary grades={grades} />}
       />
     );

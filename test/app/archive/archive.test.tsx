@@ -55,6 +55,24 @@ test('a student is not offered to answer an open assignment', async () => {
   expect(screen.queryByRole('button', { name: 'Write answer' })).toBeNull();
 });
 
+test('an assignment that is not yet due is labelled Archived instead of Open', async () => {
+  await openArchivedPost(buildAssignmentPost());
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+  expect(screen.queryByText('Open')).toBeNull();
+});
+
+test('My grades does not list an unanswered assignment as To do', async () => {
+  const services = createServicesWithForums(ARCHIVED_CLASS);
+  const { id: postId, assignment } = buildAssignmentPost();
+  services.server.setResponse(`GET /${FORUM_PATH}/grades`, {
+    body: { grades: [{ postId, isRemoved: false, assignment }] },
+  });
+  await renderApp({ services, user: STUDENT, path: `${FORUM_PATH}/grades` });
+
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+  expect(screen.queryByText('To do')).toBeNull();
+});
+
 test('a teacher can open the answers but not edit or end the assignment', async () => {
   await openArchivedPost(buildAssignmentPost(AS_GRADER), LECTURER);
   expect(screen.getByRole('button', { name: /^Answers/ })).toBeOnTheScreen();

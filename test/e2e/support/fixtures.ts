@@ -3,6 +3,7 @@ import {
   expect,
   type BrowserContext,
   type BrowserContextOptions,
+  type ConsoleMessage,
   type Page,
 } from '@playwright/test';
 import { storeBrowserSession } from '../../../dev/browserSession';
@@ -23,6 +24,20 @@ function throwOnPolicyViolation() {
   });
 }
 
+const EXPECTED_CONSOLE_MESSAGES = [
+  // Chromium logs every refused or failed request, which tests cause on purpose.
+  /^Failed to load resource: /,
+  /^WebSocket connection to .+ failed/,
+  /^Service Worker registration blocked by Playwright/,
+  // react-native-paper requests the native animation driver on every platform.
+  /^Animated: `useNativeDriver` is not supported/,
+];
+
+function isConsoleProblem(message: ConsoleMessage) {
+  const isExpected = EXPECTED_CONSOLE_MESSAGES.some((pattern) => pattern.test(message.text()));
+  return ['warning', 'error'].includes(message.type()) && !isExpected;
+}
+
 export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
@@ -36,11 +51,14 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
 
   openApp: async ({ browser, server }, provideFixture) => {
     const contexts: BrowserContext[] = [];
-    const uncaughtErrors: string[] = [];
+    const pageErrors: string[] = [];
     await provideFixture(async (user, path = '/', options = {}) => {
       const context = await browser.newContext({ baseURL: server.url, ...options });
       contexts.push(context);
-      context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+      context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
+      context.on('console', (message) => {
+        if (isConsoleProblem(message)) pageErrors.push(message.text());
+      });
       await context.addInitScript(throwOnPolicyViolation);
       const page = await context.newPage();
       if (user) await storeBrowserSession(page, server.url, user);
@@ -49,7 +67,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
     });
     await Promise.all(contexts.map((context) => context.close()));
     server.clock.reset();
-    expect(uncaughtErrors).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });
 
