@@ -1,13 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useAppNavigation } from './useAppNavigation';
 
-/** Calls `refetch` when the user navigates back to this screen, which stayed mounted meanwhile. */
+/**
+ * Calls `refetch` when the user navigates back to this screen, which stayed mounted meanwhile.
+ * Unlike `useIsFocused`, the listeners do not render the screen again while another one opens.
+ */
 export function useRefetchOnReturn(refetch: () => unknown): void {
-  const isFocused = useIsFocused();
-  const wasFocused = useRef(isFocused);
+  const navigation = useAppNavigation();
+  const onReturn = useEffectEvent(refetch);
 
   useEffect(() => {
-    if (isFocused && !wasFocused.current) refetch();
-    wasFocused.current = isFocused;
-  }, [isFocused, refetch]);
+    let hasLostFocus = !navigation.isFocused();
+    const removeBlurListener = navigation.addListener('blur', () => {
+      hasLostFocus = true;
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (hasLostFocus) onReturn();
+    });
+    return () => {
+      removeBlurListener();
+      removeFocusListener();
+    };
+  }, [navigation]);
 }

@@ -97,6 +97,8 @@ const TONE_COLORS = {
 
 export type Tone = keyof typeof TONE_COLORS;
 
+export const TONES = Object.keys(TONE_COLORS) as Tone[];
+
 export function getToneColor(palette: Palette, tone: Tone): string {
   return palette[TONE_COLORS[tone]];
 }

@@ -3,6 +3,8 @@ import { tokenize } from 'linkifyjs';
 
 // A bare domain is not a link, because file names such as sort.py and run.sh look the same.
 const LINK_PREFIX_PATTERN = /^(https?:\/\/|www\.|mailto:)/i;
+// Tokenizing is slow, and most texts contain nothing that could be a link.
+const LINK_CANDIDATE_PATTERN = /:\/\/|www\.|mailto:|@/i;
 
 interface TextSegment {
   text: string;
@@ -12,6 +14,7 @@ interface TextSegment {
 }
 
 export function splitLinks(text: string): TextSegment[] {
+  if (!LINK_CANDIDATE_PATTERN.test(text)) return text === '' ? [] : [{ text }];
   return tokenize(text).map((token) => {
     const { type, value, href } = token.toObject('https');
     const isLink = type === 'email' || (type === 'url' && LINK_PREFIX_PATTERN.test(value));

@@ -11,6 +11,15 @@ export interface QueryResult<Data> {
   refetch: () => unknown;
 }
 
+/** A `selectFromResult` option with which a refetch renders nothing unless its result differs. */
+export function selectQueryContent<Data>({
+  currentData,
+  error,
+  isError,
+}: Omit<QueryResult<Data>, 'refetch'>): Omit<QueryResult<Data>, 'refetch'> {
+  return { currentData, error, isError };
+}
+
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
   /** Shown while loading, in place of the spinner. */

@@ -1,12 +1,14 @@
 import type { Conversation } from '@quadside/rules/messages/types';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Thread } from '../../store/messages/thread';
 import { spacing } from '../../styles/scales';
 import { getVisibleData, QueryContent, type QueryResult } from '../common/QueryContent';
 import { Button } from '../ui/Button';
 import { StatusBlock } from '../ui/StatusBlock';
+import { ChatCell } from './ChatCell';
 import { buildChatItems, getChatItemKey, type ChatItem } from './chatItems';
 import { MessageRow } from './MessageRow';
 import { OlderMessagesLoader } from './OlderMessagesLoader';
@@ -30,6 +32,7 @@ function renderChatItem({ item }: { item: ChatItem }): ReactElement {
 
 export function MessageList({ conversation, threadQuery }: MessageListProps): ReactElement {
   const { t } = useTranslation('messages');
+  const styles = useStyles(buildStyles);
   const listRef = useRef<FlatList<ChatItem>>(null);
   const thread = getVisibleData(threadQuery) ?? EMPTY_THREAD;
   const { messages } = thread;
@@ -80,11 +83,13 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
         data={items}
         keyExtractor={getChatItemKey}
         renderItem={renderChatItem}
+        CellRendererComponent={ChatCell}
         initialNumToRender={14}
         maxToRenderPerBatch={3}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        style={styles.list}
         contentContainerStyle={styles.content}
         onScroll={({ nativeEvent }) =>
           setIsAtBottom(nativeEvent.contentOffset.y <= FOLLOW_DISTANCE)
@@ -118,7 +123,9 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles((palette) => ({
+  // An opaque list is scrolled as one layer, without compositing its rows again in each frame.
+  list: { backgroundColor: palette.page },
   content: { paddingVertical: spacing.sm },
   scrollButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
-});
+}));

@@ -28,11 +28,12 @@ export function OlderMessagesLoader({
   if (error) return <QueryError error={error} onRetry={() => loadOlderMessages(conversationId)} />;
   return (
     <View style={styles.loader}>
-      <Spinner label={t('loading')} />
+      {/* An off-screen spinner would still be animated in every frame. */}
+      {isActive && <Spinner label={t('loading')} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  loader: { alignItems: 'center', padding: sizes.gutter },
+  loader: { alignItems: 'center', justifyContent: 'center', height: sizes.touchTarget },
 });

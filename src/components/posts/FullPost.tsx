@@ -1,6 +1,6 @@
 import { getPostTitle } from '@quadside/rules/posts/content';
 import type { Post } from '@quadside/rules/posts/types';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
@@ -17,7 +17,7 @@ interface FullPostProps {
 }
 
 /** Everything that the post screen shows above the comments. */
-export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
+export const FullPost = memo(function FullPost({ post, isModerator }: FullPostProps): ReactElement {
   const { t } = useTranslation('posts');
   const { DetailStatus, DetailSection, StripActions } = postKinds[post.kind] ?? {};
   const title = getPostTitle(post);
@@ -52,7 +52,7 @@ export function FullPost({ post, isModerator }: FullPostProps): ReactElement {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { marginBottom: -spacing.xs },

@@ -8,8 +8,8 @@ import {
   type Post,
   type PostKind,
 } from '@quadside/rules/posts/types';
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList, ListRenderItem } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -43,7 +43,6 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   const { t } = useTranslation(['posts', 'archive']);
   const navigation = useAppNavigation();
   const viewer = useCurrentUser();
-  const isFocused = useIsFocused();
   const listRef = useRef<FlatList<Post>>(null);
   const [filter, setFilter] = useState<FeedFilter>('all');
   const { query, newPostCount, revealNewPosts } = useLiveFeed({ forumId: forum.id, filter });
@@ -52,23 +51,27 @@ export function PostFeed({ forum }: PostFeedProps): ReactElement {
   const newestPost = query.currentData?.pages[0]?.items[0];
 
   // A filtered feed, or a cached one with the viewer's new post on top, may omit unread posts.
-  const isShowingEveryPost = isFocused && filter === 'all' && !query.isFetching && !query.isError;
+  const isShowingEveryPost = filter === 'all' && !query.isFetching && !query.isError;
   const shownSequence = isShowingEveryPost ? (newestPost?.sequence ?? 0) : 0;
   const { lastReadSequence } = forum.membership;
-  useEffect(() => {
-    if (shownSequence > lastReadSequence) {
-      markForumRead({ forumId: forum.id, sequence: shownSequence });
-    }
-  }, [forum.id, lastReadSequence, markForumRead, shownSequence]);
+  useFocusEffect(
+    useCallback(() => {
+      if (shownSequence > lastReadSequence) {
+        markForumRead({ forumId: forum.id, sequence: shownSequence });
+      }
+    }, [forum.id, lastReadSequence, markForumRead, shownSequence]),
+  );
 
   // Scrolls once to a post that the viewer has just created.
   const ownPostId = newestPost?.author.id === viewer.id ? newestPost.id : undefined;
   const revealedPostId = useRef(ownPostId);
-  useEffect(() => {
-    if (!isFocused || ownPostId === undefined || ownPostId === revealedPostId.current) return;
-    revealedPostId.current = ownPostId;
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [isFocused, ownPostId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (ownPostId === undefined || ownPostId === revealedPostId.current) return;
+      revealedPostId.current = ownPostId;
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [ownPostId]),
+  );
 
   const isModerator = canModerate(forum.membership);
   const renderPost = useCallback<ListRenderItem<Post>>(

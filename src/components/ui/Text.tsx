@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { usePalette } from '../../contexts/AppearanceContext';
-import { getToneColor, type Tone } from '../../styles/palettes';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { getToneColor, TONES, type Tone } from '../../styles/palettes';
 import { textVariants, type TextVariant } from '../../styles/typography';
 
 interface TextProps extends NativeTextProps {
@@ -18,10 +18,23 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const color = getToneColor(usePalette(), tone);
+  const toneStyles = useStyles(buildToneStyles);
   return (
-    <NativeText {...textProps} style={[styles[variant], { color, textAlign: align }, style]} />
+    <NativeText
+      {...textProps}
+      style={[styles[variant], toneStyles[tone], align && styles[align], style]}
+    />
   );
 }
 
-const styles = StyleSheet.create(textVariants);
+const styles = StyleSheet.create({
+  ...textVariants,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+// An inline colour would be converted again on every render of every text.
+const buildToneStyles = defineStyles((palette) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: getToneColor(palette, tone) }])),
+);

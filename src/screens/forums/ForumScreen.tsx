@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import {
+  getVisibleData,
+  QueryContent,
+  selectQueryContent,
+} from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { formatFacts } from '../../components/forums/formatFacts';
 import { ForumMenu } from '../../components/forums/ForumMenu';
@@ -16,7 +20,10 @@ import { useGetForumQuery } from '../../store/api/forumsApi';
 export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactElement {
   const { t } = useTranslation('forums');
   const { forumId, tab: requestedTab } = route.params;
-  const query = useGetForumQuery(forumId, { refetchOnFocus: true });
+  const query = useGetForumQuery(forumId, {
+    refetchOnFocus: true,
+    selectFromResult: selectQueryContent,
+  });
   const forum = getVisibleData(query);
 
   function renderContent(): ReactElement {

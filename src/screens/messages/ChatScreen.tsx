@@ -1,6 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import {
+  getVisibleData,
+  QueryContent,
+  selectQueryContent,
+} from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ChatFooter } from '../../components/messages/ChatFooter';
 import { ChatPaneHeader } from '../../components/messages/ChatPaneHeader';
@@ -17,8 +21,14 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation('messages');
   const isWide = useBreakpoint() === 'wide';
   const { conversationId } = route.params;
-  const conversationQuery = useGetConversationQuery(conversationId, { refetchOnFocus: true });
-  const threadQuery = useGetThreadQuery(conversationId, { refetchOnFocus: true });
+  const conversationQuery = useGetConversationQuery(conversationId, {
+    refetchOnFocus: true,
+    selectFromResult: selectQueryContent,
+  });
+  const threadQuery = useGetThreadQuery(conversationId, {
+    refetchOnFocus: true,
+    selectFromResult: selectQueryContent,
+  });
   const conversation = getVisibleData(conversationQuery);
   const title = conversation?.otherMember.name ?? t('chat.title');
   const subtitle = conversation?.sharedForumNames.join(t('chat.forumSeparator'));

@@ -3,7 +3,11 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveBanner } from '../../components/archive/ArchiveBanner';
-import { getVisibleData, QueryContent } from '../../components/common/QueryContent';
+import {
+  getVisibleData,
+  QueryContent,
+  selectQueryContent,
+} from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { PostThread } from '../../components/posts/PostThread';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
@@ -13,11 +17,15 @@ import { useGetPostQuery } from '../../store/api/postsApi';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation('posts');
-  const query = useGetPostQuery(route.params.postId, { refetchOnFocus: true });
+  const query = useGetPostQuery(route.params.postId, {
+    refetchOnFocus: true,
+    selectFromResult: selectQueryContent,
+  });
   useRefetchOnReturn(query.refetch);
   const { forumId, kind = 'info' } = getVisibleData(query) ?? {};
   const { currentData: forum } = useGetForumQuery(forumId ?? skipToken, {
     refetchOnMountOrArgChange: false,
+    selectFromResult: selectQueryContent,
   });
 
   return (
