@@ -1,5 +1,7 @@
+// Neither Metro nor Jest tree-shakes. This plugin imports only the Paper components that are used.
+const paperImports = { plugins: ['react-native-paper/babel'] };
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Metro does not tree-shake. This plugin imports only the Paper components that are used.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: { production: paperImports, test: paperImports },
 };

@@ -46,15 +46,3 @@ export async function deleteEntries(
   );
   await Promise.all(storageKeys.map((key) => storage.removeItem(key)));
 }
-
-type EnqueueOperation = <Result>(operation: () => Promise<Result>) => Promise<Result>;
-
-/** Runs operations one at a time, so that an earlier write never lands after a later deletion. */
-export function createOperationQueue(): EnqueueOperation {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-  return (operation) => {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  };
-}

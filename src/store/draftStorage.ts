@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { createOperationQueue } from '../utils/operationQueue';
 import {
   buildKeyPrefix,
-  createOperationQueue,
   deleteEntries,
   readEntries,
   readJson,
@@ -40,6 +40,7 @@ export function createDraftStorage(
   storage: KeyValueStorage,
   releaseSpace: () => Promise<void>,
 ): DraftStorage {
+  // An earlier write must not complete after a later deletion.
   const enqueueOperation = createOperationQueue();
 
   return {

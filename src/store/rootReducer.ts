@@ -1,4 +1,5 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import type { CombinedState, EndpointDefinitions } from '@reduxjs/toolkit/query';
 import { persistReducer } from 'redux-persist';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 import { baseApi } from './api/baseApi';
@@ -14,8 +15,11 @@ import { verificationSlice } from './verificationSlice';
 
 const PERSISTED_STATE_VERSION = 1;
 
+/** The type of `baseApi.reducer` lacks the tag types that each resource adds. */
+type ApiState = CombinedState<EndpointDefinitions, string, 'api'>;
+
 const reducers = {
-  api: baseApi.reducer,
+  api: baseApi.reducer as Reducer<ApiState>,
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
   pendingLink: pendingLinkSlice.reducer,

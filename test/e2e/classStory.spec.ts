@@ -1,8 +1,7 @@
-import { addDays, format } from 'date-fns';
 import { takeCode } from '../support/accounts';
 import { createSamplePhoto, SAMPLE_PDF } from '../support/files';
 import { generateEmail, TEST_PASSWORD } from '../support/users';
-import { fillField, pressButton } from './support/controls';
+import { fillField, formatDueTime, pressButton } from './support/controls';
 import { attachFile, attachPhoto } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -50,7 +49,7 @@ test('a lecturer and two students go from sign-up to a grade', async ({ server, 
     await pressButton(lecturerPage, 'New post');
     await lecturerPage.getByRole('radio', { name: 'Assignment' }).click();
     await fillField(lecturerPage, 'Title', 'Problem set 4');
-    await lecturerPage.getByLabel('Due').fill(format(addDays(new Date(), 7), "yyyy-MM-dd'T23:59'"));
+    await lecturerPage.getByLabel('Due').fill(formatDueTime(7));
     await attachFile(lecturerPage, SAMPLE_PDF);
     await pressButton(lecturerPage, 'Post');
     await pressButton(lecturerPage, /^Problem set 4/);

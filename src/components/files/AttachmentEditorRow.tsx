@@ -20,7 +20,7 @@ interface AttachmentEditorRowProps {
   onRemove?: () => void;
 }
 
-function isRetryable(error: UploadError): boolean {
+function canRetryUpload(error: UploadError): boolean {
   if (error.kind !== 'server') return error.kind !== 'unreadable';
   return error.code !== 'fileTooLarge' && error.code !== 'fileIsExecutable';
 }
@@ -59,7 +59,7 @@ export function AttachmentEditorRow({
       subtitleTone={hasFailed ? 'error' : 'muted'}
       actions={
         <>
-          {hasFailed && isRetryable(state.error) && (
+          {hasFailed && canRetryUpload(state.error) && (
             <Button
               variant="text"
               label={translateCommon('actions.retry')}

@@ -12,7 +12,7 @@ import type {
 } from '@quadside/rules/forums/types';
 import type { BulkApprovalResult } from '@quadside/rules/roster/types';
 import type { HttpRequest } from '../../services/httpClient';
-import { forgetForum } from '../cache/cacheThunks';
+import { evictForum } from '../cache/cacheThunks';
 import { forumsApi, type ApiDispatch } from './forumsApi';
 import { pagedQueryOptions, patchPagedItem, removePagedItem, type Cursor } from './pagination';
 import { runOnSuccess } from './runOnSuccess';
@@ -81,7 +81,7 @@ export const membershipsApi = forumsApi
         query: buildDeleteRequest,
         invalidatesTags: ['ForumList', 'OwnRequests'],
         onQueryStarted: ({ forumId }, { dispatch, queryFulfilled }): Promise<void> =>
-          runOnSuccess(queryFulfilled, () => (dispatch as ApiDispatch)(forgetForum(forumId))),
+          runOnSuccess(queryFulfilled, () => (dispatch as ApiDispatch)(evictForum(forumId))),
       }),
       updateMember: build.mutation<Member, MemberKey & UpdateMemberInput>({
         query: ({ status, teaches, ...key }) => ({

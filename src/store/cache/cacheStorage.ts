@@ -1,11 +1,6 @@
 import type { KeyValueStorage } from '../../services/keyValueStorage';
-import {
-  buildKeyPrefix,
-  createOperationQueue,
-  deleteEntries,
-  readEntries,
-  type StorageOwner,
-} from '../accountStorage';
+import { createOperationQueue } from '../../utils/operationQueue';
+import { buildKeyPrefix, deleteEntries, readEntries, type StorageOwner } from '../accountStorage';
 import { storedEndpoints } from './storedEndpoints';
 
 const NAMESPACE = 'cache';
@@ -58,6 +53,7 @@ function findKeysOverBudget(entries: Map<string, CacheEntry>): string[] {
 
 /** Entries are keyed by `appVersion`, because any release may change the shape of cached data. */
 export function createCacheStorage(storage: KeyValueStorage, appVersion: string): CacheStorage {
+  // An earlier write must not complete after a later deletion.
   const enqueueOperation = createOperationQueue();
   const changedKeys = new Set<string>();
   let entries = new Map<string, CacheEntry>();

@@ -28,7 +28,7 @@ export function loadCache(owner: StorageOwner): AppThunk {
   };
 }
 
-function forgetComments(postId: string): AppThunk<void> {
+function evictComments(postId: string): AppThunk<void> {
   return (_dispatch, _getState, { cacheStorage }) => {
     for (const [cacheKey, { endpointName, arg }] of cacheStorage.listQueries()) {
       if (endpointName === 'listComments' && arg === postId) cacheStorage.setQuery(cacheKey, null);
@@ -37,13 +37,13 @@ function forgetComments(postId: string): AppThunk<void> {
 }
 
 /** No event reports a membership that ended while the app was closed or offline. */
-function forgetUnlistedForums(cacheKey: string, forumList: PagedData<Forum>): AppThunk<void> {
+function evictUnlistedForums(cacheKey: string, forumList: PagedData<Forum>): AppThunk<void> {
   return (dispatch, _getState, { cacheStorage }) => {
     if (forumList.pages.at(-1)?.nextCursor !== null) return;
     const listedIds = new Set(flattenPages(forumList).map(({ id }) => id));
     const storedList = cacheStorage.getQuery(cacheKey)?.value as PagedData<Forum> | undefined;
     for (const { id } of flattenPages(storedList)) {
-      if (!listedIds.has(id)) dispatch(forgetForum(id));
+      if (!listedIds.has(id)) dispatch(evictForum(id));
     }
   };
 }
@@ -52,15 +52,15 @@ function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
   return (dispatch, _getState, { cacheStorage }) => {
     const { endpointName = '', originalArgs: arg, data, error, fulfilledTimeStamp } = query;
     const endpoint = storedEndpoints[endpointName];
-    if (endpointName === 'getForum' && isUnavailable(error)) dispatch(forgetForum(String(arg)));
+    if (endpointName === 'getForum' && isUnavailable(error)) dispatch(evictForum(String(arg)));
     if (!endpoint || data === undefined) return;
-    if (endpointName === 'getPost' && (data as Post).deleted) dispatch(forgetComments(String(arg)));
+    if (endpointName === 'getPost' && (data as Post).deleted) dispatch(evictComments(String(arg)));
     if (isUnavailable(error)) return cacheStorage.setQuery(cacheKey, null);
 
     const isRestored = fulfilledTimeStamp === RESTORED_TIMESTAMP;
     if (isRestored && data === cacheStorage.getQuery(cacheKey)?.value) return;
     if (endpointName === 'listForums') {
-      dispatch(forgetUnlistedForums(cacheKey, data as PagedData<Forum>));
+      dispatch(evictUnlistedForums(cacheKey, data as PagedData<Forum>));
     }
     cacheStorage.setQuery(cacheKey, {
       endpointName,
@@ -87,7 +87,7 @@ export function syncCache(previous: QueryStates, current: QueryStates): AppThunk
 }
 
 /** Deletes the stored copies of a forum, of its feeds and of its posts, when a membership ends. */
-export function forgetForum(forumId: string): AppThunk<void> {
+export function evictForum(forumId: string): AppThunk<void> {
   return (_dispatch, _getState, { cacheStorage }) => {
     const queries = cacheStorage.listQueries();
     const postIds = queries

@@ -1,5 +1,4 @@
 import type { ConversationReadState, Message } from '@quadside/rules/messages/types';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import {
   moveConversationToTop,
   patchConversation,
@@ -15,20 +14,12 @@ import {
 } from '../api/messagesApi';
 import { patchCachedList, type CacheThunk } from '../api/patchCachedList';
 import { sendRequest } from '../api/sendRequest';
-import type { ThunkDependencies } from '../appThunk';
-import type { StoreState } from '../rootReducer';
 import { selectUser } from '../sessionSlice';
+import type { StoreThunk } from '../storeThunk';
 import { applyLiveChange } from './thread';
 import { selectUnreadRevision, unreadRevisionReceived } from './unreadRevisionsSlice';
 
-export type MessageThunk<Result = Promise<void>> = ThunkAction<
-  Result,
-  StoreState,
-  ThunkDependencies,
-  UnknownAction
->;
-
-function updateThread(message: Message): MessageThunk {
+function updateThread(message: Message): StoreThunk {
   const { conversationId } = message;
   const patchThread: CacheThunk = (dispatch, getState) => {
     const thread = selectThread(getState(), conversationId);
@@ -43,7 +34,7 @@ function updateThread(message: Message): MessageThunk {
 }
 
 /** Applies a sent or deleted message to the cache. The same one may arrive more than once. */
-export function receiveMessage(message: Message): MessageThunk<void> {
+export function receiveMessage(message: Message): StoreThunk<void> {
   return (dispatch) => {
     void dispatch(updateThread(message));
     dispatch(
@@ -68,7 +59,7 @@ export function receiveUnreadCount(
   conversationId: string,
   unreadCount: number,
   revision: number,
-): MessageThunk<void> {
+): StoreThunk<void> {
   return (dispatch, getState) => {
     if (revision < selectUnreadRevision(getState(), conversationId)) return;
     dispatch(unreadRevisionReceived({ conversationId, revision }));
@@ -76,7 +67,7 @@ export function receiveUnreadCount(
   };
 }
 
-export function receiveReadState(readState: ConversationReadState): MessageThunk<void> {
+export function receiveReadState(readState: ConversationReadState): StoreThunk<void> {
   const { conversationId, userId, lastReadSequence, unreadCount, unreadRevision } = readState;
   return (dispatch, getState) => {
     const isOwn = userId === selectUser(getState())?.id;
@@ -90,7 +81,7 @@ export function receiveReadState(readState: ConversationReadState): MessageThunk
   };
 }
 
-export function markConversationRead(conversationId: string, sequence: number): MessageThunk {
+export function markConversationRead(conversationId: string, sequence: number): StoreThunk {
   return async (dispatch, _getState, { services }) => {
     const input = { conversationId, sequence };
     const { data } = await services.socketClient.send('conversation:read', input);
@@ -99,7 +90,7 @@ export function markConversationRead(conversationId: string, sequence: number): 
 }
 
 /** Rejects with an ApiError. */
-export function deleteMessage(messageId: string): MessageThunk {
+export function deleteMessage(messageId: string): StoreThunk {
   return async (dispatch) => {
     const { data, error } = await dispatch(
       sendRequest<Message>({ url: `/messages/${messageId}`, method: 'DELETE' }),
@@ -110,7 +101,7 @@ export function deleteMessage(messageId: string): MessageThunk {
 }
 
 /** Also updates the cached threads that are not on screen, so that deleted text leaves them. */
-export function synchronizeConversations(): MessageThunk<void> {
+export function synchronizeConversations(): StoreThunk<void> {
   return (dispatch, getState) => {
     dispatch(
       refetchConversations((conversations) => {

@@ -1,10 +1,10 @@
 import { selectDraft } from '../draftsSlice';
 import { discardDraft, saveDraft } from '../draftThunks';
-import type { MessageThunk } from './messageThunks';
+import type { StoreThunk } from '../storeThunk';
 import { getOutboxDraftKey, type OutboxEntry } from './outboxSlice';
 
 /** Rejects if the storage write fails. The entry is then held in memory only. */
-export function saveOutboxEntry(entry: OutboxEntry): MessageThunk {
+export function saveOutboxEntry(entry: OutboxEntry): StoreThunk {
   const { clientId } = entry;
   return (dispatch) =>
     dispatch(saveDraft(getOutboxDraftKey(clientId), { clientId, values: entry }));
@@ -17,7 +17,7 @@ export function saveOutboxEntry(entry: OutboxEntry): MessageThunk {
 export function updateOutboxEntry(
   clientId: string,
   changes: Partial<OutboxEntry>,
-): MessageThunk<void> {
+): StoreThunk<void> {
   return (dispatch, getState) => {
     const draft = selectDraft(getState(), getOutboxDraftKey(clientId));
     if (draft === undefined) return;
@@ -26,7 +26,7 @@ export function updateOutboxEntry(
   };
 }
 
-export function discardOutboxEntry({ clientId, attachments }: OutboxEntry): MessageThunk<void> {
+export function discardOutboxEntry({ clientId, attachments }: OutboxEntry): StoreThunk<void> {
   return (dispatch, _getState, { services }) => {
     const localAttachments = attachments.filter(({ source }) => source === 'local');
     void Promise.allSettled([

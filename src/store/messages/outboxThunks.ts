@@ -11,7 +11,8 @@ import { uploadAttachment, type UploadError } from '../api/attachmentRequests';
 import { patchConversation } from '../api/conversationsApi';
 import { selectIsSocketConnected } from '../connectionSlice';
 import { selectToken } from '../sessionSlice';
-import { receiveMessage, type MessageThunk } from './messageThunks';
+import type { StoreThunk } from '../storeThunk';
+import { receiveMessage } from './messageThunks';
 import { discardOutboxEntry, saveOutboxEntry, updateOutboxEntry } from './outboxEntries';
 import {
   flushEnded,
@@ -25,10 +26,10 @@ import {
 
 const MAX_TIMEOUT_COUNT = 3;
 const RETRY_DELAY_MS = 5_000;
-const WAITING_STATE = { timeoutCount: 0, hasRestartedUploads: false, failureReason: null };
+const QUEUED_STATE = { timeoutCount: 0, hasRestartedUploads: false, failureReason: null };
 
 /** Resolves to the error of the step, if it failed. */
-type DeliveryStep = MessageThunk<Promise<UploadError | undefined>>;
+type DeliveryStep = StoreThunk<Promise<UploadError | undefined>>;
 
 function uploadFile(entry: OutboxEntry, attachment: LocalAttachment): DeliveryStep {
   return async (dispatch) => {
@@ -74,7 +75,7 @@ function getRetryDelayMs(error: UploadError): number {
 }
 
 /** The server deletes unclaimed uploads, so an entry that waited long uploads its files again. */
-function restartUploads(entry: OutboxEntry): MessageThunk<void> {
+function restartUploads(entry: OutboxEntry): StoreThunk<void> {
   return (dispatch, _getState, { services }) => {
     const attachments = entry.attachments.map(({ file }): DraftAttachment => ({
       source: 'local',
@@ -86,7 +87,7 @@ function restartUploads(entry: OutboxEntry): MessageThunk<void> {
   };
 }
 
-function recordFailure(entry: OutboxEntry, error: UploadError): MessageThunk<void> {
+function recordFailure(entry: OutboxEntry, error: UploadError): StoreThunk<void> {
   return (dispatch, _getState, { i18n }) => {
     const errorCode = error.kind === 'server' ? error.code : undefined;
     const timeoutCount = entry.timeoutCount + 1;
@@ -112,7 +113,7 @@ function recordFailure(entry: OutboxEntry, error: UploadError): MessageThunk<voi
   };
 }
 
-function sendWaitingEntries(conversationId: string): MessageThunk {
+function sendQueuedEntries(conversationId: string): StoreThunk {
   return async (dispatch, getState) => {
     while (selectIsSocketConnected(getState())) {
       const entries = selectConversationOutbox(getState(), conversationId);
@@ -132,28 +133,28 @@ function sendWaitingEntries(conversationId: string): MessageThunk {
   };
 }
 
-function flushConversation(conversationId: string): MessageThunk<void> {
+function flushConversation(conversationId: string): StoreThunk<void> {
   return (dispatch, getState) => {
     if (selectIsFlushing(getState(), conversationId)) return;
     dispatch(flushStarted(conversationId));
-    void dispatch(sendWaitingEntries(conversationId));
+    void dispatch(sendQueuedEntries(conversationId));
   };
 }
 
 /** Conversations are flushed in parallel, so that a slow upload delays only its own. */
-export function flushOutbox(): MessageThunk<void> {
+export function flushOutbox(): StoreThunk<void> {
   return (dispatch, getState) => {
     for (const entry of selectOutbox(getState())) dispatch(flushConversation(entry.conversationId));
   };
 }
 
 /** Rejects if the message could not be stored. It is sent regardless while the app stays open. */
-export function enqueueMessage(conversationId: string, content: MessageContent): MessageThunk {
+export function enqueueMessage(conversationId: string, content: MessageContent): StoreThunk {
   return async (dispatch, getState, { services }) => {
     const lastQueuedAtMs = selectOutbox(getState()).at(-1)?.queuedAtMs ?? 0;
     const pendingWrite = dispatch(
       saveOutboxEntry({
-        ...WAITING_STATE,
+        ...QUEUED_STATE,
         clientId: services.createUuid(),
         conversationId,
         text: content.text.trim(),
@@ -166,9 +167,9 @@ export function enqueueMessage(conversationId: string, content: MessageContent):
   };
 }
 
-export function retryOutboxEntry({ clientId, conversationId }: OutboxEntry): MessageThunk<void> {
+export function retryOutboxEntry({ clientId, conversationId }: OutboxEntry): StoreThunk<void> {
   return (dispatch) => {
-    dispatch(updateOutboxEntry(clientId, WAITING_STATE));
+    dispatch(updateOutboxEntry(clientId, QUEUED_STATE));
     dispatch(flushConversation(conversationId));
   };
 }

@@ -3,13 +3,10 @@ import type { RealtimeHandlers, RealtimeThunk } from './types';
 
 const selectUnseenActivity = activityApi.endpoints.getUnseenActivity.select();
 
-// The store's type lacks the tag type that activityApi adds.
-type ActivityState = Parameters<typeof selectUnseenActivity>[0];
-
 /** Only members with an affected item refetch, so a change in a large forum causes few requests. */
 function refetchIfUnseen(...pathPrefixes: string[]): RealtimeThunk {
   return (dispatch, getState) => {
-    const { data } = selectUnseenActivity(getState() as unknown as ActivityState);
+    const { data } = selectUnseenActivity(getState());
     if (data?.items.some(({ path }) => pathPrefixes.some((prefix) => path.startsWith(prefix)))) {
       dispatch(activityApi.util.invalidateTags(['Activity']));
     }

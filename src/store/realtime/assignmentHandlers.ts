@@ -28,8 +28,7 @@ function refreshAnswer({
     // A response that is in flight may predate the event.
     for (const key of listKeys) await dispatch(util.getRunningQueryThunk('listAnswers', key));
     await dispatch(util.getRunningQueryThunk('getAnswer', answerId));
-    // StoreState lacks the tag types that answersApi adds.
-    const state = getState() as never;
+    const state = getState();
     const rows = listKeys.flatMap((key) =>
       flattenPages(endpoints.listAnswers.select(key)(state).data),
     );

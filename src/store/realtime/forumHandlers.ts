@@ -5,7 +5,7 @@ import type { ServerEvents } from '@quadside/rules/realtime/events';
 import { forumsApi, patchForum, updateCachedForum } from '../api/forumsApi';
 import { membershipsApi } from '../api/membershipsApi';
 import { postsApi } from '../api/postsApi';
-import { forgetForum } from '../cache/cacheThunks';
+import { evictForum } from '../cache/cacheThunks';
 import type { StoreState } from '../rootReducer';
 import { selectUser } from '../sessionSlice';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
@@ -54,7 +54,7 @@ function applyMembershipChange({
   previousStatus,
 }: ServerEvents['membership:changed']): RealtimeThunk {
   return (dispatch) => {
-    if (status === 'removed') dispatch(forgetForum(forumId));
+    if (status === 'removed') dispatch(evictForum(forumId));
     dispatch(
       membershipsApi.util.invalidateTags([
         'ForumList',

@@ -45,8 +45,7 @@ function refreshCachedPosts(
 export function mergeLatestPosts(feedKey: FeedKey, newestCachedSequence: number): RealtimeThunk {
   return async (dispatch, getState) => {
     // Read before the request, so that its response undoes no event that arrives in the meantime.
-    // StoreState lacks the tag types that each resource adds to the API.
-    const { data: cachedFeed } = postsApi.endpoints.listPosts.select(feedKey)(getState() as never);
+    const { data: cachedFeed } = postsApi.endpoints.listPosts.select(feedKey)(getState());
     const cachedPosts = flattenPages(cachedFeed);
     const { data: page } = await dispatch(sendRequest<Page<Post>>(buildFeedRequest(feedKey, null)));
     if (!page) return;

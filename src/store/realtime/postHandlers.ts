@@ -19,8 +19,7 @@ function receiveNewPost(sharedPost: Post): RealtimeThunk {
     const post = { ...sharedPost };
     if (post.assignment) {
       const selectForum = forumsApi.endpoints.getForum.select(post.forumId);
-      // StoreState lacks the tag types that each resource adds to the API.
-      const { data: forum } = selectForum(getState() as never);
+      const { data: forum } = selectForum(getState());
       const isAuthor = post.author.id === selectUser(getState())?.id;
       const isGrader = isAuthor || forum?.membership.teaches === true;
       post.assignment = personalizeAssignment(post.assignment, {

@@ -5,7 +5,7 @@ import type { RealtimeHandlers, RealtimeThunk } from './types';
 /** Removed content takes its reports with it. `reportCount` is 0 for all but moderators. */
 function receiveContentRemoval(forumId: string): RealtimeThunk {
   return (dispatch, getState) => {
-    const forum = forumsApi.endpoints.getForum.select(forumId)(getState() as never).data;
+    const forum = forumsApi.endpoints.getForum.select(forumId)(getState()).data;
     if (forum?.reportCount) dispatch(safetyApi.util.invalidateTags(getReportTags(forumId)));
   };
 }

@@ -1,9 +1,8 @@
 import type { ServerEvents } from '@quadside/rules/realtime/events';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-import type { ThunkDependencies } from '../appThunk';
-import type { StoreState } from '../rootReducer';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { StoreThunk } from '../storeThunk';
 
-export type RealtimeThunk = ThunkAction<unknown, StoreState, ThunkDependencies, UnknownAction>;
+export type RealtimeThunk = StoreThunk<unknown>;
 
 export interface RealtimeEvents extends ServerEvents {
   /** Follows every connection. Events from before it were lost, so this is the time to catch up. */

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { pressControl } from './support';
 
 const AVATAR_URL = '/attachments/photo/thumbnail';
 const MENU_CLOSE_MS = 1_000;

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { createFieldErrorResponse, fillField, pressControl } from './support';
+import { createFieldErrorResponse } from './support';
 
 async function submitPasswordChange(response) {
   const services = await renderApp({ user: STUDENT, path: 'profile' });
   services.server.setResponse('PUT /me/password', response);
   await pressControl('Change password');
   await screen.findByLabelText('Current password');
-  await fillField('Current password', 'my old password');
-  await fillField('New password', 'my new password ');
+  await typeText('Current password', 'my old password');
+  await typeText('New password', 'my new password ');
   await pressControl('Save new password');
   return services;
 }

@@ -4,9 +4,10 @@ import { createFakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { buildMember, FORUM_ID } from '../forums/fixtures';
 import { createTestStore } from '../support/createTestStore';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
-import { createFieldErrorResponse, fillField, pressControl } from './support';
+import { createFieldErrorResponse } from './support';
 
 const OWNED_CLASS = {
   id: FORUM_ID,
@@ -31,7 +32,7 @@ async function openDeletion(forums: object[] = []) {
 }
 
 async function submitDeletion(keyword = 'DELETE') {
-  await fillField('Type DELETE to confirm', keyword);
+  await typeText('Type DELETE to confirm', keyword);
   await pressControl('Delete my account');
   await advanceTime();
 }

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { saveDraft } from '../../../src/store/draftThunks';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { createTestStore } from '../support/createTestStore';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
-import { fillField, pressControl } from './support';
 
 const DIALOG_CLOSE_MS = 1_000;
 
@@ -33,7 +33,7 @@ test('a saved name appears on the profile', async () => {
   server.setResponse('PATCH /me', ({ body }) => ({ body: { ...STUDENT, ...body } }));
 
   await pressControl('Edit name');
-  await fillField('Name', 'Jun Berg');
+  await typeText('Name', 'Jun Berg');
   await pressControl('Save');
 
   expect(await screen.findByText('Jun Berg')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ test('a name that could not be saved stays in its field', async () => {
   server.setOffline(true);
 
   await pressControl('Edit name');
-  await fillField('Name', 'Jun Berg');
+  await typeText('Name', 'Jun Berg');
   await pressControl('Save');
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();

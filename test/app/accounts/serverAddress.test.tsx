@@ -2,18 +2,18 @@ import { validateInput } from '@quadside/rules/common/validation';
 import { screen } from '@testing-library/react-native';
 import { serverAddressSchema } from '../../../src/utils/serverAddress';
 import { createFakeServices } from '../../fakes/fakeServices';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { fillField, pressControl } from './support';
 
 async function submitAddress(address: string) {
-  await fillField('Server address', address);
+  await typeText('Server address', address);
   await pressControl('Connect');
 }
 
 /** Submits the sign-in form and returns the URL of the server that received it. */
 async function getSignInServerUrl({ server }) {
-  await fillField('Email', 'mia.roth@uni.example');
-  await fillField('Password', 'open sesame');
+  await typeText('Email', 'mia.roth@uni.example');
+  await typeText('Password', 'open sesame');
   await pressControl('Sign in');
   return server.getRequests('POST /auth/signin')[0].config.baseURL;
 }

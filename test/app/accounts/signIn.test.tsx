@@ -1,20 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { Button } from '../../../src/components/ui/Button';
 import { createFakeServices } from '../../fakes/fakeServices';
+import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import {
-  createFieldErrorResponse,
-  CREDENTIALS_RESPONSE,
-  fillField,
-  findHomeTab,
-  pressControl,
-} from './support';
+import { createFieldErrorResponse, CREDENTIALS_RESPONSE, findHomeTab } from './support';
 
 async function submitSignIn(response) {
   const services = await renderApp();
   services.server.setResponse('POST /auth/signin', response);
-  await fillField('Email', 'Mia.Roth@Uni.example ');
-  await fillField('Password', 'open sesame');
+  await typeText('Email', 'Mia.Roth@Uni.example ');
+  await typeText('Password', 'open sesame');
   await pressControl('Sign in');
   return services;
 }
@@ -69,12 +64,12 @@ test('a forgotten password is reset for the address that was already typed', asy
   const { server } = await renderApp();
   server.setResponse('POST /auth/password/forgot', { body: { ticket: 'ticket-1' } });
   server.setResponse('POST /auth/password/reset', CREDENTIALS_RESPONSE);
-  await fillField('Email', 'mia.roth@uni.example');
+  await typeText('Email', 'mia.roth@uni.example');
 
   await pressControl('Forgot password?');
   await pressControl('Send code');
-  await fillField('6-digit code', '012345');
-  await fillField('New password', 'a brand new password');
+  await typeText('6-digit code', '012345');
+  await typeText('New password', 'a brand new password');
   await pressControl('Change password');
 
   expect(await findHomeTab()).toBeSelected();

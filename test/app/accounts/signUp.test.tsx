@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
-import {
-  createFieldErrorResponse,
-  CREDENTIALS_RESPONSE,
-  fillField,
-  findHomeTab,
-  pressControl,
-} from './support';
+import { createFieldErrorResponse, CREDENTIALS_RESPONSE, findHomeTab } from './support';
 
 async function openCodeScreen() {
   const services = await renderApp();
@@ -14,9 +9,9 @@ async function openCodeScreen() {
   services.server.setResponse('POST /auth/verify', CREDENTIALS_RESPONSE);
   await pressControl('Create an account');
   await pressControl(/Lecturer/, 'radio');
-  await fillField('Name', 'Mia Roth');
-  await fillField('Email', 'mia.roth@uni.example');
-  await fillField('Password', 'open sesame');
+  await typeText('Name', 'Mia Roth');
+  await typeText('Email', 'mia.roth@uni.example');
+  await typeText('Password', 'open sesame');
   await pressControl('Sign up');
   return services;
 }
@@ -46,7 +41,7 @@ test('the sign-up carries the chosen role', async () => {
 test('a code pasted with spaces is submitted without a press', async () => {
   const { server } = await openCodeScreen();
 
-  await fillField('6-digit code', ' 012 345 ');
+  await typeText('6-digit code', ' 012 345 ');
 
   expect(await findHomeTab()).toBeSelected();
   expect(server.getRequests('POST /auth/verify')).toMatchObject([
@@ -61,7 +56,7 @@ test('an incorrect code is shown and is not submitted again', async () => {
     createFieldErrorResponse('code', 'That code isn’t right'),
   );
 
-  await fillField('6-digit code', '012345');
+  await typeText('6-digit code', '012345');
 
   expect(await screen.findByText('That code isn’t right')).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/verify')).toHaveLength(1);
@@ -70,7 +65,7 @@ test('an incorrect code is shown and is not submitted again', async () => {
 test('"Send again" requests a new code and clears the field', async () => {
   const { server } = await openCodeScreen();
   server.setResponse('POST /auth/resend', { status: 204 });
-  await fillField('6-digit code', '012');
+  await typeText('6-digit code', '012');
 
   await pressControl('Send again');
 
@@ -82,7 +77,7 @@ test('the code screen returns after a restart', async () => {
   const services = await openCodeScreen();
 
   await restartApp(services);
-  await fillField('6-digit code', '012345');
+  await typeText('6-digit code', '012345');
 
   expect(await findHomeTab()).toBeSelected();
   expect(services.server.getRequests('POST /auth/verify')[0].body.ticket).toBe('ticket-1');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { emitEvent } from '../support/emitEvent';
-import { pressControl } from '../support/interactions';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -64,8 +64,7 @@ async function chooseFilter(name) {
 
 async function typeScore(score) {
   await pressControl(/Jun Lindqvist/);
-  fireEvent.changeText(screen.getByLabelText('Score'), score);
-  await advanceTime();
+  await typeText('Score', score);
 }
 
 test('each bar of the histogram has a label for screen readers', async () => {

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { pressControl } from '../support/interactions';
+import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -26,18 +26,13 @@ async function openMyAnswer(assignment = {}, answer = null) {
   return services;
 }
 
-async function typeAnswer(text) {
-  fireEvent.changeText(screen.getByLabelText('Your answer'), text);
-  await advanceTime();
-}
-
 test('a draft survives an expired session, marked as not handed in', async () => {
   const services = await openMyAnswer();
   services.server.setResponse(
     HAND_IN_ROUTE,
     createErrorResponse(401, 'unauthenticated', 'Sign in'),
   );
-  await typeAnswer('Half a proof');
+  await typeText('Your answer', 'Half a proof');
   await pressControl('Submit');
   expect(screen.queryByLabelText('Your answer')).toBeNull();
 
@@ -49,7 +44,7 @@ test('a draft survives an expired session, marked as not handed in', async () =>
 
 test('handing in deletes the draft', async () => {
   const services = await openMyAnswer();
-  await typeAnswer('Use Bellman–Ford.\n');
+  await typeText('Your answer', 'Use Bellman–Ford.\n');
   const myAnswer = { ...buildAnswer(), attachmentCount: 0 };
   services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ myAnswer }) });
   await pressControl('Submit');
@@ -60,7 +55,7 @@ test('handing in deletes the draft', async () => {
 test('an unchanged answer cannot be resubmitted', async () => {
   await openMyAnswer({}, buildAnswer());
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeDisabled();
-  await typeAnswer('Use Dijkstra.');
+  await typeText('Your answer', 'Use Dijkstra.');
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeEnabled();
 });
 
@@ -72,9 +67,9 @@ test('edits made after a lost response are handed in under a new client id', asy
     { body: buildAnswer({ text: 'Second' }) },
   ];
   server.setResponse(HAND_IN_ROUTE, () => responses.shift());
-  await typeAnswer('First');
+  await typeText('Your answer', 'First');
   await pressControl('Submit');
-  await typeAnswer('Second');
+  await typeText('Your answer', 'Second');
   await pressControl('Submit');
 
   const [lost, retried, resent] = server.getRequests(HAND_IN_ROUTE).map(({ body }) => body);
@@ -85,7 +80,7 @@ test('edits made after a lost response are handed in under a new client id', asy
 
 test('a late answer is sent only after a confirmation', async () => {
   const { server } = await openMyAnswer({ state: 'ended', allowLate: true });
-  await typeAnswer('Sorry for the delay');
+  await typeText('Your answer', 'Sorry for the delay');
   await pressControl('Submit');
   expect(server.getRequests(HAND_IN_ROUTE)).toHaveLength(0);
   await pressControl('Hand in');
@@ -96,7 +91,7 @@ test('a late answer whose response was lost is not shown as an unsent draft', as
   const { server } = await openMyAnswer({ state: 'ended', allowLate: true });
   const answer = buildAnswer({ late: true });
   const myAnswer = { ...answer, attachmentCount: 0 };
-  await typeAnswer(answer.text);
+  await typeText('Your answer', answer.text);
   server.setResponse(HAND_IN_ROUTE, 'timeout');
   server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ ...ENDED, myAnswer }) });
   server.setResponse(`GET /${ANSWER_PATH}`, { body: answer });
@@ -110,7 +105,7 @@ test('a late answer whose response was lost is not shown as an unsent draft', as
 test('at the deadline the editor becomes read-only, and the draft stays readable', async () => {
   const deadline = new Date(Date.now() + 4_000).toISOString();
   const { server } = await openMyAnswer({ deadline });
-  await typeAnswer('Half a proof');
+  await typeText('Your answer', 'Half a proof');
   server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ ...ENDED, deadline }) });
   await advanceTime(5_000);
 

@@ -1,5 +1,5 @@
 import { createObjectSchema, createTextSchema } from '@quadside/rules/common/schemas';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FormTextField } from '../../../src/components/common/FormTextField';
 import { Button } from '../../../src/components/ui/Button';
 import { useCurrentUser } from '../../../src/hooks/useCurrentUser';
@@ -7,7 +7,8 @@ import { useForm } from '../../../src/hooks/useForm';
 import { baseApi } from '../../../src/store/api/baseApi';
 import type { FakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse, type ScriptedResponse } from '../../fakes/scriptedServer';
-import { advanceTime, renderComponent } from '../support/renderApp';
+import { pressControl, typeText } from '../support/interactions';
+import { renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
 const { useCreateNoteMutation } = baseApi.injectEndpoints({
@@ -50,19 +51,9 @@ async function restartApp(services: FakeServices) {
   await renderComponent(<NoteForm />, { services, user: STUDENT });
 }
 
-async function typeTitle(title: string) {
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await advanceTime();
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function submitTitle(title: string) {
-  await typeTitle(title);
-  await pressButton('Save');
+  await typeText('Title', title);
+  await pressControl('Save');
 }
 
 function getSentBodies({ server }: FakeServices) {
@@ -86,7 +77,7 @@ test('valid values are sent as the normalised request', async () => {
 test('no error shows before the first submission', async () => {
   await renderForm();
 
-  await typeTitle('G');
+  await typeText('Title', 'G');
 
   expect(screen.queryByText('Use at least 3 characters')).toBeNull();
 });
@@ -105,7 +96,7 @@ test('the server’s field error shows until the field is edited', async () => {
   await submitTitle('Graphs');
   expect(screen.getByText('That title is taken')).toBeOnTheScreen();
 
-  await typeTitle('Graphs 2');
+  await typeText('Title', 'Graphs 2');
 
   expect(screen.queryByText('That title is taken')).toBeNull();
 });
@@ -131,7 +122,7 @@ test('a retry after a timeout repeats the client id', async () => {
   const services = await renderForm('timeout');
   await submitTitle('Graphs');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   const [firstBody, secondBody] = getSentBodies(services);
   expect(secondBody).toEqual(firstBody);
@@ -141,9 +132,9 @@ test('a leftover Retry does nothing once the form has been saved', async () => {
   const services = await renderForm('timeout');
   await submitTitle('Graphs');
   services.server.setResponse('POST /notes', { body: {} });
-  await pressButton('Save');
+  await pressControl('Save');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(getSentBodies(services)).toHaveLength(2);
 });
@@ -153,7 +144,7 @@ test('a retry after a restart repeats the client id', async () => {
   await submitTitle('Graphs');
   await restartApp(services);
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   const [firstBody, secondBody] = getSentBodies(services);
   expect(secondBody).toEqual(firstBody);
@@ -174,7 +165,7 @@ test('a second press during a request sends nothing', async () => {
   services.server.deferResponse('POST /notes');
   await submitTitle('Graphs');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(getSentBodies(services)).toHaveLength(1);
 });
@@ -190,9 +181,9 @@ test('typed text returns after a 401 on submission', async () => {
 
 test.each(['Save', 'Reset'])('%s deletes the draft', async (buttonName) => {
   const services = await renderForm();
-  await typeTitle('Graphs');
+  await typeText('Title', 'Graphs');
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
   await restartApp(services);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
@@ -202,7 +193,7 @@ test('a draft that cannot be stored is reported', async () => {
   const services = await renderForm();
   jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Quota exceeded'));
 
-  await typeTitle('Graphs');
+  await typeText('Title', 'Graphs');
 
   expect(screen.getByText(/draft couldn’t be saved/)).toBeOnTheScreen();
 });
@@ -218,7 +209,7 @@ test('typing does not re-render other store subscribers', async () => {
   );
   Subscriber.mockClear();
 
-  await typeTitle('Graphs');
+  await typeText('Title', 'Graphs');
 
   expect(Subscriber).not.toHaveBeenCalled();
 });

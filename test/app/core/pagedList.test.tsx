@@ -13,6 +13,7 @@ import {
   type RecordedRequest,
   type Responder,
 } from '../../fakes/scriptedServer';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
@@ -62,11 +63,6 @@ async function pullToRefresh() {
   await advanceTime();
 }
 
-async function pressRetry() {
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await advanceTime();
-}
-
 function getRowTexts() {
   return screen.queryAllByText(/^Note \d/).map((row) => row.props.children);
 }
@@ -87,7 +83,7 @@ test('a failed first page can be retried', async () => {
   const { server } = await renderNotes('timeout');
   server.setResponse('GET /notes', respondWithTwoPages);
 
-  await pressRetry();
+  await pressControl('Retry');
 
   expect(getRowTexts()).toEqual(['Note 1', 'Note 2']);
 });
@@ -106,7 +102,7 @@ test('a failed next page can be retried', async () => {
   await scrollToEnd();
   server.setResponse('GET /notes', respondWithTwoPages);
 
-  await pressRetry();
+  await pressControl('Retry');
 
   expect(getRowTexts()).toEqual(['Note 1', 'Note 2', 'Note 3']);
 });

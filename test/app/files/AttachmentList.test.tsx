@@ -1,6 +1,7 @@
 import type { Attachment } from '@quadside/rules/files/types';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AttachmentList } from '../../../src/components/files/AttachmentList';
+import { pressControl } from '../support/interactions';
 import { renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
@@ -31,19 +32,15 @@ async function renderList(attachments: Attachment[]) {
   return services;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('opens a file through a signed link', async () => {
   const { downloads } = await renderList([PDF]);
-  await pressButton(`Open ${PDF.fileName}`);
+  await pressControl(`Open ${PDF.fileName}`);
   await waitFor(() => expect(downloads.openedUrls).toEqual(['https://campus.example/signed/pdf']));
 });
 
 test('saves a file under its own name', async () => {
   const { downloads } = await renderList([PDF]);
-  await pressButton(`Save ${PDF.fileName}`);
+  await pressControl(`Save ${PDF.fileName}`);
   await screen.findByText(`Saved ${PDF.fileName}`);
   expect(downloads.savedDownloads).toEqual([
     { url: 'https://campus.example/download/pdf', fileName: PDF.fileName, mimeType: PDF.mimeType },
@@ -53,14 +50,14 @@ test('saves a file under its own name', async () => {
 test('explains that a file cannot be opened offline', async () => {
   const { server } = await renderList([PDF]);
   server.setOffline(true);
-  await pressButton(`Open ${PDF.fileName}`);
+  await pressControl(`Open ${PDF.fileName}`);
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
 });
 
 test('reaches the pictures that have no tile through the viewer', async () => {
   await renderList(PHOTOS);
-  await pressButton('View page-4.jpg and 2 more pictures');
-  await pressButton('Next picture');
+  await pressControl('View page-4.jpg and 2 more pictures');
+  await pressControl('Next picture');
   expect(screen.getByText('5 of 6')).toBeOnTheScreen();
   expect(screen.getByLabelText('page-5.jpg').props.source.uri).toBe(
     'https://campus.example/attachments/photo-5',
@@ -70,7 +67,7 @@ test('reaches the pictures that have no tile through the viewer', async () => {
 test('reports a failed save inside the viewer', async () => {
   const { downloads } = await renderList(PHOTOS);
   jest.spyOn(downloads, 'saveDownload').mockRejectedValue(new Error('No space left'));
-  await pressButton('View page-1.jpg');
-  await pressButton('Save page-1.jpg');
+  await pressControl('View page-1.jpg');
+  await pressControl('Save page-1.jpg');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn’t save page-1.jpg/);
 });

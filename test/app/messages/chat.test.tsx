@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as bubbleModule from '../../../src/components/messages/Bubble';
+import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { CHAT_PATH, CONVERSATION_ID, createFakeChat, type FakeChat } from './fakeChat';
@@ -12,14 +13,9 @@ function typeMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(1_000);
-}
-
 async function sendMessage(text: string) {
   typeMessage(text);
-  await pressButton('Send');
+  await pressControl('Send');
 }
 
 async function setOnline(chat: FakeChat, isOnline: boolean) {
@@ -33,7 +29,7 @@ async function attachFile({ services }: FakeChat) {
     body: { id: `upload-${++uploadCount}` },
   }));
   services.pickers.queueFiles([{ fileName: 'notes.pdf' }]);
-  await pressButton('Attach');
+  await pressControl('Attach');
   fireEvent.press(screen.getByRole('menuitem', { name: 'Add file' }));
   await screen.findByText('notes.pdf');
   await advanceTime();
@@ -104,7 +100,7 @@ test('a failed message says "Not sent" until a tap sends it', async () => {
   await sendMessage('See you there');
   expect(screen.getByText('Try again later')).toBeVisible();
 
-  await pressButton('Not sent · Tap to retry');
+  await pressControl('Not sent · Tap to retry');
 
   expect(chat.messages).toMatchObject([{ text: 'See you there' }]);
   expect(screen.queryByText(/Not sent/)).toBeNull();
@@ -128,7 +124,7 @@ test('a file that is attached offline is uploaded and sent after reconnecting', 
   const { socketClient, localFiles } = await renderChat(chat);
   await setOnline(chat, false);
   await attachFile(chat);
-  await pressButton('Send');
+  await pressControl('Send');
   expect(screen.getByText('Waiting to send')).toBeVisible();
 
   await setOnline(chat, true);
@@ -145,7 +141,7 @@ test('a file that the server no longer has is uploaded again', async () => {
   const { socketClient } = await renderChat(chat);
   await attachFile(chat);
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(socketClient.getSentEvents('message:send')).toMatchObject([
     { attachmentIds: ['upload-1'] },

@@ -1,10 +1,19 @@
 import { configure } from '@testing-library/react-native';
+import { InteractionManager } from 'react-native';
 
 // The library's own mock: without native insets, SafeAreaProvider renders no children.
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React's development build captures a stack trace for every element, and Jest's limit is 100.
+Error.stackTraceLimit = 10;
+
+// react-native-modal uses InteractionManager, which logs a deprecation notice on its first access.
+const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+void InteractionManager;
+consoleWarn.mockRestore();
 
 configure({ asyncUtilTimeout: 4_000 });
 

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { readFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -9,7 +8,8 @@ import { createSamplePhoto, SAMPLE_PDF, uploadFile } from '../../support/files';
 import { createForum } from '../../support/forums';
 import { createPost } from '../../support/posts';
 import { createStudent, type TestUser } from '../../support/users';
-import { attachPhoto, chooseFile } from '../support/files';
+import { pressButton } from '../support/controls';
+import { attachPhoto, captureDownload, chooseFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 const REQUEST_CHANNEL = 'http.server.request.start';
@@ -104,12 +104,10 @@ test('a file has the same name in the list and in its download', async ({ openAp
   const page = await openApp(student, `/posts/${post.id}`);
 
   await expect(page.getByText(fileName, { exact: true })).toBeVisible();
-  const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: `Save ${fileName}` }).click();
+  const download = await captureDownload(page, () => pressButton(page, `Save ${fileName}`));
 
-  const download = await pendingDownload;
-  expect(download.suggestedFilename()).toBe(fileName);
-  expect(await readFile(await download.path())).toEqual(SAMPLE_PDF.content);
+  expect(download.fileName).toBe(fileName);
+  expect(download.content).toEqual(SAMPLE_PDF.content);
 });
 
 test('the viewer opens at the pressed picture and pages from there', async ({ openApp }) => {

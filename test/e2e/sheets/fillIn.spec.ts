@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { createGradedFixtureClass, FIXTURE_PEOPLE, readRosterFixture } from '../../support/sheets';
 import { generateEmail } from '../../support/users';
-import { chooseFile } from '../support/files';
+import { pressButton } from '../support/controls';
+import { captureDownload, chooseFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
 test('a lecturer saves their Blackboard export with the scores filled in', async ({
@@ -26,12 +26,10 @@ test('a lecturer saves their Blackboard export with the scores filled in', async
   });
   await expect(page.getByText("Sam O'Neil")).toBeVisible();
   await page.getByRole('button', { name: 'Fill in scores' }).click();
-  const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save file' }).click();
+  const download = await captureDownload(page, () => pressButton(page, 'Save file'));
 
-  const download = await pendingDownload;
-  expect(download.suggestedFilename()).toBe(fileName);
-  expect(await readFile(await download.path(), 'utf16le')).toBe(
+  expect(download.fileName).toBe(fileName);
+  expect(download.content.toString('utf16le')).toBe(
     content.toString('utf16le').replace('87.00', '91'),
   );
 });

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { addDays, format } from 'date-fns';
 
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true }).first().click();
@@ -6,6 +7,11 @@ export function pressButton(scope: Page | Locator, name: string | RegExp) {
 
 export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Returns the value of a date and time input for 23:59 on a later day. */
+export function formatDueTime(daysFromNow: number) {
+  return format(addDays(new Date(), daysFromNow), "yyyy-MM-dd'T23:59'");
 }
 
 /** Presses a button, and then `confirmLabel` in the dialog that it opens. */

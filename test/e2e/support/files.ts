@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { expect, type Page } from '@playwright/test';
 import type { SampleFile } from '../../support/files';
 
@@ -25,4 +26,12 @@ export async function attachFile(page: Page, file: SampleFile) {
 export async function attachPhoto(page: Page, photo: SampleFile) {
   await chooseFile(page, 'Add photo', photo);
   await waitForUpload(page, photo);
+}
+
+export async function captureDownload(page: Page, startDownload: () => Promise<void>) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
+  return {
+    fileName: download.suggestedFilename(),
+    content: await buffer(await download.createReadStream()),
+  };
 }

@@ -1,6 +1,4 @@
-import { buffer } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
-import { addDays, format } from 'date-fns';
 import { unzipSync } from 'fflate';
 import { requireSuccess } from '../../support/apiClient';
 import { gradeAnswer, handInAnswer } from '../../support/assignments';
@@ -9,8 +7,14 @@ import { createClass, joinByCode } from '../../support/forums';
 import { acceptInvitation } from '../../support/roster';
 import { describeFile } from '../../support/seals';
 import { createLecturer } from '../../support/users';
-import { chooseMenuItem, fillField, pressAndConfirm, pressButton } from '../support/controls';
-import { chooseFile } from '../support/files';
+import {
+  chooseMenuItem,
+  fillField,
+  formatDueTime,
+  pressAndConfirm,
+  pressButton,
+} from '../support/controls';
+import { captureDownload, chooseFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { buildCanvasGradebook, buildCanvasRoster, createCohort, mapInBatches } from './cohort';
 
@@ -18,17 +22,8 @@ const TITLE = 'Problem set 4';
 const ARCHIVE_BANNER = 'Archived · Read-only';
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 
-function formatDueTime(daysFromNow: number) {
-  return format(addDays(new Date(), daysFromNow), "yyyy-MM-dd'T23:59'");
-}
-
 function expectText(page: Page, text: string) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
-async function readDownload(page: Page, startDownload: () => Promise<void>) {
-  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
-  return buffer(await download.createReadStream());
 }
 
 test('a lecturer runs a class of 400 from roster to archive', async ({ server, openApp }) => {
@@ -163,10 +158,10 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
   });
 
   await test.step('download all answers', async () => {
-    const zip = await readDownload(lecturerPage, () =>
+    const zip = await captureDownload(lecturerPage, () =>
       pressButton(lecturerPage, 'Download all answers'),
     );
-    expect(Object.keys(unzipSync(zip))).toHaveLength(391);
+    expect(Object.keys(unzipSync(zip.content))).toHaveLength(391);
   });
 
   await test.step('archive the class', async () => {
@@ -181,10 +176,10 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
 
   await test.step('export the archived gradebook', async () => {
     await chooseMenuItem(lecturerPage, 'Class options', 'Gradebook');
-    const csv = await readDownload(lecturerPage, () =>
+    const csv = await captureDownload(lecturerPage, () =>
       chooseMenuItem(lecturerPage, 'Export grades', 'Download as CSV'),
     );
-    const [, ...rows] = csv.toString().trim().split('\r\n');
+    const [, ...rows] = csv.content.toString().trim().split('\r\n');
     expect(rows.map((row) => row.split(',')[3])).toEqual(
       students.map(({ id }) => String(scoresByUserId.get(id) ?? '')),
     );
@@ -194,9 +189,9 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     await chooseMenuItem(lecturerPage, 'Export grades', 'Fill in my campus gradebook');
     await chooseFile(lecturerPage, 'Choose file', buildCanvasGradebook(listedStudents, TITLE));
     await pressButton(lecturerPage, 'Fill in scores');
-    const csv = await readDownload(lecturerPage, () => pressButton(lecturerPage, 'Save file'));
+    const csv = await captureDownload(lecturerPage, () => pressButton(lecturerPage, 'Save file'));
     const expectedFile = buildCanvasGradebook(listedStudents, TITLE, scoresByUserId);
-    expect(csv.toString()).toBe(expectedFile.content.toString());
+    expect(csv.content.toString()).toBe(expectedFile.content.toString());
   });
 
   await test.step('restore the class', async () => {
