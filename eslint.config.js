@@ -4,6 +4,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const EFFECT_EVENT_HOOKS =
+  /^use(EffectEvent|ActionListener|AttachmentUploads|CatchUp|Form|\w*Draft|RefetchOnReturn)$/;
 
 export default defineConfig(
   globalIgnores(['android', 'ios', '**/dist', '.cache', '.data', 'test-results']),
@@ -41,7 +43,17 @@ export default defineConfig(
   {
     files: ['src/**', 'web/**', 'dev/web/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `CallExpression[callee.name="memo"] CallExpression[callee.name=${EFFECT_EVENT_HOOKS}]`,
+          message: 'React 19.2 never updates a useEffectEvent callback inside memo().',
+        },
+      ],
+    },
   },
   {
     // This code also runs on Hermes, which lacks these browser APIs.

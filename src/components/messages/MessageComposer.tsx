@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_COUNT, MAX_LENGTH } from '@quadside/rules/common/limits';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
@@ -24,10 +24,7 @@ interface MessageComposerProps {
   canSend: boolean;
 }
 
-export const MessageComposer = memo(function MessageComposer({
-  conversationId,
-  canSend,
-}: MessageComposerProps): ReactElement {
+export function MessageComposer({ conversationId, canSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation(['messages', 'files', 'errors']);
   const { isSendShortcut } = useServices();
   const dispatch = useAppDispatch();
@@ -105,7 +102,7 @@ export const MessageComposer = memo(function MessageComposer({
       />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   files: { maxHeight: 148 },
