@@ -9,6 +9,10 @@ export async function expectNoViolations(page: Page) {
   for (const modalContent of await page.locator('[aria-modal] [role=group]').all()) {
     await expect(modalContent).toHaveCSS('opacity', '1');
   }
+  // axe skips the contrast of covered text, and the transparent snackbar layer covers the window.
+  await page.locator(':has(> [role=status]:empty)').evaluateAll((layers) => {
+    for (const layer of layers) layer.style.display = 'none';
+  });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.locator(`#${colorScheme}-scheme`).waitFor();
