@@ -8,7 +8,7 @@ const EFFECT_EVENT_HOOKS =
   /^use(EffectEvent|ActionListener|AttachmentUploads|CatchUp|Form|\w*Draft|RefetchOnReturn)$/;
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', '**/dist', '.cache', '.data', 'test-results']),
+  globalIgnores(['android', 'ios', '**/dist', '**/.cache', '.data', 'test-results']),
   javascript.configs.recommended,
   typescript.configs.recommended,
   {
