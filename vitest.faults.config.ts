@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['test/faults/*.test.ts'],
     globalSetup: ['test/support/templateDatabase.ts', 'test/faults/support/buildServer.ts'],
     // Each worker runs two servers, and most tests spend their time waiting for a timeout.
-    maxWorkers: 3,
+    maxWorkers: 2,
     testTimeout: 300_000,
     hookTimeout: 60_000,
   },
