@@ -77,7 +77,7 @@ export default async function startS3Server(project: TestProject) {
   try {
     await once(child, 'spawn');
     await waitUntil(
-      'SeaweedFS accepts a bucket',
+      'SeaweedFS stores an object',
       async () => {
         if (child.exitCode !== null) throw new Error(`SeaweedFS exited:\n${await pendingLog}`);
         return createS3Bucket(endpoint).catch(() => null);

@@ -16,7 +16,15 @@ export async function createS3Bucket(endpoint: string) {
     forcePathStyle: true,
   });
   const bucket = `quadside-${randomUUID()}`;
-  await client.createBucket({ Bucket: bucket }).finally(() => client.destroy());
+  const probeObject = { Bucket: bucket, Key: 'probe' };
+  try {
+    await client.createBucket({ Bucket: bucket });
+    // SeaweedFS accepts a bucket before it has a volume to store that bucket's objects in.
+    await client.putObject({ ...probeObject, Body: Buffer.alloc(64 * 1024) });
+    await client.deleteObject(probeObject);
+  } finally {
+    client.destroy();
+  }
   return {
     S3_ENDPOINT: endpoint,
     S3_BUCKET: bucket,
