@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE, type Language } from '@quadside/rules/common/languages';
-import { englishErrors } from '@quadside/rules/errors/en/index';
-import { spanishErrors } from '@quadside/rules/errors/es/index';
-import { ukrainianErrors } from '@quadside/rules/errors/uk/index';
+import { englishErrors } from '@quadside/rules/errors/en';
+import { spanishErrors } from '@quadside/rules/errors/es';
+import { ukrainianErrors } from '@quadside/rules/errors/uk';
 import type { ErrorDetail } from '@quadside/rules/errors/types';
 import { createInstance, type TFunction } from 'i18next';
 import { englishTexts } from './en';

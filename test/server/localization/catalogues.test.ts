@@ -16,9 +16,7 @@ async function loadTexts(language: string) {
   const [app] = Object.values(
     await import(`../../../src/localization/translations/${language}/index.ts`),
   );
-  const [server] = Object.values(
-    await import(`../../../server/src/localization/${language}/index.ts`),
-  );
+  const [server] = Object.values(await import(`../../../server/src/localization/${language}.ts`));
   return new Map(flattenCatalogue({ app, server }));
 }
 

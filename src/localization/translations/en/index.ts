@@ -1,4 +1,4 @@
-import { englishErrors } from '@quadside/rules/errors/en/index';
+import { englishErrors } from '@quadside/rules/errors/en';
 import accounts from './accounts.json';
 import agenda from './agenda.json';
 import archive from './archive.json';

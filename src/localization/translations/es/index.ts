@@ -1,4 +1,4 @@
-import { spanishErrors } from '@quadside/rules/errors/es/index';
+import { spanishErrors } from '@quadside/rules/errors/es';
 import accounts from './accounts.json';
 import agenda from './agenda.json';
 import archive from './archive.json';

@@ -1,4 +1,4 @@
-import { ukrainianErrors } from '@quadside/rules/errors/uk/index';
+import { ukrainianErrors } from '@quadside/rules/errors/uk';
 import accounts from './accounts.json';
 import agenda from './agenda.json';
 import archive from './archive.json';
