@@ -9,6 +9,7 @@ export const accountsMigration = {
       role text NOT NULL CHECK (role IN ('student', 'lecturer')),
       avatar_id uuid,
       language text NOT NULL DEFAULT 'en',
+      time_zone text NOT NULL DEFAULT 'UTC',
       notification_toggles jsonb NOT NULL DEFAULT '{}',
       created_at timestamptz(3) NOT NULL,
       suspended_at timestamptz(3),

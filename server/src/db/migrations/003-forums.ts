@@ -21,6 +21,8 @@ export const forumsMigration = {
       course_code text CHECK (course_code IS NULL OR type = 'class'),
       visibility text NOT NULL CHECK (visibility IN ('private', 'public')),
       join_code text NOT NULL UNIQUE,
+      -- Has effect only in a class.
+      allows_anonymous boolean NOT NULL DEFAULT true,
       owner_id uuid NOT NULL REFERENCES users,
       creator_id uuid REFERENCES users ON DELETE SET NULL,
       client_id uuid,
@@ -46,6 +48,7 @@ export const forumsMigration = {
       teaches boolean NOT NULL DEFAULT false,
       needs_approval boolean NOT NULL DEFAULT false,
       is_new_lecturer boolean NOT NULL DEFAULT false,
+      muted boolean NOT NULL DEFAULT false,
       joined_at timestamptz(3) NOT NULL,
       last_read_sequence integer NOT NULL DEFAULT 0,
       last_read_at timestamptz(3),

@@ -14,6 +14,10 @@ export const postsMigration = {
       has_attachments boolean NOT NULL DEFAULT false,
       comment_count integer NOT NULL DEFAULT 0 CHECK (comment_count >= 0),
       last_comment_sequence integer NOT NULL DEFAULT 0,
+      is_answered boolean NOT NULL DEFAULT false,
+      same_question_count integer NOT NULL DEFAULT 0 CHECK (same_question_count >= 0),
+      locked boolean NOT NULL DEFAULT false,
+      pinned_at timestamptz(3),
       created_at timestamptz(3) NOT NULL,
       edited_at timestamptz(3),
       deleted boolean NOT NULL DEFAULT false,
@@ -39,6 +43,12 @@ export const postsMigration = {
       created_at timestamptz(3) NOT NULL,
       edited_at timestamptz(3),
       anonymous boolean NOT NULL DEFAULT false,
+      endorsed boolean NOT NULL DEFAULT false,
+      accepted boolean NOT NULL DEFAULT false,
+      helpful_count integer NOT NULL DEFAULT 0 CHECK (helpful_count >= 0),
+      list_rank integer NOT NULL GENERATED ALWAYS AS (
+        CASE WHEN endorsed THEN 0 WHEN accepted THEN 1 ELSE 2 END
+      ) STORED,
       UNIQUE (post_id, sequence),
       UNIQUE (author_id, post_id, client_id)
     );

@@ -15,6 +15,7 @@ export const messagesMigration = {
       other_user_id uuid NOT NULL REFERENCES users CHECK (other_user_id <> user_id),
       has_opened boolean NOT NULL DEFAULT false,
       last_read_sequence integer NOT NULL DEFAULT 0,
+      last_mailed_sequence integer NOT NULL DEFAULT 0,
       unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
       unread_revision integer NOT NULL DEFAULT 0,
       PRIMARY KEY (conversation_id, user_id),

@@ -1,12 +1,7 @@
 export const moderationMigration = {
   name: '015-moderation',
   sql: String.raw`
-    ALTER TABLE posts
-      ADD COLUMN pinned_at timestamptz(3),
-      ADD COLUMN locked boolean NOT NULL DEFAULT false;
     CREATE INDEX posts_pinned ON posts (forum_id) WHERE pinned_at IS NOT NULL;
-
-    ALTER TABLE memberships ADD COLUMN muted boolean NOT NULL DEFAULT false;
 
     CREATE FUNCTION insert_mention_names(body text) RETURNS text
     LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$

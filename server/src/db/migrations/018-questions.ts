@@ -1,22 +1,9 @@
 export const questionsMigration = {
   name: '018-questions',
   sql: `
-    -- Has effect only in a class.
-    ALTER TABLE forums ADD allows_anonymous boolean NOT NULL DEFAULT true;
-
-    ALTER TABLE posts
-      ADD is_answered boolean NOT NULL DEFAULT false,
-      ADD same_question_count integer NOT NULL DEFAULT 0 CHECK (same_question_count >= 0);
     CREATE INDEX posts_unanswered ON posts (forum_id, sequence)
       WHERE kind = 'question' AND NOT is_answered AND NOT deleted;
 
-    ALTER TABLE comments
-      ADD endorsed boolean NOT NULL DEFAULT false,
-      ADD accepted boolean NOT NULL DEFAULT false,
-      ADD helpful_count integer NOT NULL DEFAULT 0 CHECK (helpful_count >= 0);
-    ALTER TABLE comments ADD list_rank integer NOT NULL GENERATED ALWAYS AS (
-      CASE WHEN endorsed THEN 0 WHEN accepted THEN 1 ELSE 2 END
-    ) STORED;
     CREATE INDEX ON comments (post_id, list_rank, sequence);
     CREATE UNIQUE INDEX comments_one_accepted ON comments (post_id) WHERE accepted;
 

@@ -1,9 +1,6 @@
 export const activityMigration = {
   name: '019-activity',
   sql: `
-    ALTER TABLE users ADD COLUMN time_zone text NOT NULL DEFAULT 'UTC';
-    ALTER TABLE conversation_members ADD COLUMN last_mailed_sequence integer NOT NULL DEFAULT 0;
-
     -- Holds no text. Names, titles and access are resolved at each read, so none goes stale.
     CREATE TABLE activities (
       user_id uuid NOT NULL REFERENCES users,
