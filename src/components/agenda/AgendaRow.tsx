@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { StatusTone } from '../../styles/palettes';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { Avatar } from '../ui/Avatar';
 import type { GlyphName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';

@@ -2,13 +2,13 @@ import type { Forum } from '@quadside/rules/forums/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatFacts } from '../../utils/formatFacts';
 import { LinkedText } from '../common/LinkedText';
 import { useGradesMenuItems } from '../gradebook/useGradesMenuItems';
 import { useMuteMenuItem } from '../moderation/useMuteMenuItem';
 import type { MenuItem } from '../ui/ActionMenu';
 import { Dialog } from '../ui/Dialog';
 import { Menu } from '../ui/Menu';
-import { formatFacts } from './formatFacts';
 import { JoinCodeCard } from './JoinCodeCard';
 import { useShareInvitation } from './useShareInvitation';
 

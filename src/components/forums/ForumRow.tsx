@@ -5,13 +5,13 @@ import { Trans, useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { cacheForum } from '../../store/api/forumsApi';
+import { FACT_SEPARATOR, formatFacts } from '../../utils/formatFacts';
 import { MutedIcon } from '../moderation/MutedIcon';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-import { FACT_SEPARATOR, formatFacts } from './formatFacts';
 
 interface ForumRowProps {
   forum: Forum;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useJoinForumMutation } from '../../store/api/membershipsApi';
+import { formatFacts } from '../../utils/formatFacts';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
-import { formatFacts } from './formatFacts';
 
 const STATUS_PILLS = {
   active: { tone: 'success', labelKey: 'search.joined' },

@@ -5,9 +5,9 @@ import type { ListRenderItem } from 'react-native';
 import { useSearchText } from '../../hooks/useSearchText';
 import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
 import { PagedList } from '../common/PagedList';
+import { SearchBar } from '../common/SearchBar';
 import { StatusBlock } from '../ui/StatusBlock';
 import { getMemberId } from './MemberRow';
-import { SearchBar } from './SearchBar';
 
 interface MemberListProps {
   forumId: string;

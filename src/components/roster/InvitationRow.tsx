@@ -7,7 +7,7 @@ import {
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
 } from '../../store/api/invitationsApi';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { LoginDomainField } from '../sheets/LoginDomainField';
 import { Button } from '../ui/Button';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';

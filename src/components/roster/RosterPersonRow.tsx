@@ -1,6 +1,6 @@
 import type { RosterRow } from '@quadside/rules/sheets/types';
 import type { ComponentProps, ReactElement } from 'react';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 

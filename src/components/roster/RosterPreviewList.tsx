@@ -2,7 +2,7 @@ import type { RosterPreview, RosterProblem, RosterRow } from '@quadside/rules/sh
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { ListRow } from '../ui/ListRow';
 import { StatusBlock } from '../ui/StatusBlock';
 import { Tabs } from '../ui/Tabs';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';

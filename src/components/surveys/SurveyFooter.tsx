@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useRefetchPostAt } from '../../hooks/useRefetchPostAt';
 import { useServerNow } from '../../hooks/useServerNow';
-import { formatFacts } from '../forums/formatFacts';
+import { formatFacts } from '../../utils/formatFacts';
 import { Text } from '../ui/Text';
 
 interface SurveyFooterProps {

@@ -6,7 +6,6 @@ import {
   selectQueryContent,
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
-import { formatFacts } from '../../components/forums/formatFacts';
 import { ForumMenu } from '../../components/forums/ForumMenu';
 import { ForumTabs } from '../../components/forums/ForumTabs';
 import { JoinPrompt } from '../../components/forums/JoinPrompt';
@@ -16,6 +15,7 @@ import { StatusBlock } from '../../components/ui/StatusBlock';
 import type { ScreenProps } from '../../navigation/types';
 import { toApiError } from '../../services/apiError';
 import { useGetForumQuery } from '../../store/api/forumsApi';
+import { formatFacts } from '../../utils/formatFacts';
 
 export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactElement {
   const { t } = useTranslation('forums');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
-import { SearchBar } from '../../components/forums/SearchBar';
+import { SearchBar } from '../../components/common/SearchBar';
 import { ColumnPager } from '../../components/gradebook/ColumnPager';
 import { ExportMenu } from '../../components/gradebook/ExportMenu';
 import { StudentScores } from '../../components/gradebook/StudentScores';

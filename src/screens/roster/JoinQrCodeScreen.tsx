@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
-import { formatFacts } from '../../components/forums/formatFacts';
 import { QrCode } from '../../components/roster/QrCode';
 import { Text } from '../../components/ui/Text';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
@@ -11,6 +10,7 @@ import { useServerUrl } from '../../hooks/useServerUrl';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetForumQuery } from '../../store/api/forumsApi';
 import { sizes, spacing } from '../../styles/scales';
+import { formatFacts } from '../../utils/formatFacts';
 
 const QR_CODE_HEIGHT_RATIO = 0.6;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/common/PagedList';
 import { QueryContent } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
-import { SearchBar } from '../../components/forums/SearchBar';
+import { SearchBar } from '../../components/common/SearchBar';
 import { RosterCounts } from '../../components/roster/RosterCounts';
 import { RosterEntryRow } from '../../components/roster/RosterEntryRow';
 import { ChipRow } from '../../components/ui/ChipRow';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
-import { SearchBar } from '../../components/forums/SearchBar';
+import { SearchBar } from '../../components/common/SearchBar';
 import { SearchResults } from '../../components/search/SearchResults';
 import { ChipRow } from '../../components/ui/ChipRow';
 import { StatusBlock } from '../../components/ui/StatusBlock';
