@@ -83,6 +83,11 @@ test('mention markup in a title names nobody', async () => {
   expect(await getHomePreview()).not.toContain('Olena');
 });
 
+test('mention markup that a noncharacter splits names nobody', async () => {
+  await createPost(student, forum, { body: `@[]\ufdef(user:${nonMember.id})` });
+  expect(await getHomePreview()).not.toContain('Olena');
+});
+
 test('an edit keeps the mention of someone who has left', async () => {
   await leaveForum(classmate, forum);
   const body = `${comment.body}!`;

@@ -51,6 +51,7 @@ export function buildStoredPreview(post: Post): string {
   const preview = getPostPreview({ ...post, body }).replaceAll('@[](', '@[] (');
   return preview.replace(PLACEHOLDER_PATTERN, (placeholder) => {
     const userId = userIds[placeholder.charCodeAt(0) - FIRST_PLACEHOLDER_CODE];
-    return userId ? formatMention({ userId, name: '' }) : '';
+    // Removing a placeholder that the author typed could join its neighbours into a mention.
+    return userId ? formatMention({ userId, name: '' }) : placeholder;
   });
 }
