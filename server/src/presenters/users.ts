@@ -14,11 +14,13 @@ function getAvatarUrl(avatarId: string | null): string | null {
   return avatarId ? `/attachments/${avatarId}/thumbnail` : null;
 }
 
+export function getDeletedUserName({ language }: Context): string {
+  return getTranslator(language)('accounts.deletedUser');
+}
+
 /** Every reply that names another user goes through this function. */
-export function presentUserSummary({ language }: Context, row: UserSummaryRow): UserSummary {
-  if (row.isDeleted) {
-    return { id: row.id, name: getTranslator(language)('accounts.deletedUser'), avatarUrl: null };
-  }
+export function presentUserSummary(context: Context, row: UserSummaryRow): UserSummary {
+  if (row.isDeleted) return { id: row.id, name: getDeletedUserName(context), avatarUrl: null };
   return { id: row.id, name: row.name, avatarUrl: getAvatarUrl(row.avatarId) };
 }
 

@@ -3,6 +3,9 @@ import { translateError } from '../../../server/src/localization/translator';
 import { listMails } from '../../support/activity';
 import { createAssignment } from '../../support/assignments';
 import { setUpClass } from '../../support/classes';
+import { buildMention } from '../../support/mentions';
+import { createComment, createPost } from '../../support/posts';
+import { deleteAccount } from '../../support/profile';
 import { createQuestion } from '../../support/questions';
 import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
@@ -65,6 +68,57 @@ describe('the stored language', () => {
     const socket = await connectSocket(server, student);
     await createQuestion(lecturer, forum, { anonymous: true, body: 'Why?' });
     expect(await socket.waitForEvent('notification:new')).toMatchObject({ body: 'Анонім: Why?' });
+  });
+});
+
+describe('a live event names a deleted user in each member’s stored language', () => {
+  test('as the author of a post', async () => {
+    const { lecturer, student, classmate, forum } = await setUpClassWithReader('es');
+    const post = await createPost(classmate, forum);
+    await deleteAccount(server, classmate);
+    const englishSocket = await connectSocket(server, lecturer);
+    const spanishSocket = await connectSocket(server, student);
+
+    await lecturer.sendRequest('PUT', `/posts/${post.id}/pin`, {}, { 'accept-language': 'uk' });
+
+    expect(await englishSocket.collectEvents('post:updated')).toMatchObject([
+      { post: { author: { name: 'Deleted user' } } },
+    ]);
+    expect(await spanishSocket.collectEvents('post:updated')).toMatchObject([
+      { post: { author: { name: 'Usuario eliminado' } } },
+    ]);
+  });
+
+  test('in a mention', async () => {
+    const { lecturer, student, classmate, forum } = await setUpClassWithReader('es');
+    const post = await createPost(lecturer, forum);
+    const comment = await createComment(lecturer, post, buildMention(classmate));
+    await deleteAccount(server, classmate);
+    const socket = await connectSocket(server, student);
+
+    await lecturer.patch(`/comments/${comment.id}`, { body: comment.body });
+
+    expect(await socket.collectEvents('comment:updated')).toMatchObject([
+      { comment: { body: buildMention(classmate, 'Usuario eliminado') } },
+    ]);
+  });
+
+  test('only for teachers if the post is anonymous', async () => {
+    const { lecturer, student, classmate, forum } = await setUpClassWithReader('es');
+    const body = `Ask ${buildMention(classmate)}`;
+    const question = await createQuestion(classmate, forum, { anonymous: true, body });
+    await deleteAccount(server, classmate);
+    const teacherSocket = await connectSocket(server, lecturer);
+    const studentSocket = await connectSocket(server, student);
+
+    await lecturer.put(`/posts/${question.id}/pin`);
+
+    expect(await teacherSocket.collectEvents('post:updated')).toMatchObject([
+      { post: { author: { id: classmate.id, name: 'Deleted user' } } },
+    ]);
+    expect(await studentSocket.collectEvents('post:updated')).toMatchObject([
+      { post: { author: { id: null } } },
+    ]);
   });
 });
 

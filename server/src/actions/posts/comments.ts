@@ -16,6 +16,7 @@ import { resolveCommentAnonymity } from '../questions/anonymity';
 import { updateAnsweredState } from '../questions/approvals';
 import { buildNewCommentJobs, recordMentions } from '../activity/recordActivity';
 import { emitAuthoredEvent } from './authoredEvents';
+import { publishCommentChange } from './postEvents';
 
 // One statement, so that the lock on the post is never held across a network round trip. The UPDATE
 // takes that lock itself: after a locking SELECT it would revisit an older row version, and deadlock.
@@ -114,7 +115,7 @@ export async function updateComment(
     ]);
     if (!row) throw new RequestError(404, 'notFound');
     const updatedComment = presentComment(context, row);
-    await emitAuthoredEvent(context, post.forumId, 'comment:updated', { comment: updatedComment });
+    await publishCommentChange(context, post.forumId, updatedComment);
     await recordMentions(
       context,
       { forumId: post.forumId, postId: post.id, commentId },

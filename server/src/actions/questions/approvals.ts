@@ -8,7 +8,7 @@ import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { getComment } from '../../queries/posts/comments';
-import { emitAuthoredEvent } from '../posts/authoredEvents';
+import { publishCommentChange } from '../posts/postEvents';
 import { publishQuestionChange } from './questionEvents';
 
 const updateAnsweredStatement = defineStatement(`
@@ -30,9 +30,7 @@ async function updateReply(
 ): Promise<Comment> {
   await context.db.models.Comment.update(changes, { where: { id: commentId } });
   const comment = await getComment(context, commentId);
-  // The viewer's own mark is not for the whole forum.
-  const reply = comment.reply && { ...comment.reply, isHelpful: false };
-  await emitAuthoredEvent(context, forumId, 'comment:updated', { comment: { ...comment, reply } });
+  await publishCommentChange(context, forumId, comment);
   return comment;
 }
 
