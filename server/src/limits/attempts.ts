@@ -26,6 +26,11 @@ async function getEmailKey({ db }: Context, body: Attempt['body']): Promise<stri
   return verification?.email ?? ticketHash;
 }
 
+/** Every name+tag@host is delivered to the mailbox of name@host. */
+function getMailboxKey(email: string): string {
+  return email.replace(/\+[^@]*/, '');
+}
+
 /** Never rejects, because a failed refund must not replace the request's own result. */
 async function refundAll({ limiter, logger }: Context, counterKeys: CounterKey[]): Promise<void> {
   try {
@@ -92,14 +97,34 @@ export async function limitMail<Result>(
   sendMail: () => Promise<Result>,
 ): Promise<Result> {
   const ip = getIpKey(request.ip);
-  // Every name+tag@host is delivered to the mailbox of name@host.
-  const mailbox = (await getEmailKey(context, body)).replace(/\+[^@]*/, '');
+  const mailbox = getMailboxKey(await getEmailKey(context, body));
   await consumeAll(context, [
     ['mailsByIp', ip],
     ['mailsByEmailAndIp', `${mailbox} ${ip}`],
     ['mailsByEmail', mailbox],
   ]);
   return sendMail();
+}
+
+/** Discards the guesses at a replaced password. Never rejects, since the reset has committed. */
+export async function resetPasswordGuesses(
+  { limiter, logger }: Context,
+  { ip }: Attempt['request'],
+  email: string,
+): Promise<void> {
+  try {
+    await limiter.rates.passwordGuessesByEmail.reset(email);
+    await limiter.rates.passwordGuessesByEmailAndIp.reset(`${email} ${getIpKey(ip)}`);
+  } catch (error) {
+    logger.warn({ err: error }, 'Rate limit reset failed');
+  }
+}
+
+/** Resets the counters that block `email` on every network. Each IP address keeps its own count. */
+export async function resetEmailLimits({ limiter }: Context, email: string): Promise<void> {
+  await limiter.rates.passwordGuessesByEmail.reset(email);
+  await limiter.rates.codeGuessesByEmail.reset(email);
+  await limiter.rates.mailsByEmail.reset(getMailboxKey(email));
 }
 
 const deleteExpiredStatement = defineStatement('DELETE FROM rate_limits WHERE expire <= $1');

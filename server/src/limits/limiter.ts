@@ -15,6 +15,7 @@ interface RateCounter {
   /** Counts one use by `key`, and throws a 429 if that exceeds the limit. */
   consume(key: string): Promise<void>;
   refund(key: string): Promise<void>;
+  reset(key: string): Promise<void>;
 }
 
 export interface Limiter {
@@ -67,6 +68,9 @@ function createRateCounter(
     },
     async refund(key) {
       await rateLimiter.reward(encodeKey(key));
+    },
+    async reset(key) {
+      await rateLimiter.delete(encodeKey(key));
     },
   };
 }

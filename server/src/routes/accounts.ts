@@ -17,7 +17,12 @@ import { confirmSignUp, startSignUp } from '../actions/accounts/signUp';
 import { updateAccount } from '../actions/accounts/updateAccount';
 import { resendCode } from '../actions/accounts/verifications';
 import { definePublicRoute, defineRoute, type Route } from '../http/defineRoute';
-import { limitMail, limitSignedOutGuess, limitViewerGuess } from '../limits/attempts';
+import {
+  limitMail,
+  limitSignedOutGuess,
+  limitViewerGuess,
+  resetPasswordGuesses,
+} from '../limits/attempts';
 import { presentOwnUser } from '../presenters/users';
 import { getDeletionPreview } from '../queries/forums/leavePreview';
 
@@ -74,8 +79,13 @@ export const accountRoutes: Route[] = [
     path: '/auth/password/reset',
     summary: 'Set a new password with a mailed code, and sign out every other device',
     body: resetPasswordSchema,
-    handle: (context, input) =>
-      limitSignedOutGuess(context, 'code', input, () => resetPassword(context, input.body)),
+    async handle(context, input) {
+      const credentials = await limitSignedOutGuess(context, 'code', input, () =>
+        resetPassword(context, input.body),
+      );
+      await resetPasswordGuesses(context, input.request, credentials.user.email);
+      return credentials;
+    },
   }),
   defineRoute({
     method: 'get',

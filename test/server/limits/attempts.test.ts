@@ -11,6 +11,7 @@ import {
 } from '../../support/accounts';
 import { createForum } from '../../support/forums';
 import { createStudent, generateEmail, TEST_PASSWORD } from '../../support/users';
+import { runAdmin } from '../admin/runAdmin';
 import { setUpTestServer } from '../setUpTestServer';
 import { countStatuses, sendConcurrently } from './concurrentRequests';
 
@@ -137,6 +138,39 @@ describe('password guesses', () => {
   });
 });
 
+describe('a blocked sign-in', () => {
+  function signInWithNewPassword(email, ip) {
+    return postFrom(ip, '/auth/signin', { email, password: 'another password' });
+  }
+
+  async function createStudentBlockedEverywhere() {
+    const student = await createStudent(server);
+    await sendConcurrently(50, (index) => guessPassword(student.email, `198.51.100.${index % 5}`));
+    return student;
+  }
+
+  test.each([
+    ['the owner’s IP address', createLimitedStudent],
+    ['five other IP addresses', createStudentBlockedEverywhere],
+  ])('that %s caused ends with a password reset', async (_cause, createBlockedStudent) => {
+    const { email } = await createBlockedStudent();
+    await resetPassword(await requestPasswordReset(server, email));
+    expect((await signInWithNewPassword(email, OWN_IP)).status).toBe(200);
+  });
+
+  test('stays blocked at the guessing IP address after a password reset', async () => {
+    const { email } = await createLimitedStudent();
+    await resetPassword(await requestPasswordReset(server, email), OTHER_IP);
+    expect((await signInWithNewPassword(email, OWN_IP)).status).toBe(429);
+  });
+
+  test('ends with the unlock command', async () => {
+    const { email } = await createStudentBlockedEverywhere();
+    await runAdmin(server, ['unlock', email.toUpperCase()]);
+    expect((await signIn(email)).status).toBe(200);
+  });
+});
+
 describe('code guesses', () => {
   async function guessTenResetCodes(email, ip) {
     for (let ticketIndex = 0; ticketIndex < 2; ticketIndex += 1) {
@@ -243,6 +277,13 @@ describe('mails', () => {
     const email = generateEmail();
     const responses = await sendConcurrently(26, (index) => requestMail(email, `192.0.2.${index}`));
     expect(countStatuses(responses)).toEqual({ 201: 25, 429: 1 });
+  });
+
+  test('can be requested again after the unlock command', async () => {
+    const email = generateEmail();
+    await sendConcurrently(25, (index) => requestMail(email, `198.51.100.${index}`));
+    await runAdmin(server, ['unlock', email]);
+    expect((await requestMail(email)).status).toBe(201);
   });
 
   test('to many addresses stop at the ceiling of their IP address', async () => {

@@ -10,11 +10,13 @@ import { restoreCommand } from './restore';
 import { sendTestMailCommand } from './sendTestMail';
 import { setRoleCommand } from './setRole';
 import { suspendCommand } from './suspend';
+import { unlockCommand } from './unlock';
 
 export const allCommands: Command[] = [
   findAccountCommand,
   suspendCommand,
   restoreCommand,
+  unlockCommand,
   setRoleCommand,
   listReportsCommand,
   closeReportCommand,
