@@ -3,8 +3,9 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { checkConnection } from '../store/api/sendRequest';
+import { selectCatchUpCount } from '../store/connectionSlice';
 import type { AppStore } from '../store/createAppStore';
-import { subscribeToReconnection } from '../store/subscribeToReconnection';
+import { subscribeToSelector } from '../store/subscribeToSelector';
 import { useAppStore } from './useAppStore';
 import { useIsOffline } from './useIsOffline';
 
@@ -13,7 +14,9 @@ const OFFLINE_POLL_INTERVAL_MS = 5_000;
 /** Drives RTK Query's `refetchOnReconnect` and `refetchOnFocus`. Returns an unsubscribe function. */
 function subscribeToRefetchEvents(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, actions) => {
-    const unsubscribeFromStore = subscribeToReconnection(store, () => dispatch(actions.onOnline()));
+    const unsubscribeFromStore = subscribeToSelector(store, selectCatchUpCount, () =>
+      dispatch(actions.onOnline()),
+    );
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       dispatch(status === 'active' ? actions.onFocus() : actions.onFocusLost());
     });

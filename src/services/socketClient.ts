@@ -21,6 +21,8 @@ interface SocketCredentials {
 export interface SocketListener {
   onConnect(): void;
   onDisconnect(): void;
+  /** An attempt to connect failed, and another will follow. */
+  onConnectError(): void;
   onTokenRefused(): void;
   onEvent<Name extends ServerEventName>(name: Name, payload: ServerEvents[Name]): void;
 }
@@ -95,8 +97,9 @@ export function createSocketClient(): SocketClient {
           listener.onDisconnect();
         })
         .on('connect_error', (error: Error & { data?: SocketErrorBody }) => {
-          if (error.data?.status === 401) listener.onTokenRefused();
-          else scheduleRetry();
+          if (error.data?.status === 401) return listener.onTokenRefused();
+          scheduleRetry();
+          listener.onConnectError();
         });
     },
 

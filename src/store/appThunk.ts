@@ -6,6 +6,7 @@ import type { ConnectionState } from './connectionSlice';
 import type { DraftsState } from './draftsSlice';
 import type { DraftStorage } from './draftStorage';
 import type { PreferencesState } from './preferencesSlice';
+import type { ReadGate } from './readGate';
 import type { SessionState } from './sessionSlice';
 import type { SharedTransfers } from './sharedTransfers';
 
@@ -23,6 +24,7 @@ export interface ThunkDependencies {
   draftStorage: DraftStorage;
   cacheStorage: CacheStorage;
   sharedTransfers: SharedTransfers;
+  readGate: ReadGate;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

@@ -7,6 +7,8 @@ export interface ConnectionState {
   /** True while the server is unreachable, whatever the state of the network. */
   isOffline: boolean;
   isSocketConnected: boolean;
+  /** Increases whenever events may have been missed and the server can be asked for them. */
+  catchUpCount: number;
   /** Server time minus device time. */
   clockOffsetMs: number;
 }
@@ -14,6 +16,7 @@ export interface ConnectionState {
 const initialState: ConnectionState = {
   isOffline: false,
   isSocketConnected: false,
+  catchUpCount: 0,
   clockOffsetMs: 0,
 };
 
@@ -34,14 +37,19 @@ export const connectionSlice = createSlice({
     socketStatusChanged: (state, { payload }: PayloadAction<{ isConnected: boolean }>) => {
       state.isSocketConnected = payload.isConnected;
     },
+    catchUpRequested: (state) => {
+      state.catchUpCount += 1;
+    },
   },
   selectors: {
     selectIsOffline: (state) => state.isOffline,
     selectIsSocketConnected: (state) => state.isSocketConnected,
+    selectCatchUpCount: (state) => state.catchUpCount,
     selectClockOffsetMs: (state) => state.clockOffsetMs,
   },
 });
 
-export const { serverResponded, connectionLost, socketStatusChanged } = connectionSlice.actions;
-export const { selectIsOffline, selectIsSocketConnected, selectClockOffsetMs } =
+export const { serverResponded, connectionLost, socketStatusChanged, catchUpRequested } =
+  connectionSlice.actions;
+export const { selectIsOffline, selectIsSocketConnected, selectCatchUpCount, selectClockOffsetMs } =
   connectionSlice.selectors;

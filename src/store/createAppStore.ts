@@ -16,6 +16,7 @@ import { syncCache } from './cache/cacheThunks';
 import { createDraftStorage } from './draftStorage';
 import { chooseLanguage } from './languageThunks';
 import { selectLanguageChoice } from './preferencesSlice';
+import { createReadGate } from './readGate';
 import { createRootReducer, type StoreState } from './rootReducer';
 import { sessionEnded, sessionExpired } from './sessionSlice';
 import { clearSessionData, restoreSession } from './sessionThunks';
@@ -34,6 +35,7 @@ export async function createAppStore(services: AppServices, i18n: I18n): Promise
     draftStorage: createDraftStorage(services.storage, cacheStorage.clearCache),
     cacheStorage,
     sharedTransfers: createSharedTransfers(),
+    readGate: createReadGate(),
   };
 
   const listeners = createListenerMiddleware<StoreState, StoreDispatch>();

@@ -16,11 +16,14 @@ export function createFakeSocketClient() {
     connect(_credentials, newListener) {
       listener = newListener;
       if (isReachable) listener.onConnect();
+      else listener.onConnectError();
     },
     disconnect() {
       listener = undefined;
     },
-    retryConnection: () => undefined,
+    retryConnection() {
+      if (!isReachable) listener?.onConnectError();
+    },
     async send(name, input) {
       if (!listener || !isReachable) return { error: { kind: 'offline' } };
       sentEvents.push({ name, input });

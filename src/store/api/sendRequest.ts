@@ -8,11 +8,14 @@ export const HEALTH_PATH = '/health';
 
 /** Sends a request as the current user, and updates the connection and session from its result. */
 export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiResult<Data>>> {
-  return async (dispatch, getState, { services, i18n }) => {
+  return async (dispatch, getState, { services, i18n, readGate }) => {
     const serverUrl = selectServerUrl(getState(), services.defaultServerUrl);
     if (serverUrl === null) return { error: { kind: 'offline' } };
     const token = selectToken(getState());
     const context = { serverUrl, token, language: i18n.language };
+    const { method = 'GET' } = request;
+    if (method === 'GET' && readGate.isHoldingReads()) await readGate.waitForRelease();
+
     const wasOffline = selectIsOffline(getState());
     const { result, clockOffsetMs } = await services.httpClient.send<Data>(request, context);
 

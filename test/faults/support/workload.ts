@@ -63,6 +63,7 @@ export async function startWorkload(deployment: Deployment) {
       {
         onConnect: fetchMissedMessages,
         onDisconnect: () => {},
+        onConnectError: () => {},
         onTokenRefused: () => failures.push({ operation: 'connect', status: 401 }),
         onEvent: (name, payload) =>
           name === 'message:new' && receivedSequences.add(payload.sequence),
