@@ -5,10 +5,11 @@ import { useServices } from '../contexts/ServicesContext';
 import { toApiError } from '../services/apiError';
 import type { LocalFile } from '../services/localFiles';
 import {
+  createLocalAttachment,
+  deleteLocalCopies,
   getAttachmentId,
   needsUpload,
   type DraftAttachment,
-  type LocalAttachment,
 } from '../utils/draftAttachments';
 import { useUploadQueue, type UploadState } from './useUploadQueue';
 
@@ -45,6 +46,14 @@ export function useAttachmentUploads(
     latest.current = { attachments, onChange };
   });
 
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   /** Replaces each attachment with the zero or one that `getReplacement` returns. */
   function replaceAttachments(
     getReplacement: (attachment: DraftAttachment) => DraftAttachment | [],
@@ -57,22 +66,15 @@ export function useAttachmentUploads(
     latest.current.onChange(nextAttachments);
   }
 
-  function createLocalAttachment(file: LocalFile): LocalAttachment {
-    return { source: 'local', clientId: createUuid(), file, upload: null };
-  }
-
   /** A lost file without a local copy cannot be uploaded again, and is removed. */
   function restartUploads(isLost: (attachment: DraftAttachment) => boolean): void {
     if (!latest.current.attachments.some(isLost)) return;
     replaceAttachments((attachment) => {
       if (!isLost(attachment)) return attachment;
-      return attachment.source === 'local' ? createLocalAttachment(attachment.file) : [];
+      return attachment.source === 'local'
+        ? createLocalAttachment(attachment.file, createUuid())
+        : [];
     });
-  }
-
-  function deleteLocalCopy({ source, file }: DraftAttachment): void {
-    // A copy that cannot be deleted now is deleted at sign-out.
-    if (source === 'local') localFiles.deleteFile(file).catch(() => undefined);
   }
 
   const queue = useUploadQueue(attachments.filter(needsUpload), (uploaded) =>
@@ -88,11 +90,14 @@ export function useAttachmentUploads(
     getUploadState: (attachment) =>
       needsUpload(attachment) ? queue.getUploadState(attachment.clientId) : null,
     addFiles(files) {
-      setAttachments([...latest.current.attachments, ...files.map(createLocalAttachment)]);
+      const addedAttachments = files.map((file) => createLocalAttachment(file, createUuid()));
+      // A closed form would store its outdated text over a later draft, or in the next account.
+      if (isMounted.current) setAttachments([...latest.current.attachments, ...addedAttachments]);
+      else void deleteLocalCopies(localFiles, addedAttachments);
     },
     removeAttachment(removed) {
       replaceAttachments((current) => (current.clientId === removed.clientId ? [] : current));
-      deleteLocalCopy(removed);
+      void deleteLocalCopies(localFiles, [removed]);
     },
     retryUpload: ({ clientId }) => queue.retryUpload(clientId),
     recoverFromError(error) {
@@ -103,6 +108,6 @@ export function useAttachmentUploads(
         attachmentIds.some((id) => id === getAttachmentId(attachment)),
       );
     },
-    deleteLocalCopies: () => attachments.forEach(deleteLocalCopy),
+    deleteLocalCopies: () => void deleteLocalCopies(localFiles, attachments),
   };
 }

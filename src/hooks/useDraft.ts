@@ -9,6 +9,8 @@ import { useAppStore } from './useAppStore';
 interface DraftHandle<Values> {
   /** The draft as it was at mount. */
   restoredDraft: Draft<Values> | undefined;
+  /** Returns the current draft, which a later instance of the form may have written. */
+  readDraft: () => Draft<Values> | undefined;
   /** Persists the draft, or deletes it if `draft` is null. */
   storeDraft: (draft: Draft<Values> | null) => void;
 }
@@ -25,9 +27,12 @@ export function useDraft<Values>(
   const store = useAppStore();
   const showSnackbar = useSnackbar();
   const hasReportedFailure = useRef(false);
-  const [restoredDraft] = useState(() =>
-    draftKey === undefined ? undefined : selectDraft(store.getState(), draftKey),
-  );
+  const [restoredDraft] = useState(readDraft);
+
+  function readDraft(): Draft<Values> | undefined {
+    if (draftKey === undefined) return undefined;
+    return selectDraft(store.getState(), draftKey) as Draft<Values> | undefined;
+  }
 
   useActionListener(draftReloaded, ({ payload }) => {
     if (payload.draftKey === draftKey) onReloaded?.(payload.draft as Draft<Values> | null);
@@ -44,5 +49,5 @@ export function useDraft<Values>(
     [draftKey, showSnackbar, store, t],
   );
 
-  return { restoredDraft: restoredDraft as Draft<Values> | undefined, storeDraft };
+  return { restoredDraft, readDraft, storeDraft };
 }

@@ -44,6 +44,10 @@ export interface Form<Values> {
   reset: () => void;
 }
 
+function isSameJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function useForm<Values extends FormikValues, Request>(
   options: FormOptions<Values, Request>,
 ): Form<Values> {
@@ -52,7 +56,10 @@ export function useForm<Values extends FormikValues, Request>(
   const { createUuid } = useServices();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
-  const { restoredDraft, storeDraft } = useDraft<Values>(options.draftKey, showReloadedDraft);
+  const { restoredDraft, readDraft, storeDraft } = useDraft<Values>(
+    options.draftKey,
+    showReloadedDraft,
+  );
   // Storing another tab's values again would overwrite what has been typed there since.
   const [reloadedValues] = useState(() => new WeakSet<Values>());
   const [clientId, setClientId] = useState(() => restoredDraft?.clientId ?? createUuid());
@@ -67,7 +74,7 @@ export function useForm<Values extends FormikValues, Request>(
     onSubmit: submitValues,
   });
   const { values } = formik;
-  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
+  const isDirty = !isSameJson(values, initialValues);
 
   const syncDraft = useEffectEvent(() => {
     if (!reloadedValues.has(values)) storeDraft(isDirty ? { values, clientId } : null);
@@ -122,7 +129,8 @@ export function useForm<Values extends FormikValues, Request>(
       return reportFailure(toApiError(error));
     }
     hasLastRequestFailed.current = false;
-    storeDraft(null);
+    // Edits made during the request were not sent, so their draft stays.
+    if (isSameJson(readDraft()?.values, values)) storeDraft(null);
     setClientId(createUuid());
   }
 

@@ -30,7 +30,10 @@ export async function readEntries<Value>(
 ): Promise<Record<string, Value>> {
   const storageKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const entries = await Promise.all(
-    storageKeys.map(async (key) => [key.slice(prefix.length), await readJson(storage, key)]),
+    storageKeys.map(async (key) => [
+      key.slice(prefix.length),
+      await readJson(storage, key).catch(() => null),
+    ]),
   );
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }

@@ -45,3 +45,9 @@ export const draftsSlice = createSlice({
 
 export const { draftsLoaded, draftChanged, draftReloaded, draftDiscarded } = draftsSlice.actions;
 export const { selectDraft, selectHasDraft, selectDraftCount } = draftsSlice.selectors;
+
+export function listDraftValues<Values>(drafts: DraftsState, keyPrefix: string): Values[] {
+  return Object.entries(drafts)
+    .filter(([draftKey]) => draftKey.startsWith(keyPrefix))
+    .map(([, { values }]) => values as Values);
+}

@@ -1,5 +1,5 @@
 import type { Attachment } from '@quadside/rules/files/types';
-import type { LocalFile } from '../services/localFiles';
+import type { LocalFile, LocalFiles } from '../services/localFiles';
 
 /** A file that was picked on this device. */
 export interface LocalAttachment {
@@ -21,6 +21,10 @@ interface ServerAttachment {
 /** One file of a form. JSON-serialisable, so that it is stored with the form's draft. */
 export type DraftAttachment = LocalAttachment | ServerAttachment;
 
+export function createLocalAttachment(file: LocalFile, clientId: string): LocalAttachment {
+  return { source: 'local', clientId, file, upload: null };
+}
+
 export function createDraftAttachments(attachments: Attachment[]): DraftAttachment[] {
   return attachments.map((file) => ({ source: 'server', clientId: file.id, file }));
 }
@@ -39,4 +43,13 @@ export function needsUpload(
   attachment: DraftAttachment,
 ): attachment is LocalAttachment & { upload: null } {
   return getAttachmentId(attachment) === undefined;
+}
+
+/** Never rejects: a copy that cannot be deleted now is deleted at sign-out. */
+export async function deleteLocalCopies(
+  localFiles: LocalFiles,
+  attachments: DraftAttachment[],
+): Promise<void> {
+  const localAttachments = attachments.filter(({ source }) => source === 'local');
+  await Promise.allSettled(localAttachments.map(({ file }) => localFiles.deleteFile(file)));
 }

@@ -3,6 +3,7 @@ import { newExtensionRequestSchema } from '@quadside/rules/extensions/schemas';
 import type { ExtensionRequest } from '@quadside/rules/extensions/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useForm } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -29,6 +30,7 @@ export function RequestForm({
   const { t } = useTranslation('extensions');
   const { formatDayAndTime } = useDateFormatters();
   const showSnackbar = useSnackbar();
+  const { createUuid } = useServices();
   const isOffline = useIsOffline();
   const [requestExtension] = useRequestExtensionMutation();
   const [initialValues] = useState({
@@ -40,7 +42,11 @@ export function RequestForm({
     schema: newExtensionRequestSchema,
     draftKey: `extension-request:${postId}`,
     async onSubmit(request, { clientId }) {
-      await requestExtension({ ...request, postId, clientId }).unwrap();
+      const { request: stored } = await requestExtension({ ...request, postId, clientId }).unwrap();
+      if (stored && (stored.reason !== request.reason || stored.dueAt !== request.dueAt)) {
+        // An earlier attempt was stored but its response was lost, and the form has changed since.
+        await requestExtension({ ...request, postId, clientId: createUuid() }).unwrap();
+      }
       showSnackbar(t('request.sent'));
       onSent();
     },

@@ -1,6 +1,7 @@
 import type { Forum } from '@quadside/rules/forums/types';
 import type { Post } from '@quadside/rules/posts/types';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
 import { isUnavailable } from '../../services/apiError';
 import type { StorageOwner } from '../accountStorage';
 import { baseApi } from '../api/baseApi';
@@ -48,7 +49,7 @@ function evictUnlistedForums(cacheKey: string, forumList: PagedData<Forum>): App
   };
 }
 
-function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
+function storeQuery(cacheKey: string, query: QueryState, previousData: unknown): AppThunk<void> {
   return (dispatch, _getState, { cacheStorage }) => {
     const { endpointName = '', originalArgs: arg, data, error, fulfilledTimeStamp } = query;
     const endpoint = storedEndpoints[endpointName];
@@ -56,6 +57,8 @@ function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
     if (!endpoint || data === undefined) return;
     if (endpointName === 'getPost' && (data as Post).deleted) dispatch(evictComments(String(arg)));
     if (isUnavailable(error)) return cacheStorage.setQuery(cacheKey, null);
+    // A pending or failed request keeps its earlier data, even data that the server has refused.
+    if (query.status !== QueryStatus.fulfilled && data === previousData) return;
 
     const isRestored = fulfilledTimeStamp === RESTORED_TIMESTAMP;
     if (isRestored && data === cacheStorage.getQuery(cacheKey)?.value) return;
@@ -72,12 +75,13 @@ function storeQuery(cacheKey: string, query: QueryState): AppThunk<void> {
 
 /**
  * Stores the queries that changed. An unused query that RTK Query has dropped is replaced by its
- * stored copy, which so stays readable offline and keeps receiving edits and deletions.
+ * stored copy, so it stays readable offline and keeps receiving edits and deletions.
  */
 export function syncCache(previous: QueryStates, current: QueryStates): AppThunk<void> {
   return (dispatch, _getState, { cacheStorage }) => {
     for (const [cacheKey, query] of Object.entries(current)) {
-      if (query && query !== previous[cacheKey]) dispatch(storeQuery(cacheKey, query));
+      if (!query || query === previous[cacheKey]) continue;
+      dispatch(storeQuery(cacheKey, query, previous[cacheKey]?.data));
     }
     const droppedQueries = Object.keys(previous)
       .filter((cacheKey) => !(cacheKey in current))

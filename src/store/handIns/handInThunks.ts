@@ -1,6 +1,7 @@
 import { MAX_SEAL_DELAY_MS, type SealedFile } from '@quadside/rules/seals/schemas';
 import type { LocalFiles } from '../../services/localFiles';
 import {
+  deleteLocalCopies,
   getAttachmentIds,
   type DraftAttachment,
   type LocalAttachment,
@@ -11,7 +12,7 @@ import { patchPost } from '../api/postsApi';
 import { sealsApi } from '../api/sealsApi';
 import type { AppThunk } from '../appThunk';
 import { discardDraft, saveDraft } from '../draftThunks';
-import type { RealtimeThunk } from '../realtime/types';
+import type { StoreThunk } from '../storeThunk';
 import {
   getAnswerDraftKey,
   getPendingHandInKey,
@@ -83,7 +84,7 @@ async function describeFile(
 }
 
 /** Rejects with an ApiError or an UnreadableFileError. */
-export function sealHandIn(handIn: PendingHandIn): RealtimeThunk {
+export function sealHandIn(handIn: PendingHandIn): StoreThunk {
   return async (dispatch, _getState, { services }) => {
     const { postId, text, clientId } = handIn;
     const files: SealedFile[] = [];
@@ -104,7 +105,7 @@ export function sealHandIn(handIn: PendingHandIn): RealtimeThunk {
 }
 
 /** Hands in a sealed answer whose files have all uploaded. Rejects with an ApiError. */
-export function completeHandIn(handIn: PendingHandIn): RealtimeThunk {
+export function completeHandIn(handIn: PendingHandIn): StoreThunk {
   return async (dispatch, _getState, { services }) => {
     const { postId, forumId, text, attachments, seal, clientId } = handIn;
     const attachmentIds = getAttachmentIds(attachments);
@@ -117,12 +118,9 @@ export function completeHandIn(handIn: PendingHandIn): RealtimeThunk {
         if (assignment) assignment.myAnswer = summarizeOwnAnswer(answer);
       }),
     );
+    // If it was stopped during the request, a draft or a later hand-in now holds its key and files.
+    if (!dispatch(findCurrentHandIn(handIn))) return;
     await dispatch(discardDraft(getPendingHandInKey(postId)));
-    // A copy that cannot be deleted now is deleted at sign-out.
-    await Promise.allSettled(
-      attachments
-        .filter((attachment) => attachment.source === 'local')
-        .map(({ file }) => services.localFiles.deleteFile(file)),
-    );
+    await deleteLocalCopies(services.localFiles, attachments);
   };
 }

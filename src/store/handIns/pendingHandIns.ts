@@ -2,7 +2,7 @@ import type { Seal } from '@quadside/rules/seals/types';
 import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { DraftAttachment } from '../../utils/draftAttachments';
-import type { DraftsState } from '../draftsSlice';
+import { listDraftValues, type DraftsState } from '../draftsSlice';
 
 const KEY_PREFIX = 'handIn:';
 
@@ -40,9 +40,6 @@ export function selectPendingHandIn(
 
 export const selectPendingHandIns = createSelector(
   ({ drafts }: { drafts: DraftsState }) => drafts,
-  (drafts) =>
-    Object.entries(drafts)
-      .filter(([key]) => key.startsWith(KEY_PREFIX))
-      .map(([, { values }]) => values as PendingHandIn),
+  (drafts) => listDraftValues<PendingHandIn>(drafts, KEY_PREFIX),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

@@ -1,7 +1,7 @@
-import { selectDraft } from '../draftsSlice';
+import { deleteLocalCopies } from '../../utils/draftAttachments';
 import { discardDraft, saveDraft } from '../draftThunks';
 import type { StoreThunk } from '../storeThunk';
-import { getOutboxDraftKey, type OutboxEntry } from './outboxSlice';
+import { getOutboxDraftKey, selectOutboxEntry, type OutboxEntry } from './outboxSlice';
 
 /** Rejects if the storage write fails. The entry is then held in memory only. */
 export function saveOutboxEntry(entry: OutboxEntry): StoreThunk {
@@ -19,19 +19,14 @@ export function updateOutboxEntry(
   changes: Partial<OutboxEntry>,
 ): StoreThunk<void> {
   return (dispatch, getState) => {
-    const draft = selectDraft(getState(), getOutboxDraftKey(clientId));
-    if (draft === undefined) return;
-    const entry = { ...(draft.values as OutboxEntry), ...changes };
-    dispatch(saveOutboxEntry(entry)).catch(() => undefined);
+    const entry = selectOutboxEntry(getState(), clientId);
+    if (entry) dispatch(saveOutboxEntry({ ...entry, ...changes })).catch(() => undefined);
   };
 }
 
 export function discardOutboxEntry({ clientId, attachments }: OutboxEntry): StoreThunk<void> {
   return (dispatch, _getState, { services }) => {
-    const localAttachments = attachments.filter(({ source }) => source === 'local');
-    void Promise.allSettled([
-      dispatch(discardDraft(getOutboxDraftKey(clientId))),
-      ...localAttachments.map(({ file }) => services.localFiles.deleteFile(file)),
-    ]);
+    dispatch(discardDraft(getOutboxDraftKey(clientId))).catch(() => undefined);
+    void deleteLocalCopies(services.localFiles, attachments);
   };
 }

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DraftAttachment } from '../../utils/draftAttachments';
-import type { DraftsState } from '../draftsSlice';
+import { listDraftValues, type DraftsState } from '../draftsSlice';
 
 const DRAFT_KEY_PREFIX = 'outbox:';
 
@@ -47,14 +47,20 @@ export function getOutboxDraftKey(clientId: string): string {
   return DRAFT_KEY_PREFIX + clientId;
 }
 
+export function selectOutboxEntry(
+  { drafts }: { drafts: DraftsState },
+  clientId: string,
+): OutboxEntry | undefined {
+  return drafts[getOutboxDraftKey(clientId)]?.values as OutboxEntry | undefined;
+}
+
 /** Oldest first. */
 export const selectOutbox = createSelector(
   (state: { drafts: DraftsState }) => state.drafts,
   (drafts): OutboxEntry[] =>
-    Object.entries(drafts)
-      .filter(([draftKey]) => draftKey.startsWith(DRAFT_KEY_PREFIX))
-      .map(([, draft]) => draft.values as OutboxEntry)
-      .sort((a, b) => a.queuedAtMs - b.queuedAtMs),
+    listDraftValues<OutboxEntry>(drafts, DRAFT_KEY_PREFIX).sort(
+      (a, b) => a.queuedAtMs - b.queuedAtMs,
+    ),
 );
 
 /** Returns a new array each time, so subscribe to it with `shallowEqual`. */

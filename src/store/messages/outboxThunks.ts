@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@quadside/rules/common/durations';
 import type { ApiError } from '../../services/apiError';
 import {
+  createLocalAttachment,
   getAttachmentIds,
   needsUpload,
-  type DraftAttachment,
   type LocalAttachment,
 } from '../../utils/draftAttachments';
 import { getErrorText } from '../../utils/getErrorText';
@@ -20,6 +20,7 @@ import {
   selectConversationOutbox,
   selectIsFlushing,
   selectOutbox,
+  selectOutboxEntry,
   type MessageContent,
   type OutboxEntry,
 } from './outboxSlice';
@@ -32,13 +33,17 @@ const QUEUED_STATE = { timeoutCount: 0, hasRestartedUploads: false, failureReaso
 type DeliveryStep = StoreThunk<Promise<UploadError | undefined>>;
 
 function uploadFile(entry: OutboxEntry, attachment: LocalAttachment): DeliveryStep {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const startedAtMs = Date.now();
+    const controller = new AbortController();
     const result = await dispatch(
       uploadAttachment(attachment.file, {
         clientId: attachment.clientId,
-        signal: new AbortController().signal,
-        onProgress: () => undefined,
+        signal: controller.signal,
+        // The upload of a deleted entry would delay the messages after it.
+        onProgress() {
+          if (!selectOutboxEntry(getState(), entry.clientId)) controller.abort();
+        },
       }),
     );
     if (result.error) return result.error;
@@ -77,12 +82,9 @@ function getRetryDelayMs(error: UploadError): number {
 /** The server deletes unclaimed uploads, so an entry that waited long uploads its files again. */
 function restartUploads(entry: OutboxEntry): StoreThunk<void> {
   return (dispatch, _getState, { services }) => {
-    const attachments = entry.attachments.map(({ file }): DraftAttachment => ({
-      source: 'local',
-      clientId: services.createUuid(),
-      file,
-      upload: null,
-    }));
+    const attachments = entry.attachments.map(({ file }) =>
+      createLocalAttachment(file, services.createUuid()),
+    );
     dispatch(updateOutboxEntry(entry.clientId, { attachments, hasRestartedUploads: true }));
   };
 }
@@ -122,12 +124,13 @@ function sendQueuedEntries(conversationId: string): StoreThunk {
 
       const attachment = entry.attachments.find(needsUpload);
       const error = await dispatch(attachment ? uploadFile(entry, attachment) : sendEntry(entry));
-      if (error && isInterruption(error)) {
+      if (!error || !selectOutboxEntry(getState(), entry.clientId)) continue;
+      if (isInterruption(error)) {
         // A step can fail while the socket stays open, and then no reconnection follows.
         setTimeout(() => dispatch(flushConversation(conversationId)), getRetryDelayMs(error));
         break;
       }
-      if (error) dispatch(recordFailure(entry, error));
+      dispatch(recordFailure(entry, error));
     }
     dispatch(flushEnded(conversationId));
   };

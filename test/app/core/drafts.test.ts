@@ -91,3 +91,13 @@ test('a corrupt draft does not affect the others', async () => {
 
   expect((await createTestStore(services)).getState().drafts).toEqual({ 'answer:2': DRAFT });
 });
+
+test('a draft that storage fails to read does not end the session', async () => {
+  const { services, store } = await createStoreWithDraft();
+  await store.dispatch(saveDraft('answer:2', DRAFT));
+  const { getItem } = services.storage;
+  services.storage.getItem = (key) =>
+    key.endsWith('answer:1') ? Promise.reject(new Error('NotReadableError')) : getItem(key);
+
+  expect((await createTestStore(services)).getState().drafts).toEqual({ 'answer:2': DRAFT });
+});

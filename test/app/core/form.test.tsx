@@ -8,7 +8,7 @@ import { baseApi } from '../../../src/store/api/baseApi';
 import type { FakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse, type ScriptedResponse } from '../../fakes/scriptedServer';
 import { pressControl, typeText } from '../support/interactions';
-import { renderComponent } from '../support/renderApp';
+import { advanceTime, renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
 const { useCreateNoteMutation } = baseApi.injectEndpoints({
@@ -187,6 +187,19 @@ test.each(['Save', 'Reset'])('%s deletes the draft', async (buttonName) => {
   await restartApp(services);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+test('text typed during a slow request stays in the draft after it succeeds', async () => {
+  const services = await renderForm();
+  const respond = services.server.deferResponse('POST /notes');
+  await submitTitle('Graphs');
+  await typeText('Title', 'Trees');
+
+  respond({ body: {} });
+  await advanceTime();
+  await restartApp(services);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Trees');
 });
 
 test('a draft that cannot be stored is reported', async () => {

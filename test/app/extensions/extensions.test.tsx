@@ -18,6 +18,13 @@ const NO_EXTENSION = { student: STUDENT, extension: null, isActive: false, reque
 const EXTENDED = { extension: { dueAt: DUE_AT, closedAt: null }, deadline: DUE_AT };
 const ENDED = { state: 'ended', handInRefusal: 'assignmentEnded', answersRefusal: null } as const;
 
+async function sendRequestForm() {
+  await pressControl(/Ask for more time/);
+  fireEvent.changeText(await screen.findByLabelText('New due time'), '2099-03-31T12:00:00Z');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'I have been ill.');
+  await pressControl('Send');
+}
+
 test('a request sends its reason and the end of the picked minute', async () => {
   const services = createServicesWithAssignment();
   const route = `PUT /${POST_PATH}/extension-request`;
@@ -25,15 +32,28 @@ test('a request sends its reason and the end of the picked minute', async () => 
   services.server.setResponse(route, { body: NO_EXTENSION });
   await renderApp({ services, user: STUDENT, path: POST_PATH });
 
-  await pressControl(/Ask for more time/);
-  fireEvent.changeText(await screen.findByLabelText('New due time'), '2099-03-31T12:00:00Z');
-  fireEvent.changeText(screen.getByLabelText('Reason'), 'I have been ill.');
-  await pressControl('Send');
+  await sendRequestForm();
 
   expect(services.server.getRequests(route)[0].body).toMatchObject({
     dueAt: DUE_AT,
     reason: 'I have been ill.',
   });
+});
+
+test.each([
+  ['is not sent again if the server holds it', 'I have been ill.', 1],
+  ['is sent again if the server holds an earlier attempt', 'Ill', 2],
+])('a request %s', async (_name, reason, expectedIdCount) => {
+  const services = createServicesWithAssignment();
+  const route = `PUT /${POST_PATH}/extension-request`;
+  services.server.setResponse(`GET /${EXTENSION_PATH}`, { body: NO_EXTENSION });
+  services.server.setResponse(route, { body: { request: { dueAt: DUE_AT, reason } } });
+  await renderApp({ services, user: STUDENT, path: POST_PATH });
+
+  await sendRequestForm();
+
+  const clientIds = services.server.getRequests(route).map(({ body }) => body.clientId);
+  expect(new Set(clientIds).size).toBe(expectedIdCount);
 });
 
 test('an extension for a student who has read the answers is confirmed first', async () => {

@@ -1,8 +1,16 @@
 import fc from 'fast-check';
-import { retryOutboxEntry } from '../../../src/store/messages/outboxThunks';
+import { discardOutboxEntry } from '../../../src/store/messages/outboxEntries';
+import { enqueueMessage, retryOutboxEntry } from '../../../src/store/messages/outboxThunks';
 import { signOut } from '../../../src/store/sessionThunks';
+import { createLocalAttachment } from '../../../src/utils/draftAttachments';
 import { LECTURER, STUDENT } from '../support/users';
-import { createFakeChat, launchClient, runPendingWork, type FakeChat } from './fakeChat';
+import {
+  CONVERSATION_ID,
+  createFakeChat,
+  launchClient,
+  runPendingWork,
+  type FakeChat,
+} from './fakeChat';
 
 function getStoredTexts(chat: FakeChat) {
   return chat.messages.map(({ text }) => text);
@@ -50,6 +58,29 @@ test('a message fails after three ack timeouts, and a retry reuses its client id
   await runPendingWork();
 
   expect(chat.messages).toMatchObject([{ text: 'ok', clientId: entry?.clientId }]);
+});
+
+test('deleting a message aborts its upload, and the next message follows at once', async () => {
+  const chat = createFakeChat();
+  const { server, pickers } = chat.services;
+  const client = await launchClient(chat, STUDENT);
+  server.setResponse(
+    'POST /attachments',
+    ({ config }) =>
+      new Promise((resolve) => config.signal.addEventListener('abort', () => resolve('offline'))),
+  );
+  pickers.queueFiles([{ fileName: 'lecture.mp4' }]);
+  const { files } = await pickers.pickFiles({ maxCount: 1 });
+  const attachments = [createLocalAttachment(files[0], 'upload-1')];
+  await client.store.dispatch(enqueueMessage(CONVERSATION_ID, { text: '', attachments }));
+  await client.sendText('Wrong file');
+  await jest.advanceTimersByTimeAsync(0);
+
+  client.store.dispatch(discardOutboxEntry(client.getOutbox()[0]));
+  server.getRequests('POST /attachments')[0].config.onUploadProgress({ progress: 0.1 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStoredTexts(chat)).toEqual(['Wrong file']);
 });
 
 test('the next user sends nothing that was queued before a sign-out', async () => {

@@ -40,3 +40,21 @@ test('the next user gets no draft, queued message, reminder or late response of 
   expect(socketClient.getSentEvents('message:send')).toEqual([]);
   expect([...storage.entries].join()).not.toContain('Secret');
 });
+
+test('a file that is picked too late does not put a draft in the next user’s account', async () => {
+  const { services } = createFakeChat();
+  services.pickers.queueFiles([{ fileName: 'Secret.pdf' }]);
+  const pickResult = await services.pickers.pickFiles({ maxCount: 1 });
+  let resolvePick;
+  services.pickers.pickFiles = () => new Promise((resolve) => (resolvePick = resolve));
+  await renderApp({ services, user: STUDENT, path: CHAT_PATH });
+  await pressControl('Attach');
+  await pressControl('Add file', 'menuitem');
+  act(() => void services.socketClient.refuseToken());
+  await submitSignIn(services, LECTURER);
+
+  resolvePick(pickResult);
+  await advanceTime();
+
+  expect([...services.storage.entries].join()).not.toContain('Secret');
+});

@@ -126,6 +126,18 @@ test('a post that the server now refuses is not restored', async () => {
   expect(selectPost(await createTestStore(services))).toBeUndefined();
 });
 
+test('a refused post is not stored again when its next request fails', async () => {
+  const { services, store } = await createStoreWithPost();
+  services.server.setResponse(`GET /posts/${POST.id}`, createErrorResponse(403, 'forbidden', 'No'));
+  await store.dispatch(getPost.initiate(POST.id, { forceRefetch: true }));
+  services.server.setOffline(true);
+
+  await store.dispatch(getPost.initiate(POST.id, { forceRefetch: true }));
+  await waitForWrites();
+
+  expect(selectPost(await createTestStore(services))).toBeUndefined();
+});
+
 test('leaving a forum deletes its stored feed, posts and comments', async () => {
   const { services, store } = await createStoreWithPost();
   services.server.setResponse(`DELETE /forums/${FORUM.id}/members/${STUDENT.id}`, { status: 204 });
