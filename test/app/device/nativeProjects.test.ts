@@ -69,6 +69,10 @@ test('the Android manifest keeps or removes each permission that a dependency ad
   expect(permissions.filter((permission) => !androidManifest.includes(permission))).toEqual([]);
 });
 
+test('Android does not mirror the left-to-right languages on a right-to-left device', () => {
+  expect(androidManifest).toContain('android:supportsRtl="false"');
+});
+
 test('release builds refuse plain HTTP', () => {
   expect(androidManifest).toContain('android:usesCleartextTraffic="false"');
   expect(infoPlist).not.toMatch(/NSAllows\w+<\/key>\s*<true/);

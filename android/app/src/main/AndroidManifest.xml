@@ -26,9 +26,10 @@
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:localeConfig="@xml/locales_config"
-    android:supportsRtl="true"
+    android:supportsRtl="false"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="false">
+    android:usesCleartextTraffic="false"
+    tools:replace="android:supportsRtl">
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
