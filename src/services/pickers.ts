@@ -29,8 +29,8 @@ export interface Pickers {
   /** Picks files of any type and copies them byte for byte. */
   pickFiles(options: PickOptions): Promise<PickResult>;
   /**
-   * Picks photos and re-encodes them as upright JPEGs without metadata. On Android, an image in a
-   * format with transparency becomes a WebP instead.
+   * Picks photos and re-encodes them as upright JPEGs without metadata. On Android, an image with
+   * transparent pixels becomes a WebP instead.
    */
   pickPhotos(options: PickOptions): Promise<PickResult>;
 }

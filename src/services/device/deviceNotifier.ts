@@ -6,6 +6,7 @@ import notifee, {
   TriggerType,
   type Notification,
 } from 'react-native-notify-kit';
+import { createOperationQueue } from '../../utils/operationQueue';
 import type { LocalNotification, Notifier, PermissionStatus, Reminder } from '../notifier';
 import { registerBackgroundTask, unregisterBackgroundTask } from './backgroundTask';
 import { createTapSubscriber } from './notificationTaps';
@@ -76,11 +77,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 
 export function createDeviceNotifier(): Notifier {
   // An update takes several native calls, so overlapping ones could leave a stale reminder.
-  let latestUpdate = Promise.resolve();
-  function enqueueUpdate(runUpdate: () => Promise<void>): Promise<void> {
-    latestUpdate = latestUpdate.then(runUpdate, runUpdate);
-    return latestUpdate;
-  }
+  const enqueueUpdate = createOperationQueue();
 
   return {
     getPermission: async () =>

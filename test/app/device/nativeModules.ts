@@ -22,6 +22,8 @@ export const fileSystemModule = {
   }),
   exists: async (filePath) => fs.existsSync(filePath),
   stat: async (filePath) => ({ size: fs.statSync(filePath).size }),
+  read: async (filePath, length, position) =>
+    fs.readFileSync(filePath).toString('base64', position, position + length),
   hash: async (filePath, algorithm) =>
     createHash(algorithm).update(fs.readFileSync(filePath)).digest('hex'),
   unlink: jest.fn(async (filePath) => fs.rmSync(filePath, { recursive: true })),

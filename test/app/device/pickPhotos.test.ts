@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
+import sharp from 'sharp';
 import { deviceLocalFiles } from '../../../src/services/device/deviceLocalFiles';
 import { pickPhotos } from '../../../src/services/device/pickPhotos';
 
@@ -57,16 +58,32 @@ test('names the photos as JPEGs in selection order', async () => {
 });
 
 test.each([
-  ['android', 'image/png', 'image/webp'],
-  ['android', 'image/jpeg', 'image/jpeg'],
-  ['ios', 'image/png', 'image/jpeg'],
-] as const)('on %s, encodes %s as %s', async (platformName, type, mimeType) => {
+  ['android', 0.5, 'image/webp'],
+  ['android', 1, 'image/jpeg'],
+  ['ios', 0.5, 'image/jpeg'],
+] as const)('on %s, encodes a PNG of opacity %d as %s', async (platformName, alpha, mimeType) => {
+  const background = { r: 0, g: 0, b: 0, alpha };
+  // sharp encodes with libwebp, as Android does. The profile gives an opaque file a VP8X chunk too.
+  const pixels = sharp({ create: { width: 8, height: 8, channels: 4, background } }).withIccProfile(
+    'srgb',
+  );
+  context.renderAsync.mockResolvedValueOnce({
+    ...image,
+    saveAsync: async ({ format }) => ({
+      uri: writeCacheFile(format, await pixels.toFormat(format).toBuffer()),
+    }),
+  });
   const platform = jest.replaceProperty(Platform, 'OS', platformName);
-  const { files } = await pickWithResponse({ assets: [{ ...createAsset('a'), type }] });
+
+  const { files } = await pickWithResponse({
+    assets: [{ ...createAsset('a'), type: 'image/png' }],
+  });
   platform.restore();
+
   const copyPath = fileURLToPath(await deviceLocalFiles.getPreviewUri(files[0]));
   expect(files).toMatchObject([{ mimeType }]);
-  expect(fs.readFileSync(copyPath, 'utf8')).toBe(mimeType.replace('image/', 'encoded as '));
+  expect(`image/${(await sharp(copyPath).metadata()).format}`).toBe(mimeType);
+  expect(listFiles(cacheDirectory)).toEqual([]);
 });
 
 test('deletes the temporary copy of a photo beyond maxCount', async () => {
