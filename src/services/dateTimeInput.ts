@@ -16,6 +16,8 @@ export interface DateTimeInputProps {
   /** Limits what the calendar offers. The caller still validates the value. */
   minimumDate?: Date;
   invalid?: boolean;
+  /** The id of the hint or error under the field. */
+  messagesId?: string;
   colorScheme: 'light' | 'dark';
   accentColor: string;
   /** The field's box: border, background, padding and height. */

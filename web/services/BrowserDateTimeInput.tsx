@@ -12,6 +12,7 @@ export function BrowserDateTimeInput({
   onChange,
   minimumDate,
   invalid,
+  messagesId,
   colorScheme,
   accentColor,
   style,
@@ -40,6 +41,7 @@ export function BrowserDateTimeInput({
         type="datetime-local"
         aria-label={label}
         aria-invalid={invalid}
+        aria-describedby={messagesId}
         value={editedText ?? valueText}
         min={minimumDate && format(minimumDate, "yyyy-MM-dd'T00:00'")}
         max={MAX_VALUE}

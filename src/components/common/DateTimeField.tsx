@@ -44,6 +44,7 @@ export function DateTimeField({
         {...inputProps}
         displayText={displayText}
         invalid={isInvalid}
+        messagesId={messagesId}
         colorScheme={palette.scheme}
         accentColor={palette.accent}
         style={[styles.box, isInvalid && styles.invalid]}

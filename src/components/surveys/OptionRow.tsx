@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flexShrink: 1 },
+  // Without minWidth, a browser does not break a word that is wider than the row.
+  label: { flexShrink: 1, minWidth: 0 },
   result: { marginLeft: 'auto', flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -35,6 +35,7 @@ export function Banner({
       <Text
         variant={variant === 'strip' ? 'captionBold' : 'caption'}
         tone={tone}
+        align={variant === 'strip' ? 'center' : undefined}
         style={styles.message}
       >
         {message}
@@ -52,5 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   box: { padding: spacing.md, borderRadius: radius.md },
-  message: { flexShrink: 1 },
+  // Without minWidth, a browser does not break a word that is wider than the row.
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Dimensions, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -29,16 +29,24 @@ export function ChipRow<Value extends string>({
   const styles = useStyles(buildStyles);
   // A mouse cannot drag the row, so the pills wrap in a wider window.
   const isScrollable = useBreakpoint() === 'compact';
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const x = layout.x + layout.width + sizes.gutter - Dimensions.get('window').width;
+    if (x > 0) scrollRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.chips, !isScrollable && styles.wrappedChips]}
       >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isChecked = option.value === value;
           return (
             <Touchable
@@ -46,6 +54,7 @@ export function ChipRow<Value extends string>({
               role="radio"
               aria-checked={isChecked}
               hitSlop={CHIP_HIT_SLOP}
+              onLayout={isChecked && index > 0 ? revealChip : undefined}
               onPress={() => onChange(option.value)}
               style={[styles.chip, isChecked && styles.checkedChip]}
             >

@@ -48,6 +48,8 @@ export function Dialog({
           {message ? <Text tone="muted">{message}</Text> : null}
         </View>
         {children}
+      </ScrollView>
+      <View style={styles.buttons}>
         <ButtonRow>
           <Button
             variant="outline"
@@ -64,12 +66,13 @@ export function Dialog({
             />
           )}
         </ButtonRow>
-      </ScrollView>
+      </View>
     </ModalPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, padding: spacing.xxl },
+  content: { gap: spacing.xl, padding: spacing.xxl, paddingBottom: spacing.sm },
   texts: { gap: spacing.sm },
+  buttons: { padding: spacing.xxl, paddingTop: spacing.md },
 });

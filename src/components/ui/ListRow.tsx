@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
@@ -7,6 +7,9 @@ import { sizes, spacing } from '../../styles/scales';
 import { scaleLineCount } from '../../styles/typography';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
+
+/** From this text size, `trailing` goes under the subtitle so that the title keeps its width. */
+const MIN_STACKED_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
@@ -40,6 +43,7 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const isStacked = PixelRatio.getFontScale() >= MIN_STACKED_FONT_SCALE;
   return (
     <View style={[styles.container, selected && styles.selected]}>
       {selected && <View style={styles.selectionBar} />}
@@ -63,8 +67,9 @@ export function ListRow({
                 {subtitle}
               </Text>
             ) : null}
+            {trailing && isStacked ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
           </View>
-          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+          {trailing && !isStacked ? <View style={styles.trailing}>{trailing}</View> : null}
         </PressableArea>
         {actions ? <View style={[styles.row, styles.actions]}>{actions}</View> : null}
       </View>
@@ -97,6 +102,7 @@ const buildStyles = defineStyles((palette) => ({
   titleLine: { flexWrap: 'wrap', columnGap: 6 },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  stackedTrailing: { alignItems: 'flex-start' },
   actions: { gap: spacing.xs, paddingRight: spacing.md },
   below: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
   indented: { marginLeft: sizes.avatar + sizes.avatarGap },
