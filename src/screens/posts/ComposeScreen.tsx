@@ -10,8 +10,10 @@ export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactElement {
   const { forumId, kind: requestedKind } = route.params;
   const { role } = useCurrentUser();
   const { currentData: forum } = useGetForumQuery(forumId, { refetchOnMountOrArgChange: false });
-  // A draft must open offline, so until the forum loads it offers the kinds that every forum has.
-  const kinds = POST_KINDS.filter((kind) => canCreatePost(kind, role, forum?.type ?? 'discussion'));
+  // A draft must open offline, so the forum's type is assumed until it loads. Only a class links
+  // to the assignment kind.
+  const forumType = forum?.type ?? (requestedKind === 'assignment' ? 'class' : 'discussion');
+  const kinds = POST_KINDS.filter((kind) => canCreatePost(kind, role, forumType));
 
   return (
     <PostComposer

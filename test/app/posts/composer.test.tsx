@@ -117,3 +117,9 @@ test('the post of another author does not open for editing', async () => {
   });
   expect(await screen.findByText('You can’t edit this post')).toBeOnTheScreen();
 });
+
+test('a link to a new assignment opens that kind before the class has loaded', async () => {
+  const path = `forums/${FORUM.id}/compose?kind=assignment`;
+  await renderApp({ services: createForumServices(), user: LECTURER, path });
+  expect(screen.getByRole('radio', { name: 'Assignment' })).toBeChecked();
+});
