@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { DEFAULT_LANGUAGE } from '@quadside/rules/common/languages';
 import { createInstance, type i18n as I18n } from 'i18next';
+import { formatNumber } from '../utils/formatNumber';
 import { englishNamespaces } from './translations/en';
 
 type Namespaces = typeof englishNamespaces;
@@ -25,5 +26,9 @@ export function createI18n(): I18n {
     interpolation: { escapeValue: false },
   });
   void i18n.init();
+  // The built-in format creates and retains an Intl.NumberFormat for each set of interpolated values.
+  i18n.services.formatter?.add('number', (value: number, language = DEFAULT_LANGUAGE) =>
+    formatNumber(value, language),
+  );
   return i18n;
 }

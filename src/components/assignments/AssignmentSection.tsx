@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useIsArchived } from '../../hooks/useIsArchived';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { ExtensionNote } from '../extensions/ExtensionNote';
 import { OwnRequestLink } from '../extensions/OwnRequestLink';
 import { FactTile, FactTileRow } from '../ui/FactTile';
@@ -21,6 +22,7 @@ interface AssignmentSectionProps {
 export function AssignmentSection({ post }: AssignmentSectionProps): ReactElement {
   const { t } = useTranslation('assignments');
   const { formatDayAndTime, formatRelativeTime } = useDateFormatters();
+  const formatNumber = useNumberFormatter();
   const { id: postId, deleted: isRemoved } = post;
   const assignment = useAssignment(post);
   const isArchived = useIsArchived(post.forumId);
@@ -36,7 +38,7 @@ export function AssignmentSection({ post }: AssignmentSectionProps): ReactElemen
             label={t(`deadline.${state}`, { relativeTime: formatRelativeTime(deadline) })}
             value={formatDayAndTime(deadline)}
           />
-          <FactTile label={t('fields.maxScore')} value={String(maxScore)} />
+          <FactTile label={t('fields.maxScore')} value={formatNumber(maxScore)} />
         </FactTileRow>
       )}
       {!isRemoved && <ExtensionNote assignment={assignment} />}

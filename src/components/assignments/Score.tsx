@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { Text } from '../ui/Text';
 
 interface ScoreProps {
@@ -9,9 +10,10 @@ interface ScoreProps {
 
 export function Score({ score, maxScore }: ScoreProps): ReactElement {
   const { t } = useTranslation('assignments');
+  const formatNumber = useNumberFormatter();
   return (
     <Text variant="bodyBold">
-      {score}{' '}
+      {formatNumber(score)}{' '}
       <Text variant="caption" tone="muted">
         {t('outOf', { maxScore })}
       </Text>

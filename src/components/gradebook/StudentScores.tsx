@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -22,6 +23,7 @@ export const StudentScores = memo(function StudentScores({
 }: StudentScoresProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const styles = useStyles(buildTableStyles);
+  const formatNumber = useNumberFormatter();
   const navigation = useAppNavigation();
   const cellStyle = [styles.cell, { width }];
 
@@ -40,7 +42,7 @@ export const StudentScores = memo(function StudentScores({
     }
     const { answerId, score, late } = cell;
     const isGraded = score !== null;
-    const status = isGraded ? String(score) : t('cell.toGrade');
+    const status = isGraded ? formatNumber(score) : t('cell.toGrade');
     return (
       <Touchable
         key={postId}
@@ -84,7 +86,7 @@ export const StudentScores = memo(function StudentScores({
         style={cellStyle}
       >
         <Text variant="bodyBold" align="center">
-          {totalScore ?? EMPTY_CELL}
+          {totalScore === null ? EMPTY_CELL : formatNumber(totalScore)}
         </Text>
       </View>
     </View>

@@ -9,7 +9,7 @@ import { buildTableStyles } from './tableStyles';
 import type { TableColumns } from './useVisibleColumns';
 
 export function TableHeadings({ assignments, width }: TableColumns): ReactElement {
-  const { t } = useTranslation('gradebook');
+  const { t } = useTranslation(['gradebook', 'assignments']);
   const styles = useStyles(buildTableStyles);
   const navigation = useAppNavigation();
 
@@ -29,7 +29,7 @@ export function TableHeadings({ assignments, width }: TableColumns): ReactElemen
             {title}
           </Text>
           <Text variant="small" tone="muted" align="center">
-            {t('outOf', { maxScore })}
+            {t('assignments:outOf', { maxScore })}
           </Text>
           {holdScores && (
             <Text variant="small" tone="warning" align="center">

@@ -2,6 +2,7 @@ import type { AnswerStatistics, Assignment } from '@quadside/rules/assignments/t
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
@@ -31,13 +32,14 @@ export function DeskHeader({
 }: DeskHeaderProps): ReactElement {
   const { t } = useTranslation(['grading', 'assignments']);
   const styles = useStyles(buildStyles);
+  const formatNumber = useNumberFormatter();
   const { canGrade, canManageDeadlines } = useDeskPermissions(postId);
   const placeholder = t('assignments:answers.unknownCount');
   const missingCount = statistics ? countMatches(statistics, 'missing') : 0;
   const handedIn = statistics && { part: statistics.answerCount, total: statistics.studentCount };
 
-  function formatNumber(value: number | null = null): string {
-    return value === null ? placeholder : t('number', { value });
+  function formatStatistic(value: number | null = null): string {
+    return value === null ? placeholder : formatNumber(value);
   }
 
   return (
@@ -50,9 +52,9 @@ export function DeskHeader({
           />
           <FactTile
             label={t('assignments:answers.graded')}
-            value={formatNumber(statistics?.gradedCount)}
+            value={formatStatistic(statistics?.gradedCount)}
           />
-          <FactTile label={t('median')} value={formatNumber(statistics?.medianScore)} />
+          <FactTile label={t('median')} value={formatStatistic(statistics?.medianScore)} />
         </FactTileRow>
         <ScoreHistogram bins={statistics?.histogram ?? []} maxScore={maxScore} />
         {canGrade && <ScoreHoldControl postId={postId} isHeld={holdScores} />}

@@ -2,6 +2,7 @@ import type { HistogramBin } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/scales';
 import { Text } from '../ui/Text';
@@ -18,6 +19,7 @@ interface ScoreHistogramProps {
 export function ScoreHistogram({ bins, maxScore }: ScoreHistogramProps): ReactElement {
   const { t } = useTranslation('grading');
   const styles = useStyles(buildStyles);
+  const formatNumber = useNumberFormatter();
   const highestCount = Math.max(...bins.map(({ count }) => count));
 
   function getBarHeight(count: number): number {
@@ -44,7 +46,7 @@ export function ScoreHistogram({ bins, maxScore }: ScoreHistogramProps): ReactEl
       <View aria-hidden style={styles.axis}>
         {[0, maxScore].map((value) => (
           <Text key={value} variant="small" tone="muted">
-            {t('number', { value })}
+            {formatNumber(value)}
           </Text>
         ))}
       </View>

@@ -26,6 +26,15 @@ function listPlaceholders(text = '') {
 
 const englishTexts = await loadTexts('en');
 
+test('the app formats every count and score as a number', () => {
+  const unformattedPlaceholder = /{{(total|\w*count|\w*score)}}/i;
+  const unformattedTexts = [...englishTexts].filter(
+    ([key, text]) =>
+      key.startsWith('app.') && !key.startsWith('app.errors.') && unformattedPlaceholder.test(text),
+  );
+  expect(unformattedTexts).toEqual([]);
+});
+
 describe.each(LANGUAGES)('the %s catalogues', (language) => {
   test('have the English keys, with every plural form of the language', async () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
