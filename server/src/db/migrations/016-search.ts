@@ -8,19 +8,29 @@ export const searchMigration = {
       IMMUTABLE PARALLEL SAFE
       RETURN left(forum_id::text, 8) || term;
 
+    -- In PL/pgSQL, because an SQL function with a subquery is planned again by every statement.
     CREATE FUNCTION build_search_vector(forum_id uuid, terms text[]) RETURNS tsvector
-      IMMUTABLE PARALLEL SAFE
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+    BEGIN
       RETURN array_to_tsvector(ARRAY(
         SELECT build_search_lexeme(forum_id, term) FROM unnest(terms) AS term
       ));
+    END $$;
 
     -- Matches a forum's documents that have each of the terms as the prefix of a lexeme.
     CREATE FUNCTION build_search_query(forum_id uuid, terms text[]) RETURNS tsquery
-      IMMUTABLE PARALLEL SAFE
-      RETURN (
-        SELECT string_agg(quote_literal(build_search_lexeme(forum_id, term)) || ':*', ' & ')::tsquery
-        FROM unnest(terms) AS term
-      );
+    LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+    DECLARE
+      term text;
+      query_text text;
+    BEGIN
+      FOREACH term IN ARRAY terms LOOP
+        query_text := concat_ws(
+          ' & ', query_text, quote_literal(build_search_lexeme(forum_id, term)) || ':*'
+        );
+      END LOOP;
+      RETURN query_text::tsquery;
+    END $$;
 
     -- One row for each live post and each comment. Bodies and authors are read from their source.
     CREATE TABLE search_documents (
