@@ -7,11 +7,14 @@ export const forumsMigration = {
       RETURN lower(unaccent('unaccent', normalize(input, NFD)));
 
     -- One LIKE pattern for each word of the query, with the word's own wildcards escaped.
-    CREATE FUNCTION build_search_patterns(query text) RETURNS text[] IMMUTABLE PARALLEL SAFE
+    CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+    BEGIN
       RETURN ARRAY(
         SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
         FROM regexp_split_to_table(normalize_search_text(query), '\s+') AS word
       );
+    END $$;
 
     CREATE TABLE forums (
       id uuid PRIMARY KEY,
@@ -61,7 +64,9 @@ export const forumsMigration = {
       CHECK (status = 'active' OR (role = 'member' AND NOT teaches AND NOT is_new_lecturer))
     );
     CREATE INDEX ON memberships (user_id, forum_id);
-    CREATE INDEX ON memberships (forum_id, status, list_rank, search_name, user_id);
+    -- Covers the member list, so that a search by name reads no table row.
+    CREATE INDEX memberships_list ON memberships (forum_id, status, list_rank, search_name, user_id)
+      INCLUDE (role, teaches, joined_at);
     CREATE INDEX memberships_new_lecturers ON memberships (forum_id) WHERE is_new_lecturer;
     CREATE INDEX memberships_teachers ON memberships (forum_id) WHERE teaches;
     CREATE UNIQUE INDEX memberships_one_owner ON memberships (forum_id) WHERE role = 'owner';
