@@ -67,6 +67,20 @@ describe('assignments', () => {
     expect(await listAgenda(classmate)).toEqual([]);
   });
 
+  test('an extension moves the item behind an earlier one', async () => {
+    const { lecturer, student, forum, post } = await createClassWithAssignment(server);
+    await createSurvey(lecturer, forum, { closesAt: getTimeInDays(3) });
+    await grantExtension(lecturer, post, student, { dueAt: getTimeInDays(4) });
+    expect(await listAgenda(student)).toMatchObject([{ kind: 'survey' }, { kind: 'assignment' }]);
+  });
+
+  test('a deadline that is brought forward has its new time', async () => {
+    const { lecturer, student, post } = await createClassWithAssignment(server);
+    const dueAt = getTimeInDays(1);
+    await updateAssignment(lecturer, post, { dueAt });
+    expect(await listAgenda(student)).toMatchObject([{ startsAt: dueAt, endsAt: dueAt }]);
+  });
+
   test('a class deadline that is later than the extension applies', async () => {
     const { lecturer, student, post } = await createClassWithAssignment(server);
     await grantExtension(lecturer, post, student);
