@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@quadside/rules/common/durations';
 import { beforeEach, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { addMembers, leaveForum } from '../../support/forums';
@@ -81,6 +82,26 @@ test('a message moves its conversation to the top of the list', async () => {
     { id: conversation.id, lastMessage: message, lastMessageAt: message.createdAt },
     { lastMessage: null },
   ]);
+});
+
+test('a message in a later hour moves its conversation to the top for both members', async () => {
+  const student = await addStudent();
+  server.clock.freezeAt(new Date(Date.now() + HOUR_MS));
+  const senderConversation = await openConversation(sender, student);
+  const recipientConversation = await openConversation(recipient, student);
+  server.clock.freezeAt(new Date(Date.now() + 2 * HOUR_MS));
+  await sendMessage(sender, conversation);
+  expect(await listConversationIds(sender)).toEqual([conversation.id, senderConversation.id]);
+  expect(await listConversationIds(recipient)).toEqual([conversation.id, recipientConversation.id]);
+});
+
+test('paging lists each conversation once across hours', async () => {
+  const ids = [conversation.id];
+  while (ids.length < 5) {
+    server.clock.freezeAt(new Date(Date.now() + (ids.length * HOUR_MS) / 3));
+    ids.push((await openConversation(sender, await addStudent())).id);
+  }
+  expect(await listConversationIds(sender)).toEqual(ids.toReversed());
 });
 
 test('paging lists each conversation once when all share a millisecond', async () => {

@@ -18,9 +18,27 @@ export const messagesMigration = {
       last_mailed_sequence integer NOT NULL DEFAULT 0,
       unread_count integer NOT NULL DEFAULT 0 CHECK (unread_count >= 0),
       unread_revision integer NOT NULL DEFAULT 0,
+      -- Indexed instead of the exact time, so that only an hour's first send updates an index.
+      last_message_hour timestamptz NOT NULL DEFAULT '-infinity',
       PRIMARY KEY (conversation_id, user_id),
       UNIQUE (user_id, other_user_id)
     ) WITH (fillfactor = 80);
+    CREATE INDEX ON conversation_members (user_id, last_message_hour);
+
+    CREATE FUNCTION truncate_to_hour(instant timestamptz) RETURNS timestamptz IMMUTABLE PARALLEL SAFE
+      RETURN date_bin('1 hour', instant, timestamptz 'epoch');
+
+    CREATE FUNCTION copy_last_message_hour() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      UPDATE conversation_members SET last_message_hour = truncate_to_hour(NEW.last_message_at)
+      WHERE conversation_id = NEW.id;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER set_last_message_hour AFTER INSERT ON conversations
+      FOR EACH ROW EXECUTE FUNCTION copy_last_message_hour();
+    CREATE TRIGGER update_last_message_hour AFTER UPDATE OF last_message_at ON conversations
+      FOR EACH ROW WHEN (truncate_to_hour(NEW.last_message_at) <> truncate_to_hour(OLD.last_message_at))
+      EXECUTE FUNCTION copy_last_message_hour();
 
     CREATE TABLE messages (
       id uuid PRIMARY KEY,

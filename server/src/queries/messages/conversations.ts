@@ -9,7 +9,8 @@ import { presentConversation, type ConversationRow } from '../../presenters/mess
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 import { MESSAGE_COLUMNS } from './messages';
 
-const NEWEST_FIRST = 'ORDER BY last_message_at DESC, id DESC';
+// The hour changes no order, but it is indexed, so a page sorts only the hours that it covers.
+const NEWEST_FIRST = 'ORDER BY last_message_hour DESC, last_message_at DESC, id DESC';
 
 /** `clausesSql` narrows the conversations of the user `$1` before their details are looked up. */
 function defineConversationStatement(clausesSql: string): Statement<ConversationRow> {
@@ -50,7 +51,8 @@ export async function getConversation(
 }
 
 const selectConversationPageStatement = defineConversationStatement(`
-  WHERE (has_opened OR last_change_number > 0) AND (last_message_at, id) < ($3, $4)
+  WHERE (has_opened OR last_change_number > 0)
+    AND last_message_hour <= $3 AND (last_message_at, id) < ($3, $4)
   ${NEWEST_FIRST}
   LIMIT $2`);
 
