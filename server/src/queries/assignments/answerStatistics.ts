@@ -2,7 +2,12 @@ import type { AnswerStatistics } from '@quadside/rules/assignments/types';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
-import { buildHistogram, getMedian } from '../../presenters/scoreDistribution';
+import {
+  buildHistogram,
+  countScores,
+  getMedian,
+  type ScoreDistribution,
+} from '../../presenters/scoreDistribution';
 import { JOIN_CURRENT_GRADE } from './answerJoins';
 import { MISSING_MEMBERSHIPS } from './missingStudents';
 
@@ -11,19 +16,24 @@ interface StatisticsRow {
   answerCount: number;
   lateCount: number;
   missingCount: number;
-  sortedScores: number[];
+  distribution: ScoreDistribution;
 }
 
 const selectStatisticsStatement = defineStatement<StatisticsRow>(`
-  SELECT assignments.max_score AS "maxScore", handed_in.*,
-         (SELECT count(*)::integer FROM (${MISSING_MEMBERSHIPS}) AS missing) AS "missingCount"
-  FROM assignments JOIN posts ON posts.id = assignments.post_id, (
-    SELECT count(*)::integer AS "answerCount",
-           count(*) FILTER (WHERE is_late)::integer AS "lateCount",
-           coalesce(array_remove(array_agg(current_score ORDER BY current_score), NULL), '{}')
-             AS "sortedScores"
-    FROM answers WHERE answers.post_id = $1
-  ) AS handed_in
+  WITH scores AS (
+    SELECT current_score AS score, count(*), count(*) FILTER (WHERE is_late) AS late_count
+    FROM answers WHERE post_id = $1
+    GROUP BY current_score
+  )
+  SELECT assignments.max_score AS "maxScore",
+         (SELECT coalesce(sum(count), 0)::integer FROM scores) AS "answerCount",
+         (SELECT coalesce(sum(late_count), 0)::integer FROM scores) AS "lateCount",
+         (SELECT count(*)::integer FROM (${MISSING_MEMBERSHIPS}) AS missing) AS "missingCount",
+         to_json(ARRAY(
+           SELECT json_build_object('score', score, 'count', count) FROM scores
+           WHERE score IS NOT NULL ORDER BY score
+         )) AS distribution
+  FROM assignments JOIN posts ON posts.id = assignments.post_id
   WHERE posts.id = $1`);
 
 const selectHighestScoreStatement = defineStatement<{ score: number | null }>(`
@@ -37,14 +47,14 @@ export async function getAnswerStatistics(
 ): Promise<AnswerStatistics> {
   const [row] = await db.runStatement(selectStatisticsStatement, [postId]);
   if (!row) throw new RequestError(404, 'notFound');
-  const { maxScore, answerCount, lateCount, missingCount, sortedScores } = row;
+  const { maxScore, answerCount, lateCount, missingCount, distribution } = row;
   return {
     studentCount: answerCount + missingCount,
     answerCount,
-    gradedCount: sortedScores.length,
+    gradedCount: countScores(distribution),
     lateCount,
-    medianScore: getMedian(sortedScores),
-    histogram: buildHistogram(sortedScores, maxScore),
+    medianScore: getMedian(distribution),
+    histogram: buildHistogram(distribution, maxScore),
   };
 }
 

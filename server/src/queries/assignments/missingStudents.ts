@@ -19,7 +19,10 @@ interface MissingStudentRow extends UserSummaryRow {
   remindedAt: Date | null;
 }
 
-/** The memberships that owe an answer to the assignment in `posts`, whose id is `$1`. */
+/**
+ * The memberships that owe an answer to the assignment in `posts`, whose id is `$1`. NOT IN hashes
+ * the answers once, whereas NOT EXISTS under a LIMIT probes their index for every member.
+ */
 export const MISSING_MEMBERSHIPS = `
   SELECT * FROM memberships
   WHERE forum_id = posts.forum_id AND status = 'active'
