@@ -14,7 +14,6 @@ export async function enableCalendarFeed(user: TestUser): Promise<string> {
   return url;
 }
 
-/** Parses a feed with ical.js, which shares no code with the server's generator. */
 export async function readCalendarFeed(server: TestServer, url: string) {
   const content = await requireSuccess(server.signedOut.get(url));
   const calendar = ICAL.Component.fromString(content.toString());

@@ -55,6 +55,48 @@ describe('clock changes', () => {
 });
 
 describe('content', () => {
+  test('an event is written in the format of RFC 5545', async () => {
+    const { student, forum } = await setUpClass(server);
+    const post = await createEvent(student, forum, {
+      title: 'Graphs; flows, cuts',
+      startsAt: '2099-01-15T10:00:00.000Z',
+      endsAt: '2099-01-15T12:00:00.000Z',
+    });
+    const feedUrl = await enableCalendarFeed(student);
+    server.clock.freezeAt('2099-01-01T08:30:15.250Z');
+    const content = await requireSuccess(server.signedOut.get(feedUrl));
+    expect(content.toString().replaceAll('\r\n ', '').split('\r\n')).toEqual([
+      'BEGIN:VCALENDAR',
+      'VERSION:2.0',
+      'PRODID:-//Quadside//Agenda//EN',
+      'NAME:Quadside',
+      'X-WR-CALNAME:Quadside',
+      'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+      'X-PUBLISHED-TTL:PT1H',
+      'BEGIN:VEVENT',
+      `UID:${post.id}`,
+      'DTSTAMP:20990101T083015Z',
+      'DTSTART:20990115T100000Z',
+      String.raw`SUMMARY:Graphs\; flows\, cuts (Algorithms)`,
+      expect.stringMatching(`^DESCRIPTION:http.+/app/posts/${post.id}$`),
+      expect.stringMatching(`^URL:http.+/app/posts/${post.id}$`),
+      'TRANSP:TRANSPARENT',
+      'DTEND:20990115T120000Z',
+      'LOCATION:Library 3.02',
+      'END:VEVENT',
+      'END:VCALENDAR',
+      '',
+    ]);
+  });
+
+  test('no line is longer than 75 bytes', async () => {
+    const { student, forum } = await setUpClass(server);
+    await createEvent(student, forum, { title: '作'.repeat(100) });
+    const content = await requireSuccess(server.signedOut.get(await enableCalendarFeed(student)));
+    const lines = content.toString().split('\r\n');
+    expect(lines.filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  });
+
   test.each(['Graphs; flows, and C:\\temp', 'Решение 作业 😀'.repeat(12)])(
     'the text %j is read back unchanged',
     async (text) => {

@@ -2,7 +2,7 @@ import type { CalendarFeed } from '@quadside/rules/agenda/types';
 import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
 import { buildCalendarFeedUrl, loadCalendarFeedOwner } from '../../access/calendarFeeds';
 import type { Context, UserContext } from '../../context';
-import { presentCalendar } from '../../presenters/agenda';
+import { presentCalendar } from '../../presenters/calendar';
 import { selectAgendaRows } from './agenda';
 
 // A calendar app deletes whatever leaves the feed, so recent items stay in it.
