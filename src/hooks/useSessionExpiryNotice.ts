@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClearConfirmations } from '../components/ui/Confirmation';
 import { useSnackbar } from '../components/ui/Snackbar';
 import { selectHasSessionExpired } from '../store/sessionSlice';
 import { useAppSelector } from './useAppStore';
@@ -8,9 +9,13 @@ import { useAppSelector } from './useAppStore';
 export function useSessionExpiryNotice(): void {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
+  const clearConfirmations = useClearConfirmations();
   const hasExpired = useAppSelector(selectHasSessionExpired);
 
   useEffect(() => {
-    if (hasExpired) showSnackbar(t('sessionExpired'));
-  }, [hasExpired, showSnackbar, t]);
+    if (!hasExpired) return;
+    // A dialog outlives its screen, and would show the account's content over the sign-in screen.
+    clearConfirmations();
+    showSnackbar(t('sessionExpired'));
+  }, [clearConfirmations, hasExpired, showSnackbar, t]);
 }

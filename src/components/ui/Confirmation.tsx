@@ -18,6 +18,7 @@ interface ConfirmationRequest extends ConfirmationOptions {
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+const ClearConfirmationsContext = createContext<(() => void) | null>(null);
 
 interface ConfirmationProviderProps {
   children: ReactNode;
@@ -35,6 +36,11 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps): R
     [],
   );
 
+  const clearConfirmations = useCallback(() => {
+    setResult(null);
+    setQueue([]);
+  }, []);
+
   function closeDialog(isConfirmed: boolean): void {
     setResult((earlierResult) => earlierResult ?? isConfirmed);
   }
@@ -47,7 +53,7 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps): R
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <ClearConfirmationsContext value={clearConfirmations}>{children}</ClearConfirmationsContext>
       {request && (
         <Dialog
           visible={result === null}
@@ -73,4 +79,9 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps): R
  */
 export function useConfirmation(): RequestConfirmation {
   return useRequiredContext(ConfirmationContext, 'ConfirmationProvider');
+}
+
+/** Returns a function that removes every open or queued confirmation without resolving it. */
+export function useClearConfirmations(): () => void {
+  return useRequiredContext(ClearConfirmationsContext, 'ConfirmationProvider');
 }

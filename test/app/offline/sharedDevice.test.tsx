@@ -58,3 +58,18 @@ test('a file that is picked too late does not put a draft in the next user’s a
 
   expect([...services.storage.entries].join()).not.toContain('Secret');
 });
+
+test('an open confirmation closes when the session expires', async () => {
+  const { services } = createFakeChat();
+  await renderApp({ services, user: STUDENT, path: CHAT_PATH });
+  await typeText('Message', 'Secret draft');
+  await pressControl('Back');
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  expect(screen.getByText('Delete and sign out')).toBeOnTheScreen();
+
+  act(() => void services.socketClient.refuseToken());
+  await advanceTime();
+
+  expect(screen.queryByText('Delete and sign out')).toBeNull();
+});
