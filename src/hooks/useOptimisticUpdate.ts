@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { createOperationQueue } from '../utils/operationQueue';
 import { useErrorSnackbar } from './useErrorSnackbar';
 
 interface OptimisticUpdateOptions<Value, Input> {
@@ -26,13 +27,14 @@ export function useOptimisticUpdate<Value, Input>({
 }: OptimisticUpdateOptions<Value, Input>): OptimisticUpdate<Value, Input> {
   const showError = useErrorSnackbar();
   const [predictedValue, setPredictedValue] = useState<Value | null>(null);
-  const lastRequest = useRef<Promise<unknown>>(Promise.resolve());
+  // Concurrent requests could reach the server out of order.
+  const [enqueueRequest] = useState(createOperationQueue);
+  const lastRequest = useRef<Promise<unknown>>(null);
   const value = predictedValue ?? savedValue;
 
   async function submitInput(input: Input): Promise<void> {
     setPredictedValue(applyInput(value, input));
-    // Requests are chained, because concurrent ones could reach the server out of order.
-    const request = lastRequest.current.then(() => sendInput(input));
+    const request = enqueueRequest(() => sendInput(input));
     lastRequest.current = request;
     const { error } = await request;
     if (lastRequest.current !== request) return;

@@ -12,7 +12,7 @@ import { useTimeZoneReport } from '../components/notifications/useTimeZoneReport
 import { useServices } from '../contexts/ServicesContext';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsForeground } from '../hooks/useIsForeground';
-import { visiblePathChanged } from '../store/notificationsSlice';
+import { visiblePathChanged } from '../store/notifications/notificationsSlice';
 import { linking } from './linking';
 
 const PATH_PREFIX = '/app/';

@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import type { TextInputKeyPressEvent } from 'react-native';
 import type { BrowserTab } from './browserTab';
 import type { Connectivity } from './connectivity';
 import type { DateTimeInput } from './dateTimeInput';
@@ -40,10 +39,8 @@ export interface PlatformServices {
   PdfViewer?: PdfViewer;
   /** Absent on a phone, whose native navigator moves the focus. */
   FocusScope?: FocusScope;
-  /** Absent on a touch screen. */
+  /** Absent on a touch screen, where Enter stays a line break. */
   hardwareKeyboard?: HardwareKeyboard;
-  /** Whether a key press sends a chat message or a score. Absent on a phone. */
-  isSendShortcut?: (event: TextInputKeyPressEvent) => boolean;
 }
 
 export interface SignInFooterProps {

@@ -7,7 +7,7 @@ import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './messages/outboxSlice';
 import { unreadRevisionsSlice } from './messages/unreadRevisionsSlice';
-import { notificationsSlice } from './notificationsSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';

@@ -15,7 +15,6 @@ import { browserStorage } from './browserStorage';
 import { browserTab } from './browserTab';
 import { browserTokenVault } from './browserTokenVault';
 import { clearImageCache } from './imageCache';
-import { isSendShortcut } from './isSendShortcut';
 
 export function createBrowserServices(): PlatformServices {
   return {
@@ -36,6 +35,5 @@ export function createBrowserServices(): PlatformServices {
     FocusScope: BrowserFocusScope,
     PdfViewer: navigator.pdfViewerEnabled ? BrowserPdfViewer : undefined,
     hardwareKeyboard: window.matchMedia('(pointer: coarse)').matches ? undefined : browserKeyboard,
-    isSendShortcut,
   };
 }

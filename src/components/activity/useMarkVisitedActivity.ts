@@ -6,7 +6,7 @@ import {
 } from '../../store/api/activityApi';
 import { getItemId } from '../../store/api/pagination';
 import { isOnScreen } from '../../store/notifications/isOnScreen';
-import { selectVisiblePath } from '../../store/notificationsSlice';
+import { selectVisiblePath } from '../../store/notifications/notificationsSlice';
 
 /** An item counts as seen once its screen is open, however the user got there. */
 export function useMarkVisitedActivity(): void {

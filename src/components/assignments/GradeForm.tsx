@@ -31,7 +31,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
   const { formatDayAndTime } = useDateFormatters();
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
-  const { hardwareKeyboard, isSendShortcut } = useServices();
+  const { hardwareKeyboard } = useServices();
   const scoreInput = useRef<TextInput>(null);
   useEffect(() => hardwareKeyboard?.focusAndSelect(scoreInput.current), [hardwareKeyboard]);
 
@@ -77,7 +77,7 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
         suffix={t('outOf', { maxScore })}
         readOnly={form.isSubmitting}
         // Unlike onSubmitEditing, this keeps the focus for correcting a refused score.
-        onKeyPress={(event) => isSendShortcut?.(event) && handleShortcut(event)}
+        onKeyPress={(event) => hardwareKeyboard?.isSendShortcut(event) && handleShortcut(event)}
         onSubmitEditing={saveAndAdvance}
       />
       <FormTextField

@@ -59,7 +59,7 @@ export const ForumRow = memo(function ForumRow({ forum }: ForumRowProps): ReactE
 
   function openForum(): void {
     // The feed can then load at once, instead of after the forum's own request.
-    cacheForum(dispatch, forum);
+    dispatch(cacheForum(forum));
     navigation.navigate('Forum', { forumId: forum.id });
   }
 

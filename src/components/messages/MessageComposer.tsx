@@ -26,7 +26,7 @@ interface MessageComposerProps {
 
 export function MessageComposer({ conversationId, canSend }: MessageComposerProps): ReactElement {
   const { t } = useTranslation(['messages', 'files', 'errors']);
-  const { isSendShortcut } = useServices();
+  const { hardwareKeyboard } = useServices();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
@@ -65,7 +65,7 @@ export function MessageComposer({ conversationId, canSend }: MessageComposerProp
             : undefined
         }
         onChangeText={(text) => updateContent({ text })}
-        isSendShortcut={isSendShortcut}
+        isSendShortcut={hardwareKeyboard?.isSendShortcut}
         onSend={() => submitContent(sendMessage)}
       >
         {!canSend && (

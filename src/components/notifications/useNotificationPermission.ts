@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { PermissionStatus } from '../../services/notifier';
-import { permissionChanged, selectPermission } from '../../store/notificationsSlice';
+import { permissionChanged, selectPermission } from '../../store/notifications/notificationsSlice';
 import { useSnackbar } from '../ui/Snackbar';
 
 interface NotificationPermission {

@@ -9,7 +9,7 @@ import { invitationsApi } from '../../store/api/invitationsApi';
 import { membershipsApi } from '../../store/api/membershipsApi';
 import { selectClockOffsetMs } from '../../store/connectionSlice';
 import { saveNotificationCursor } from '../../store/notifications/notificationCursor';
-import { permissionChanged } from '../../store/notificationsSlice';
+import { permissionChanged } from '../../store/notifications/notificationsSlice';
 import { useNotificationPermission } from './useNotificationPermission';
 
 // Creating a forum joins it, and is all that many lecturers ever do.

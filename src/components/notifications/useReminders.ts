@@ -7,7 +7,7 @@ import { useGetNotificationTogglesQuery } from '../../store/api/notificationsApi
 import { flattenPages } from '../../store/api/pagination';
 import { selectClockOffsetMs } from '../../store/connectionSlice';
 import { buildReminders } from '../../store/notifications/buildReminders';
-import { selectPermission } from '../../store/notificationsSlice';
+import { selectPermission } from '../../store/notifications/notificationsSlice';
 
 /** Keeps the device's reminders synchronised with the user's agenda. */
 export function useReminders(): void {

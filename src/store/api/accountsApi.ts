@@ -10,23 +10,9 @@ import type {
 } from '@quadside/rules/accounts/schemas';
 import type { SessionCredentials, User, VerificationTicket } from '@quadside/rules/accounts/types';
 import type { DeletionPreview } from '@quadside/rules/forums/types';
-import type { Dispatch } from '@reduxjs/toolkit';
 import { userUpdated } from '../sessionSlice';
 import { baseApi } from './baseApi';
-
-interface UserRequestLifecycle {
-  dispatch: Dispatch;
-  queryFulfilled: Promise<{ data: User }>;
-}
-
-async function updateSessionUser(
-  _argument: unknown,
-  { dispatch, queryFulfilled }: UserRequestLifecycle,
-): Promise<void> {
-  // The caller of the endpoint reports a failure.
-  const result = await queryFulfilled.catch(() => null);
-  if (result) dispatch(userUpdated(result.data));
-}
+import { dispatchOnSuccess } from './runOnSuccess';
 
 const accountsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -50,11 +36,11 @@ const accountsApi = baseApi.injectEndpoints({
     }),
     getAccount: build.query<User, void>({
       query: () => ({ url: '/me' }),
-      onQueryStarted: updateSessionUser,
+      onQueryStarted: dispatchOnSuccess(userUpdated),
     }),
     updateAccount: build.mutation<User, UpdateAccountInput>({
       query: (data) => ({ url: '/me', method: 'PATCH', data }),
-      onQueryStarted: updateSessionUser,
+      onQueryStarted: dispatchOnSuccess(userUpdated),
     }),
     changePassword: build.mutation<unknown, ChangePasswordInput>({
       query: (data) => ({ url: '/me/password', method: 'PUT', data }),

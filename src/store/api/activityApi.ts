@@ -8,7 +8,7 @@ import type { Page } from '@quadside/rules/common/pagination';
 import { baseApi } from './baseApi';
 import { insertPagedItem, pagedQueryOptions, removePagedItem, type Cursor } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 export const activityApi = baseApi.enhanceEndpoints({ addTagTypes: ['Activity'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -23,8 +23,7 @@ export const activityApi = baseApi.enhanceEndpoints({ addTagTypes: ['Activity'] 
     }),
     markActivitySeen: build.mutation<UnseenActivity, SeenActivityInput>({
       query: (data) => ({ url: '/activity/seen', method: 'PUT', data }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }): Promise<void> =>
-        runOnSuccess(queryFulfilled, (unseen) => dispatch(replaceUnseenActivity(unseen))),
+      onQueryStarted: dispatchOnSuccess(replaceUnseenActivity),
     }),
   }),
 });

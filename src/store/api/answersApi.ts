@@ -10,8 +10,9 @@ import type { Page } from '@quadside/rules/common/pagination';
 import type { Post } from '@quadside/rules/posts/types';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
-import { cachePost, type CacheThunk } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import type { CacheThunk } from './patchCachedList';
+import { cachePost } from './postsApi';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 interface AnswerListKey {
   postId: string;
@@ -24,8 +25,7 @@ export const answersApi = baseApi
     endpoints: (build) => ({
       endAssignment: build.mutation<Post, string>({
         query: (postId) => ({ url: `/posts/${postId}/end`, method: 'POST' }),
-        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+        onQueryStarted: dispatchOnSuccess(cachePost),
       }),
       getOwnAnswer: build.query<Answer, string>({
         query: (postId) => ({ url: `/posts/${postId}/answer` }),
@@ -35,8 +35,7 @@ export const answersApi = baseApi
         query: ({ postId, ...data }) => ({ url: `/posts/${postId}/answer`, method: 'PUT', data }),
         // Also after a refusal, which may mean that the assignment has ended.
         invalidatesTags: (_answer, _error, { postId }) => ['Agenda', { type: 'Post', id: postId }],
-        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (answer) => dispatch(cacheOwnAnswer(answer))),
+        onQueryStarted: dispatchOnSuccess(cacheOwnAnswer),
       }),
       listAnswers: build.infiniteQuery<Page<VisibleAnswer>, AnswerListKey, Cursor>({
         infiniteQueryOptions: pagedQueryOptions,
@@ -51,8 +50,7 @@ export const answersApi = baseApi
       }),
       getAnswer: build.query<VisibleAnswer, string>({
         query: (answerId) => ({ url: `/answers/${answerId}` }),
-        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (answer) => dispatch(updateAnswerList(answer))),
+        onQueryStarted: dispatchOnSuccess(updateAnswerList),
       }),
       listEarlierVersions: build.infiniteQuery<Page<AnswerVersion>, string, Cursor>({
         infiniteQueryOptions: pagedQueryOptions,
@@ -68,8 +66,7 @@ export const answersApi = baseApi
           data,
         }),
         invalidatesTags: ['AnswerStatistics'],
-        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (answer) => dispatch(cacheAnswer(answer))),
+        onQueryStarted: dispatchOnSuccess(cacheAnswer),
       }),
     }),
   });

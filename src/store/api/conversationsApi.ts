@@ -1,8 +1,8 @@
 import type { Page } from '@quadside/rules/common/pagination';
 import type { Contact, Conversation, UnreadMessageCounts } from '@quadside/rules/messages/types';
-import type { RealtimeThunk } from '../realtime/types';
 import type { StoreState } from '../rootReducer';
-import { baseApi } from './baseApi';
+import type { StoreThunk } from '../storeThunk';
+import { baseApi, REFETCH_OPTIONS } from './baseApi';
 import {
   flattenPages,
   insertPagedItem,
@@ -13,8 +13,6 @@ import {
 } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
-
-const REFETCH_OPTIONS = { forceRefetch: true, subscribe: false };
 
 const conversationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -120,7 +118,7 @@ export function setUnreadCount(conversationId: string, unreadCount: number): Cac
 }
 
 /** Reloads the list only if it does not have the conversation yet. */
-export function moveConversationToTop(conversationId: string): RealtimeThunk {
+export function moveConversationToTop(conversationId: string): StoreThunk {
   const isTarget = ({ id }: Conversation): boolean => id === conversationId;
   return async (dispatch, getState) => {
     dispatch(
@@ -136,7 +134,7 @@ export function moveConversationToTop(conversationId: string): RealtimeThunk {
   };
 }
 
-function refetchUnreadCounts(): RealtimeThunk {
+function refetchUnreadCounts(): StoreThunk {
   return async (dispatch) => {
     await dispatch(util.getRunningQueryThunk('getUnreadMessageCounts', undefined));
     await dispatch(endpoints.getUnreadMessageCounts.initiate(undefined, REFETCH_OPTIONS));
@@ -149,7 +147,7 @@ function refetchUnreadCounts(): RealtimeThunk {
  */
 export function refetchConversations(
   onLoaded: (conversations: Conversation[]) => void,
-): RealtimeThunk {
+): StoreThunk {
   return async (dispatch) => {
     void dispatch(refetchUnreadCounts());
     await dispatch(util.getRunningQueryThunk('listConversations', undefined));

@@ -4,7 +4,7 @@ import type { Post } from '@quadside/rules/posts/types';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, type Cursor } from './pagination';
 import { cachePost } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Agenda'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -18,8 +18,7 @@ const eventsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Agenda'] }).injectEn
     setRsvp: build.mutation<Post, { postId: string; going: boolean }>({
       query: ({ postId, ...data }) => ({ url: `/posts/${postId}/rsvp`, method: 'PUT', data }),
       invalidatesTags: ['Agenda'],
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      onQueryStarted: dispatchOnSuccess(cachePost),
     }),
   }),
 });

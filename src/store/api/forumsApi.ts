@@ -1,13 +1,10 @@
 import { MAX_PAGE_SIZE, type Page } from '@quadside/rules/common/pagination';
 import type { CreateForumInput, UpdateForumInput } from '@quadside/rules/forums/schemas';
 import type { Forum, ForumSearchResult } from '@quadside/rules/forums/types';
-import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 import { baseApi } from './baseApi';
 import { flattenPages, pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
-import { runOnSuccess } from './runOnSuccess';
-
-export type ApiDispatch = BaseQueryApi['dispatch'];
+import { dispatchOnSuccess } from './runOnSuccess';
 
 export const forumsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['Forum', 'ForumList'] })
@@ -38,36 +35,38 @@ export const forumsApi = baseApi
       }),
       updateForum: build.mutation<Forum, UpdateForumInput & { forumId: string }>({
         query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}`, method: 'PATCH', data }),
-        onQueryStarted: cacheReturnedForum,
+        onQueryStarted: dispatchOnSuccess(cacheForum),
       }),
       renewJoinCode: build.mutation<Forum, string>({
         query: (forumId) => ({ url: `/forums/${forumId}/join-code`, method: 'POST' }),
-        onQueryStarted: cacheReturnedForum,
+        onQueryStarted: dispatchOnSuccess(cacheForum),
       }),
       setClassArchived: build.mutation<Forum, { forumId: string; isArchived: boolean }>({
         query: ({ forumId, isArchived }) => ({
           url: `/forums/${forumId}/archive`,
           method: isArchived ? 'PUT' : 'DELETE',
         }),
-        onQueryStarted: cacheReturnedForum,
+        onQueryStarted: dispatchOnSuccess(cacheForum),
         invalidatesTags: ['ForumList'],
       }),
       markForumRead: build.mutation<Forum, { forumId: string; sequence: number }>({
         query: ({ forumId, ...data }) => ({ url: `/forums/${forumId}/read`, method: 'PUT', data }),
-        onQueryStarted: cacheReturnedForum,
+        onQueryStarted: dispatchOnSuccess(cacheForum),
       }),
     }),
   });
 
 /** Writes `forum` to its own cache entry and to its row on Home. */
-export function cacheForum(dispatch: ApiDispatch, forum: Forum): void {
+export function cacheForum(forum: Forum): CacheThunk {
   const { upsertQueryEntries, updateQueryData } = forumsApi.util;
-  dispatch(upsertQueryEntries([{ endpointName: 'getForum', arg: forum.id, value: forum }]));
-  dispatch(
-    updateQueryData('listForums', undefined, (forums) =>
-      patchPagedItem(forums, ({ id }) => id === forum.id, forum),
-    ),
-  );
+  return (dispatch) => {
+    dispatch(upsertQueryEntries([{ endpointName: 'getForum', arg: forum.id, value: forum }]));
+    dispatch(
+      updateQueryData('listForums', undefined, (forums) =>
+        patchPagedItem(forums, ({ id }) => id === forum.id, forum),
+      ),
+    );
+  };
 }
 
 /** Applies `update` once to a forum's own cache entry and to its row on Home. */
@@ -92,13 +91,6 @@ export function patchForum(forumId: string, update: (forum: Forum) => void): Cac
     getRunningQueryThunk('getForum', forumId),
     getRunningQueryThunk('listForums', undefined),
   );
-}
-
-function cacheReturnedForum(
-  _input: unknown,
-  lifecycle: { dispatch: ApiDispatch; queryFulfilled: Promise<{ data: Forum }> },
-): Promise<void> {
-  return runOnSuccess(lifecycle.queryFulfilled, (forum) => cacheForum(lifecycle.dispatch, forum));
 }
 
 export const {

@@ -9,7 +9,7 @@ import { baseApi } from './baseApi';
 import { getExtensionTags } from './extensionsApi';
 import { pagedQueryOptions, type Cursor } from './pagination';
 import { cachePost } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 const gradingApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['MissingStudents', 'Extensions'] })
@@ -32,8 +32,7 @@ const gradingApi = baseApi
           url: `/posts/${postId}/score-hold`,
           method: holdScores ? 'PUT' : 'DELETE',
         }),
-        onQueryStarted: (_argument, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+        onQueryStarted: dispatchOnSuccess(cachePost),
       }),
       listGradeChanges: build.infiniteQuery<Page<GradeChange>, string, Cursor>({
         infiniteQueryOptions: pagedQueryOptions,

@@ -13,9 +13,11 @@ import type {
 import type { BulkApprovalResult } from '@quadside/rules/roster/types';
 import type { HttpRequest } from '../../services/httpClient';
 import { evictForum } from '../cache/cacheThunks';
-import { forumsApi, type ApiDispatch } from './forumsApi';
+import type { ApiDispatch } from './baseApi';
+import { forumsApi } from './forumsApi';
 import { pagedQueryOptions, patchPagedItem, removePagedItem, type Cursor } from './pagination';
-import { runOnSuccess } from './runOnSuccess';
+import type { CacheThunk } from './patchCachedList';
+import { dispatchOnSuccess, runOnSuccess } from './runOnSuccess';
 
 type MemberKey = Pick<Member, 'forumId' | 'userId'>;
 
@@ -72,10 +74,7 @@ export const membershipsApi = forumsApi
       joinForum: build.mutation<OwnMembership, JoinForumInput>({
         query: (data) => ({ url: '/memberships', method: 'POST', data }),
         invalidatesTags: ['ForumList', 'OwnRequests'],
-        onQueryStarted: (_input, { dispatch, getState, queryFulfilled }): Promise<void> =>
-          runOnSuccess(queryFulfilled, (joined) =>
-            updateSearchResults(dispatch, getState(), joined),
-          ),
+        onQueryStarted: dispatchOnSuccess(updateSearchResults),
       }),
       endOwnMembership: build.mutation<void, MemberKey & DeleteMemberQuery>({
         query: buildDeleteRequest,
@@ -90,8 +89,8 @@ export const membershipsApi = forumsApi
           data: { status, teaches },
         }),
         invalidatesTags: getMemberChangeTags,
-        onQueryStarted: (key, { dispatch, getState, queryFulfilled }): Promise<void> =>
-          runOnSuccess(queryFulfilled, (member) => cacheMember(dispatch, getState(), key, member)),
+        onQueryStarted: (key, { dispatch, queryFulfilled }): Promise<void> =>
+          runOnSuccess(queryFulfilled, (member) => dispatch(cacheMember(key, member))),
       }),
       approveStudentRequests: build.mutation<BulkApprovalResult, string>({
         query: (forumId) => ({ url: `/forums/${forumId}/members/approve-all`, method: 'POST' }),
@@ -103,45 +102,40 @@ export const membershipsApi = forumsApi
       removeMember: build.mutation<void, MemberKey & DeleteMemberQuery>({
         query: buildDeleteRequest,
         invalidatesTags: getMemberChangeTags,
-        onQueryStarted: (key, { dispatch, getState, queryFulfilled }): Promise<void> =>
-          runOnSuccess(queryFulfilled, () => cacheMember(dispatch, getState(), key, null)),
+        onQueryStarted: (key, { dispatch, queryFulfilled }): Promise<void> =>
+          runOnSuccess(queryFulfilled, () => dispatch(cacheMember(key, null))),
       }),
     }),
   });
 
-function updateSearchResults(
-  dispatch: ApiDispatch,
-  state: Parameters<typeof forumsApi.util.selectCachedArgsForQuery>[0],
-  { forumId, status }: OwnMembership,
-): void {
+function updateSearchResults({ forumId, status }: OwnMembership): CacheThunk {
   const { selectCachedArgsForQuery, updateQueryData } = forumsApi.util;
-  for (const searchText of selectCachedArgsForQuery(state, 'searchForums')) {
-    dispatch(
-      updateQueryData('searchForums', searchText, (results) =>
-        patchPagedItem(results, ({ id }) => id === forumId, { membershipStatus: status }),
-      ),
-    );
-  }
+  return (dispatch, getState) => {
+    for (const searchText of selectCachedArgsForQuery(getState(), 'searchForums')) {
+      dispatch(
+        updateQueryData('searchForums', searchText, (results) =>
+          patchPagedItem(results, ({ id }) => id === forumId, { membershipStatus: status }),
+        ),
+      );
+    }
+  };
 }
 
 /** Updates a member in the cached lists of their status, and removes them from the others. */
-function cacheMember(
-  dispatch: ApiDispatch,
-  state: Parameters<typeof membershipsApi.util.selectCachedArgsForQuery>[0],
-  key: MemberKey,
-  member: Member | null,
-): void {
+function cacheMember(key: MemberKey, member: Member | null): CacheThunk {
   const { selectCachedArgsForQuery, updateQueryData } = membershipsApi.util;
   const isTarget = ({ forumId, userId }: Member): boolean =>
     forumId === key.forumId && userId === key.userId;
-  for (const listArgs of selectCachedArgsForQuery(state, 'listMembers')) {
-    dispatch(
-      updateQueryData('listMembers', listArgs, (members) => {
-        if (member?.status === listArgs.status) patchPagedItem(members, isTarget, member);
-        else removePagedItem(members, isTarget);
-      }),
-    );
-  }
+  return (dispatch, getState) => {
+    for (const listArgs of selectCachedArgsForQuery(getState(), 'listMembers')) {
+      dispatch(
+        updateQueryData('listMembers', listArgs, (members) => {
+          if (member?.status === listArgs.status) patchPagedItem(members, isTarget, member);
+          else removePagedItem(members, isTarget);
+        }),
+      );
+    }
+  };
 }
 
 export const {

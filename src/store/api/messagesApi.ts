@@ -10,7 +10,7 @@ import {
   THREAD_PAGE_SIZE,
   type Thread,
 } from '../messages/thread';
-import { baseApi } from './baseApi';
+import { baseApi, REFETCH_OPTIONS } from './baseApi';
 import type { CacheThunk } from './patchCachedList';
 import { sendRequest } from './sendRequest';
 
@@ -94,8 +94,7 @@ export function synchronizeThread(conversationId: string): CacheThunk {
   return async (dispatch, getState) => {
     await dispatch(waitForThreadRequest(conversationId));
     if (!selectCachedThreadIds(getState()).includes(conversationId)) return;
-    const options = { forceRefetch: true, subscribe: false };
-    await dispatch(messagesApi.endpoints.getThread.initiate(conversationId, options));
+    await dispatch(messagesApi.endpoints.getThread.initiate(conversationId, REFETCH_OPTIONS));
   };
 }
 

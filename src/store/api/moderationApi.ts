@@ -8,7 +8,7 @@ import { baseApi } from './baseApi';
 import { cacheForum } from './forumsApi';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { cachePost } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess, runOnSuccess } from './runOnSuccess';
 
 const MENTION_CANDIDATE_COUNT = 10;
 
@@ -38,13 +38,11 @@ const moderationApi = baseApi.enhanceEndpoints({ addTagTypes: ['Feed'] }).inject
     }),
     setCommentsLocked: build.mutation<Post, { postId: string; isLocked: boolean }>({
       query: ({ postId, isLocked }) => buildToggleRequest(`/posts/${postId}/lock`, isLocked),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      onQueryStarted: dispatchOnSuccess(cachePost),
     }),
     setForumMuted: build.mutation<Forum, { forumId: string; isMuted: boolean }>({
       query: ({ forumId, isMuted }) => buildToggleRequest(`/forums/${forumId}/mute`, isMuted),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (forum) => cacheForum(dispatch, forum)),
+      onQueryStarted: dispatchOnSuccess(cacheForum),
     }),
   }),
 });

@@ -6,7 +6,7 @@ import { baseApi } from './baseApi';
 import { replaceComment } from './commentsApi';
 import { cacheForum } from './forumsApi';
 import { cachePost } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 interface ReplyMark {
   comment: Pick<Comment, 'id' | 'postId'>;
@@ -29,8 +29,7 @@ const questionsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectE
         method: 'PUT',
         data,
       }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+      onQueryStarted: dispatchOnSuccess(cachePost),
     }),
     markReply: build.mutation<Comment, ReplyMark>({
       query: ({ comment, mark, marked }) => ({
@@ -41,8 +40,7 @@ const questionsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectE
       // An approval decides whether the question is answered.
       invalidatesTags: (_comment, _error, { comment, mark }) =>
         mark === 'helpful' ? [] : [{ type: 'Post', id: comment.postId }],
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (comment) => dispatch(replaceComment(comment))),
+      onQueryStarted: dispatchOnSuccess(replaceComment),
     }),
     setAnonymity: build.mutation<Forum, { forumId: string; allowsAnonymous: boolean }>({
       query: ({ forumId, ...data }) => ({
@@ -50,8 +48,7 @@ const questionsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectE
         method: 'PUT',
         data,
       }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (forum) => cacheForum(dispatch, forum)),
+      onQueryStarted: dispatchOnSuccess(cacheForum),
     }),
   }),
 });

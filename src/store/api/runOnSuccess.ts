@@ -1,3 +1,12 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { ApiDispatch } from './baseApi';
+import type { CacheThunk } from './patchCachedList';
+
+interface RequestLifecycle<Data> {
+  dispatch: ApiDispatch;
+  queryFulfilled: Promise<{ data: Data }>;
+}
+
 /** For `onQueryStarted`. Ignores a failed request, which the code that started it reports. */
 export function runOnSuccess<Data>(
   queryFulfilled: Promise<{ data: Data }>,
@@ -7,4 +16,12 @@ export function runOnSuccess<Data>(
     ({ data }) => onSuccess(data),
     () => undefined,
   );
+}
+
+/** Returns an `onQueryStarted` that dispatches the action made from a successful response. */
+export function dispatchOnSuccess<Data>(
+  createAction: (data: Data) => CacheThunk | UnknownAction,
+): (argument: unknown, lifecycle: RequestLifecycle<Data>) => Promise<void> {
+  return (_argument, { dispatch, queryFulfilled }) =>
+    runOnSuccess(queryFulfilled, (data) => dispatch(createAction(data)));
 }

@@ -6,7 +6,7 @@ import { baseApi } from './baseApi';
 import { patchConversation } from './conversationsApi';
 import { pagedQueryOptions, type Cursor } from './pagination';
 import type { CacheThunk } from './patchCachedList';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 export interface ReportTarget {
   type: 'post' | 'comment' | 'message';
@@ -35,8 +35,7 @@ export const safetyApi = baseApi
           url: `/blocks/${userId}`,
           method: isBlocked ? 'PUT' : 'DELETE',
         }),
-        onQueryStarted: (_change, { dispatch, queryFulfilled }): Promise<void> =>
-          runOnSuccess(queryFulfilled, (change) => dispatch(receiveBlockChange(change))),
+        onQueryStarted: dispatchOnSuccess(receiveBlockChange),
       }),
       sendReport: build.mutation<unknown, ReportTarget & NewReport>({
         query: ({ type, id, ...data }) => ({ url: `/${type}s/${id}/report`, method: 'PUT', data }),

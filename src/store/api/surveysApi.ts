@@ -2,7 +2,7 @@ import type { Post } from '@quadside/rules/posts/types';
 import { mergeTally } from '../realtime/mergeSurvey';
 import { baseApi } from './baseApi';
 import { patchPost, type CacheThunk } from './postsApi';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 
 const surveysApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -11,8 +11,7 @@ const surveysApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEnd
       // A refusal means that the survey has closed or changed since it was cached.
       invalidatesTags: (_post, error, { postId }) =>
         error?.kind === 'server' ? [{ type: 'Post', id: postId }] : [],
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (post) => dispatch(cacheOwnVote(post))),
+      onQueryStarted: dispatchOnSuccess(cacheOwnVote),
     }),
   }),
 });

@@ -5,7 +5,7 @@ const textPreviewsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getTextPreview: build.query<TextPreview, string>({
       query: (attachmentId) => ({ url: `/attachments/${attachmentId}/text` }),
-      // A class's source files would otherwise evict the feeds and chats from the offline cache.
+      // A class's source files would otherwise accumulate in memory while it is graded.
       keepUnusedDataFor: 0,
     }),
   }),

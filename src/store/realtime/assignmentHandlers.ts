@@ -1,6 +1,7 @@
 import { isFullAnswer } from '@quadside/rules/assignments/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
 import { answersApi, getAnswerListKeys } from '../api/answersApi';
+import { REFETCH_OPTIONS } from '../api/baseApi';
 import { flattenPages } from '../api/pagination';
 import { patchPost } from '../api/postsApi';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
@@ -39,9 +40,7 @@ function refreshAnswer({
     if (
       cachedCopies.some((copy) => copy && isFullAnswer(copy) && (copy.revision ?? 0) < revision)
     ) {
-      await dispatch(
-        endpoints.getAnswer.initiate(answerId, { forceRefetch: true, subscribe: false }),
-      );
+      await dispatch(endpoints.getAnswer.initiate(answerId, REFETCH_OPTIONS));
     }
   };
 }

@@ -1,3 +1,4 @@
+import { REFETCH_OPTIONS } from '../api/baseApi';
 import { extensionsApi, getExtensionTags } from '../api/extensionsApi';
 import { postsApi } from '../api/postsApi';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
@@ -8,9 +9,7 @@ function receiveDecision(postId: string): RealtimeThunk {
     dispatch(extensionsApi.util.invalidateTags(getExtensionTags(postId)));
     // A response that is in flight may predate the event.
     await dispatch(postsApi.util.getRunningQueryThunk('getPost', postId));
-    await dispatch(
-      postsApi.endpoints.getPost.initiate(postId, { forceRefetch: true, subscribe: false }),
-    );
+    await dispatch(postsApi.endpoints.getPost.initiate(postId, REFETCH_OPTIONS));
   };
 }
 

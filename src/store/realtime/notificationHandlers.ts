@@ -4,7 +4,7 @@ import { notificationsApi, patchToggles } from '../api/notificationsApi';
 import { isOnScreen } from '../notifications/isOnScreen';
 import { saveNotificationCursor } from '../notifications/notificationCursor';
 import { refreshNotifications } from '../notifications/refreshNotifications';
-import { selectPermission, selectVisiblePath } from '../notificationsSlice';
+import { selectPermission, selectVisiblePath } from '../notifications/notificationsSlice';
 import { selectUser } from '../sessionSlice';
 import type { RealtimeHandlers, RealtimeThunk } from './types';
 

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PermissionStatus } from '../services/notifier';
+import type { PermissionStatus } from '../../services/notifier';
 
 interface NotificationsState {
   /** Null until the system has been asked. */
