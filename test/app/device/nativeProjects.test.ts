@@ -73,6 +73,10 @@ test('Android does not mirror the left-to-right languages on a right-to-left dev
   expect(androidManifest).toContain('android:supportsRtl="false"');
 });
 
+test('the iOS build moves the bytecode’s debug information to a source map', () => {
+  expect(xcodeProject).toContain('export SOURCEMAP_FILE=');
+});
+
 test('release builds refuse plain HTTP', () => {
   expect(androidManifest).toContain('android:usesCleartextTraffic="false"');
   expect(infoPlist).not.toMatch(/NSAllows\w+<\/key>\s*<true/);
