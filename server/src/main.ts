@@ -3,6 +3,7 @@ import { createServer } from './createServer';
 import { createServices } from './createServices';
 import { createWebAppHandler } from './http/webApp';
 import { loadEnvironment, parseSettings } from './settings';
+import { checkDatabase, checkFilesDirectory } from './startupChecks';
 import { stopOnSignals } from './stopOnSignals';
 
 // Relative to server/dist/main.js, which is the file that runs.
@@ -11,6 +12,8 @@ const WEB_DIRECTORY = fileURLToPath(new URL(/* @vite-ignore */ '../../dist/web',
 try {
   const settings = parseSettings(loadEnvironment());
   const services = createServices(settings);
+  await checkDatabase(services);
+  await checkFilesDirectory(services);
   const server = await createServer(services, createWebAppHandler(WEB_DIRECTORY));
   services.logger.info({ host: settings.HOST, port: server.port }, 'Server is listening');
   stopOnSignals(server, services);

@@ -17,6 +17,7 @@ test.each(Object.keys(validEnvironment))('a missing %s is named', (name) => {
 test.each([
   ['DATABASE_URL', 'mysql://db.uni.example/quadside'],
   ['PUBLIC_URL', 'quadside.uni.example'],
+  ['PUBLIC_URL', 'https://uni.example/quadside'],
   ['APP_SECRET', 'short'],
   ['PORT', 'eighty'],
   ['SIGN_UP_EMAIL_DOMAINS', 'mia@uni.example'],

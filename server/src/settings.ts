@@ -38,7 +38,8 @@ const settingsSchema = yup.object({
     .matches(/\S@\S/, '${path} must contain an e-mail address'),
   PUBLIC_URL: createUrlSetting('https', 'http')
     .required(NOT_SET)
-    .transform((url: string) => url.replace(/\/+$/, '')),
+    .transform((url: string) => url.replace(/\/+$/, ''))
+    .test('origin', '${path} must have no path', (url) => !/\/\/.*[/?#]/.test(url)),
   APP_SECRET: yup.string().required(NOT_SET).min(32, '${path} must have at least 32 characters'),
   FILES_DIR: yup
     .string()

@@ -1,4 +1,6 @@
 import type { ServerServices } from '../context';
+import { hasPendingMigrations } from '../db/migrate';
+import { checkDatabase } from '../startupChecks';
 
 /** Delivers the events of `work` to the sockets of the running servers, then closes `services`. */
 export async function runAsClusterPeer(
@@ -6,6 +8,10 @@ export async function runAsClusterPeer(
   work: (services: ServerServices) => Promise<void>,
 ): Promise<void> {
   try {
+    await checkDatabase(services);
+    if (await hasPendingMigrations(services.db)) {
+      throw new Error('The database has pending migrations. Start the server once to apply them');
+    }
     await services.cluster.start();
     await work(services);
   } finally {

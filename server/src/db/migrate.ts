@@ -3,17 +3,23 @@ import { SequelizeStorage, Umzug } from 'umzug';
 import type { Database } from './database';
 import { migrations } from './migrations';
 
-/** Applies the pending migrations in one transaction. Safe to call from several processes. */
-export async function migrateDatabase(db: Database, databaseUrl: string): Promise<void> {
-  const { sequelize } = db;
-  const umzug = new Umzug({
+function createMigrator({ sequelize }: Database): Umzug {
+  return new Umzug({
     migrations: migrations.map(({ name, sql }) => ({ name, up: () => sequelize.query(sql) })),
     storage: new SequelizeStorage({ sequelize, tableName: 'migrations' }),
     logger: undefined,
   });
+}
+
+export async function hasPendingMigrations(db: Database): Promise<boolean> {
+  return (await createMigrator(db).pending()).length > 0;
+}
+
+/** Applies the pending migrations in one transaction. Safe to call from several processes. */
+export async function migrateDatabase(db: Database, databaseUrl: string): Promise<void> {
   await db.runTransaction(async () => {
-    await sequelize.query(`SELECT pg_advisory_xact_lock(hashtext('quadside.migrations'))`);
+    await db.sequelize.query(`SELECT pg_advisory_xact_lock(hashtext('quadside.migrations'))`);
     await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
-    await umzug.up();
+    await createMigrator(db).up();
   });
 }
