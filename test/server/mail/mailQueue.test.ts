@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { DAY_MS } from '@quadside/rules/common/durations';
 import { SMTPServer } from 'smtp-server';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { findFreePort } from '../../../dev/freePort';
@@ -128,6 +129,25 @@ test.each([
 
   expect(await QueuedMail.count()).toBe(expectedMailCount);
   expect(await selectMailJobs()).toHaveLength(expectedMailCount);
+});
+
+test('a mail that still fails after five days is discarded', async () => {
+  await attemptDelivery();
+
+  server.clock.advanceBy(5 * DAY_MS);
+  await server.runDelayedJobs();
+
+  expect(await QueuedMail.count()).toBe(0);
+});
+
+test('a mail that was queued under another APP_SECRET is discarded', async () => {
+  const context = server.createContext();
+  const settings = { ...context.settings, APP_SECRET: 'the previous secret' };
+
+  await enqueueMail({ ...context, settings }, MAIL);
+  await server.waitForJobs();
+
+  expect(await QueuedMail.count()).toBe(0);
 });
 
 test('a line break in the subject adds no header', async () => {

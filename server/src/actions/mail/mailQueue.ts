@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@quadside/rules/common/durations';
+import { addDuration, DAY_MS, SECOND_MS } from '@quadside/rules/common/durations';
 import type { Context } from '../../context';
 import { enqueueJobs, type JobPayloads } from '../../db/jobQueue';
 import { decryptText, deriveKey, encryptText } from '../../services/encryption';
@@ -8,6 +8,8 @@ import { hashToken } from '../../services/tokens';
 // The queue's own exponential backoff would hold mail for hours after a long outage has ended.
 const RETRY_DELAY_MS = 20 * SECOND_MS;
 
+// The give-up time that mail servers commonly use.
+const MAX_MAIL_AGE_MS = 5 * DAY_MS;
 // Other jobs have priority 0, so a backlog of bulk mail delays neither them nor codes.
 const URGENT_PRIORITY = -10;
 export const BULK_PRIORITY = 10;
@@ -59,21 +61,36 @@ function describeFailure(error: unknown): string {
   return String(error).replace(/\S+@\S+/g, '<address>');
 }
 
+/** Returns null if `encryptedContent` was queued under another APP_SECRET. */
+function decryptMail(context: Context, encryptedContent: Buffer): Mail | null {
+  try {
+    return JSON.parse(decryptText(getMailKey(context), encryptedContent)) as Mail;
+  } catch {
+    return null;
+  }
+}
+
 export async function sendQueuedMail(context: Context, job: MailJob): Promise<void> {
-  const { db, logger, mailer } = context;
-  const queuedMail = await db.models.QueuedMail.findByPk(job.mailId);
+  const { db, logger, mailer, now } = context;
+  const { mailId } = job;
+  const queuedMail = await db.models.QueuedMail.findByPk(mailId);
   if (!queuedMail) return;
 
-  const mail = JSON.parse(decryptText(getMailKey(context), queuedMail.encryptedContent)) as Mail;
+  const mail = decryptMail(context, queuedMail.encryptedContent);
+  if (!mail) {
+    logger.warn({ mailId }, 'Mail was queued under another APP_SECRET and is discarded');
+    return queuedMail.destroy();
+  }
   try {
     await mailer.sendMail(mail);
   } catch (error) {
-    const logFields = { mailId: job.mailId, reason: describeFailure(error) };
-    if (!isPermanentRefusal(error)) {
+    const logFields = { mailId, reason: describeFailure(error) };
+    const isExpired = addDuration(queuedMail.createdAt, MAX_MAIL_AGE_MS) <= now;
+    if (!isExpired && !isPermanentRefusal(error)) {
       logger.warn(logFields, 'Mail delivery failed and will be retried');
-      return scheduleDeliveries(context, [job.mailId], job.isUrgent, RETRY_DELAY_MS);
+      return scheduleDeliveries(context, [mailId], job.isUrgent, RETRY_DELAY_MS);
     }
-    logger.warn(logFields, 'Mail was permanently refused and is discarded');
+    logger.warn(logFields, 'Mail is undeliverable and is discarded');
   }
   await queuedMail.destroy();
 }
