@@ -112,7 +112,7 @@ export const accountRoutes: Route[] = [
     method: 'get',
     path: '/me/deletion-preview',
     summary: 'Get what deleting the account would do to its forums',
-    handle: getDeletionPreview,
+    handle: (context) => getDeletionPreview(context, context.viewer.id),
   }),
   defineRoute({
     method: 'delete',

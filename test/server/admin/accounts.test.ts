@@ -3,6 +3,7 @@ import { suspendAccount } from '../../../server/src/actions/admin/accounts';
 import { requestPasswordReset, requestSignIn } from '../../support/accounts';
 import { createClassWithAssignment, handInAnswer } from '../../support/assignments';
 import { createApiClient } from '../../support/apiClient';
+import { createStaffedClass } from '../../support/classes';
 import { createClass, getForum } from '../../support/forums';
 import { connectSocket } from '../../support/sockets';
 import { createStudent, type TestUser } from '../../support/users';
@@ -131,5 +132,26 @@ describe('set-role', () => {
     const { id } = await handInAnswer(await signInWithRole(lecturer, 'student'), post);
     const version = await server.db.models.AnswerVersion.findOne({ where: { answerId: id } });
     expect(version?.writtenAfterSeeingOthers).toBe(true);
+  });
+});
+
+describe('delete-account', () => {
+  test('names the next owner of each forum', async () => {
+    const { owner, forum } = await createStaffedClass(server);
+    const { stdout } = await runAdmin(server, ['delete-account', owner.email]);
+    expect(stdout).toContain(`Algorithms (${forum.id}) passes to Jun Lindqvist\n`);
+  });
+
+  test('keeps the account without --confirm', async () => {
+    const student = await createStudent(server);
+    await runAdmin(server, ['delete-account', student.email]);
+    expect((await student.get('/me')).status).toBe(200);
+  });
+
+  test('erases a suspended account with --confirm', async () => {
+    const { id, email } = await createSuspendedStudent();
+    await runAdmin(server, ['delete-account', email, '--confirm']);
+    await server.waitForJobs();
+    expect(await server.db.models.User.findByPk(id)).toMatchObject({ name: '', email: '' });
   });
 });

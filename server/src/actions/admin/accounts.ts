@@ -1,9 +1,12 @@
 import type { UserRole } from '@quadside/rules/accounts/types';
 import { canBecomeTeacher } from '@quadside/rules/forums/permissions';
+import type { DeletionPreview } from '@quadside/rules/forums/types';
 import { lockUserAsOperator } from '../../access/admin';
 import type { Context } from '../../context';
 import type { ForumRecord } from '../../db/models/forums';
 import { defineStatement } from '../../db/statements';
+import { getDeletionPreview } from '../../queries/forums/leavePreview';
+import { closeAccount } from '../accounts/deleteAccount';
 import { revokeUserSessions } from '../accounts/sessions';
 import { changeTeaching, lockUserMemberships } from '../forums/membershipTransitions';
 
@@ -27,6 +30,20 @@ export function restoreAccount(context: Context, email: string): Promise<void> {
   return context.db.runTransaction(async () => {
     const user = await lockUserAsOperator(context, email);
     await user.update({ suspendedAt: null });
+  });
+}
+
+/** Returns the effect on the account's forums. Changes nothing unless `isConfirmed`. */
+export function deleteAccountAsOperator(
+  context: Context,
+  email: string,
+  { isConfirmed }: { isConfirmed: boolean },
+): Promise<DeletionPreview> {
+  return context.db.runTransaction(async () => {
+    const user = await lockUserAsOperator(context, email);
+    const preview = await getDeletionPreview(context, user.id);
+    if (isConfirmed) await closeAccount(context, user);
+    return preview;
   });
 }
 

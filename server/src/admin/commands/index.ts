@@ -3,6 +3,7 @@ import { appointOwnerCommand } from './appointOwner';
 import { appointTeacherCommand } from './appointTeacher';
 import { checkFilesCommand } from './checkFiles';
 import { closeReportCommand } from './closeReport';
+import { deleteAccountCommand } from './deleteAccount';
 import { findAccountCommand } from './findAccount';
 import { findForumCommand } from './findForum';
 import { listReportsCommand } from './listReports';
@@ -18,6 +19,7 @@ export const allCommands: Command[] = [
   restoreCommand,
   unlockCommand,
   setRoleCommand,
+  deleteAccountCommand,
   listReportsCommand,
   closeReportCommand,
   findForumCommand,

@@ -53,7 +53,7 @@ const selectManagedDeparturesStatement = defineStatement<DepartureRow>(`
   WHERE viewer_membership.role = 'owner' OR viewer_membership.teaches
   ORDER BY forums.search_text, forums.id`);
 
-function presentLeavePreview(context: UserContext, row: DepartureRow): LeavePreview {
+function presentLeavePreview(context: Context, row: DepartureRow): LeavePreview {
   return {
     successor: row.successor && presentUserSummary(context, row.successor),
     isLastMember: row.isLastMember,
@@ -73,8 +73,11 @@ export async function getLeavePreview(
   return presentLeavePreview(context, row);
 }
 
-export async function getDeletionPreview(context: UserContext): Promise<DeletionPreview> {
-  const rows = await context.db.runStatement(selectManagedDeparturesStatement, [context.viewer.id]);
+export async function getDeletionPreview(
+  context: Context,
+  userId: string,
+): Promise<DeletionPreview> {
+  const rows = await context.db.runStatement(selectManagedDeparturesStatement, [userId]);
   const forums = rows
     .filter((row) => row.successor || row.isLastMember || row.isLastTeacher)
     .map((row) => ({ ...row, ...presentLeavePreview(context, row) }));
