@@ -4,8 +4,15 @@ import { hashToken } from '../../../server/src/services/tokens';
 import { buildSignUp } from '../../support/accounts';
 import { requireSuccess } from '../../support/apiClient';
 import { getOwnAnswer } from '../../support/assignments';
+import { setUpClass } from '../../support/classes';
 import { getEvent } from '../../support/events';
-import { getConversation } from '../../support/messages';
+import {
+  deleteMessage,
+  getConversation,
+  markConversationRead,
+  openConversation,
+  sendMessage,
+} from '../../support/messages';
 import { deleteAccount } from '../../support/profile';
 import { castVote, getVoteCounts } from '../../support/surveys';
 import { createStudent, createUser } from '../../support/users';
@@ -80,12 +87,11 @@ describe('the erasure of a user who has used every feature', () => {
     expect(scanAfter.traceFiles).toEqual([]);
   });
 
-  test('leaves only the id, role and timestamps in the users row', async () => {
+  test('leaves only the id and timestamps in the users row', async () => {
     const [row] = await server.selectRows('SELECT * FROM users WHERE id = $1', [activity.user.id]);
 
     expect(row).toEqual({
       id: activity.user.id,
-      role: 'lecturer',
       created_at: expect.any(Date),
       deletion_requested_at: expect.any(Date),
       erased_at: null,
@@ -93,6 +99,7 @@ describe('the erasure of a user who has used every feature', () => {
       name: '',
       email: '',
       password_hash: '',
+      role: 'student',
       avatar_id: null,
       language: 'en',
       notification_toggles: {},
@@ -135,6 +142,27 @@ describe('the erasure of a user who has used every feature', () => {
 
   test('subtracts the user from those who are going to an event', async () => {
     expect((await getEvent(activity.student, activity.event)).goingCount).toBe(0);
+  });
+});
+
+describe('the erasure of a user who has read a message', () => {
+  async function eraseReader() {
+    const { student: sender, classmate: reader } = await setUpClass(server);
+    const conversation = await openConversation(sender, reader);
+    const message = await sendMessage(sender, conversation);
+    await markConversationRead(reader, conversation);
+    await deleteAccount(server, reader);
+    return { sender, conversation, message };
+  }
+
+  test('removes the read position', async () => {
+    const { sender, conversation } = await eraseReader();
+    expect((await getConversation(sender, conversation)).otherLastReadSequence).toBe(0);
+  });
+
+  test('still lets the sender delete the message', async () => {
+    const { sender, message } = await eraseReader();
+    expect((await deleteMessage(sender, message)).deleted).toBe(true);
   });
 });
 

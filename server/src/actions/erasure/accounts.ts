@@ -25,6 +25,7 @@ export async function eraseProfile({ db }: Context, { id }: DeletedUser): Promis
       name: '',
       email: '',
       passwordHash: '',
+      role: 'student',
       avatarId: null,
       suspendedAt: null,
       language: DEFAULT_LANGUAGE,

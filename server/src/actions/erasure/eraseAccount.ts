@@ -3,23 +3,23 @@ import { Op } from 'sequelize';
 import type { Context } from '../../context';
 import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
 import { revokeCalendarFeed } from '../agenda/calendarFeed';
-import { eraseSentMessages } from '../messages/deleteMessages';
 import { eraseMarks } from '../questions/marks';
-import { eraseVotes } from '../surveys/votes';
 import { eraseMail, eraseProfile } from './accounts';
 import { eraseAnswers } from './assignments';
 import type { ErasureStep } from './erasureStep';
 import { eraseFiles } from './files';
 import { eraseMemberships } from './forums';
+import { eraseMessages } from './messages';
 import { eraseNotifications } from './notifications';
 import { eraseRosterEntries } from './roster';
 import { eraseBlocksAndReports } from './safety';
+import { eraseVotes } from './surveys';
 
 // The profile is last, because other steps find rows by its email address.
 // RSVPs need no step: a trigger deletes them when their membership ends.
 const ERASURE_STEPS: ErasureStep[] = [
-  (context, user) => eraseSentMessages(context, user.id),
-  (context, user) => eraseVotes(context, user.id),
+  eraseMessages,
+  eraseVotes,
   eraseMarks,
   (context, user) => revokeCalendarFeed(context, user.id),
   eraseAnswers,
