@@ -7,7 +7,7 @@ import {
   updateForumSchema,
 } from '@quadside/rules/forums/schemas';
 import { createForum, renewJoinCode, updateForum } from '../actions/forums/forums';
-import { markForumRead } from '../actions/forums/memberships';
+import { markForumRead } from '../actions/forums/markForumRead';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { getForum, listOwnForums, searchPublicForums } from '../queries/forums/forums';
 

@@ -17,6 +17,7 @@ import {
   leaveForum,
 } from '../../support/forums';
 import { listAllPages } from '../../support/pagination';
+import { connectSocket } from '../../support/sockets';
 import { createStudent, createStudents, type TestUser } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
@@ -148,4 +149,17 @@ describe('the last member', () => {
     await server.waitForJobs();
     expect(await listStoredFiles(server)).toEqual(filesBefore);
   });
+});
+
+test('a requester is told when the last member deletes the forum', async () => {
+  const [owner, requester] = await createStudents(server, 2);
+  const forum = await createForum(owner, { visibility: 'private' });
+  await joinByCode(requester, forum);
+  const socket = await connectSocket(server, requester);
+
+  await leaveForum(owner, forum);
+
+  expect(await socket.collectEvents('membership:changed')).toMatchObject([
+    { forumId: forum.id, status: 'removed' },
+  ]);
 });

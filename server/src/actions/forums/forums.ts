@@ -20,12 +20,11 @@ function parseCourseCode(type: ForumType, courseCode: string | null): string | n
 export async function createForum(context: UserContext, input: CreateForumInput): Promise<string> {
   const { db, viewer, now } = context;
   const { type, name, clientId, description = '', visibility = 'private' } = input;
-  if (!canCreateForum(viewer.role, type)) throw new RequestError(403, 'classRequiresLecturer');
-  const courseCode = parseCourseCode(type, input.courseCode ?? null);
-
   return db.runTransaction(async () => {
     // The lock also makes a concurrent retry wait for the first attempt and then find its forum.
-    await lockOwnUser(context);
+    const { role } = await lockOwnUser(context);
+    if (!canCreateForum(role, type)) throw new RequestError(403, 'classRequiresLecturer');
+    const courseCode = parseCourseCode(type, input.courseCode ?? null);
     const existingForum =
       clientId && (await db.models.Forum.findOne({ where: { creatorId: viewer.id, clientId } }));
     if (existingForum) return existingForum.id;

@@ -6,6 +6,7 @@ import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
 import { InvalidInputError } from '../../errors';
 import { findDefaultSuccessor } from '../../queries/forums/leavePreview';
 import { recordActivity } from '../activity/recordActivity';
+import { publishInvitationChange } from '../roster/invitationEvents';
 import { publishForumChange, publishMembershipChange, publishRequestsChange } from './forumEvents';
 
 // Every change of a membership's status goes through this module. The caller must have read
@@ -54,6 +55,10 @@ function adjustCounter(forum: ForumRecord, status: MembershipStatus, delta: numb
   if (status === 'pending') forum.requestCount += delta;
 }
 
+function isUnderReview({ status, isNewLecturer }: MembershipRecord): boolean {
+  return status === 'pending' || isNewLecturer;
+}
+
 async function applyTransition(
   context: Context,
   forum: ForumRecord,
@@ -61,7 +66,7 @@ async function applyTransition(
   changes: MembershipChanges,
 ): Promise<void> {
   const previousStatus = membership.status;
-  const wasUnderReview = previousStatus === 'pending' || membership.isNewLecturer;
+  const wasUnderReview = isUnderReview(membership);
   adjustCounter(forum, previousStatus, -1);
   adjustCounter(forum, changes.status, 1);
   await membership.set(changes).save();
@@ -70,7 +75,7 @@ async function applyTransition(
   publishMembershipChange(context, forum, membership, previousStatus);
   if (previousStatus === 'active' || changes.status === 'active')
     publishForumChange(context, forum);
-  if (wasUnderReview) publishRequestsChange(context, forum);
+  if (wasUnderReview || isUnderReview(membership)) publishRequestsChange(context, forum);
 }
 
 export function requestMembership(
@@ -186,6 +191,19 @@ async function loadSuccessor(
   return successor;
 }
 
+/** Tells those who asked to join or are invited, whose Home still lists the forum. */
+async function deleteEmptyForum(context: Context, forum: ForumRecord): Promise<void> {
+  const { Membership, RosterEntry } = context.db.models;
+  const forumId = forum.id;
+  for (const request of await Membership.findAll({ where: { forumId, status: 'pending' } })) {
+    await endMembership(context, forum, request);
+  }
+  const invitations = await RosterEntry.findAll({ where: { forumId, invitationState: 'open' } });
+  const invitedEmails = invitations.map(({ email }) => email);
+  await publishInvitationChange(context, forumId, invitedEmails);
+  await forum.destroy();
+}
+
 /**
  * Ends a user's own membership or request. An owner hands over to `successorId`, by default the
  * earliest-joined active member. The last member's departure deletes the forum.
@@ -199,7 +217,7 @@ export async function leaveForum(
   if (membership.role !== 'owner') return endMembership(context, forum, membership);
   if (isLastMember(forum, membership) && successorId === undefined) {
     await endMembership(context, forum, membership);
-    return forum.destroy();
+    return deleteEmptyForum(context, forum);
   }
 
   const successor = await loadSuccessor(context, forum, successorId);

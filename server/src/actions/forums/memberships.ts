@@ -10,26 +10,19 @@ import type {
   JoinForumInput,
   UpdateMemberInput,
 } from '@quadside/rules/forums/schemas';
-import type {
-  CurrentStatus,
-  Forum,
-  MembershipRights,
-  OwnMembership,
-} from '@quadside/rules/forums/types';
+import type { CurrentStatus, MembershipRights, OwnMembership } from '@quadside/rules/forums/types';
 import { lockOwnUser } from '../../access/accounts';
 import { assertNotArchived } from '../../access/archive';
 import { lockForum, lockForumAsMember } from '../../access/forums';
 import { findUserRosterEntry } from '../../access/roster';
 import type { UserContext } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
-import { defineStatement } from '../../db/statements';
 import { InvalidInputError, RequestError } from '../../errors';
-import { getForum } from '../../queries/forums/forums';
 import { endInvitation } from '../roster/endInvitation';
 import { recordActivity } from '../activity/recordActivity';
-import { publishMembershipChange, publishRequestsChange } from './forumEvents';
 import {
   activateMembership,
+  changeTeaching,
   endMembership,
   findOrBuildMembership,
   isLastMember,
@@ -60,15 +53,11 @@ export async function joinOrRequest(
   if (await isApprovalWaived(context, forum, membership)) {
     const isNewLecturer = forum.type === 'class' && canBecomeTeacher(context.viewer.role);
     await activateMembership(context, forum, membership, { isNewLecturer });
-    if (isNewLecturer) {
-      publishRequestsChange(context, forum);
-      await recordActivity(context, { kind: 'lecturerJoined', ...subject });
-    }
+    if (isNewLecturer) await recordActivity(context, { kind: 'lecturerJoined', ...subject });
     return 'active';
   }
   if (membership.status !== 'pending') {
     await requestMembership(context, forum, membership);
-    publishRequestsChange(context, forum);
     await recordActivity(context, { kind: 'joinRequest', ...subject });
   }
   return 'pending';
@@ -96,7 +85,7 @@ export function joinForum(
   });
 }
 
-async function setTeaching(
+async function assertCanChangeTeaching(
   { db }: UserContext,
   actor: MembershipRights,
   target: MembershipRecord,
@@ -112,7 +101,6 @@ async function setTeaching(
   if (!teaches && target.teaches && !canRevokeTeaching(actor, target)) {
     throw new RequestError(403, 'forbidden');
   }
-  if (canAppointTeachers(actor)) await target.update({ teaches, isNewLecturer: false });
 }
 
 /** Approves a request, changes whether a member teaches, or does both. */
@@ -133,9 +121,9 @@ export function updateMember(
       await recordActivity(context, { kind: 'joinApproved', forumId, recipientIds: [userId] });
     }
     if (teaches === undefined) return;
-    await setTeaching(context, actor, target, teaches);
-    publishMembershipChange(context, forum, target);
-    publishRequestsChange(context, forum);
+    await assertCanChangeTeaching(context, actor, target, teaches);
+    // An owner who does not teach leaves a new lecturer for a teacher to review.
+    if (canAppointTeachers(actor)) await changeTeaching(context, forum, target, teaches);
   });
 }
 
@@ -184,28 +172,4 @@ export function endOwnMembership(
     }
     await leaveForum(context, forum, membership, query.successorId);
   });
-}
-
-const markReadStatement = defineStatement(`
-  UPDATE memberships
-  SET last_read_sequence = least($3, forums.last_post_sequence), last_read_at = $4
-  FROM forums
-  WHERE forums.id = $1 AND memberships.forum_id = $1 AND memberships.user_id = $2
-    AND memberships.status = 'active' AND memberships.last_read_sequence < $3`);
-
-/** Marks the posts up to `sequence` as read. The mark never moves back or past the last post. */
-export async function markForumRead(
-  context: UserContext,
-  forumId: string,
-  sequence: number,
-): Promise<Forum> {
-  const { db, events, viewer, now } = context;
-  await db.runStatement(markReadStatement, [forumId, viewer.id, sequence, now]);
-  const forum = await getForum(context, forumId);
-  events.emitToUsers([viewer.id], 'forum:read', {
-    forumId,
-    lastReadSequence: forum.membership.lastReadSequence,
-    unreadCount: forum.unreadCount,
-  });
-  return forum;
 }
