@@ -1,13 +1,13 @@
 // A layer may import the layers after it, never those before it.
 const SERVER_LAYERS = [
   'routes|admin',
-  'http|realtime|jobs',
+  'http|realtime|jobs|monitoring',
   'actions',
   'queries',
-  'access',
+  'access|limits',
   'presenters',
   'db',
-  'services|sheets',
+  'services|sheets|localization',
 ];
 const APP_LAYERS = ['screens', 'components|hooks', 'store', 'services'];
 

@@ -35,7 +35,7 @@ const settingsSchema = yup.object({
   MAIL_FROM: yup
     .string()
     .required(NOT_SET)
-    .matches(/\S@\S/, '${path} must contain an e-mail address'),
+    .matches(/\S@\S/, '${path} must contain an email address'),
   PUBLIC_URL: createUrlSetting('https', 'http')
     .required(NOT_SET)
     .transform((url: string) => url.replace(/\/+$/, ''))

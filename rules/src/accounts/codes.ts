@@ -2,9 +2,9 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 15;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 
-/** Converts full-width digits, and removes separators and the invisible marks that mail apps add. */
+/** Converts full-width characters, and removes separators and invisible marks that were pasted. */
 export function normalizeCode(text: string): string {
-  return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+  return text.normalize('NFKC').replace(/[\s\p{Dash}\p{Format}]/gu, '');
 }
 
 export function isCompleteCode(text: string): boolean {

@@ -77,10 +77,10 @@ export const englishErrors = {
   wrongPostKind: 'This doesn’t apply to this kind of post',
 
   // Moderation
-  tooManyPins: 'Up to {{max}} posts can be pinned. Unpin one first.',
+  tooManyPins: 'Up to {{max}} posts can be pinned. Unpin one first',
   commentsLocked: 'Comments are locked',
   tooManyMentions: 'Use at most {{max}} mentions',
-  mentionNotMember: '@{{name}} isn’t a member here. Remove the mention.',
+  mentionNotMember: '@{{name}} isn’t a member here. Remove the mention',
 
   // Questions
   anonymityOff: 'Anonymous posting is turned off here',

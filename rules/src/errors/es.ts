@@ -84,10 +84,10 @@ export const spanishErrors: Record<ErrorCode, string> = {
   wrongPostKind: 'Esto no se aplica a este tipo de publicación',
 
   // Moderation
-  tooManyPins: 'Se pueden fijar hasta {{max}} publicaciones. Deja de fijar una antes.',
+  tooManyPins: 'Se pueden fijar hasta {{max}} publicaciones. Deja de fijar una antes',
   commentsLocked: 'Los comentarios están cerrados',
   tooManyMentions: 'Usa {{max}} menciones como máximo',
-  mentionNotMember: '@{{name}} no es miembro aquí. Quita la mención.',
+  mentionNotMember: '@{{name}} no es miembro aquí. Quita la mención',
 
   // Questions
   anonymityOff: 'Aquí están desactivadas las publicaciones anónimas',

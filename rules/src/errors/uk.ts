@@ -82,10 +82,10 @@ export const ukrainianErrors: Record<ErrorCode, string> = {
   wrongPostKind: 'Це не стосується дописів такого типу',
 
   // Moderation
-  tooManyPins: 'Закріпити можна до {{max}} дописів. Спершу відкріпіть один.',
+  tooManyPins: 'Закріпити можна до {{max}} дописів. Спершу відкріпіть один',
   commentsLocked: 'Коментарі закрито',
   tooManyMentions: 'Використайте не більше {{max}} згадок',
-  mentionNotMember: '@{{name}} не є тут учасником. Приберіть згадку.',
+  mentionNotMember: '@{{name}} не є тут учасником. Приберіть згадку',
 
   // Questions
   anonymityOff: 'Анонімні дописи тут вимкнено',

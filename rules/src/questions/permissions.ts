@@ -1,4 +1,4 @@
-import type { MembershipRights } from '../forums/types';
+import type { Forum, MembershipRights } from '../forums/types';
 
 interface AuthoredContent {
   authorId: string | null;
@@ -20,6 +20,10 @@ export function canAcceptReply(viewerId: string, askerId: string | null): boolea
 
 export function canSetAnonymity(membership: MembershipRights): boolean {
   return membership.teaches;
+}
+
+export function isAnonymityAllowed(forum: Pick<Forum, 'type' | 'allowsAnonymous'>): boolean {
+  return forum.type === 'class' && forum.allowsAnonymous;
 }
 
 /** Such a viewer replies anonymously by default, even after the class has turned anonymity off. */

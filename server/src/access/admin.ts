@@ -12,7 +12,7 @@ import { lockForum } from './forums';
 /** Take this lock before any forum's. */
 export async function lockUserAsOperator(context: Context, email: string): Promise<UserRecord> {
   const user = await findUserByEmail(context, email.toLowerCase(), Transaction.LOCK.NO_KEY_UPDATE);
-  if (!user) throw new Error(`No account has the e-mail address "${email}"`);
+  if (!user) throw new Error(`No account has the email address "${email}"`);
   return user;
 }
 

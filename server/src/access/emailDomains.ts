@@ -4,19 +4,19 @@ import type { Context } from '../context';
 import { InvalidInputError } from '../errors';
 import { formatDomains, hasAllowedDomain } from '../services/domainPatterns';
 
-function requireListedDomain(email: string, patterns: string[], code: ErrorCode): void {
+function assertListedDomain(email: string, patterns: string[], code: ErrorCode): void {
   if (hasAllowedDomain(email, patterns)) return;
   const domains = formatDomains(patterns);
   throw new InvalidInputError({ email: { code, values: { domains } } });
 }
 
 /** Throws a 400 unless the campus lets `email` sign up with `role`. */
-export function requireAllowedEmailDomain(
+export function assertAllowedEmailDomain(
   { settings }: Context,
   { email, role }: Pick<SignUpInput, 'email' | 'role'>,
 ): void {
-  requireListedDomain(email, settings.SIGN_UP_EMAIL_DOMAINS, 'emailDomainNotAllowed');
+  assertListedDomain(email, settings.SIGN_UP_EMAIL_DOMAINS, 'emailDomainNotAllowed');
   if (role === 'lecturer') {
-    requireListedDomain(email, settings.LECTURER_EMAIL_DOMAINS, 'lecturerDomainNotAllowed');
+    assertListedDomain(email, settings.LECTURER_EMAIL_DOMAINS, 'lecturerDomainNotAllowed');
   }
 }

@@ -6,7 +6,7 @@ import type { RateLimitName } from './limits';
 
 type CounterKey = [name: RateLimitName, key: string];
 
-/** The route input of a signed-out request about an e-mail address, or about a ticket for one. */
+/** The route input of a signed-out request about an email address, or about a ticket for one. */
 interface Attempt {
   request: { ip: string | undefined };
   body: { email: string } | { ticket: string };
@@ -64,7 +64,7 @@ async function limitGuess<Result>(
   return result;
 }
 
-/** Runs `checkGuess` unless it has failed too often for the attempt's e-mail or IP address. */
+/** Runs `checkGuess` unless it has failed too often for the attempt's email or IP address. */
 export async function limitSignedOutGuess<Result>(
   context: Context,
   secretKind: 'password' | 'code',
@@ -90,7 +90,7 @@ export function limitViewerGuess<Result>(
   return limitGuess(context, [[`${secretKind}GuessesByUser`, context.viewer.id]], checkGuess);
 }
 
-/** Runs `sendMail` unless the attempt's e-mail or IP address has caused too many mails. */
+/** Runs `sendMail` unless the attempt's email or IP address has caused too many mails. */
 export async function limitMail<Result>(
   context: Context,
   { request, body }: Attempt,

@@ -55,7 +55,7 @@ function createRateCounter(
           clearExpiredByTimeout: false,
         });
 
-  /** Keeps e-mail addresses, IP addresses and user ids out of the database. */
+  /** Keeps email addresses, IP addresses and user ids out of the database. */
   function encodeKey(key: string): string {
     return store === 'memory' ? key : createHmac('sha256', hmacKey).update(key).digest('base64url');
   }

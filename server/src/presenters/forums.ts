@@ -7,6 +7,7 @@ import type {
   Member,
   MembershipRights,
 } from '@quadside/rules/forums/types';
+import { isAnonymityAllowed } from '@quadside/rules/questions/permissions';
 import type { Context } from '../context';
 import { presentMentionsAsText } from './mentions';
 import { presentUserSummary, type UserSummaryRow } from './users';
@@ -30,10 +31,6 @@ export interface MemberRow extends UserSummaryRow, MembershipRights {
 export function presentForumSummary(row: ForumSummary): ForumSummary {
   const { id, type, name, description, courseCode, visibility, memberCount } = row;
   return { id, type, name, description, courseCode, visibility, memberCount };
-}
-
-export function isAnonymityAllowed(forum: Pick<Forum, 'type' | 'allowsAnonymous'>): boolean {
-  return forum.type === 'class' && forum.allowsAnonymous;
 }
 
 export function presentForum(context: Context, row: ForumRow): Forum {

@@ -231,7 +231,7 @@ describe('join code guesses', () => {
 });
 
 describe('stored counters', () => {
-  test('hold neither the e-mail address nor the IP address', async () => {
+  test('hold neither the email address nor the IP address', async () => {
     await guessPassword(generateEmail());
     const hashedRow = { key: expect.stringMatching(/^\w+:[\w-]{43}$/) };
     expect(await server.selectRows('SELECT key FROM rate_limits')).toEqual(

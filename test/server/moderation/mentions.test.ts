@@ -73,7 +73,7 @@ test.each([
 ])('%s cannot mention a non-member', async (_description, sendBody) => {
   expect(await sendBody(buildMention(nonMember, 'Olena'))).toMatchObject({
     status: 400,
-    body: { error: { fields: { body: '@Olena isn’t a member here. Remove the mention.' } } },
+    body: { error: { fields: { body: '@Olena isn’t a member here. Remove the mention' } } },
   });
 });
 

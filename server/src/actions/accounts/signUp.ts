@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import type { SignUpInput, VerifyCodeInput } from '@quadside/rules/accounts/schemas';
 import type { SessionCredentials, VerificationTicket } from '@quadside/rules/accounts/types';
 import { UniqueConstraintError } from 'sequelize';
-import { requireAllowedEmailDomain } from '../../access/emailDomains';
+import { assertAllowedEmailDomain } from '../../access/emailDomains';
 import type { Context } from '../../context';
 import type { UserRecord, VerificationRecord } from '../../db/models/accounts';
 import { hashPassword } from '../../services/passwords';
@@ -14,7 +14,7 @@ export async function startSignUp(
   context: Context,
   { name, email, password, role }: SignUpInput,
 ): Promise<VerificationTicket> {
-  requireAllowedEmailDomain(context, { email, role });
+  assertAllowedEmailDomain(context, { email, role });
   const pendingAccount = { name, role, passwordHash: await hashPassword(password) };
   return startVerification(context, { purpose: 'signUp', email, pendingAccount });
 }

@@ -1,7 +1,8 @@
 import type { MembershipStatus } from '@quadside/rules/forums/types';
+import { isAnonymityAllowed } from '@quadside/rules/questions/permissions';
 import type { Context } from '../../context';
 import type { ForumRecord, MembershipRecord } from '../../db/models/forums';
-import { isAnonymityAllowed, presentForumSummary } from '../../presenters/forums';
+import { presentForumSummary } from '../../presenters/forums';
 import { selectModeratorsStatement } from '../../queries/activity/audiences';
 
 export async function listModeratorIds({ db }: Context, forumId: string): Promise<string[]> {
@@ -24,10 +25,7 @@ export function publishRequestsChange(
 ): void {
   context.events.coalesce(`requests:${forumId}`, async () => {
     const moderatorIds = await listModeratorIds(context, forumId);
-    context.events.emitToUsers(moderatorIds, 'forum:requests', {
-      forumId,
-      forumName,
-    });
+    context.events.emitToUsers(moderatorIds, 'forum:requests', { forumId, forumName });
   });
 }
 

@@ -1,11 +1,14 @@
 import type { PostKind } from '@quadside/rules/posts/types';
-import { canSetAnonymity, isAnonymousAsker } from '@quadside/rules/questions/permissions';
+import {
+  canSetAnonymity,
+  isAnonymityAllowed,
+  isAnonymousAsker,
+} from '@quadside/rules/questions/permissions';
 import { lockForumAsMember } from '../../access/forums';
 import type { PostAccess } from '../../access/posts';
 import type { UserContext } from '../../context';
 import type { ForumRecord } from '../../db/models/forums';
 import { InvalidInputError, RequestError } from '../../errors';
-import { isAnonymityAllowed } from '../../presenters/forums';
 import { publishForumChange } from '../forums/forumEvents';
 
 /** Refuses, since content that was meant to be anonymous must never appear under a name. */

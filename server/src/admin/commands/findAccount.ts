@@ -4,7 +4,7 @@ import { printMatches } from '../printMatches';
 
 export const findAccountCommand: Command<'query'> = {
   name: 'find-account',
-  summary: 'List accounts by id, or by parts of the name or e-mail address',
+  summary: 'List accounts by id, or by parts of the name or email address',
   parameters: ['query'],
   async run(context, { query }) {
     printMatches(context, query, await findAccounts(context, query));

@@ -33,7 +33,7 @@ const selectSimilarQuestionsStatement = defineStatement<SimilarQuestion>(`
   ORDER BY candidates.score DESC, posts.is_answered DESC, posts.sequence DESC
   LIMIT ${MAX_RESULT_COUNT}`);
 
-/** Lists the forum's questions that share the most telling words with `text`, best first. */
+/** Lists the forum's questions by the weight of the terms they share with `text`, highest first. */
 export async function listSimilarQuestions(
   context: UserContext,
   forumId: string,
