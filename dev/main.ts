@@ -18,13 +18,15 @@ const serverPort = environment.PORT || '3000';
 const mailboxPort = Number(environment.MAILBOX_PORT || Number(serverPort) + 1);
 
 function getDevSettings(smtpUrl: string): Settings {
+  // A copy of .env.example has empty values, which must not replace these defaults.
+  const overrides = Object.entries(environment).filter(([, value]) => value);
   return parseSettings({
     MAIL_FROM: 'Quadside <quadside@uni.example>',
     PUBLIC_URL: `http://${LOOPBACK_HOST}:${serverPort}`,
     APP_SECRET: 'dev-secret-that-must-never-be-used-in-production',
     FILES_DIR: '.data/files',
     LOG_LEVEL: 'warn',
-    ...environment,
+    ...Object.fromEntries(overrides),
     DATABASE_URL: getDevDatabaseUrl(),
     SMTP_URL: smtpUrl,
     HOST: LOOPBACK_HOST,

@@ -29,7 +29,7 @@ export async function seedAlgorithmsClass(users: DemoUsers): Promise<void> {
   });
   await seedEndedAssignment(users, forumId);
   await seedPinnedPost(users, forumId);
-  await createPost(users.noor.getContext(30), forumId, {
+  await createPost(users.noor.getContext(34), forumId, {
     kind: 'media',
     body: 'Here is the Dijkstra example from today’s lecture, for anyone who missed it.',
     attachmentIds: [await uploadGraphImage(users.noor)],

@@ -18,7 +18,7 @@ const LECTURE_NOTES = [
 ].join('\n');
 
 export async function seedLectureNotes({ mara, diego }: DemoUsers, forumId: string): Promise<void> {
-  const post = await createPost(mara.getContext(28), forumId, {
+  const post = await createPost(mara.getContext(32), forumId, {
     kind: 'info',
     body: LECTURE_NOTES,
   });

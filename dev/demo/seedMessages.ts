@@ -26,7 +26,7 @@ async function seedConversation(
 export async function seedMessages({ mara, jun, amira, diego, noor }: DemoUsers): Promise<void> {
   await seedConversation(jun, mara, 2, [
     'Hello Dr Okafor, could I come to office hours to go over amortised analysis?',
-    'Of course. I’m in room 3.08 from two until four.',
+    'Of course. I’m in room 2.08 from two until four.',
     'Thank you. Should I bring anything?',
     'Bring your attempt so far, even if it’s rough.',
   ]);
