@@ -1,6 +1,8 @@
+import type { CommentPageWithPost } from '@quadside/rules/posts/types';
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
 import type { AppServices } from '../services/appServices';
+import type { ApiResult } from '../services/httpClient';
 import type { CacheStorage } from './cache/cacheStorage';
 import type { ConnectionState } from './connectionSlice';
 import type { DraftsState } from './draftsSlice';
@@ -25,6 +27,8 @@ export interface ThunkDependencies {
   cacheStorage: CacheStorage;
   sharedTransfers: SharedTransfers;
   readGate: ReadGate;
+  /** The requests for a post with its comments that the current task sent, by post id. */
+  threadRequests: Map<string, Promise<ApiResult<CommentPageWithPost>>>;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

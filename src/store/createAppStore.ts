@@ -36,6 +36,7 @@ export async function createAppStore(services: AppServices, i18n: I18n): Promise
     cacheStorage,
     sharedTransfers: createSharedTransfers(),
     readGate: createReadGate(),
+    threadRequests: new Map(),
   };
 
   const listeners = createListenerMiddleware<StoreState, StoreDispatch>();

@@ -63,6 +63,12 @@ export const feedQuerySchema = createObjectSchema({
 });
 export type FeedQuery = InferType<typeof feedQuerySchema>;
 
+export const commentsQuerySchema = createObjectSchema({
+  ...pageQueryFields,
+  include: createEnumSchema(['post']).optional(),
+});
+export type CommentsQuery = InferType<typeof commentsQuerySchema>;
+
 export const commentChangesSchema = createObjectSchema({
   body: createMentionTextSchema(1, MAX_LENGTH.commentBody),
 });

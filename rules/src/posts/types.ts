@@ -1,5 +1,6 @@
 import type { UserSummary } from '../accounts/types';
 import type { Assignment } from '../assignments/types';
+import type { Page } from '../common/pagination';
 import type { ForumEvent } from '../events/types';
 import type { Attachment } from '../files/types';
 import type { Question, Reply } from '../questions/types';
@@ -67,4 +68,9 @@ export interface Comment {
   body: string;
   createdAt: string;
   editedAt: string | null;
+}
+
+/** A page of comments together with their post. */
+export interface CommentPageWithPost extends Page<Comment> {
+  post: Post;
 }

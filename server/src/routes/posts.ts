@@ -1,7 +1,7 @@
-import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
 import {
   commentChangesSchema,
+  commentsQuerySchema,
   feedQuerySchema,
   newCommentSchema,
   newPostSchema,
@@ -56,9 +56,10 @@ export const postRoutes: Route[] = [
   defineRoute({
     method: 'get',
     path: '/posts/:id/comments',
-    summary: 'List the comments on a post: approved replies, then the rest, oldest first',
+    summary:
+      'List the comments on a post: approved replies, then the rest, oldest first. include=post adds the post',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: commentsQuerySchema,
     handle: (context, { params, query }) => listComments(context, params.id, query),
   }),
   defineRoute({

@@ -35,7 +35,10 @@ export function PostThread({
 }: PostThreadProps): ReactElement {
   const { t } = useTranslation(['posts', 'archive', 'moderation']);
   const isArchived = useIsArchived(post.forumId);
-  const query = useListCommentsInfiniteQuery(post.id, MANUAL_CATCH_UP);
+  const query = useListCommentsInfiniteQuery(post.id, {
+    ...MANUAL_CATCH_UP,
+    refetchOnMountOrArgChange: false,
+  });
   useCatchUp(() => query.refetch({ refetchCachedPages: true }));
   const [editedComment, setEditedComment] = useState<Comment>();
   const { listProps, scrollToLastItem } = useScrollToLastItem<Comment>();

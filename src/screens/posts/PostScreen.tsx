@@ -10,13 +10,17 @@ import {
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { PostThread } from '../../components/posts/PostThread';
+import { MANUAL_CATCH_UP } from '../../hooks/useCatchUp';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { ScreenProps } from '../../navigation/types';
+import { useCommentsSubscription } from '../../store/api/commentsApi';
 import { useGetForumQuery } from '../../store/api/forumsApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   const { t } = useTranslation('posts');
+  // Precedes the post's query, which then shares this request.
+  useCommentsSubscription(route.params.postId, MANUAL_CATCH_UP);
   const query = useGetPostQuery(route.params.postId, {
     refetchOnFocus: true,
     selectFromResult: selectQueryContent,

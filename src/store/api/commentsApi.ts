@@ -1,20 +1,20 @@
 import type { Page } from '@quadside/rules/common/pagination';
 import type { NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
+import type { ApiResult } from '../../services/httpClient';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, removePagedItem, type Cursor, type PagedData } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
 import { addThreadComment, replaceThreadComment } from './threadPages';
+import { fetchCommentPage } from './threadRequests';
 
 const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEndpoints({
   endpoints: (build) => ({
     listComments: build.infiniteQuery<Page<Comment>, string, Cursor>({
       infiniteQueryOptions: pagedQueryOptions,
-      query: ({ queryArg: postId, pageParam }) => ({
-        url: `/posts/${postId}/comments`,
-        params: { cursor: pageParam },
-      }),
+      queryFn: ({ queryArg: postId, pageParam }, { dispatch, signal }) =>
+        dispatch<Promise<ApiResult<Page<Comment>>>>(fetchCommentPage(postId, pageParam, signal)),
     }),
     createComment: build.mutation<Comment, NewComment & { postId: string }>({
       query: ({ postId, ...data }) => ({ url: `/posts/${postId}/comments`, method: 'POST', data }),
@@ -64,6 +64,10 @@ export function clearThread(postId: string): CacheThunk {
     for (const page of thread.pages) page.items = [];
   });
 }
+
+/** Loads a post's comments without rendering the caller again. */
+export const useCommentsSubscription =
+  commentsApi.endpoints.listComments.useInfiniteQuerySubscription;
 
 export const {
   useListCommentsInfiniteQuery,

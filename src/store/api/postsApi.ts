@@ -1,6 +1,6 @@
 import type { NewPost, PostChanges } from '@quadside/rules/posts/schemas';
 import { FEED_FILTERS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
-import type { HttpRequest } from '../../services/httpClient';
+import type { ApiResult, HttpRequest } from '../../services/httpClient';
 import { baseApi } from './baseApi';
 import {
   addFeedPost,
@@ -12,6 +12,7 @@ import {
 import { flattenPages, pagedQueryOptions, type Cursor } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
 import { runOnSuccess } from './runOnSuccess';
+import { fetchPost } from './threadRequests';
 
 export type { CacheThunk };
 
@@ -40,7 +41,8 @@ export const postsApi = baseApi
           runOnSuccess(queryFulfilled, (feed) => dispatch(applyRemovals(flattenPages(feed)))),
       }),
       getPost: build.query<Post, string>({
-        query: (postId) => ({ url: `/posts/${postId}` }),
+        queryFn: (postId, { dispatch, signal }) =>
+          dispatch<Promise<ApiResult<Post>>>(fetchPost(postId, signal)),
         providesTags: (_post, _error, postId) => [{ type: 'Post', id: postId }],
         onQueryStarted: (_postId, { dispatch, queryFulfilled }) =>
           runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post))),

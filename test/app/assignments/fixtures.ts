@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Answer, Assignment } from '@quadside/rules/assignments/types';
 import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { createPageResponse } from '../../fakes/scriptedServer';
 import { buildPost } from '../posts/fixtures';
+import { setPostResponses } from '../posts/support';
 import { STUDENT } from '../support/users';
 
 const POST_ID = randomUUID();
@@ -57,7 +57,6 @@ export function buildAnswer(overrides: Partial<Answer> = {}): Answer {
 
 export function createServicesWithAssignment(overrides: Partial<Assignment> = {}) {
   const services = createFakeServices();
-  services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost(overrides) });
-  services.server.setResponse(`GET /${POST_PATH}/comments`, createPageResponse([]));
+  setPostResponses(services.server, buildAssignmentPost(overrides));
   return services;
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { setPostResponses } from '../posts/support';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
@@ -46,7 +47,7 @@ test('handing in deletes the draft', async () => {
   const services = await openMyAnswer();
   await typeText('Your answer', 'Use Bellman–Ford.\n');
   const myAnswer = { ...buildAnswer(), attachmentCount: 0 };
-  services.server.setResponse(`GET /${POST_PATH}`, { body: buildAssignmentPost({ myAnswer }) });
+  setPostResponses(services.server, buildAssignmentPost({ myAnswer }));
   await pressControl('Submit');
   expect(screen.getByRole('button', { name: 'Edit and resubmit' })).toBeVisible();
   expect(screen.queryByText(/draft/i)).toBeNull();

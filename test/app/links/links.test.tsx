@@ -8,7 +8,7 @@ import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/submitSignIn';
 import { LECTURER, STUDENT } from '../support/users';
 
-const POST_ROUTE = `GET /posts/${POST.id}`;
+const POST_ROUTE = `GET /posts/${POST.id}/comments`;
 const POST_URL = `https://campus.example/app/posts/${POST.id}`;
 
 function createServicesWithExpiredToken() {
@@ -16,7 +16,7 @@ function createServicesWithExpiredToken() {
   services.server.setResponse(POST_ROUTE, ({ config }) =>
     config.headers.Authorization === `Bearer ${getTestToken(STUDENT)}`
       ? createErrorResponse(401, 'unauthenticated', 'Sign in')
-      : { body: POST },
+      : { body: { post: POST, items: [], nextCursor: null } },
   );
   return services;
 }

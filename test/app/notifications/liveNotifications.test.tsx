@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
 import { buildPost } from '../posts/fixtures';
+import { setPostResponses } from '../posts/support';
 import { emitEvent } from '../support/emitEvent';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
@@ -22,8 +23,7 @@ async function launchApp({
 } = {}) {
   const services = createNotifyingServices(toggles);
   services.notifier.device.launchPath = launchPath;
-  services.server.setResponse(`GET /posts/${post.id}`, { body: post });
-  services.server.setResponse(`GET /posts/${post.id}/comments`, createPageResponse([]));
+  setPostResponses(services.server, post);
   await renderApp({ services, user: STUDENT, path });
   await advanceTime();
   return { services, device: services.notifier.device };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildForum, createServicesWithForums, TEACHING_OWNER } from '../forums/fixtures';
 import { CHAT_PATH, createFakeChat } from '../messages/fakeChat';
-import { createForumServices, POST } from '../posts/support';
+import { createForumServices, POST, setPostResponses } from '../posts/support';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
@@ -22,11 +22,10 @@ test('a chat is readable after a launch with no connection', async () => {
 
 test('a request that times out offers a retry', async () => {
   const services = createForumServices();
-  const route = `GET /posts/${POST.id}`;
-  services.server.setResponse(route, 'timeout');
+  services.server.setResponse(`GET /posts/${POST.id}/comments`, 'timeout');
   await renderApp({ services, user: STUDENT, path: `posts/${POST.id}` });
   expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
-  services.server.setResponse(route, { body: POST });
+  setPostResponses(services.server, POST);
 
   await pressControl('Retry');
 

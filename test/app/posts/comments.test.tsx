@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { createErrorResponse } from '../../fakes/scriptedServer';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildComment } from './fixtures';
-import { createForumServices, POST } from './support';
+import { createForumServices, FORUM, POST } from './support';
 
+const LIST_ROUTE = `GET /posts/${POST.id}/comments`;
 const CREATE_ROUTE = `POST /posts/${POST.id}/comments`;
 const COMMENT = buildComment(POST);
 
@@ -18,6 +19,21 @@ async function sendComment(text: string) {
   await pressControl('Send');
 }
 
+test('a post and its comments load with one request', async () => {
+  const { server } = await openPost(createForumServices(POST, [COMMENT]));
+  await screen.findByText(COMMENT.body);
+  expect(server.getRequests(LIST_ROUTE)).toMatchObject([{ params: { include: 'post' } }]);
+  expect(server.getRequests(`GET /posts/${POST.id}`)).toEqual([]);
+});
+
+test('a post that is opened from the feed is revalidated by the request for its comments', async () => {
+  const services = createForumServices();
+  await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}` });
+  await pressControl('0 comments');
+  expect(services.server.getRequests(LIST_ROUTE)).toHaveLength(1);
+  expect(services.server.getRequests(`GET /posts/${POST.id}`)).toEqual([]);
+});
+
 test('a sent comment moves from the bar to the list', async () => {
   const { server } = await openPost();
   server.setResponse(CREATE_ROUTE, { body: COMMENT });
@@ -28,13 +44,12 @@ test('a sent comment moves from the bar to the list', async () => {
 
 test('a comment sent while the list is loading is added to it', async () => {
   const services = createForumServices();
-  let sendList;
-  const pendingList = new Promise((resolve) => (sendList = resolve));
-  services.server.setResponse(`GET /posts/${POST.id}/comments`, () => pendingList);
+  const sendList = services.server.deferResponse(LIST_ROUTE);
   services.server.setResponse(CREATE_ROUTE, { body: COMMENT });
-  await openPost(services);
+  await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}` });
+  await pressControl('0 comments');
   await sendComment(COMMENT.body);
-  sendList(createPageResponse([]));
+  sendList({ body: { post: POST, items: [], nextCursor: null } });
   await advanceTime();
   expect(await screen.findByText(COMMENT.body)).toBeOnTheScreen();
 });

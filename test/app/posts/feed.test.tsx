@@ -5,7 +5,7 @@ import { pressControl } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { buildPost } from './fixtures';
-import { createForumServices, FEED_URL, FORUM, POST } from './support';
+import { createForumServices, FEED_URL, FORUM, POST, setPostResponses } from './support';
 
 const READ_ROUTE = `PUT /forums/${FORUM.id}/read`;
 
@@ -39,7 +39,7 @@ test('long text is collapsed until "Show more" is pressed', async () => {
 
 test('a post opens from the copy in the feed before its own response arrives', async () => {
   const server = await openFeed();
-  server.setResponse(`GET /posts/${POST.id}`, () => new Promise(() => {}));
+  server.setResponse(`GET /posts/${POST.id}/comments`, () => new Promise(() => {}));
   await pressControl('0 comments');
   expect(screen.getByText('Comments · 0')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('the feed drops the part of a post that the server no longer sends', async 
     forumId: FORUM.id,
   };
   const server = await openFeed(createForumServices({ ...post, assignment }));
-  server.setResponse(`GET /posts/${post.id}`, { body: { ...post, body: '', deleted: true } });
+  setPostResponses(server, { ...post, body: '', deleted: true });
   await pressControl(/Quiz 1/);
   await pressControl('Back');
   expect(screen.getByText('Post removed')).toBeOnTheScreen();

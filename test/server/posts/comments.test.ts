@@ -111,3 +111,15 @@ test.each([1, 100])('a page of up to %i comments takes two statements', async (l
   const listComments = () => student.get(`${commentsPath}?limit=${limit}`);
   expect(await server.recordStatements(listComments)).toHaveLength(2);
 });
+
+test('include=post adds the post to a page of its comments', async () => {
+  const comment = await createComment(student, post);
+  const { body } = await student.get(`${commentsPath}?include=post`);
+  expect(body).toEqual({ post: { ...post, commentCount: 1 }, items: [comment], nextCursor: null });
+});
+
+test.each([0, 5])('a post with %i comments takes three statements', async (commentCount) => {
+  await createComments(commentCount);
+  const listComments = () => student.get(`${commentsPath}?include=post`);
+  expect(await server.recordStatements(listComments)).toHaveLength(3);
+});

@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@quadside/rules/common/pagination';
-import type { Comment } from '@quadside/rules/posts/types';
+import type { CommentsQuery } from '@quadside/rules/posts/schemas';
+import type { Comment, CommentPageWithPost } from '@quadside/rules/posts/types';
 import { getListRank } from '@quadside/rules/questions/order';
 import { joinViewerMembership } from '../../access/forums';
 import { loadPostAccess } from '../../access/posts';
@@ -9,6 +10,7 @@ import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { buildPage, parsePageRequest } from '../pagination';
 import { joinAuthor, selectAuthoredColumns } from './authors';
+import { getPost } from './posts';
 
 const REPLY_SQL = `json_build_object(
   'endorsed', comments.endorsed,
@@ -52,8 +54,8 @@ export async function getComment(context: UserContext, commentId: string): Promi
   return presentComment(context, row);
 }
 
-/** Lists a post's comments, oldest first, after any endorsed or accepted replies. */
-export async function listComments(
+/** The page is empty if the viewer may not read the post. */
+async function selectCommentPage(
   context: UserContext,
   postId: string,
   query: PageQuery,
@@ -65,14 +67,25 @@ export async function listComments(
     ...(pageRequest.afterKey ?? [0, 0]),
     pageRequest.rowLimit,
   ]);
-  // A row proves access, so only an empty page needs the separate check.
-  if (rows.length === 0) await loadPostAccess(context, postId);
   return buildPage(
     rows,
     pageRequest,
     (row) => [getListRank(row.reply), row.sequence],
     (row) => presentComment(context, row),
   );
+}
+
+/** Lists a post's comments, oldest first, after any endorsed or accepted replies. */
+export async function listComments(
+  context: UserContext,
+  postId: string,
+  query: CommentsQuery,
+): Promise<Page<Comment> | CommentPageWithPost> {
+  const page = await selectCommentPage(context, postId, query);
+  if (query.include === 'post') return { ...page, post: await getPost(context, postId) };
+  // A comment proves access, so only an empty page needs the separate check.
+  if (page.items.length === 0) await loadPostAccess(context, postId);
+  return page;
 }
 
 const selectCommentsByIdsStatement = defineStatement<CommentRow>(

@@ -40,6 +40,11 @@ export const postRows: AccessRow[] = [
   ['DELETE /posts/:id of a former member', MODERATORS, targetResource('formerMemberPost')],
 
   ['GET /posts/:id/comments', MEMBERS, targetResource('post')],
+  [
+    'GET /posts/:id/comments with the post',
+    MEMBERS,
+    ({ post }) => ({ params: { id: post.id }, query: { include: 'post' } }),
+  ],
   ['GET /posts/:id/comments of a removed post', MEMBERS, targetResource('deletedPost')],
   ['POST /posts/:id/comments', MEMBERS, targetResource('formerMemberPost', text)],
   [
