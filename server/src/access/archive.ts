@@ -1,35 +1,43 @@
 import { isUuid } from '@quadside/rules/common/formats';
 import type { Context, UserContext } from '../context';
-import { defineStatement, type Statement } from '../db/statements';
+import { defineLookup, type Lookup } from '../db/lookups';
 import { RequestError } from '../errors';
 import { hashToken } from '../services/tokens';
 import { joinViewerMembership } from './forums';
-import { authenticateToken, resumeSession, SELECT_SESSIONS, type SessionRow } from './sessions';
+import {
+  authenticateToken,
+  resumeSession,
+  SELECT_SESSION_BY_TOKEN,
+  type SessionRow,
+} from './sessions';
 
 interface ArchiveState {
   archivedAt: Date | null;
 }
 
-/** `forumIdSql` resolves `$2`, the id of a resource, to the id of its forum. */
-function defineArchiveStatement(forumIdSql: string): Statement<SessionRow & ArchiveState> {
-  return defineStatement(`
+/** `forumIdSql` resolves `key.id`, the id of a resource, to the id of its forum. */
+function defineArchiveLookup(forumIdSql: string): Lookup<SessionRow & ArchiveState> {
+  return defineLookup(
+    '"tokenHash" text, id uuid',
+    `
     SELECT viewer.*, (
       SELECT forums.archived_at FROM forums ${joinViewerMembership('forums.id', 'viewer.id')}
       WHERE forums.id = (${forumIdSql})
     ) AS "archivedAt"
-    FROM (${SELECT_SESSIONS} WHERE sessions.token_hash = $1) AS viewer`);
+    FROM (${SELECT_SESSION_BY_TOKEN}) AS viewer`,
+  );
 }
 
 /** The path prefix of each resource that belongs to a forum. */
-const statementsByPathPrefix = Object.entries({
-  '/forums/:id': defineArchiveStatement('$2'),
-  '/posts/:id': defineArchiveStatement('SELECT forum_id FROM posts WHERE id = $2'),
-  '/comments/:id': defineArchiveStatement(`
+const lookupsByPathPrefix = Object.entries({
+  '/forums/:id': defineArchiveLookup('key.id'),
+  '/posts/:id': defineArchiveLookup('SELECT forum_id FROM posts WHERE id = key.id'),
+  '/comments/:id': defineArchiveLookup(`
     SELECT posts.forum_id FROM comments JOIN posts ON posts.id = comments.post_id
-    WHERE comments.id = $2`),
-  '/answers/:id': defineArchiveStatement(`
+    WHERE comments.id = key.id`),
+  '/answers/:id': defineArchiveLookup(`
     SELECT posts.forum_id FROM answers JOIN posts ON posts.id = answers.post_id
-    WHERE answers.id = $2`),
+    WHERE answers.id = key.id`),
 });
 
 export function assertNotArchived({ archivedAt }: ArchiveState): void {
@@ -47,10 +55,9 @@ export async function authenticateWrite(
   routePath: string,
   resourceId: unknown,
 ): Promise<UserContext> {
-  const [, statement] =
-    statementsByPathPrefix.find(([prefix]) => routePath.startsWith(prefix)) ?? [];
-  if (!token || !statement || !isUuid(resourceId)) return authenticateToken(context, token);
-  const [row] = await context.db.runStatement(statement, [hashToken(token), resourceId]);
+  const [, lookup] = lookupsByPathPrefix.find(([prefix]) => routePath.startsWith(prefix)) ?? [];
+  if (!token || !lookup || !isUuid(resourceId)) return authenticateToken(context, token);
+  const row = await context.db.runLookup(lookup, { tokenHash: hashToken(token), id: resourceId });
   const userContext = await resumeSession(context, row);
   if (row) assertNotArchived(row);
   return userContext;

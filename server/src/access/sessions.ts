@@ -1,6 +1,6 @@
 import { addDuration, DAY_MS, HOUR_MS } from '@quadside/rules/common/durations';
 import type { Context, UserContext, Viewer } from '../context';
-import { defineStatement } from '../db/statements';
+import { defineLookup } from '../db/lookups';
 import { RequestError } from '../errors';
 import { hashToken } from '../services/tokens';
 
@@ -11,17 +11,19 @@ const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
 export type SessionRow = Viewer & { lastUsedAt: Date };
 
-export const SELECT_SESSIONS = `
+const SELECT_SESSIONS = `
   SELECT users.id, users.name, users.role, users.avatar_id AS "avatarId",
          sessions.id AS "sessionId", sessions.last_used_at AS "lastUsedAt"
   FROM sessions JOIN users ON users.id = sessions.user_id AND users.deletion_requested_at IS NULL`;
 
-const selectByTokenStatement = defineStatement<SessionRow>(
-  `${SELECT_SESSIONS} WHERE sessions.token_hash = $1`,
-);
+/** SQL for a lookup whose key has `tokenHash`. */
+export const SELECT_SESSION_BY_TOKEN = `${SELECT_SESSIONS} WHERE token_hash = key."tokenHash"`;
 
-const selectByIdStatement = defineStatement<SessionRow>(
-  `${SELECT_SESSIONS} WHERE sessions.id = $1`,
+const sessionByTokenLookup = defineLookup<SessionRow>('"tokenHash" text', SELECT_SESSION_BY_TOKEN);
+
+const sessionByIdLookup = defineLookup<SessionRow>(
+  'id uuid',
+  `${SELECT_SESSIONS} WHERE sessions.id = key.id`,
 );
 
 /** Throws a 401 if `row` is missing or its session has expired. */
@@ -45,8 +47,8 @@ export async function authenticateToken(
   context: Context,
   token: string | undefined,
 ): Promise<UserContext> {
-  const { db } = context;
-  const [row] = token ? await db.runStatement(selectByTokenStatement, [hashToken(token)]) : [];
+  if (!token) throw new RequestError(401, 'unauthenticated');
+  const row = await context.db.runLookup(sessionByTokenLookup, { tokenHash: hashToken(token) });
   return resumeSession(context, row);
 }
 
@@ -55,6 +57,6 @@ export async function authenticateSessionId(
   context: Context,
   sessionId: string,
 ): Promise<UserContext> {
-  const [row] = await context.db.runStatement(selectByIdStatement, [sessionId]);
+  const row = await context.db.runLookup(sessionByIdLookup, { id: sessionId });
   return resumeSession(context, row);
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@quadside/rules/common/durations';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
+import { createLookupRunner, type RunLookup } from './lookups';
 import { defineModels, type Models } from './models';
 import { MonitoredClient } from './monitoredClient';
 import { runStatement, type Statement } from './statements';
@@ -18,6 +19,8 @@ export interface Database {
   models: Models;
   /** Runs a prepared statement, inside the current transaction if there is one. */
   runStatement<Row extends object>(statement: Statement<Row>, values: unknown[]): Promise<Row[]>;
+  /** Reads the row for one key, outside any transaction. */
+  runLookup: RunLookup;
   /** Runs `work` in a transaction, or joins the current one. Models join it automatically. */
   runTransaction<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Runs `callback` after the current transaction commits, or immediately outside one. */
@@ -40,6 +43,7 @@ export function createDatabase(databaseUrl: string, poolSize: number): Database 
     sequelize,
     models: defineModels(sequelize),
     runStatement: (statement, values) => runStatement(sequelize, statement, values),
+    runLookup: createLookupRunner(sequelize),
     runTransaction: (work) => runTransaction(sequelize, work),
     runAfterCommit,
   };
