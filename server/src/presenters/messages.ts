@@ -5,12 +5,10 @@ import { presentUserSummary, type UserSummaryRow } from './users';
 
 export interface MessageRow extends Pick<
   Message,
-  'id' | 'conversationId' | 'senderId' | 'clientId' | 'sequence' | 'text'
+  'id' | 'conversationId' | 'senderId' | 'clientId' | 'sequence' | 'text' | 'createdAt'
 > {
   deletionNumber: number | null;
   attachments: Attachment[] | null;
-  /** A string when the row is nested as JSON. */
-  createdAt: Date | string;
 }
 
 export interface ConversationRow extends Omit<
@@ -32,7 +30,7 @@ export function presentMessage(row: MessageRow): Message {
     changeNumber: row.deletionNumber ?? row.sequence,
     text: row.text,
     attachments: row.attachments ?? [],
-    createdAt: new Date(row.createdAt).toISOString(),
+    createdAt: row.createdAt,
     deleted: row.deletionNumber !== null,
   };
 }

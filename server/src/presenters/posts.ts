@@ -10,8 +10,8 @@ interface AuthoredRow extends AuthorRow {
   id: string;
   sequence: number;
   body: string;
-  createdAt: Date;
-  editedAt: Date | null;
+  createdAt: string;
+  editedAt: string | null;
 }
 
 export interface PostRow extends AuthoredRow {
@@ -20,7 +20,7 @@ export interface PostRow extends AuthoredRow {
   attachments: Attachment[] | null;
   commentCount: number;
   deleted: boolean;
-  pinnedAt: Date | null;
+  pinnedAt: string | null;
   locked: boolean;
   /** The result of the kind's own subquery. */
   kindRow: unknown;
@@ -37,8 +37,8 @@ function presentAuthoredFields(context: UserContext, row: AuthoredRow): Omit<Com
     sequence: row.sequence,
     author: presentAuthor(context, row),
     body: presentMentions(context, row.body),
-    createdAt: row.createdAt.toISOString(),
-    editedAt: row.editedAt?.toISOString() ?? null,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
   };
 }
 
@@ -50,7 +50,7 @@ export function presentPost(context: UserContext, row: PostRow, parts?: PostKind
     attachments: row.attachments ?? [],
     commentCount: row.commentCount,
     deleted: row.deleted,
-    pinnedAt: row.pinnedAt?.toISOString() ?? null,
+    pinnedAt: row.pinnedAt,
     locked: row.locked,
     ...parts,
   };

@@ -17,8 +17,8 @@ export interface SearchRow extends AuthorRow {
   body: string;
   details: string[];
   fileNames: string[];
-  createdAt: Date;
-  editedAt: Date | null;
+  createdAt: string;
+  editedAt: string | null;
 }
 
 function listMatchingTexts(texts: string[], terms: string[]): MarkedText[] {
@@ -42,7 +42,7 @@ export function presentSearchResult(
     excerpt: markMatches(extractExcerpt(bodyText, terms), terms),
     details: listMatchingTexts(row.details, terms),
     fileNames: listMatchingTexts(row.fileNames, terms),
-    createdAt: row.createdAt.toISOString(),
-    editedAt: row.editedAt?.toISOString() ?? null,
+    createdAt: row.createdAt,
+    editedAt: row.editedAt,
   };
 }

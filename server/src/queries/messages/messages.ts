@@ -8,11 +8,13 @@ import { RequestError } from '../../errors';
 import { presentMessage, type MessageRow } from '../../presenters/messages';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildIsoTimestampSql } from '../timestampSql';
 
 export const MESSAGE_COLUMNS = `
   messages.id, messages.conversation_id AS "conversationId", messages.sender_id AS "senderId",
   messages.client_id AS "clientId", messages.sequence, messages.text,
-  messages.deletion_number AS "deletionNumber", messages.created_at AS "createdAt",
+  messages.deletion_number AS "deletionNumber",
+  ${buildIsoTimestampSql('messages.created_at')} AS "createdAt",
   CASE WHEN messages.has_attachments THEN ${buildAttachmentsSql('messages.id')} END AS attachments`;
 
 const IS_VIEWER_MEMBER =

@@ -1,3 +1,5 @@
+import { buildIsoTimestampSql } from '../timestampSql';
+
 export type AuthoredTable = 'posts' | 'comments';
 
 /** SQL for the columns of an AuthorRow. Requires joinAuthor. */
@@ -14,8 +16,9 @@ export function selectAuthorColumns(
 export function selectAuthoredColumns(table: AuthoredTable): string {
   return `
     ${table}.id, ${table}.sequence, expand_mentions(${table}.body) AS body,
-    ${table}.created_at AS "createdAt",
-    ${table}.edited_at AS "editedAt", ${selectAuthorColumns(table)}`;
+    ${buildIsoTimestampSql(`${table}.created_at`)} AS "createdAt",
+    ${buildIsoTimestampSql(`${table}.edited_at`)} AS "editedAt",
+    ${selectAuthorColumns(table)}`;
 }
 
 /**

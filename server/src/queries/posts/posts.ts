@@ -9,6 +9,7 @@ import { RequestError } from '../../errors';
 import { presentPost, type PostRow } from '../../presenters/posts';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildIsoTimestampSql } from '../timestampSql';
 import { joinAuthor, selectAuthoredColumns } from './authors';
 import { postKindQueries } from './postKinds';
 
@@ -19,7 +20,7 @@ const KIND_CASES_SQL = POST_KINDS.map(
 const SELECT_ALL_POSTS_SQL = `
   SELECT ${selectAuthoredColumns('posts')}, posts.forum_id AS "forumId", posts.kind,
          posts.comment_count AS "commentCount", posts.deleted,
-         posts.pinned_at AS "pinnedAt", posts.locked,
+         ${buildIsoTimestampSql('posts.pinned_at')} AS "pinnedAt", posts.locked,
          CASE WHEN posts.has_attachments THEN ${buildAttachmentsSql('posts.id')} END
            AS attachments,
          CASE posts.kind ${KIND_CASES_SQL} END AS "kindRow"
