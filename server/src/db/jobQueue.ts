@@ -71,12 +71,8 @@ export function enqueueJob<Name extends JobName>(
   return enqueueJobs(db, name, [{ payload, key }], options);
 }
 
-/**
- * SQL for a CTE that, for each row of the CTE `source`, queues one job per element of the JSON array
- * `payloadsSql`. PostgreSQL runs it only if the statement reads all of its rows.
- */
-export function buildEnqueueSql(name: JobName, source: string, payloadsSql: string): string {
-  return `
-    SELECT graphile_worker.add_job('${name}', payload)
-    FROM ${source}, json_array_elements(${payloadsSql}) AS payload`;
+/** SQL for an expression that queues a job, unless the parameter `payloadSql` is null. */
+export function buildEnqueueSql(name: JobName, payloadSql: string): string {
+  return `CASE WHEN ${payloadSql}::json IS NOT NULL
+    THEN (graphile_worker.add_job('${name}', ${payloadSql})).id END`;
 }

@@ -96,7 +96,9 @@ export function createCluster(
     selectSockets(rooms) {
       // The rooms may still hold someone whom another process has removed.
       if (!isConnected()) return undefined;
-      return hasPeers ? socketServer.in(rooms) : socketServer.local.in(rooms);
+      if (hasPeers) return socketServer.in(rooms);
+      const hasSockets = rooms.some((room) => socketServer.sockets.adapter.rooms.has(room));
+      return hasSockets ? socketServer.local.in(rooms) : undefined;
     },
     // The adapter encodes large payloads with MessagePack, which turns undefined into null.
     preparePayload: (payload) => (hasPeers ? JSON.parse(JSON.stringify(payload)) : payload),

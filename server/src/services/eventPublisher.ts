@@ -14,7 +14,10 @@ type EmitEvent<Target> = <Name extends ServerEventName>(
 type SocketSelection = ReturnType<SocketServer['in']>;
 
 export interface EventTransport {
-  /** Returns undefined while events cannot be delivered. Clients then catch up on their own. */
+  /**
+   * Returns undefined if `rooms` are known to be empty, and while events cannot be delivered.
+   * Clients then catch up on their own.
+   */
   selectSockets(rooms: string[]): SocketSelection | undefined;
   preparePayload(payload: unknown): unknown;
 }
@@ -25,6 +28,8 @@ export interface EventPublisher {
   emitToForum: EmitEvent<string>;
   /** Reaches every member of the forum except `userIds`. */
   emitToOtherMembers: EmitEvent<{ forumId: string; userIds: string[] }>;
+  /** False only if an event for the user would certainly reach no socket. */
+  mayBeConnected(userId: string): boolean;
   subscribeToForum(userId: string, forumId: string): void;
   unsubscribeFromForum(userId: string, forumId: string): void;
   disconnectSessions(sessionIds: string[]): void;
@@ -78,6 +83,8 @@ export function createEventPublisher(
           .except(userIds.map((userId) => getRoomName('user', userId)))
           .emit<string>(name, transport.preparePayload(payload)),
       ),
+    mayBeConnected: (userId) =>
+      transport.selectSockets([getRoomName('user', userId)]) !== undefined,
     subscribeToForum: (userId, forumId) =>
       applyToRooms('user', [userId], (sockets) =>
         sockets.socketsJoin(getRoomName('forum', forumId)),

@@ -47,6 +47,40 @@ test('comments that queue for a post succeed while a job references that post', 
   expect((await student.get(`/posts/${post.id}`)).body.commentCount).toBe(30);
 });
 
+test('a comment that waits for another notifies that one’s author', async () => {
+  const post = await createPost(lecturer, forum);
+  const edit = await beginTransaction('UPDATE posts SET body = body WHERE id = $1', [post.id]);
+  const pendingComments = [student, classmate].map((user) => createComment(user, post));
+  await waitForBlockedStatements(2);
+  await edit.query('COMMIT');
+  const comments = await Promise.all(pendingComments);
+
+  const [earlier, later] = comments.sort((left, right) => left.sequence - right.sequence);
+  const earlierAuthor = earlier.author.id === student.id ? student : classmate;
+  const replies = await listActivity(server, earlierAuthor, 'reply');
+  expect(replies.map(({ commentId }) => commentId)).toContain(later.id);
+});
+
+test('a comment does not deadlock with the deletion of its forum', async () => {
+  const otherClass = await setUpClass(server);
+  const post = await createPost(otherClass.lecturer, otherClass.forum);
+  await server.waitForJobs();
+  const forumValues = [otherClass.forum.id];
+  const deletion = await beginTransaction(
+    'SELECT FROM forums WHERE id = $1 FOR UPDATE',
+    forumValues,
+  );
+
+  const pendingComment = otherClass.student.post(`/posts/${post.id}/comments`, {
+    body: 'Too late',
+  });
+  await waitForBlockedStatements(1);
+  await deletion.query('DELETE FROM forums WHERE id = $1', forumValues);
+  await deletion.query('COMMIT');
+
+  expect((await pendingComment).status).toBe(404);
+});
+
 test('the activity job succeeds while its comment is being deleted', async () => {
   const post = await createPost(student, forum);
   const comment = await createComment(student, post);

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { ACTIVITY_CATEGORIES, type Activity } from '@quadside/rules/activity/types';
+import { ACTIVITY_CATEGORIES } from '@quadside/rules/activity/types';
 import type { Context } from '../../context';
 import type { ActivitySubject, JobPayloads } from '../../db/jobQueue';
 import { defineStatement } from '../../db/statements';
@@ -10,6 +10,7 @@ import { listRecipientIds } from '../../queries/activity/audiences';
 import { findMailRecipients } from '../../queries/notifications/mailRecipients';
 import { listPostNotifications } from '../../queries/notifications/unreadContent';
 import { enqueueMails } from '../mail/mailQueue';
+import { emitActivity } from './activityEvents';
 
 // Returns only the rows that it wrote, so a repeated job notifies nobody twice. It locks the forum
 // and the comment before any activity row, in the order of a deletion that cascades from them.
@@ -35,21 +36,6 @@ const upsertActivityStatement = defineStatement<ActivityRow>(`
 /** An MD5 digest has the length of a UUID. */
 function getActivityId({ kind, forumId, postId, commentId, actorId }: ActivitySubject): string {
   return hash('md5', [kind, forumId, postId, commentId, actorId].join());
-}
-
-/** Emits once for each distinct text, which is usually once for a whole class. */
-function emitActivity(context: Context, rows: ActivityRow[]): void {
-  const groups = new Map<string, { activity: Activity; userIds: string[] }>();
-  for (const row of rows) {
-    const activity = presentActivity({ ...context, language: row.language }, row);
-    const key = JSON.stringify(activity);
-    const group = groups.get(key) ?? { activity, userIds: [] };
-    group.userIds.push(row.userId);
-    groups.set(key, group);
-  }
-  for (const { activity, userIds } of groups.values()) {
-    context.events.emitToUsers(userIds, 'notification:new', activity);
-  }
 }
 
 async function mailActivity(context: Context, rows: ActivityRow[]): Promise<void> {

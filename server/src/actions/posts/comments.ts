@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { canModerate } from '@quadside/rules/forums/permissions';
+import { getMentionedUserIds } from '@quadside/rules/mentions/format';
 import { canDeleteContent, canEditContent } from '@quadside/rules/posts/permissions';
 import type { NewComment } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
@@ -10,31 +11,40 @@ import { defineStatement, isUniqueViolation } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentComment, type CommentRow } from '../../presenters/posts';
 import { selectComments } from '../../queries/posts/comments';
+import { publishActivity } from '../activity/activityEvents';
+import { buildMentionJob, buildRecordReplySql, recordMentions } from '../activity/recordActivity';
 import { buildStoredBody } from '../mentions/storedText';
 import { buildIndexCommentSql, extractBodyTerms } from '../search/indexDocuments';
 import { resolveCommentAnonymity } from '../questions/anonymity';
 import { updateAnsweredState } from '../questions/approvals';
-import { buildNewCommentJobs, recordMentions } from '../activity/recordActivity';
 import { emitAuthoredEvent } from './authoredEvents';
 import { publishCommentChange } from './postEvents';
 
+interface InsertedCommentRow extends CommentRow {
+  commentCount: number;
+  replyRecipientIds: string[];
+}
+
 // One statement, so that the lock on the post is never held across a network round trip. The UPDATE
 // takes that lock itself: after a locking SELECT it would revisit an older row version, and deadlock.
-const insertCommentStatement = defineStatement<CommentRow & { commentCount: number }>(`
+// The forum, which the activities reference, is locked first, as by a deletion that cascades from it.
+const insertCommentStatement = defineStatement<InsertedCommentRow>(`
   WITH updated_post AS (
     UPDATE posts
     SET comment_count = comment_count + 1, last_comment_sequence = last_comment_sequence + 1
     WHERE id = $2 AND NOT deleted AND NOT locked
-      AND NOT EXISTS (SELECT FROM comments WHERE author_id = $1 AND post_id = $2 AND client_id = $4)
+      AND EXISTS (SELECT FROM forums WHERE id = posts.forum_id FOR KEY SHARE)
+      AND NOT EXISTS (SELECT FROM comments WHERE author_id = $1 AND post_id = $2 AND client_id = $3)
     RETURNING comment_count, last_comment_sequence
   ), inserted_comment AS (
-    INSERT INTO comments (id, post_id, author_id, client_id, sequence, body, created_at, anonymous)
-    SELECT $3, $2, $1, $4, last_comment_sequence, $5, $6, $8 FROM updated_post
+    INSERT INTO comments (author_id, post_id, client_id, id, body, created_at, anonymous, sequence)
+    SELECT $1, $2, $3, $4, $5, $6, $7, last_comment_sequence FROM updated_post
     RETURNING *
-  ), indexed_comment AS (${buildIndexCommentSql('inserted_comment', '$7')}
-  ), queued_jobs AS (${buildEnqueueSql('deliverActivity', 'inserted_comment', '$9')})
+  ), indexed_comment AS (${buildIndexCommentSql('inserted_comment', '$8')}
+  ), recorded_replies AS (${buildRecordReplySql('inserted_comment', '$9')})
   SELECT comment.*, updated_post.comment_count AS "commentCount",
-         (SELECT count(*) FROM queued_jobs) AS "jobCount"
+         to_json(ARRAY(SELECT user_id FROM recorded_replies)) AS "replyRecipientIds",
+         ${buildEnqueueSql('deliverActivity', '$10')} AS "mentionJobId"
   FROM updated_post, (${selectComments('inserted_comment')}) AS comment`);
 
 const selectCommentByClientIdStatement = defineStatement<CommentRow>(`
@@ -55,19 +65,19 @@ export async function createComment(
   const { db, now, viewer } = context;
   const { post } = await loadPostAccess(context, postId);
   const storedBody = await buildStoredBody(context, post.forumId, body);
-  const searchTerms = extractBodyTerms(body);
   const isAnonymous = await resolveCommentAnonymity(context, post, anonymous);
-  const contentIds = { forumId: post.forumId, postId, commentId: randomUUID() };
+  const commentId = randomUUID();
+  const identityValues = [viewer.id, postId, clientId];
   const insertValues = [
-    viewer.id,
-    postId,
-    contentIds.commentId,
-    clientId,
+    ...identityValues,
+    commentId,
     storedBody,
     now,
-    searchTerms,
     isAnonymous,
-    JSON.stringify(buildNewCommentJobs(context, contentIds, storedBody)),
+    extractBodyTerms(body),
+    // A participant of the thread who is also mentioned is told of the mention only.
+    getMentionedUserIds(storedBody),
+    buildMentionJob(context, { forumId: post.forumId, postId, commentId }, storedBody),
   ];
   const [insertedRow] = await db
     .runStatement(insertCommentStatement, insertValues)
@@ -83,11 +93,11 @@ export async function createComment(
       comment,
       commentCount: insertedRow.commentCount,
     });
+    await publishActivity(context, commentId, insertedRow.replyRecipientIds);
     return comment;
   }
 
   // Nothing was inserted, so either clientId is repeated or the post is removed or locked.
-  const identityValues = [viewer.id, postId, clientId];
   const [existingRow] = await db.runStatement(selectCommentByClientIdStatement, identityValues);
   if (existingRow) return presentComment(context, existingRow);
   const { post: currentPost } = await loadPostAccess(context, postId);

@@ -26,6 +26,20 @@ export const activityMigration = {
     CREATE INDEX ON activities (comment_id) WHERE comment_id IS NOT NULL;
     CREATE INDEX ON activities (actor_id) WHERE actor_id IS NOT NULL;
 
+    -- The authors of a post and of the comments that precede one of its comments. VOLATILE gives
+    -- it a new snapshot, with the comments that committed while its caller waited for a lock.
+    CREATE FUNCTION list_participant_ids(post_id uuid, sequence integer, max_comment_count integer)
+      RETURNS uuid[] VOLATILE LANGUAGE plpgsql AS $$
+    BEGIN
+      RETURN ARRAY(
+        SELECT author_id FROM posts WHERE id = $1
+        UNION ALL (
+          SELECT author_id FROM comments WHERE comments.post_id = $1 AND comments.sequence < $2
+          ORDER BY comments.sequence DESC LIMIT $3
+        )
+      );
+    END $$;
+
     -- The local date of each time zone's latest digest.
     CREATE TABLE digest_runs (time_zone text PRIMARY KEY, local_date date NOT NULL);
   `,

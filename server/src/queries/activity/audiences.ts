@@ -2,9 +2,6 @@ import type { Context } from '../../context';
 import type { ActivitySubject } from '../../db/jobQueue';
 import { defineStatement } from '../../db/statements';
 
-// Bounds the work of a reply in a long thread.
-const NOTIFIED_COMMENT_COUNT = 10;
-
 type AudienceRow = { userId: string };
 
 const selectMembersStatement = defineStatement<AudienceRow>(`
@@ -23,14 +20,6 @@ const selectMembersDueWithClassStatement = defineStatement<AudienceRow>(`
 const selectAttendeesStatement = defineStatement<AudienceRow>(`
   SELECT user_id AS "userId" FROM rsvps WHERE post_id = $1 AND going`);
 
-const selectParticipantsStatement = defineStatement<AudienceRow>(`
-  SELECT author_id AS "userId" FROM posts WHERE id = $1
-  UNION (
-    SELECT author_id FROM comments
-    WHERE post_id = $1 AND sequence < (SELECT sequence FROM comments WHERE id = $2)
-    ORDER BY sequence DESC LIMIT ${NOTIFIED_COMMENT_COUNT}
-  )`);
-
 function selectAudience(
   { db }: Context,
   { kind, forumId, postId, commentId }: ActivitySubject,
@@ -46,8 +35,6 @@ function selectAudience(
       return db.runStatement(selectMembersDueWithClassStatement, [forumId, postId]);
     case 'eventMoved':
       return db.runStatement(selectAttendeesStatement, [postId]);
-    case 'reply':
-      return db.runStatement(selectParticipantsStatement, [postId, commentId]);
     default:
       throw new Error(`Activity of kind "${kind}" requires recipientIds`);
   }
