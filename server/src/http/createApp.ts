@@ -1,4 +1,4 @@
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler, type Router } from 'express';
 import { createContext, type ServerServices } from '../context';
 import { RequestError } from '../errors';
 import type { RecordRequest } from '../monitoring/startMonitoring';
@@ -21,6 +21,28 @@ function createRouteHandler(services: ServerServices, route: Route): RequestHand
   };
 }
 
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1];
+}
+
+/** A router tries its routes one by one, so each first path segment has a router of its own. */
+function createApiHandler(services: ServerServices, routes: Route[]): RequestHandler {
+  const parseJson = express.json({ limit: MAX_JSON_BYTES });
+  const routersBySegment = new Map<string | undefined, Router>();
+  for (const route of routes) {
+    const segment = getFirstSegment(route.path);
+    const router = routersBySegment.get(segment) ?? express.Router();
+    const middleware: RequestHandler[] = route.body ? [parseJson] : [];
+    if (route.responseMediaType) middleware.push(setDownloadPolicy);
+    router[route.method](route.path, ...middleware, createRouteHandler(services, route));
+    routersBySegment.set(segment, router);
+  }
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
+}
+
 export function createApp(
   services: ServerServices,
   routes: Route[],
@@ -29,14 +51,8 @@ export function createApp(
 ): Express {
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', services.settings.TRUSTED_PROXIES);
-  const parseJson = express.json({ limit: MAX_JSON_BYTES });
-
   app.use(createRequestLog(recordRequest), createCommonHeaders(services.settings.PUBLIC_URL));
-  for (const route of routes) {
-    const middleware: RequestHandler[] = route.body ? [parseJson] : [];
-    if (route.responseMediaType) middleware.push(setDownloadPolicy);
-    app[route.method](route.path, ...middleware, createRouteHandler(services, route));
-  }
+  app.use(createApiHandler(services, routes));
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp);
   app.use((_request, _response, next) => next(new RequestError(404, 'notFound')));

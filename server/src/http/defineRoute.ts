@@ -46,6 +46,11 @@ export interface Route extends RouteDescription<unknown, unknown, unknown> {
   handleRequest(context: Context, request: Request, response: Response): Promise<void>;
 }
 
+/** Unlike `response.json`, neither parses its own Content-Type nor checks for a cached copy. */
+function sendJson(response: Response, value: unknown): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(value));
+}
+
 async function runHandler<RouteContext, Params, Query, Body>(
   definition: RouteDefinition<RouteContext, Params, Query, Body>,
   context: RouteContext,
@@ -62,7 +67,7 @@ async function runHandler<RouteContext, Params, Query, Body>(
   });
   if (definition.responseMediaType) return;
   if (result === undefined) response.status(204).end();
-  else response.status(definition.status ?? 200).json(result);
+  else sendJson(response.status(definition.status ?? 200), result);
 }
 
 /** Defines a route that requires a bearer token. */
