@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { createPageResponse } from '../../fakes/scriptedServer';
 import { FORUM_ID } from '../forums/fixtures';
 import { buildPost } from '../posts/fixtures';
 import { setPostResponses } from '../posts/support';

@@ -22,7 +22,7 @@ const selectAttendeesStatement = defineStatement<AudienceRow>(`
 
 function selectAudience(
   { db }: Context,
-  { kind, forumId, postId, commentId }: ActivitySubject,
+  { kind, forumId, postId }: ActivitySubject,
 ): Promise<AudienceRow[]> {
   switch (kind) {
     case 'joinRequest':
