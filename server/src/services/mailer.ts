@@ -24,16 +24,20 @@ export function isPermanentRefusal(error: unknown): boolean {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    // RFC 3834: the header keeps out-of-office replies away from the sender.
+    { from, headers: { 'Auto-Submitted': 'auto-generated' } },
+  );
   return {
     async sendMail({ to, ...content }) {
       // An address object is not parsed as a list, so `to` cannot name a second recipient.
-      await transport.sendMail({ ...content, from, to: { name: '', address: to } });
+      await transport.sendMail({ ...content, to: { name: '', address: to } });
     },
   };
 }

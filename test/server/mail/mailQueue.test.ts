@@ -150,6 +150,14 @@ test('a mail that was queued under another APP_SECRET is discarded', async () =>
   expect(await QueuedMail.count()).toBe(0);
 });
 
+test('a mail with headers of its own is still marked as automatic', async () => {
+  const mailbox = await startMailbox();
+
+  await attemptDelivery({ ...MAIL, headers: { 'List-Unsubscribe': '<https://uni.example>' } });
+
+  expect(mailbox.mails[0].headerLines).toContain('Auto-Submitted: auto-generated');
+});
+
 test('a line break in the subject adds no header', async () => {
   const mailbox = await startMailbox();
 
