@@ -84,6 +84,8 @@ export const englishErrors = {
 
   // Questions
   anonymityOff: 'Anonymous posting is turned off here',
+  pictureNotAnonymous:
+    'The camera details of {{fileName}} can’t be removed. Attach a screenshot or a smaller JPEG instead',
   notQuestion: 'This only applies to questions',
   ownContentMark: 'You can’t mark something that you wrote yourself',
 

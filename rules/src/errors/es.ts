@@ -91,6 +91,8 @@ export const spanishErrors: Record<ErrorCode, string> = {
 
   // Questions
   anonymityOff: 'Aquí están desactivadas las publicaciones anónimas',
+  pictureNotAnonymous:
+    'No se pueden quitar los datos de la cámara de {{fileName}}. Adjunta una captura de pantalla o un JPEG más pequeño',
   notQuestion: 'Esto solo se aplica a las preguntas',
   ownContentMark: 'No puedes marcar algo que has escrito tú',
 

@@ -89,6 +89,8 @@ export const ukrainianErrors: Record<ErrorCode, string> = {
 
   // Questions
   anonymityOff: 'Анонімні дописи тут вимкнено',
+  pictureNotAnonymous:
+    'З файлу {{fileName}} неможливо вилучити дані камери. Прикріпіть натомість знімок екрана або менший JPEG',
   notQuestion: 'Це стосується лише запитань',
   ownContentMark: 'Не можна позначати те, що ви написали самі',
 

@@ -49,8 +49,10 @@ async function renderThumbnail(filePath: string): Promise<Thumbnail> {
 /** Writes an upright copy, in the same size and format, of an image that has a thumbnail. */
 export function copyWithoutMetadata(sourcePath: string, outputPath: string): Promise<void> {
   return limitConcurrency(async () => {
-    const { exif, xmp, iptc, comments } = await sharp(sourcePath).metadata();
-    if (!(exif ?? xmp ?? iptc ?? comments)) return copyFile(sourcePath, outputPath);
+    const { format, exif, xmp, iptc, comments } = await sharp(sourcePath).metadata();
+    // sharp does not report a JPEG's comment segments.
+    const mayHaveMetadata = format === 'jpeg' || Boolean(exif ?? xmp ?? iptc ?? comments);
+    if (!mayHaveMetadata) return copyFile(sourcePath, outputPath);
     await sharp(sourcePath, { failOn: 'error' })
       .autoOrient()
       .timeout({ seconds: 10 })

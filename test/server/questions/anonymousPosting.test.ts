@@ -90,6 +90,31 @@ test('a picture is served upright, without metadata, and with its new checksum',
   ]);
 });
 
+test('a JPEG loses its comment segment', async () => {
+  const photo = await createSamplePhoto();
+  const jpeg = await sharp(photo.content).toBuffer();
+  const commentSegment = Buffer.from('\xff\xfe\x00\x0bLindqvist', 'latin1');
+  const content = Buffer.concat([jpeg.subarray(0, 2), commentSegment, jpeg.subarray(2)]);
+  const { id } = await uploadFile(student, { ...photo, content });
+
+  await createQuestion(student, forum, { anonymous: true, attachmentIds: [id] });
+
+  expect((await classmate.get(`/attachments/${id}`)).body.includes('Lindqvist')).toBe(false);
+});
+
+test('a picture that is too large to re-encode is refused', async () => {
+  const photo = await createSamplePhoto();
+  const content = await sharp(photo.content)
+    .resize(4000, 4000)
+    .jpeg({ progressive: true })
+    .toBuffer();
+  const { id } = await uploadFile(student, { ...photo, content });
+
+  const { body } = await student.post(feedPath, { ...ANONYMOUS_QUESTION, attachmentIds: [id] });
+
+  expect(body.error.code).toBe('pictureNotAnonymous');
+});
+
 test('files that an edit adds are renamed too', async () => {
   const question = await createQuestion(student, forum, ANONYMOUS_QUESTION);
   const attachmentIds = [];

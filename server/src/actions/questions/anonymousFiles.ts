@@ -3,7 +3,7 @@ import { stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Context, UserContext } from '../../context';
 import type { AttachmentRecord } from '../../db/models/files';
-import { throwServiceUnavailable } from '../../errors';
+import { InvalidInputError, throwServiceUnavailable } from '../../errors';
 import { computeSha256 } from '../../services/checksums';
 import { createUploadDirectory, deleteUploadDirectory } from '../../services/stagedUploads';
 import { copyWithoutMetadata } from '../../services/thumbnails';
@@ -14,6 +14,15 @@ const EXTENSION_PATTERN = /(\.tar)?\.[a-z\d]{1,5}$/i;
 /** A staged copy of an uploaded image, without its owner, camera and location. */
 export interface StrippedImage extends Pick<AttachmentRecord, 'id' | 'sizeBytes' | 'sha256'> {
   filePath: string;
+}
+
+/** A picture without `image` could not be decoded: it is HEIC, damaged, or over the pixel limit. */
+function assertStrippable({ isInline, mimeType, image, fileName }: AttachmentRecord): void {
+  const canHoldMetadata = isInline && mimeType.startsWith('image/') && mimeType !== 'image/bmp';
+  if (canHoldMetadata && !image) {
+    const values = { fileName };
+    throw new InvalidInputError({ attachmentIds: { code: 'pictureNotAnonymous', values } });
+  }
 }
 
 async function stageStrippedImage(
@@ -44,6 +53,7 @@ export async function runWithStrippedImages<Result>(
   const uploads = await db.models.Attachment.findAll({
     where: { id: attachmentIds, uploaderId: viewer.id, isClaimed: false },
   });
+  uploads.forEach(assertStrippable);
   const directory = await createUploadDirectory(fileStore.stagingDirectory, now);
   try {
     const strippedImages: StrippedImage[] = [];
