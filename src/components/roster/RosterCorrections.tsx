@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../styles/scales';
 import { formatFacts } from '../../utils/formatFacts';
 import { LoginDomainField } from '../sheets/LoginDomainField';
-import { Button } from '../ui/Button';
-import { EmbeddedStrip } from '../ui/EmbeddedStrip';
+import { SheetSourceStrip } from '../sheets/SheetSourceStrip';
 import { FieldError } from '../ui/FieldError';
 import { RosterColumnFields } from './RosterColumnFields';
 import type { PreviewedUpload, RosterPreviewState } from './useRosterPreview';
@@ -27,22 +26,14 @@ export function RosterCorrections({
 
   return (
     <View style={styles.corrections}>
-      <EmbeddedStrip
-        icon="file-table-outline"
+      <SheetSourceStrip
         title={'file' in upload.source ? upload.source.file.fileName : t('import.pastedText')}
         subtitle={formatFacts(
           t('import.personCount', { count: rows.length }),
           problems.length > 0 ? t('import.problemCount', { count: problems.length }) : null,
         )}
-        actions={
-          <Button
-            size="small"
-            variant="text"
-            label={t('import.changeSource')}
-            disabled={isLoading}
-            onPress={clearPreview}
-          />
-        }
+        disabled={isLoading}
+        onClear={clearPreview}
       />
       {hasBareLogins && (
         <LoginDomainField

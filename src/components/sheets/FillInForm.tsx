@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { FieldError } from '../ui/FieldError';
 import { ColumnPairFields } from './ColumnPairFields';
 import { LoginDomainField } from './LoginDomainField';
+import { SheetSourceStrip } from './SheetSourceStrip';
 import type { FillInSource, FillInState } from './useFillIn';
 
 interface FillInFormProps extends FillInSource {
@@ -18,19 +17,11 @@ export function FillInForm({ upload, preview, fillIn }: FillInFormProps): ReactE
   const isDomainUseful = preview.hasBareLogins && preview.unmatchedRows.length > 0;
   return (
     <>
-      <EmbeddedStrip
-        icon="file-table-outline"
+      <SheetSourceStrip
         title={upload.file.fileName}
         subtitle={t('matchedCount', { count: preview.matchedCount })}
-        actions={
-          <Button
-            size="small"
-            variant="text"
-            label={t('changeFile')}
-            disabled={isLoading}
-            onPress={fillIn.clearSource}
-          />
-        }
+        disabled={isLoading}
+        onClear={fillIn.clearSource}
       />
       {preview.matchedCount === 0 && <Banner variant="box" message={t('nobodyMatched')} />}
       {(isDomainUseful || upload.domain !== undefined) && (
@@ -38,7 +29,7 @@ export function FillInForm({ upload, preview, fillIn }: FillInFormProps): ReactE
           appliedDomain={upload.domain}
           error={fieldErrors.domain}
           isLoading={isLoading}
-          onApply={(domain) => fillIn.reloadPreview({ ...upload, domain })}
+          onApply={(domain) => fillIn.loadPreview({ ...upload, domain })}
         />
       )}
       <ColumnPairFields

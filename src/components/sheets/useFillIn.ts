@@ -1,10 +1,10 @@
 import type { ColumnPair, FillInPreview, FillInResult } from '@quadside/rules/sheets/fillIn';
 import { useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
-import { useSheetPicker } from '../../hooks/useSheetPicker';
-import { toApiError } from '../../services/apiError';
 import { fillInGradebook, previewFillIn, type FillInUpload } from '../../store/api/fillInRequests';
+import { useSheetUpload } from './useSheetUpload';
+
+const FIELD_NAMES = ['file', 'domain', 'pairs'] as const;
 
 export interface FillInSource {
   upload: FillInUpload;
@@ -16,9 +16,10 @@ export interface FillInState {
   pairs: ColumnPair[];
   result: FillInResult | null;
   isLoading: boolean;
-  fieldErrors: Partial<Record<'file' | 'domain' | 'pairs', string>>;
+  fieldErrors: Partial<Record<(typeof FIELD_NAMES)[number], string>>;
   pickFile: () => Promise<void>;
-  reloadPreview: (upload: FillInUpload) => Promise<void>;
+  /** Keeps the chosen pairs. */
+  loadPreview: (upload: FillInUpload) => Promise<unknown>;
   setPairs: (pairs: ColumnPair[]) => void;
   submitPairs: (upload: FillInUpload) => Promise<void>;
   clearSource: () => void;
@@ -28,37 +29,31 @@ export interface FillInState {
 /** The state of filling in one campus gradebook. None of its functions rejects. */
 export function useFillIn(forumId: string): FillInState {
   const dispatch = useAppDispatch();
-  const showError = useErrorSnackbar();
-  const pickSheet = useSheetPicker();
+  const { isLoading, fieldErrors, pickSheet, trackRequest, clearErrors } =
+    useSheetUpload(FIELD_NAMES);
   const [source, setSource] = useState<FillInSource | null>(null);
   const [pairs, setPairs] = useState<ColumnPair[]>([]);
   const [result, setResult] = useState<FillInResult | null>(null);
-  const [isLoading, setIsLoading] = useState(false);
-  const [fieldErrors, setFieldErrors] = useState<FillInState['fieldErrors']>({});
 
-  async function trackRequest<Data>(
-    request: Promise<Data>,
-    onSuccess: (data: Data) => void,
-  ): Promise<void> {
-    setIsLoading(true);
-    setFieldErrors({});
-    await request.then(onSuccess, (caughtError: unknown) => {
-      const error = toApiError(caughtError);
-      const { file, domain, pairs: pairsError } = (error.kind === 'server' && error.fields) || {};
-      if (file ?? domain ?? pairsError) setFieldErrors({ file, domain, pairs: pairsError });
-      else showError(error);
-    });
-    setIsLoading(false);
+  async function loadPreview(upload: FillInUpload): Promise<FillInPreview | undefined> {
+    const preview = await trackRequest(dispatch(previewFillIn(forumId, upload)));
+    if (preview) setSource({ upload, preview });
+    return preview;
   }
 
   async function pickFile(): Promise<void> {
-    const { file, errorMessage } = await pickSheet();
-    setFieldErrors({ file: errorMessage });
-    if (!file) return;
-    await trackRequest(dispatch(previewFillIn(forumId, { file })), (preview) => {
-      setSource({ upload: { file }, preview });
-      setPairs(preview.suggestedPairs);
-    });
+    const file = await pickSheet();
+    const preview = file && (await loadPreview({ file }));
+    if (preview) setPairs(preview.suggestedPairs);
+  }
+
+  async function submitPairs(upload: FillInUpload): Promise<void> {
+    setResult((await trackRequest(dispatch(fillInGradebook(forumId, upload, pairs)))) ?? null);
+  }
+
+  function clearSource(): void {
+    setSource(null);
+    clearErrors();
   }
 
   return {
@@ -68,17 +63,10 @@ export function useFillIn(forumId: string): FillInState {
     isLoading,
     fieldErrors,
     pickFile,
-    reloadPreview: (upload) =>
-      trackRequest(dispatch(previewFillIn(forumId, upload)), (preview) =>
-        setSource({ upload, preview }),
-      ),
+    loadPreview,
     setPairs,
-    submitPairs: (upload) =>
-      trackRequest(dispatch(fillInGradebook(forumId, upload, pairs)), setResult),
-    clearSource() {
-      setSource(null);
-      setFieldErrors({});
-    },
+    submitPairs,
+    clearSource,
     clearResult: () => setResult(null),
   };
 }

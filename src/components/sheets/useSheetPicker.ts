@@ -1,8 +1,8 @@
 import { MAX_SHEET_BYTES, MAX_SHEET_MEGABYTES } from '@quadside/rules/sheets/limits';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../contexts/ServicesContext';
-import type { LocalFile } from '../services/localFiles';
+import { useServices } from '../../contexts/ServicesContext';
+import type { LocalFile } from '../../services/localFiles';
 
 /** Both fields are absent if the user cancelled. */
 interface SheetPickResult {
