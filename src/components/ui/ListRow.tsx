@@ -47,12 +47,17 @@ export function ListRow({
   return (
     <View style={[styles.container, selected && styles.selected]}>
       {selected && <View style={styles.selectionBar} />}
-      <View style={styles.row}>
+      <View style={[styles.row, isStacked && styles.wrappingRow]}>
         <PressableArea
           onPress={onPress}
           label={label}
           current={selected}
-          style={[styles.row, styles.main, Boolean(actions) && styles.mainBeforeActions]}
+          style={[
+            styles.row,
+            styles.main,
+            Boolean(actions) && styles.mainBeforeActions,
+            isStacked && styles.wideMain,
+          ]}
         >
           {leading}
           <View style={styles.texts}>
@@ -97,13 +102,16 @@ const buildStyles = defineStyles((palette) => ({
     paddingHorizontal: sizes.gutter,
     paddingVertical: spacing.md,
   },
+  // An icon button still fits beside the text, while a text button wraps under it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideMain: { minWidth: '75%' },
   mainBeforeActions: { paddingRight: spacing.sm },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexWrap: 'wrap', columnGap: 6 },
   title: { flexShrink: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-start' },
-  actions: { gap: spacing.xs, paddingRight: spacing.md },
+  actions: { gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: spacing.md },
   below: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
   indented: { marginLeft: sizes.avatar + sizes.avatarGap },
 }));

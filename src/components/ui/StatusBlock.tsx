@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -38,7 +38,13 @@ export function StatusBlock({
   useAnnouncement(isError ? title : undefined);
 
   return (
-    <View style={styles.block}>
+    // Scrolls only when it fills a page that is too short for it, as with large text.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
+      contentContainerStyle={styles.block}
+    >
       {status === 'loading' ? (
         <Spinner size="large" label={t('loading')} />
       ) : (
@@ -64,7 +70,7 @@ export function StatusBlock({
       </View>
       {action && <Button label={action.label} onPress={() => action.onPress()} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
