@@ -35,3 +35,9 @@ export function isUnavailable(error: unknown): boolean {
   const apiError = toApiError(error);
   return apiError.kind === 'server' && (apiError.status === 403 || apiError.status === 404);
 }
+
+/** True if the server refused the id in the request's path, as it does for a truncated link. */
+export function hasMalformedId(error: unknown): boolean {
+  const apiError = toApiError(error);
+  return apiError.kind === 'server' && apiError.fields?.id !== undefined;
+}

@@ -7,10 +7,10 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useForm } from '../../hooks/useForm';
 import { useResetPasswordMutation } from '../../store/api/accountsApi';
 import { startSession } from '../../store/sessionThunks';
+import { createNextInputProps } from '../common/createNextInputProps';
 import { Button } from '../ui/Button';
 import { useSnackbar } from '../ui/Snackbar';
 import { CodeField } from './CodeField';
-import { createNextInputProps } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCodePrompt } from './ResendCodePrompt';
 

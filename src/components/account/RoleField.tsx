@@ -27,7 +27,7 @@ export function RoleField({ value, error, onChange }: RoleFieldProps): ReactElem
       <Text variant="label" style={fonts.bold}>
         {t('fields.role')}
       </Text>
-      <SettingsGroup>
+      <SettingsGroup hint={error ? undefined : t('fields.roleHint')}>
         {USER_ROLES.map((role) => (
           <ChoiceRow
             key={role}

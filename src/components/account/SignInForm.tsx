@@ -11,10 +11,11 @@ import { useSignInMutation } from '../../store/api/accountsApi';
 import { startSession } from '../../store/sessionThunks';
 import { emailSuggested } from '../../store/verificationSlice';
 import { spacing } from '../../styles/scales';
+import { createNextInputProps } from '../common/createNextInputProps';
 import { FormTextField } from '../common/FormTextField';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { createNextInputProps, EMAIL_INPUT_PROPS } from './inputProps';
+import { EMAIL_INPUT_PROPS } from './inputProps';
 
 export function SignInForm(): ReactElement {
   const { t } = useTranslation('accounts');

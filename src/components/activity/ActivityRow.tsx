@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { spacing } from '../../styles/scales';
+import { formatFacts } from '../../utils/formatFacts';
 import { Avatar } from '../ui/Avatar';
 import type { GlyphName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -43,7 +44,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: ActivityRowPr
     <ListRow
       leading={<Avatar shape="square" icon={KIND_ICONS[kind]} />}
       title={title}
-      subtitle={body === forumName ? body : t('activity.subtitle', { forumName, body })}
+      subtitle={body === forumName ? body : formatFacts(body, forumName)}
       trailing={
         <View style={styles.trailing}>
           <Text variant="small" tone="muted">

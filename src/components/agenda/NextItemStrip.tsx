@@ -32,5 +32,5 @@ export function NextItemStrip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
+  container: { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

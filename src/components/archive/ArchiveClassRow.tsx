@@ -23,9 +23,5 @@ export function ArchiveClassRow({ forum }: ArchiveClassRowProps): ReactElement {
     if (isConfirmed) await setArchived(true);
   }
 
-  return (
-    
-      <SettingsRow icon="archive-outline" label={t('action')} onPress={confirmArchiving} />
-    
-  );
+  return <SettingsRow icon="archive-outline" label={t('action')} onPress={confirmArchiving} />;
 }

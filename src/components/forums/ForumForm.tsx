@@ -2,13 +2,15 @@ import { MAX_LENGTH } from '@quadside/rules/common/limits';
 import { canMakePublic } from '@quadside/rules/forums/permissions';
 import { createForumSchema, type CreateForumInput } from '@quadside/rules/forums/schemas';
 import { FORUM_VISIBILITIES, type Forum, type ForumType } from '@quadside/rules/forums/types';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenTarget } from '../../navigation/types';
+import { createNextInputProps } from '../common/createNextInputProps';
 import { FormTextField } from '../common/FormTextField';
 import { Screen } from '../common/Screen';
 import { Button } from '../ui/Button';
@@ -39,6 +41,8 @@ export function ForumForm({
   const { t } = useTranslation('forums');
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
+  const courseCodeRef = useRef<TextInput>(null);
+  const descriptionRef = useRef<TextInput>(null);
   const form = useForm({
     initialValues: {
       name: forum?.name ?? '',
@@ -79,9 +83,11 @@ export function ForumForm({
         label={t('form.name')}
         maxCharacters={MAX_LENGTH.forumName}
         autoFocus={!forum}
+        {...createNextInputProps(type === 'class' ? courseCodeRef : descriptionRef)}
       />
       {type === 'class' && (
         <FormTextField
+          ref={courseCodeRef}
           form={form}
           name="courseCode"
           label={t('form.courseCode')}
@@ -89,9 +95,11 @@ export function ForumForm({
           maxCharacters={MAX_LENGTH.courseCode}
           autoCapitalize="characters"
           autoCorrect={false}
+          {...createNextInputProps(descriptionRef)}
         />
       )}
       <FormTextField
+        ref={descriptionRef}
         form={form}
         name="description"
         label={t('form.description')}

@@ -1,30 +1,20 @@
 import { DEFAULT_PAGE_SIZE } from '@quadside/rules/common/pagination';
-import {
-  canAppointTeachers,
-  canArchiveClass,
-  canEditForum,
-} from '@quadside/rules/forums/permissions';
+import { canAppointTeachers } from '@quadside/rules/forums/permissions';
 import type { Forum } from '@quadside/rules/forums/types';
-import { canSetAnonymity } from '@quadside/rules/questions/permissions';
-import { canManageRoster } from '@quadside/rules/roster/permissions';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useListMembersInfiniteQuery } from '../../store/api/membershipsApi';
 import { flattenPages } from '../../store/api/pagination';
 import { sizes, spacing } from '../../styles/scales';
-import { ArchiveClassSection } from '../archive/ArchiveClassSection';
 import { PagedList } from '../common/PagedList';
-import { AnonymitySetting } from '../questions/AnonymitySetting';
-import { RosterLink } from '../roster/RosterLink';
-import { ReportsLink } from '../safety/ReportsLink';
 import { SectionHeader } from '../ui/SectionHeader';
-import { StatusBlock } from '../ui/StatusBlock';
+import { Text } from '../ui/Text';
 import { ApproveAllButton } from './ApproveAllButton';
+import { ForumSettingRows } from './ForumSettingRows';
 import { JoinCodeCard } from './JoinCodeCard';
 import { getMemberId } from './MemberRow';
 import { NewLecturers } from './NewLecturers';
-import { OwnerSettings } from './OwnerSettings';
 import { RequestRow } from './RequestRow';
 
 interface ForumSettingsProps {
@@ -50,15 +40,7 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
   });
   useEffect(() => loadMissingRequests(), [forum]);
 
-  const settingRows = (
-    <View style={[styles.settings, areRequestsFirst ? styles.afterRequests : styles.afterJoinCode]}>
-      <ReportsLink forum={forum} />
-      {canManageRoster(membership) && <RosterLink forumId={forumId} />}
-      {canEditForum(membership) && <OwnerSettings forum={forum} />}
-      {canSetAnonymity(membership) && <AnonymitySetting forum={forum} />}
-      {canArchiveClass(membership) && <ArchiveClassSection forum={forum} />}
-    </View>
-  );
+  const settingRows = <ForumSettingRows forum={forum} />;
 
   return (
     <PagedList
@@ -68,9 +50,10 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
         <RequestRow member={item} canAppoint={canAppointTeachers(membership)} />
       )}
       onRefresh={onRefresh}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
-          <View style={styles.settings}>
+          <View style={styles.joinCode}>
             <JoinCodeCard forum={forum} />
           </View>
           {!areRequestsFirst && settingRows}
@@ -87,19 +70,16 @@ export function ForumSettings({ forum, onRefresh }: ForumSettingsProps): ReactEl
       }
       footer={areRequestsFirst ? settingRows : null}
       empty={
-        <StatusBlock
-          status="empty"
-          icon="account-check-outline"
-          title={t('requests.emptyTitle')}
-          message={t('requests.emptyMessage')}
-        />
+        <Text tone="muted" style={styles.noRequests}>
+          {t('requests.empty')}
+        </Text>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  settings: { gap: spacing.md, padding: sizes.gutter, paddingBottom: spacing.xs },
-  afterJoinCode: { paddingTop: spacing.sm },
-  afterRequests: { paddingBottom: sizes.gutter },
+  content: { paddingBottom: spacing.xxl },
+  joinCode: { paddingHorizontal: sizes.gutter, paddingTop: spacing.lg },
+  noRequests: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.xs },
 });

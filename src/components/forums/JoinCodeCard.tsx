@@ -30,12 +30,14 @@ export function JoinCodeCard({ forum, hasActions = true }: JoinCodeCardProps): R
       {hasActions && (
         <ButtonRow>
           <Button
+            size="small"
             variant="outline"
             icon="share-variant-outline"
             label={t('common:links.shareInvitation')}
             onPress={shareInvitation}
           />
           <Button
+            size="small"
             variant="outline"
             icon="qrcode"
             label={t('roster:qrCode.show')}

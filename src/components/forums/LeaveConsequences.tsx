@@ -16,7 +16,7 @@ export function LeaveConsequences({ forum, preview }: LeaveConsequencesProps): R
       {!preview.isLastMember && (
         <>
           <Text>{t(`leave.contentStays.${forum.type}`)}</Text>
-          <Text>{t(`leave.rejoin.${forum.visibility}`)}</Text>
+          <Text>{t(`leave.rejoin.${forum.archivedAt ? 'archived' : forum.visibility}`)}</Text>
         </>
       )}
       <DepartureWarnings forumType={forum.type} preview={preview} />

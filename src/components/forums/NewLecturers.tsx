@@ -1,6 +1,7 @@
 import type { Member } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useListNewLecturersQuery } from '../../store/api/membershipsApi';
 import { QueryContent } from '../common/QueryContent';
 import { Button } from '../ui/Button';
@@ -20,10 +21,12 @@ function NewLecturerRow({ member }: { member: Member }): ReactElement {
   const buttonProps = { size: 'small', variant: 'outline', disabled: isSaving } as const;
   return (
     <MemberRow member={member}>
-      <ButtonRow>
-        <Button {...buttonProps} label={t('members.appoint')} onPress={appointTeacher} />
-        <Button {...buttonProps} label={t('newLecturers.keep')} onPress={keepAsMember} />
-      </ButtonRow>
+      <View role="group" aria-label={member.user.name}>
+        <ButtonRow>
+          <Button {...buttonProps} label={t('members.appoint')} onPress={appointTeacher} />
+          <Button {...buttonProps} label={t('newLecturers.keep')} onPress={keepAsMember} />
+        </ButtonRow>
+      </View>
     </MemberRow>
   );
 }

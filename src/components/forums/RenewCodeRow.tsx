@@ -31,13 +31,11 @@ export function RenewCodeRow({ forum }: RenewCodeRowProps): ReactElement {
   }
 
   return (
-    
-      <SettingsRow
-        icon="refresh"
-        label={t('joinCode.renew')}
-        disabled={isLoading}
-        onPress={confirmRenewal}
-      />
-    
+    <SettingsRow
+      icon="refresh"
+      label={t('joinCode.renew')}
+      disabled={isLoading}
+      onPress={confirmRenewal}
+    />
   );
 }

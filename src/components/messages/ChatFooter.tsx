@@ -1,6 +1,7 @@
 import type { Conversation } from '@quadside/rules/messages/types';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { ChatNotice } from '../safety/ChatNotice';
 import { EndReportSelectionContext } from '../safety/ReportMessageButton';
 import { UnblockButton } from '../safety/UnblockButton';
@@ -15,6 +16,7 @@ export function ChatFooter({ conversation }: ChatFooterProps): ReactElement {
   const { t } = useTranslation(['safety', 'common']);
   const endReportSelection = use(EndReportSelectionContext);
   const { id, otherMember, isBlocked, canSend } = conversation;
+  useHardwareBack(() => endReportSelection?.(), endReportSelection !== null);
 
   return (
     <>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useSetAnonymityMutation } from '../../store/api/questionsApi';
-import { SettingsGroup } from '../ui/SettingsGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
 interface AnonymitySettingProps {
@@ -20,14 +19,12 @@ export function AnonymitySetting({ forum }: AnonymitySettingProps): ReactElement
   });
 
   return (
-    <SettingsGroup>
-      <SwitchRow
-        icon="incognito"
-        label={t('setting.label')}
-        description={t('setting.description')}
-        value={value}
-        onValueChange={submitInput}
-      />
-    </SettingsGroup>
+    <SwitchRow
+      icon="incognito"
+      label={t('setting.label')}
+      description={t('setting.description')}
+      value={value}
+      onValueChange={submitInput}
+    />
   );
 }

@@ -55,6 +55,7 @@ export const RosterEntryRow = memo(function RosterEntryRow({
           <Menu
             label={t('entry.menu', { name })}
             title={name}
+            tone="muted"
             items={[
               {
                 label: t('entry.delete'),

@@ -1,24 +1,22 @@
+import type { Forum } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 
 interface RosterLinkProps {
-  forumId: string;
+  forum: Forum;
 }
 
-export function RosterLink({ forumId }: RosterLinkProps): ReactElement {
+export function RosterLink({ forum }: RosterLinkProps): ReactElement {
   const { t } = useTranslation('roster');
   const navigation = useAppNavigation();
   return (
-    <SettingsGroup>
-      <SettingsRow
-        icon="clipboard-account-outline"
-        label={t('title')}
-        description={t('linkDescription')}
-        onPress={() => navigation.navigate('Roster', { forumId })}
-      />
-    </SettingsGroup>
+    <SettingsRow
+      icon="clipboard-account-outline"
+      label={t('title')}
+      description={forum.archivedAt ? undefined : t('linkDescription')}
+      onPress={() => navigation.navigate('Roster', { forumId: forum.id })}
+    />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { formatFacts } from '../../utils/formatFacts';
 import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
 import { StatusBlock } from '../ui/StatusBlock';
 import { Tabs } from '../ui/Tabs';
 import { Text } from '../ui/Text';
@@ -39,6 +40,10 @@ export function RosterPreviewList({ preview, header }: RosterPreviewListProps): 
   const tabs = (['people', 'problems'] as const).filter((name) => itemsByTab[name].length > 0);
   const activeTab = tabs.find((name) => name === selectedTab) ?? tabs[0] ?? 'people';
 
+  function getTabLabel(tab: PreviewTab): string {
+    return t(`import.tabs.${tab}`, { total: itemsByTab[tab].length });
+  }
+
   return (
     <FlatList<PreviewItem>
       data={itemsByTab[activeTab]}
@@ -47,14 +52,15 @@ export function RosterPreviewList({ preview, header }: RosterPreviewListProps): 
       ListHeaderComponent={
         <>
           {header}
-          <Tabs
-            options={tabs.map((value) => ({
-              value,
-              label: t(`import.tabs.${value}`, { total: itemsByTab[value].length }),
-            }))}
-            value={activeTab}
-            onChange={setSelectedTab}
-          />
+          {tabs.length > 1 ? (
+            <Tabs
+              options={tabs.map((value) => ({ value, label: getTabLabel(value) }))}
+              value={activeTab}
+              onChange={setSelectedTab}
+            />
+          ) : (
+            <SectionHeader title={getTabLabel(activeTab)} />
+          )}
         </>
       }
       ListEmptyComponent={

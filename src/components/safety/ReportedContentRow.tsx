@@ -1,4 +1,3 @@
-import { getPostPreview } from '@quadside/rules/posts/content';
 import type { ReportedContent } from '@quadside/rules/safety/types';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
+import { ReportedPostContent } from './ReportedPostContent';
 import { useReportActions } from './useReportActions';
 
 interface ReportedContentRowProps {
@@ -48,14 +48,14 @@ export const ReportedContentRow = memo(function ReportedContentRow({
       ))}
       <View style={styles.content}>
         <Byline content={comment ?? post} isCompact menu={null} />
-        {comment ? <RichText text={comment.body} /> : <Text>{getPostPreview(post)}</Text>}
+        {comment ? <RichText text={comment.body} /> : <ReportedPostContent post={post} />}
       </View>
       <ButtonRow>
         <Button
           size="small"
           variant="outline"
           label={t('reports.open')}
-          onPress={() => navigation.navigate('Post', { postId: post.id })}
+          onPress={() => navigation.navigate('Post', { postId: post.id, commentId: comment?.id })}
         />
         <Button
           {...decisionProps}

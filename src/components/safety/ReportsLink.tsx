@@ -2,7 +2,6 @@ import type { Forum } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SettingsGroup } from '../ui/SettingsGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 
 interface ReportsLinkProps {
@@ -13,13 +12,11 @@ export function ReportsLink({ forum: { id, reportCount } }: ReportsLinkProps): R
   const { t } = useTranslation('safety');
   const navigation = useAppNavigation();
   return (
-    <SettingsGroup>
-      <SettingsRow
-        icon="flag-outline"
-        label={t('reports.title')}
-        value={reportCount > 0 ? t('reports.openCount', { reportCount }) : undefined}
-        onPress={() => navigation.navigate('Reports', { forumId: id })}
-      />
-    </SettingsGroup>
+    <SettingsRow
+      icon="flag-outline"
+      label={t('reports.title')}
+      value={reportCount > 0 ? t('reports.openCount', { reportCount }) : undefined}
+      onPress={() => navigation.navigate('Reports', { forumId: id })}
+    />
   );
 }

@@ -13,7 +13,8 @@ export function SearchButton({ forumId }: SearchButtonProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <IconButton
-      icon="magnify"
+      // Home already has a magnifier, in the field that searches for forums.
+      icon={forumId ? 'magnify' : 'text-box-search-outline'}
       tone={forumId ? 'default' : 'accent'}
       label={t(forumId ? 'searchForum' : 'searchOwnForums')}
       onPress={() => navigation.navigate('Search', forumId ? { forumId } : undefined)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../ui/Button';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
+import { IconButton } from '../ui/IconButton';
 
 interface SheetSourceStripProps {
   title: string;
@@ -22,10 +22,11 @@ export function SheetSourceStrip({
       {...textProps}
       icon="file-table-outline"
       actions={
-        <Button
-          size="small"
-          variant="text"
-          label={t('changeFile')}
+        <IconButton
+          icon="close"
+          iconSize={20}
+          tone="muted"
+          label={t('startOver')}
           disabled={disabled}
           onPress={onClear}
         />

@@ -5,13 +5,15 @@ import { LanguageButton } from '../../components/account/LanguageButton';
 import { ServerAddressForm } from '../../components/account/ServerAddressForm';
 import { SignInForm } from '../../components/account/SignInForm';
 import { Screen } from '../../components/common/Screen';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { Wordmark } from '../../components/ui/Wordmark';
 import { useServices } from '../../contexts/ServicesContext';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useServerUrl } from '../../hooks/useServerUrl';
 import type { ScreenProps } from '../../navigation/types';
+import { selectPendingLink } from '../../store/pendingLinkSlice';
 import { selectPendingVerification } from '../../store/verificationSlice';
 import { spacing } from '../../styles/scales';
 
@@ -19,6 +21,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation(['accounts', 'privacy']);
   const { canChangeServer } = useServices();
   const store = useAppStore();
+  const pendingLink = useAppSelector(selectPendingLink);
+  // A link with a `userId` is the screen on which a session expired, not one that the user opened.
+  const hasOpenedLink = pendingLink !== null && pendingLink.userId === undefined;
   const hasServer = useServerUrl() !== null;
 
   // Resumes a sign-up or reset that was waiting for its code when the app was closed.
@@ -36,6 +41,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           {t('signIn.tagline')}
         </Text>
       </View>
+      {hasOpenedLink && (
+        <Banner variant="box" tone="accent" icon="link-variant" message={t('signIn.pendingLink')} />
+      )}
       {hasServer ? <SignInForm /> : <ServerAddressForm />}
       <View style={styles.links}>
         <LanguageButton />

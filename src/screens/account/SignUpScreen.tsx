@@ -3,13 +3,10 @@ import type { UserRole } from '@quadside/rules/accounts/types';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import {
-  createNextInputProps,
-  EMAIL_INPUT_PROPS,
-  NAME_INPUT_PROPS,
-} from '../../components/account/inputProps';
+import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '../../components/account/inputProps';
 import { NewPasswordField } from '../../components/account/NewPasswordField';
 import { RoleField } from '../../components/account/RoleField';
+import { createNextInputProps } from '../../components/common/createNextInputProps';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Screen } from '../../components/common/Screen';
 import { Button } from '../../components/ui/Button';
@@ -66,6 +63,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         label={t('signUp.submit')}
         loading={form.isSubmitting}
         onPress={form.submit}
+      />
+      <Button
+        variant="mutedText"
+        size="small"
+        label={t('signUp.privacy')}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </Screen>
   );

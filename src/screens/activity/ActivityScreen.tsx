@@ -7,7 +7,7 @@ import { ActivityRow } from '../../components/activity/ActivityRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { StatusBlock } from '../../components/ui/StatusBlock';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGoHome } from '../../hooks/useGoHome';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import {
   useListActivityInfiniteQuery,
@@ -19,7 +19,7 @@ const renderActivity: ListRenderItem<Activity> = ({ item }) => <ActivityRow acti
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation('notifications');
-  const navigation = useAppNavigation();
+  const goHome = useGoHome();
   const query = useListActivityInfiniteQuery();
   const [markSeen] = useMarkActivitySeenMutation();
   const isFocused = useIsFocused();
@@ -44,10 +44,7 @@ export function ActivityScreen(): ReactElement {
             icon="bell-outline"
             title={t('activity.emptyTitle')}
             message={t('activity.emptyMessage')}
-            action={{
-              label: t('activity.emptyAction'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
+            action={{ label: t('activity.emptyAction'), onPress: goHome }}
           />
         }
       />

@@ -12,13 +12,15 @@ import { JoinPrompt } from '../../components/forums/JoinPrompt';
 import { SearchButton } from '../../components/search/SearchButton';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusBlock } from '../../components/ui/StatusBlock';
+import { useGoHome } from '../../hooks/useGoHome';
 import type { ScreenProps } from '../../navigation/types';
 import { toApiError } from '../../services/apiError';
 import { useGetForumQuery } from '../../store/api/forumsApi';
 import { formatFacts } from '../../utils/formatFacts';
 
 export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactElement {
-  const { t } = useTranslation('forums');
+  const { t } = useTranslation(['forums', 'common']);
+  const goHome = useGoHome();
   const { forumId, tab: requestedTab } = route.params;
   const query = useGetForumQuery(forumId, {
     refetchOnFocus: true,
@@ -39,7 +41,7 @@ export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactE
           icon="clock-outline"
           title={t('requestPending')}
           message={t('join.notApprovedMessage')}
-          action={{ label: t('join.checkAgain'), onPress: query.refetch }}
+          action={{ label: t('common:actions.goHome'), onPress: goHome }}
         />
       );
     }

@@ -8,11 +8,14 @@ import { OwnForumList } from '../../components/forums/OwnForumList';
 import { SearchButton } from '../../components/search/SearchButton';
 import { TopHeader } from '../../components/ui/TopHeader';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSearchText } from '../../hooks/useSearchText';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation(['forums', 'common']);
   const { fieldProps, searchText } = useSearchText();
+  useHardwareBack(() => fieldProps.onChangeText(''), fieldProps.value !== '');
+
   const actions = (
     <>
       <SearchButton />

@@ -1,17 +1,15 @@
 import { JOIN_CODE_LENGTH } from '@quadside/rules/forums/joinCodes';
 import { joinForumSchema } from '@quadside/rules/forums/schemas';
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/common/FormTextField';
 import { Screen } from '../../components/common/Screen';
+import { JoinRequestStatus } from '../../components/forums/JoinRequestStatus';
 import { Button } from '../../components/ui/Button';
-import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useForm } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetForumQuery } from '../../store/api/forumsApi';
 import { useJoinForumMutation } from '../../store/api/membershipsApi';
 import { textVariants } from '../../styles/typography';
 
@@ -19,11 +17,6 @@ export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>)
   const { t } = useTranslation(['forums', 'common']);
   const isOffline = useIsOffline();
   const [joinForum, { data: membership }] = useJoinForumMutation();
-  // Refused while the request is pending, and refetched when the membership changes.
-  const forumQuery = useGetForumQuery(
-    membership?.status === 'pending' ? membership.forumId : skipToken,
-  );
-  const isApproved = forumQuery.isSuccess;
   const invitationCode = route.params?.joinCode;
   const form = useForm({
     initialValues: { joinCode: invitationCode ?? '' },
@@ -37,18 +30,7 @@ export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>)
   if (membership?.status === 'pending') {
     return (
       <Screen title={t('join.title')}>
-        <StatusBlock
-          status="empty"
-          icon={isApproved ? 'check-circle-outline' : 'clock-outline'}
-          title={t(isApproved ? 'join.approvedTitle' : 'requestPending')}
-          message={t(isApproved ? 'join.approvedMessage' : 'join.pendingMessage', {
-            forumName: membership.forumName,
-          })}
-          action={{
-            label: t('join.backToHome'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-          }}
-        />
+        <JoinRequestStatus request={membership} />
       </Screen>
     );
   }

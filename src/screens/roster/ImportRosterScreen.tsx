@@ -58,9 +58,11 @@ export function ImportRosterScreen({ route }: ScreenProps<'ImportRoster'>): Reac
   const { upload, preview } = previewedUpload;
   const footer = (
     <PageFooter>
-      <Text variant="caption" tone="muted" align="center">
-        {t('import.submitHint')}
-      </Text>
+      {preview.rows.length > 0 && (
+        <Text variant="caption" tone="muted" align="center">
+          {t('import.submitHint')}
+        </Text>
+      )}
       <Button
         size="large"
         label={t('import.submit', { count: preview.rows.length })}

@@ -100,3 +100,20 @@ test('an owner who does not teach is not offered Restore class', async () => {
   expect(await screen.findByText('This class is archived')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Restore class' })).toBeNull();
 });
+
+test('a teacher can still open the roster', async () => {
+  const services = createServicesWithForums({ ...ARCHIVED_CLASS, membership: TEACHING_OWNER });
+  await renderApp({ services, user: LECTURER, path: `${FORUM_PATH}?tab=settings` });
+
+  expect(await screen.findByRole('button', { name: 'Roster' })).toBeOnTheScreen();
+});
+
+test('a member who leaves is told that they cannot join again', async () => {
+  const services = createServicesWithForums(ARCHIVED_CLASS);
+  services.server.setResponse(`GET /${FORUM_PATH}/leave-preview`, {
+    body: { successor: null, isLastMember: false, isLastTeacher: false, deletedAnswerCount: 0 },
+  });
+  await renderApp({ services, user: STUDENT, path: `${FORUM_PATH}/leave` });
+
+  expect(await screen.findByText(/Nobody can join an archived class/)).toBeOnTheScreen();
+});

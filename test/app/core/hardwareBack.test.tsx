@@ -47,6 +47,15 @@ test('returns from another tab to Home', async () => {
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
+test('clears the search on Home', async () => {
+  await renderApp({ user: STUDENT });
+  await typeText('Search public forums', 'algo');
+
+  await pressBackButton();
+
+  expect(screen.getByLabelText('Search public forums')).toHaveDisplayValue('');
+});
+
 test.each([
   ['Home', STUDENT],
   ['Sign in', undefined],

@@ -77,6 +77,18 @@ test('a file that cannot be read says why', async () => {
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test('a refusal of a field that the form lacks is still shown', async () => {
+  const message = 'This isn’t a valid value';
+  const services = await renderImport(
+    createErrorResponse(400, 'invalidValue', message, { fields: { id: message } }),
+  );
+  services.pickers.queueFiles([{ fileName: 'roster.csv' }]);
+
+  await pressButton('Choose file');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
 test('an oversize file is refused before it is uploaded', async () => {
   const services = await renderImport();
   services.pickers.queueFiles([{ fileName: 'roster.csv', sizeBytes: 6 * 1024 * 1024 }]);
@@ -91,7 +103,7 @@ test('pasted text is kept for editing after its preview', async () => {
   await renderImport();
   await previewPastedText();
 
-  await pressButton('Change');
+  await pressButton('Start over');
 
   expect(screen.getByDisplayValue('amoller@uni.example')).toBeOnTheScreen();
 });

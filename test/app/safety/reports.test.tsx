@@ -6,6 +6,7 @@ import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 
 const REPORT_ROUTE = `PUT /posts/${POST.id}/report`;
+const LIST_PATH = `forums/${FORUM.id}/reports`;
 
 async function openPostMenu(author = LECTURER) {
   const services = createForumServices({ ...POST, author: { ...POST.author, id: author.id } });
@@ -18,6 +19,13 @@ async function openReportSheet() {
   const services = await openPostMenu();
   await pressControl('Report post', 'menuitem');
   return services;
+}
+
+function openReportList(post = POST) {
+  const services = createForumServices();
+  const item = { id: post.id, post, comment: null, reporterCount: 1, reasons: [], notes: [] };
+  services.server.setResponse(`GET /${LIST_PATH}`, createPageResponse([item]));
+  return renderApp({ services, user: LECTURER, path: LIST_PATH });
 }
 
 test('one’s own post cannot be reported', async () => {
@@ -52,16 +60,18 @@ test('reopening the sheet restores the note', async () => {
   expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Third time today');
 });
 
+test('a moderator reads the whole of a reported post', async () => {
+  const body = `${'An innocent opening. '.repeat(20)}Buy my solutions.`;
+  await openReportList({ ...POST, body });
+  expect(await screen.findByText(body)).toBeOnTheScreen();
+});
+
 test('a dismissed report leaves the list', async () => {
-  const services = createForumServices();
-  const listPath = `/forums/${FORUM.id}/reports`;
-  const item = { id: POST.id, post: POST, comment: null, reporterCount: 1, reasons: [], notes: [] };
-  services.server.setResponse(`GET ${listPath}`, createPageResponse([item]));
-  services.server.setResponse(`DELETE ${listPath}/${POST.id}`, () => {
-    services.server.setResponse(`GET ${listPath}`, createPageResponse([]));
+  const { server } = await openReportList();
+  server.setResponse(`DELETE /${LIST_PATH}/${POST.id}`, () => {
+    server.setResponse(`GET /${LIST_PATH}`, createPageResponse([]));
     return { status: 204 };
   });
-  await renderApp({ services, user: LECTURER, path: listPath.slice(1) });
   await pressControl('Dismiss');
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ async function searchForum(text: string, results: object[]) {
   const services = createForumServices();
   services.server.setResponse('GET /search', createPageResponse(results));
   await renderApp({ services, user: STUDENT, path: `search?forumId=${FORUM.id}` });
-  await typeText('Search posts, comments and files', text);
+  await typeText('Search posts and files', text);
   await advanceTime(500);
   return services.server;
 }
