@@ -10,12 +10,12 @@ import { sizes, spacing } from '../../styles/scales';
 import { QueryContent } from '../common/QueryContent';
 import { GiveMoreTimeButton } from '../extensions/GiveMoreTimeButton';
 import { AttachmentPreviews } from '../grading/AttachmentPreviews';
+import { GradeForm } from '../grading/GradeForm';
 import { GradeHistory } from '../grading/GradeHistory';
 import { useDeskPermissions } from '../grading/useDeskPermissions';
 import { AnswerContent } from './AnswerContent';
 import { EarlierVersions } from './EarlierVersions';
 import { GradeCard } from './GradeCard';
-import { GradeForm } from './GradeForm';
 
 interface AnswerPaneProps {
   postId: string;

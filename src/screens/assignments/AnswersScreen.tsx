@@ -8,8 +8,8 @@ import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGu
 import { AnswerSidePane } from '../../components/assignments/AnswerSidePane';
 import { getVisibleData } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
-import { DownloadAnswersButton } from '../../components/gradebook/DownloadAnswersButton';
 import { parseDeskFilter } from '../../components/grading/deskFilters';
+import { DownloadAnswersButton } from '../../components/grading/DownloadAnswersButton';
 import { Page } from '../../components/ui/Page';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';

@@ -8,6 +8,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../styles/scales';
+import { SCORE_FIELD_PROPS } from '../assignments/scoreFieldProps';
 import { FormTextField } from '../common/FormTextField';
 import { MarkupPreview } from '../markup/MarkupPreview';
 import { Button } from '../ui/Button';
@@ -16,7 +17,6 @@ import { Card } from '../ui/Card';
 import { useSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
 import { GradeConflict } from './GradeConflict';
-import { SCORE_FIELD_PROPS } from './scoreFieldProps';
 import { useGradeForm } from './useGradeForm';
 
 interface GradeFormProps {

@@ -9,12 +9,12 @@ import { useEndAssignmentMutation, useGetAnswerStatisticsQuery } from '../../sto
 import { useGetExtensionSummaryQuery } from '../../store/api/extensionsApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
 import { ExtensionsLink } from '../extensions/ExtensionsLink';
-import { ScoreHoldControl } from '../grading/ScoreHoldControl';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { useConfirmation } from '../ui/Confirmation';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { useSnackbar } from '../ui/Snackbar';
+import { ScoreHoldControl } from './ScoreHoldControl';
 
 interface GraderControlsProps {
   post: Post;

@@ -1,10 +1,10 @@
 import type { Answer } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GradeCard } from '../assignments/GradeCard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { GradeCard } from './GradeCard';
 
 interface GradeConflictProps {
   /** The server's copy, which changed after the viewer began to grade. */

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useForm, type Form } from '../../hooks/useForm';
 import { cacheAnswer, useGradeAnswerMutation } from '../../store/api/answersApi';
 import { parseIntegerText } from '../../utils/parseIntegerText';
-import { useResetOnSavedChange } from './useResetOnSavedChange';
+import { useResetOnSavedChange } from '../assignments/useResetOnSavedChange';
 
 interface GradeValues {
   score: string;
