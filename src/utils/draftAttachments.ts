@@ -12,7 +12,7 @@ export interface LocalAttachment {
 }
 
 /** A file that the edited post or answer already has. */
-interface ServerAttachment {
+export interface ServerAttachment {
   source: 'server';
   clientId: string;
   file: Attachment;

@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { AttachmentEditorRow } from './AttachmentEditorRow';
 import { PICKER_BUTTONS } from './pickerButtons';
 import { PickerProblems } from './PickerProblems';
+import { SavedAttachmentRow } from './SavedAttachmentRow';
 
 interface AttachmentEditorProps {
   uploads: AttachmentUploads;
@@ -27,15 +28,23 @@ export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): Rea
   return (
     <View style={styles.editor}>
       <Text variant="label">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
-      {uploads.attachments.map((attachment) => (
-        <AttachmentEditorRow
-          key={attachment.clientId}
-          attachment={attachment}
-          uploadState={uploads.getUploadState(attachment)}
-          onRetry={() => uploads.retryUpload(attachment)}
-          onRemove={() => uploads.removeAttachment(attachment)}
-        />
-      ))}
+      {uploads.attachments.map((attachment) =>
+        attachment.source === 'server' ? (
+          <SavedAttachmentRow
+            key={attachment.clientId}
+            attachment={attachment}
+            onRemove={() => uploads.removeAttachment(attachment)}
+          />
+        ) : (
+          <AttachmentEditorRow
+            key={attachment.clientId}
+            attachment={attachment}
+            uploadState={uploads.getUploadState(attachment)}
+            onRetry={() => uploads.retryUpload(attachment)}
+            onRemove={() => uploads.removeAttachment(attachment)}
+          />
+        ),
+      )}
       <FieldError message={error} />
       <PickerProblems picker={picker} />
       <ButtonRow>

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { UploadState } from '../../hooks/useUploadQueue';
 import type { UploadError } from '../../store/api/attachmentRequests';
+import { spacing } from '../../styles/scales';
 import type { DraftAttachment } from '../../utils/draftAttachments';
 import { formatFileSize } from '../../utils/formatFileSize';
 import { Button } from '../ui/Button';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 import { AttachmentPreview } from './AttachmentPreview';
 import { getFileIcon } from './getFileIcon';
 
@@ -16,7 +19,8 @@ interface AttachmentEditorRowProps {
   attachment: DraftAttachment;
   /** Null for a file that the server has. */
   uploadState: UploadState | null;
-  onRetry: () => void;
+  onRetry?: () => void;
+  onOpen?: () => void;
   onRemove?: () => void;
 }
 
@@ -29,6 +33,7 @@ export function AttachmentEditorRow({
   attachment,
   uploadState: state,
   onRetry,
+  onOpen,
   onRemove,
 }: AttachmentEditorRowProps): ReactElement {
   const { t } = useTranslation('files');
@@ -55,30 +60,37 @@ export function AttachmentEditorRow({
       icon={getFileIcon(attachment.file)}
       leading={<AttachmentPreview attachment={attachment} />}
       title={fileName}
-      subtitle={statusText}
-      subtitleTone={hasFailed ? 'error' : 'muted'}
+      subtitle={hasFailed ? undefined : statusText}
+      aria-label={t('open', { fileName })}
+      onPress={onOpen}
       actions={
-        <>
-          {hasFailed && canRetryUpload(state.error) && (
+        onRemove && (
+          <IconButton
+            icon="close"
+            iconSize={20}
+            tone="muted"
+            label={t(state === null || hasFailed ? 'remove' : 'upload.cancel', { fileName })}
+            onPress={onRemove}
+          />
+        )
+      }
+    >
+      {hasFailed && (
+        <View style={styles.failure}>
+          <Text variant="caption" tone="error" style={styles.failureText}>
+            {statusText}
+          </Text>
+          {canRetryUpload(state.error) && (
             <Button
-              variant="text"
+              variant="outline"
+              size="small"
               label={translateCommon('actions.retry')}
               aria-label={t('upload.retry', { fileName })}
               onPress={onRetry}
             />
           )}
-          {onRemove && (
-            <IconButton
-              icon="close"
-              iconSize={20}
-              tone="muted"
-              label={t(state === null || hasFailed ? 'remove' : 'upload.cancel', { fileName })}
-              onPress={onRemove}
-            />
-          )}
-        </>
-      }
-    >
+        </View>
+      )}
       {state?.status === 'uploading' && (
         <ProgressBar
           size="small"
@@ -89,3 +101,8 @@ export function AttachmentEditorRow({
     </EmbeddedStrip>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  failureText: { flexGrow: 1, flexBasis: '50%' },
+});
