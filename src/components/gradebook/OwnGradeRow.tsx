@@ -33,7 +33,7 @@ export function OwnGradeRow({
       return isArchived ? (
         <StatusPill tone="muted" label={t('assignments:state.archived')} />
       ) : (
-        <StatusPill tone="warning" label={t('own.toDo')} />
+        <StatusPill tone="warning" label={t('assignments:status.toDo')} />
       );
     }
     if (!myAnswer) return <StatusPill tone="warning" label={t('own.missing')} />;
@@ -47,7 +47,7 @@ export function OwnGradeRow({
 
   return (
     <ListRow
-      title={isRemoved ? t('own.removedAssignment') : title}
+      title={isRemoved ? t('assignments:removedTitle') : title}
       titleAccessory={myAnswer?.late && <StatusPill tone="warning" label={t('cell.late')} />}
       subtitle={describeTime()}
       trailing={renderStatus()}

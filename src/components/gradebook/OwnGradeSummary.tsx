@@ -8,7 +8,7 @@ import { sizes } from '../../styles/scales';
 import { FactTile, FactTileRow } from '../ui/FactTile';
 
 export function OwnGradeSummary({ grades }: OwnGrades): ReactElement {
-  const { t } = useTranslation('gradebook');
+  const { t } = useTranslation(['gradebook', 'assignments']);
   const styles = useStyles(buildStyles);
   const assignments = grades
     .filter(({ isRemoved }) => !isRemoved)
@@ -28,10 +28,13 @@ export function OwnGradeSummary({ grades }: OwnGrades): ReactElement {
           value={graded.length > 0 ? t('own.totalValue', totals) : t('own.noTotal')}
         />
         <FactTile
-          label={t('own.handedIn')}
-          value={t('own.share', { part: answered.length, total: assignments.length })}
+          label={t('assignments:answers.handedIn')}
+          value={t('assignments:answers.fraction', {
+            part: answered.length,
+            total: assignments.length,
+          })}
         />
-        <FactTile label={t('own.graded')} value={String(graded.length)} />
+        <FactTile label={t('assignments:answers.graded')} value={String(graded.length)} />
       </FactTileRow>
     </View>
   );

@@ -8,7 +8,15 @@ import { Touchable } from '../ui/Touchable';
 import { buildTableStyles } from './tableStyles';
 import type { TableColumns } from './useVisibleColumns';
 
-export function TableHeadings({ assignments, width }: TableColumns): ReactElement {
+interface TableHeadingsProps extends TableColumns {
+  maxTotalScore: number;
+}
+
+export function TableHeadings({
+  assignments,
+  width,
+  maxTotalScore,
+}: TableHeadingsProps): ReactElement {
   const { t } = useTranslation(['gradebook', 'assignments']);
   const styles = useStyles(buildTableStyles);
   const navigation = useAppNavigation();
@@ -41,6 +49,9 @@ export function TableHeadings({ assignments, width }: TableColumns): ReactElemen
       <View style={[styles.cell, { width }]}>
         <Text variant="small" align="center">
           {t('total')}
+        </Text>
+        <Text variant="small" tone="muted" align="center">
+          {t('assignments:outOf', { maxScore: maxTotalScore })}
         </Text>
       </View>
     </View>

@@ -3,6 +3,8 @@ import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
 
 const MIN_ROW_HEIGHT = 52;
+// Keeps the scores near the names when a wide window has few columns.
+const MAX_NAME_WIDTH = 360;
 
 /** Shared by the headings and the rows, so that their columns line up. */
 export const buildTableStyles = defineStyles((palette) => ({
@@ -14,6 +16,7 @@ export const buildTableStyles = defineStyles((palette) => ({
   },
   nameCell: {
     flex: 1,
+    maxWidth: MAX_NAME_WIDTH,
     justifyContent: 'center',
     paddingStart: sizes.gutter,
     paddingVertical: spacing.sm,

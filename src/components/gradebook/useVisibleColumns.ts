@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { sizes } from '../../styles/scales';
 
-const COMPACT_WIDTHS = { minName: 120, score: 66 };
-const REGULAR_WIDTHS = { minName: 220, score: 86 };
+const COMPACT_WIDTHS = { minName: 120, minScore: 66, maxScore: 80 };
+const REGULAR_WIDTHS = { minName: 220, minScore: 86, maxScore: 140 };
 
 export interface TableColumns {
   assignments: GradebookAssignment[];
@@ -28,9 +28,13 @@ export function useVisibleColumns(assignments: GradebookAssignment[] | undefined
 
   const widths = breakpoint === 'compact' ? COMPACT_WIDTHS : REGULAR_WIDTHS;
   const tableWidth = breakpoint === 'wide' ? windowWidth - sizes.sidebar : windowWidth;
-  const width = widths.score * fontScale;
-  const visibleCount = Math.max(1, Math.floor((tableWidth - widths.minName - width) / width));
   const totalCount = assignments?.length ?? 0;
+  const scoresWidth = tableWidth - widths.minName;
+  const minWidth = widths.minScore * fontScale;
+  // The total takes one of the score columns.
+  const fittingCount = Math.max(1, Math.floor(scoresWidth / minWidth) - 1);
+  const visibleCount = Math.min(fittingCount, totalCount);
+  const width = Math.max(minWidth, Math.min(widths.maxScore, scoresWidth / (visibleCount + 1)));
   const firstIndex = Math.max(0, Math.min(requestedIndex, totalCount - visibleCount));
 
   const columns = useMemo(

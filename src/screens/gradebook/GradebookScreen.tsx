@@ -1,4 +1,4 @@
-import type { GradebookRow } from '@quadside/rules/gradebook/types';
+import type { GradebookAssignment, GradebookRow } from '@quadside/rules/gradebook/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +23,13 @@ function getRowKey({ student }: GradebookRow): string {
   return student.id;
 }
 
-export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactElement {
+function sumMaxScores(assignments: GradebookAssignment[]): number {
+  return assignments
+    .filter(({ isRemoved }) => !isRemoved)
+    .reduce((sum, { maxScore }) => sum + maxScore, 0);
+}
+
+export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>): ReactElement {
   const { t } = useTranslation('gradebook');
   const { forumId } = route.params;
   const parent: ScreenTarget = { name: 'Forum', params: { forumId } };
@@ -37,6 +43,29 @@ export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactEleme
   const visibleColumns = useVisibleColumns(assignments);
   const { columns } = visibleColumns;
 
+  const screenProps = { title: t('title'), subtitle: forum?.name, parent };
+  const backAction = { label: t('empty.backToClass'), onPress: goBack };
+
+  if (assignments?.length === 0) {
+    const composeAction = {
+      label: t('empty.newAssignment'),
+      onPress: (): void => navigation.navigate('Compose', { forumId, kind: 'assignment' }),
+    };
+    return (
+      <Screen {...screenProps} fullWidth scrollable>
+        <StatusBlock
+          status="empty"
+          icon="table-check"
+          title={t('own.emptyTitle')}
+          message={t('empty.noAssignmentsMessage')}
+          action={forum?.archivedAt ? backAction : composeAction}
+        />
+      </Screen>
+    );
+  }
+
+  const hasNoStudents = searchText === '' && query.currentData?.pages[0]?.items.length === 0;
+  const hasTable = assignments !== undefined && !hasNoStudents;
   const empty = searchText ? (
     <StatusBlock
       status="empty"
@@ -50,19 +79,13 @@ export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactEleme
       icon="table-check"
       title={t('empty.noStudentsTitle')}
       message={t('empty.noStudentsMessage')}
-      action={{ label: t('empty.backToClass'), onPress: goBack }}
+      action={backAction}
     />
   );
 
   return (
-    <Screen
-      fullWidth
-      title={t('title')}
-      subtitle={forum?.name}
-      parent={parent}
-      actions={assignments && <ExportMenu forumId={forumId} />}
-    >
-      {assignments && (
+    <Screen {...screenProps} fullWidth actions={hasTable && <ExportMenu forumId={forumId} />}>
+      {hasTable && (
         <>
           <SearchBar label={t('search')} {...fieldProps} />
           <ColumnPager {...visibleColumns} />
@@ -73,7 +96,11 @@ export function GradebookScreen({ route }: ScreenProps<'Gradebook'>): ReactEleme
         keyExtractor={getRowKey}
         renderItem={({ item }) => <StudentScores row={item} columns={columns} />}
         empty={empty}
-        ListHeaderComponent={<View>{assignments && <TableHeadings {...columns} />}</View>}
+        ListHeaderComponent={
+          <View>
+            {hasTable && <TableHeadings {...columns} maxTotalScore={sumMaxScores(assignments)} />}
+          </View>
+        }
         stickyHeaderIndices={[0]}
       />
     </Screen>

@@ -8,14 +8,14 @@ import { LECTURER, STUDENT } from '../support/users';
 
 const LINK_ROUTE = `POST /forums/${FORUM.id}/gradebook.csv/link`;
 
-function openGradebook() {
+function openGradebook(pageOverrides = {}) {
   const services = createForumServices();
   const assignments = Array.from({ length: 12 }, (_value, index) => ({
     postId: `post-${index + 1}`,
     title: `Set ${index + 1}`,
     maxScore: 100,
     holdScores: false,
-    isRemoved: false,
+    isRemoved: index === 0,
   }));
   const cells = [
     { postId: 'post-9', answerId: 'answer-9', score: 70, late: false },
@@ -31,7 +31,7 @@ function openGradebook() {
     totalScore: 70,
   };
   services.server.setResponse(`GET /forums/${FORUM.id}/gradebook`, {
-    body: { assignments, items: [row], nextCursor: null },
+    body: { assignments, items: [row], nextCursor: null, ...pageOverrides },
   });
   return renderApp({ services, user: LECTURER, path: `forums/${FORUM.id}/gradebook` });
 }
@@ -67,6 +67,23 @@ test('pages to the assignments that do not fit', async () => {
   await pressControl('Earlier assignments');
   expect(screen.getByLabelText(`${STUDENT.name}, Set 9: 70`)).toBeOnTheScreen();
   expect(screen.queryByText('Set 12')).toBeNull();
+});
+
+test('the maximum total leaves out a removed assignment', async () => {
+  await openGradebook();
+  expect(await screen.findByText('/ 1,100')).toBeOnTheScreen();
+});
+
+test('a class without students shows no table', async () => {
+  await openGradebook({ items: [] });
+  await screen.findByText('No students yet');
+  expect(screen.queryByText('Total')).toBeNull();
+});
+
+test('a class without assignments leads to a new one', async () => {
+  await openGradebook({ assignments: [] });
+  await pressControl('New assignment');
+  expect(await screen.findByLabelText('Maximum score')).toBeOnTheScreen();
 });
 
 test('saves an export through its signed link', async () => {
