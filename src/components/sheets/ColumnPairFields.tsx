@@ -55,6 +55,9 @@ export function ColumnPairFields({
 
   return (
     <>
+      {[...new Set(assignments.flatMap(listWarnings))].map((warning) => (
+        <Banner key={warning} variant="box" tone="warning" message={warning} />
+      ))}
       <SettingsGroup title={t('pairsTitle')} hint={t('pairsHint')}>
         {assignments.map(({ postId, title, maxScore }) => (
           <SelectRow
@@ -68,9 +71,6 @@ export function ColumnPairFields({
           />
         ))}
       </SettingsGroup>
-      {[...new Set(assignments.flatMap(listWarnings))].map((warning) => (
-        <Banner key={warning} variant="box" tone="warning" message={warning} />
-      ))}
     </>
   );
 }

@@ -6,8 +6,8 @@ import { FillInResultActions } from '../../components/sheets/FillInResultActions
 import { FillInSummary } from '../../components/sheets/FillInSummary';
 import { UnmatchedList } from '../../components/sheets/UnmatchedList';
 import { useFillIn } from '../../components/sheets/useFillIn';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { FieldError } from '../../components/ui/FieldError';
 import { PageFooter } from '../../components/ui/PageFooter';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -18,7 +18,7 @@ export function FillGradebookScreen({ route }: ScreenProps<'FillGradebook'>): Re
   const { t } = useTranslation('sheets');
   const isOffline = useIsOffline();
   const fillIn = useFillIn(forumId);
-  const { source, result, pairs, isLoading } = fillIn;
+  const { source, result, pairs, isLoading, fieldErrors } = fillIn;
   const screenProps = {
     title: t('title'),
     parent: { name: 'Gradebook', params: { forumId } },
@@ -39,7 +39,14 @@ export function FillGradebookScreen({ route }: ScreenProps<'FillGradebook'>): Re
             disabled={isOffline}
             onPress={fillIn.pickFile}
           />
-          <FieldError message={fillIn.fieldErrors.file} />
+          {fieldErrors.file && (
+            <Banner
+              variant="box"
+              tone="error"
+              icon="alert-circle-outline"
+              message={fieldErrors.file}
+            />
+          )}
         </StatusBlock>
       </Screen>
     );
