@@ -11,20 +11,31 @@ import { getMemberId } from './MemberRow';
 
 interface MemberListProps {
   forumId: string;
+  /** Leaves out the members who cannot be chosen. */
+  isExcluded?: (member: Member) => boolean;
   renderItem: ListRenderItem<Member>;
 }
 
 /** A forum's active members, searched and paged on the server. */
-export function MemberList({ forumId, renderItem }: MemberListProps): ReactElement {
+export function MemberList({ forumId, isExcluded, renderItem }: MemberListProps): ReactElement {
   const { t } = useTranslation('forums');
   const { fieldProps, searchText } = useSearchText();
   const query = useListMembersInfiniteQuery({ forumId, status: 'active', searchText });
+  const currentData =
+    isExcluded && query.currentData
+      ? {
+          pages: query.currentData.pages.map((page) => ({
+            ...page,
+            items: page.items.filter((member) => !isExcluded(member)),
+          })),
+        }
+      : query.currentData;
 
   return (
     <>
       <SearchBar label={t('members.search')} {...fieldProps} />
       <PagedList
-        query={query}
+        query={{ ...query, currentData }}
         keyExtractor={getMemberId}
         renderItem={renderItem}
         empty={

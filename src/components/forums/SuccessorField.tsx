@@ -32,8 +32,7 @@ export function SuccessorField({ forum, value, onChange }: SuccessorFieldProps):
     closePicker();
   }
 
-  function renderCandidate({ item: member }: ListRenderItemInfo<Member>): ReactElement | null {
-    if (member.role === 'owner') return null;
+  function renderCandidate({ item: member }: ListRenderItemInfo<Member>): ReactElement {
     return <MemberRow member={member} onPress={() => chooseSuccessor(member)} />;
   }
 
@@ -49,7 +48,11 @@ export function SuccessorField({ forum, value, onChange }: SuccessorFieldProps):
       </SettingsGroup>
       <Modal label={pickerTitle} visible={isPickerVisible} onClose={closePicker}>
         <Page header={<InnerHeader title={pickerTitle} onClose={closePicker} />}>
-          <MemberList forumId={forum.id} renderItem={renderCandidate} />
+          <MemberList
+            forumId={forum.id}
+            isExcluded={({ role }) => role === 'owner'}
+            renderItem={renderCandidate}
+          />
         </Page>
       </Modal>
     </>

@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { UserAvatar } from '../../components/common/UserAvatar';
 import { MemberList } from '../../components/forums/MemberList';
 import { ListRow } from '../../components/ui/ListRow';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetPostQuery } from '../../store/api/postsApi';
@@ -21,22 +22,31 @@ export function NewExtensionScreen({
   const query = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
 
   const renderStudent = useCallback<ListRenderItem<Member>>(
-    ({ item: { user, email, teaches } }) =>
-      teaches || user.id === viewerId ? null : (
-        <ListRow
-          title={user.name}
-          subtitle={email}
-          leading={<UserAvatar user={user} />}
-          onPress={() => navigation.replace('Extension', { postId, userId: user.id })}
-        />
-      ),
-    [navigation, postId, viewerId],
+    ({ item: { user, email } }) => (
+      <ListRow
+        title={user.name}
+        subtitle={email}
+        leading={<UserAvatar user={user} />}
+        onPress={() => navigation.replace('Extension', { postId, userId: user.id })}
+      />
+    ),
+    [navigation, postId],
   );
 
   return (
-    <Screen title={t('list.chooseStudent')} parent={{ name: 'Extensions', params: { postId } }}>
-      <QueryContent query={query}>
-        {({ forumId }) => <MemberList forumId={forumId} renderItem={renderStudent} />}
+    <Screen
+      title={t('list.chooseStudent')}
+      subtitle={query.currentData?.assignment?.title}
+      parent={{ name: 'Extensions', params: { postId } }}
+    >
+      <QueryContent query={query} skeleton={<SkeletonRows />}>
+        {({ forumId }) => (
+          <MemberList
+            forumId={forumId}
+            isExcluded={({ user, teaches }) => teaches || user.id === viewerId}
+            renderItem={renderStudent}
+          />
+        )}
       </QueryContent>
     </Screen>
   );
