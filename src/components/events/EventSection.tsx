@@ -9,6 +9,7 @@ import { useIsArchived } from '../../hooks/useIsArchived';
 import { useOptimisticUpdate } from '../../hooks/useOptimisticUpdate';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSetRsvpMutation } from '../../store/api/eventsApi';
+import { TextSpans } from '../common/LinkedText';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { FactTile, FactTileRow } from '../ui/FactTile';
 import { RsvpCard } from './RsvpCard';
@@ -53,7 +54,7 @@ export function EventSection({ post }: EventSectionProps): ReactElement | null {
       </FactTileRow>
       {location !== '' && (
         <FactTileRow>
-          <FactTile label={t('fields.location')} value={location} />
+          <FactTile label={t('fields.location')} value={<TextSpans text={location} />} />
         </FactTileRow>
       )}
       {!isArchived && canRespondToEvent(event, now) && (

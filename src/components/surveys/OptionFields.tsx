@@ -10,6 +10,7 @@ import { spacing } from '../../styles/scales';
 import { fonts } from '../../styles/typography';
 import { FormTextField } from '../common/FormTextField';
 import type { ComposerFieldsProps } from '../posts/postKindDefinition';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -41,6 +42,9 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
       <Text variant="label" style={fonts.bold}>
         {t('fields.options')}
       </Text>
+      {isFrozen && (
+        <Banner variant="box" tone="muted" icon="lock-outline" message={t('errors:surveyFrozen')} />
+      )}
       {options.map((_label, index) => (
         <FormTextField
           key={index}
@@ -53,7 +57,7 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
           labelHidden
           autoFocus={index === addedIndex}
           readOnly={isFrozen}
-          maxCharacters={MAX_LENGTH.surveyOption}
+          maxCharacters={isFrozen ? undefined : MAX_LENGTH.surveyOption}
           enterKeyHint={index < options.length - 1 ? 'next' : 'done'}
           submitBehavior={index < options.length - 1 ? 'submit' : 'blurAndSubmit'}
           onSubmitEditing={() => inputs.current[index + 1]?.focus()}
@@ -75,11 +79,6 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
           }
         />
       ))}
-      {isFrozen && (
-        <Text variant="caption" tone="muted">
-          {t('errors:surveyFrozen')}
-        </Text>
-      )}
       {canAdd && (
         <Button
           variant="text"

@@ -11,14 +11,18 @@ const MIN_TILE_WIDTH = 80;
 
 interface FactTileProps {
   label: string;
-  value: string;
+  /** A string, or nested text such as links. */
+  value: ReactNode;
 }
 
 export function FactTile({ label, value }: FactTileProps): ReactElement {
   const styles = useStyles(buildStyles);
   const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
+    <View
+      accessible={typeof value === 'string'}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+    >
       <Text variant="small" tone="muted">
         {label}
       </Text>

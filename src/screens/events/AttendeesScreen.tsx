@@ -40,8 +40,8 @@ export function AttendeesScreen({ route }: ScreenProps<'Attendees'>): ReactEleme
           <StatusBlock
             status="empty"
             icon="account-multiple-outline"
-            title={t('attendees.emptyTitle')}
-            message={t('attendees.emptyMessage')}
+            title={t(hasEnded ? 'attendees.endedEmptyTitle' : 'attendees.emptyTitle')}
+            message={hasEnded ? undefined : t('attendees.emptyMessage')}
             action={{ label: t('attendees.back'), onPress: goBack }}
           />
         }

@@ -84,6 +84,11 @@ test('an event offers no RSVP', async () => {
   expect(screen.queryByRole('radio', { name: 'Going' })).toBeNull();
 });
 
+test('a survey is shown as closed', async () => {
+  await openArchivedPost(buildSurveyPost());
+  expect(screen.getByText('Closed')).toBeOnTheScreen();
+});
+
 test('a tap on a survey option explains the archive and sends no vote', async () => {
   const { server, post } = await openArchivedPost(buildSurveyPost());
   await pressControl(/^Yes/, 'radio');

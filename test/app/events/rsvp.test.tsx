@@ -92,3 +92,8 @@ test('the viewer’s response survives a live edit of the event', async () => {
   await screen.findByText('Room 2.14');
   expect(screen.getByRole('radio', { name: 'Going' })).toBeChecked();
 });
+
+test('the address of an online event is a link', async () => {
+  await openEvent(buildEventPost({ location: 'https://meet.uni.example/graphs' }));
+  expect(await screen.findByRole('link', { name: /meet.uni.example/ })).toBeOnTheScreen();
+});
