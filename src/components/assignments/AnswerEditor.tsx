@@ -24,6 +24,7 @@ import { useSnackbar } from '../ui/Snackbar';
 import { Text } from '../ui/Text';
 import { createAnswerValues, matchesAnswer } from './answerDraft';
 import { AnswerReceipt } from './AnswerReceipt';
+import { AssignmentInstructions } from './AssignmentInstructions';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { EarlierVersions } from './EarlierVersions';
 import { GradeCard } from './GradeCard';
@@ -115,6 +116,7 @@ export function AnswerEditor({
       }
       footer={hasChanges && <Banner message={t(answer ? 'editor.changedDraft' : 'editor.draft')} />}
     >
+      <AssignmentInstructions post={post} assignment={assignment} />
       {isLate && (
         <Banner variant="box" icon="clock-alert-outline" message={t('editor.lateNotice')} />
       )}

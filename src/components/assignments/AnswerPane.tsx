@@ -4,10 +4,12 @@ import {
   type VisibleAnswer,
 } from '@quadside/rules/assignments/types';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { useGetAnswerQuery } from '../../store/api/answersApi';
 import { sizes, spacing } from '../../styles/scales';
-import { QueryContent } from '../common/QueryContent';
+import { getVisibleData, QueryContent } from '../common/QueryContent';
 import { GiveMoreTimeButton } from '../extensions/GiveMoreTimeButton';
 import { AttachmentPreviews } from '../grading/AttachmentPreviews';
 import { GradeForm } from '../grading/GradeForm';
@@ -31,7 +33,10 @@ export function AnswerPane({
   assignment: { maxScore, isGrader },
   onNext,
 }: AnswerPaneProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  const isWide = useBreakpoint() === 'wide';
   const query = useGetAnswerQuery(answerId);
+  const loadedAnswer = getVisibleData(query);
   const { canGrade, canManageDeadlines } = useDeskPermissions(postId);
 
   function renderAnswer(answer: VisibleAnswer): ReactElement {
@@ -40,11 +45,10 @@ export function AnswerPane({
       <>
         <AnswerContent answer={answer} />
         {isGrader && <AttachmentPreviews attachments={answer.attachments} />}
-        {canGrade ? (
-          <GradeForm answer={answer} maxScore={maxScore} onNext={onNext} />
-        ) : (
-          <GradeCard grade={answer} maxScore={maxScore} />
+        {canGrade && !isWide && (
+          <GradeForm variant="card" answer={answer} maxScore={maxScore} onNext={onNext} />
         )}
+        {!canGrade && <GradeCard grade={answer} maxScore={maxScore} />}
         {isGrader && <GradeHistory answer={answer} maxScore={maxScore} />}
         <EarlierVersions answer={answer} maxScore={maxScore} />
         {canManageDeadlines && <GiveMoreTimeButton postId={postId} studentId={answer.student.id} />}
@@ -53,12 +57,32 @@ export function AnswerPane({
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <QueryContent query={query}>{renderAnswer}</QueryContent>
-    </ScrollView>
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <QueryContent query={query}>{renderAnswer}</QueryContent>
+      </ScrollView>
+      {canGrade && isWide && loadedAnswer && isFullAnswer(loadedAnswer) && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.gradeBar}
+          contentContainerStyle={styles.gradeBarContent}
+        >
+          <GradeForm variant="bar" answer={loadedAnswer} maxScore={maxScore} onNext={onNext} />
+        </ScrollView>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles((palette) => ({
   content: { flexGrow: 1, gap: spacing.md, padding: sizes.gutter },
-});
+  gradeBar: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
+    borderTopWidth: sizes.border,
+    borderTopColor: palette.border,
+  },
+  gradeBarContent: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.md },
+}));

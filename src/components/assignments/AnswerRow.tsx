@@ -30,10 +30,13 @@ export const AnswerRow = memo(function AnswerRow({
   isSelected,
   onSelect,
 }: AnswerRowProps): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'forums']);
   const { formatDayAndTime } = useDateFormatters();
+  const { name } = answer.student;
+  // A student receives only their own answer in full.
+  const isOwnAnswer = !isGrader && isFullAnswer(answer);
   const rowProps = {
-    title: answer.student.name,
+    title: isOwnAnswer ? t('forums:members.ownName', { name }) : name,
     leading: <UserAvatar user={answer.student} />,
     selected: isSelected,
     onPress: (): void => onSelect(answer),

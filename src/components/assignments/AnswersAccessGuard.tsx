@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryContent, type QueryResult } from '../common/QueryContent';
 import type { ButtonAction } from '../ui/Button';
-import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusBlock } from '../ui/StatusBlock';
 
 interface AnswersAccessGuardProps {
   postQuery: QueryResult<Post>;
+  skeleton?: ReactNode;
   refusalAction?: ButtonAction;
   children: (assignment: Assignment) => ReactNode;
 }
@@ -16,6 +16,7 @@ interface AnswersAccessGuardProps {
 /** Renders `children` if the viewer may read the assignment's answers, and otherwise says why not. */
 export function AnswersAccessGuard({
   postQuery,
+  skeleton,
   refusalAction,
   children,
 }: AnswersAccessGuardProps): ReactElement {
@@ -41,7 +42,7 @@ export function AnswersAccessGuard({
   }
 
   return (
-    <QueryContent query={postQuery} skeleton={<SkeletonRows />}>
+    <QueryContent query={postQuery} skeleton={skeleton}>
       {renderPost}
     </QueryContent>
   );

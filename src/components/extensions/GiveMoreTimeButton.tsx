@@ -13,8 +13,7 @@ export function GiveMoreTimeButton({ postId, studentId }: GiveMoreTimeButtonProp
   const navigation = useAppNavigation();
   return (
     <Button
-      size="small"
-      variant="outline"
+      variant="text"
       icon="clock-plus-outline"
       label={t('grant.action')}
       onPress={() => navigation.navigate('Extension', { postId, userId: studentId })}

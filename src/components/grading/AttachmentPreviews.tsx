@@ -12,9 +12,18 @@ import { PdfPreview } from './PdfPreview';
 import { SourcePreview } from './SourcePreview';
 
 const WINDOW_HEIGHT_RATIO = 0.6;
+const MAX_CHIP_LENGTH = 24;
 
 interface AttachmentPreviewsProps {
   attachments: Attachment[];
+}
+
+/** Cuts the middle of a long name, because its end holds the number and the extension. */
+function shortenFileName(fileName: string): string {
+  const characters = [...fileName];
+  if (characters.length <= MAX_CHIP_LENGTH) return fileName;
+  const partLength = MAX_CHIP_LENGTH / 2;
+  return [...characters.slice(0, partLength), '…', ...characters.slice(-partLength)].join('');
 }
 
 /** Shows the content of one PDF or source file at a time. AttachmentList shows the pictures. */
@@ -37,7 +46,11 @@ export function AttachmentPreviews({ attachments }: AttachmentPreviewsProps): Re
   }
 
   const previews = attachments
-    .map((file) => ({ value: file.id, label: file.fileName, content: renderPreview(file) }))
+    .map((file) => ({
+      value: file.id,
+      label: shortenFileName(file.fileName),
+      content: renderPreview(file),
+    }))
     .filter(({ content }) => content !== null);
   const selected = previews.find(({ value }) => value === selectedId) ?? previews[0];
   if (!selected) return null;

@@ -3,7 +3,7 @@ import { MAX_LENGTH } from '@quadside/rules/common/limits';
 import { hasMarkup } from '@quadside/rules/markup/syntax';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -22,11 +22,13 @@ import { useGradeForm } from './useGradeForm';
 interface GradeFormProps {
   answer: Answer;
   maxScore: number;
+  /** A card among the answer's content, or a bar that stays under it. */
+  variant: 'card' | 'bar';
   /** Undefined for the last answer in the list. */
   onNext?: () => void;
 }
 
-export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactElement {
+export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps): ReactElement {
   const { t } = useTranslation(['assignments', 'grading']);
   const { formatDayAndTime } = useDateFormatters();
   const showSnackbar = useSnackbar();
@@ -41,7 +43,6 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
     afterSave.current?.();
   });
   const canSave = !isOffline && !form.isSubmitting;
-  const { gradedBy, gradedAt } = answer;
 
   function saveGrade(onSaved?: () => void): void {
     afterSave.current = onSaved;
@@ -64,31 +65,52 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
     saveAndAdvance();
   }
 
+  function getStatusText(): string | null {
+    const { gradedBy, gradedAt } = answer;
+    if (hasChanges) return t('grade.unsaved');
+    if (gradedBy && gradedAt !== null) {
+      return t('grade.savedBy', { name: gradedBy.name, time: formatDayAndTime(gradedAt) });
+    }
+    return hardwareKeyboard && onNext ? t('grading:shortcuts') : null;
+  }
+
+  const status = getStatusText();
+  const isBar = variant === 'bar';
+  const Container = isBar ? View : Card;
+
   return (
-    <Card style={styles.card}>
-      <FormTextField
-        {...SCORE_FIELD_PROPS}
-        form={form}
-        name="score"
-        ref={scoreInput}
-        // react-native-web selects in a timeout, so a fast typist would overwrite their first digits.
-        selectTextOnFocus={!hardwareKeyboard}
-        label={t('grade.score')}
-        suffix={t('outOf', { maxScore })}
-        readOnly={form.isSubmitting}
-        // Unlike onSubmitEditing, this keeps the focus for correcting a refused score.
-        onKeyPress={(event) => hardwareKeyboard?.isSendShortcut(event) && handleShortcut(event)}
-        onSubmitEditing={saveAndAdvance}
-      />
-      <FormTextField
-        form={form}
-        name="feedback"
-        label={t('grade.feedback')}
-        multiline
-        readOnly={form.isSubmitting}
-        maxCharacters={MAX_LENGTH.feedback}
-        onKeyPress={(event) => hardwareKeyboard?.isSubmitShortcut(event) && handleShortcut(event)}
-      />
+    <Container style={styles.column}>
+      <View style={isBar ? styles.row : styles.column}>
+        <View style={isBar && styles.scoreColumn}>
+          <FormTextField
+            {...SCORE_FIELD_PROPS}
+            form={form}
+            name="score"
+            ref={scoreInput}
+            // react-native-web selects in a timeout, which loses a fast typist's first digits.
+            selectTextOnFocus={!hardwareKeyboard}
+            label={t('grade.score')}
+            suffix={t('outOf', { maxScore })}
+            readOnly={form.isSubmitting}
+            // Unlike onSubmitEditing, this keeps the focus for correcting a refused score.
+            onKeyPress={(event) => hardwareKeyboard?.isSendShortcut(event) && handleShortcut(event)}
+            onSubmitEditing={saveAndAdvance}
+          />
+        </View>
+        <View style={isBar && styles.feedbackColumn}>
+          <FormTextField
+            form={form}
+            name="feedback"
+            label={t('grade.feedback')}
+            multiline
+            readOnly={form.isSubmitting}
+            maxCharacters={MAX_LENGTH.feedback}
+            onKeyPress={(event) =>
+              hardwareKeyboard?.isSubmitShortcut(event) && handleShortcut(event)
+            }
+          />
+        </View>
+      </View>
       {hasMarkup(form.values.feedback) && <MarkupPreview text={form.values.feedback} />}
       {hasConflict ? (
         <GradeConflict
@@ -117,25 +139,18 @@ export function GradeForm({ answer, maxScore, onNext }: GradeFormProps): ReactEl
           )}
         </ButtonRow>
       )}
-      {hasChanges && (
-        <Text variant="caption" tone="warning">
-          {t('grade.unsaved')}
+      {status && (
+        <Text variant="caption" tone={hasChanges ? 'warning' : 'muted'}>
+          {status}
         </Text>
       )}
-      {!hasChanges && gradedBy && gradedAt !== null && (
-        <Text variant="caption" tone="muted">
-          {t('grade.savedBy', { name: gradedBy.name, time: formatDayAndTime(gradedAt) })}
-        </Text>
-      )}
-      {hardwareKeyboard && onNext && !hasConflict && (
-        <Text variant="small" tone="muted">
-          {t('grading:shortcuts')}
-        </Text>
-      )}
-    </Card>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.lg },
+  scoreColumn: { maxWidth: '40%' },
+  feedbackColumn: { flex: 1 },
 });

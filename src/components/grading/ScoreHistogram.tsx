@@ -29,6 +29,17 @@ export function ScoreHistogram({ bins, maxScore }: ScoreHistogramProps): ReactEl
   return (
     <View role="group" aria-label={t('histogram.label')}>
       <View style={styles.bars}>
+        {highestCount === 0 && (
+          <Text
+            variant="caption"
+            tone="muted"
+            align="center"
+            numberOfLines={1}
+            style={styles.emptyNote}
+          >
+            {t('histogram.empty')}
+          </Text>
+        )}
         {bins.map(({ from, to, count }) => (
           <View
             key={from}
@@ -63,5 +74,6 @@ const buildStyles = defineStyles((palette) => ({
     backgroundColor: palette.accent,
   },
   emptyBar: { flex: 1, height: EMPTY_BAR_HEIGHT, backgroundColor: palette.fieldBorder },
+  emptyNote: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

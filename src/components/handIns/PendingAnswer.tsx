@@ -7,9 +7,9 @@ import { restoreAnswerDraft } from '../../store/handIns/handInThunks';
 import type { PendingHandIn } from '../../store/handIns/pendingHandIns';
 import { spacing } from '../../styles/scales';
 import { needsUpload } from '../../utils/draftAttachments';
+import { RichText } from '../markup/RichText';
 import { Button } from '../ui/Button';
 import { useConfirmation } from '../ui/Confirmation';
-import { Text } from '../ui/Text';
 import { PendingFileRow } from './PendingFileRow';
 import { SealStatus } from './SealStatus';
 
@@ -45,7 +45,7 @@ export function PendingAnswer({ handIn }: PendingAnswerProps): ReactElement {
           <PendingFileRow key={attachment.clientId} attachment={attachment} />
         ))}
       </View>
-      {text !== '' && <Text selectable>{text}</Text>}
+      {text !== '' && <RichText selectable text={text} />}
       {attachments.some(needsUpload) && (
         <Button variant="dangerText" label={t('stop.action')} onPress={confirmStopping} />
       )}

@@ -11,6 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { parseDeskFilter } from '../../components/grading/deskFilters';
 import { DownloadAnswersButton } from '../../components/grading/DownloadAnswersButton';
 import { Page } from '../../components/ui/Page';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
@@ -65,7 +66,11 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
           actions={Boolean(statistics?.answerCount) && <DownloadAnswersButton postId={postId} />}
           fullWidth={hasSidePane}
         >
-          <AnswersAccessGuard postQuery={postQuery} refusalAction={backAction}>
+          <AnswersAccessGuard
+            postQuery={postQuery}
+            skeleton={<SkeletonRows />}
+            refusalAction={backAction}
+          >
             {(readableAssignment) => (
               <AnswerList
                 postId={postId}
@@ -99,7 +104,9 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
               status="empty"
               icon="clipboard-check-outline"
               title={t('answers.chooseTitle')}
-              message={t('answers.chooseMessage')}
+              message={t(
+                filter === 'missing' ? 'answers.chooseFilterMessage' : 'answers.chooseMessage',
+              )}
             />
           )}
         </Page>

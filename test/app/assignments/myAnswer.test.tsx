@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
-import { setPostResponses } from '../posts/support';
+import { createForumServices, FORUM, setPostResponses } from '../posts/support';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
@@ -130,4 +130,34 @@ test('a score stays with the earlier version that received it', async () => {
   await pressControl('Earlier versions (1)');
   expect(screen.getByText('First try')).toBeVisible();
   expect(screen.getByText('60 / 100')).toBeVisible();
+});
+
+test('the editor shows the instructions on request', async () => {
+  await openMyAnswer();
+  await pressControl('Instructions');
+  expect(screen.getByText(buildAssignmentPost().body)).toBeOnTheScreen();
+});
+
+test('a file that was handed in opens from the editor', async () => {
+  const file = {
+    id: 'proof',
+    fileName: 'proof.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 2048,
+    image: null,
+  };
+  const { server, downloads } = await openMyAnswer({}, buildAnswer({ attachments: [file] }));
+  server.setResponse('POST /attachments/proof/link', { body: { url: '/signed/proof' } });
+  await pressControl('Open proof.pdf');
+  expect(downloads.openedUrls).toEqual(['https://campus.example/signed/proof']);
+});
+
+test('the feed marks an assignment that was handed in', async () => {
+  const post = buildAssignmentPost({ myAnswer: { ...buildAnswer(), attachmentCount: 0 } });
+  await renderApp({
+    services: createForumServices(post),
+    user: STUDENT,
+    path: `forums/${FORUM.id}`,
+  });
+  expect(await screen.findByText(/100 points · Handed in$/)).toBeOnTheScreen();
 });

@@ -177,3 +177,8 @@ test('the receipt shows the exact size and checksum of each file', async () => {
   expect(screen.getByText('2,048 bytes · SHA-256')).toBeVisible();
   expect(screen.getByText(ATTACHMENT.sha256)).toBeVisible();
 });
+
+test('the text of a pending answer is formatted', async () => {
+  await submitDuringUpload({}, 'The **proof** is attached.');
+  expect(await screen.findByText('The proof is attached.')).toBeOnTheScreen();
+});

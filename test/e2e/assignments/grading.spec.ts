@@ -84,6 +84,18 @@ test('a teacher grades by keyboard alone, and reads a source file on the way', a
   expect((await getOwnAnswer(student, post)).feedback).toBe('Clear.\nCheck 2b.');
 });
 
+test('the grade form stays in view under a long answer', async ({ server, openApp }) => {
+  const { lecturer, student, post } = await createClassWithAssignment(server);
+  const answer = await handInAnswer(student, post, { text: 'A step of the proof.\n'.repeat(200) });
+  const page = await openApp(
+    lecturer,
+    `/posts/${post.id}/answers?answerId=${answer.id}`,
+    WIDE_WINDOW,
+  );
+  await expect(page.getByRole('textbox', { name: 'Score' })).toBeInViewport();
+  await expect(page.getByText(/^Received/)).toBeInViewport();
+});
+
 test('a PDF is previewed under the content policy', async ({ server, openApp }) => {
   const { lecturer, student, post } = await createClassWithAssignment(server);
   const pdf = await uploadFile(student);
