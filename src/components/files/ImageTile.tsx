@@ -33,7 +33,7 @@ export function ImageTile({ image, hiddenCount, onPress }: ImageTileProps): Reac
         alt=""
         contentFit="cover"
         style={styles.layer}
-        fallback={<Icon name="image-off-outline" tone="muted" />}
+        fallback={hiddenCount === 0 && <Icon name="image-off-outline" tone="muted" />}
       />
       {hiddenCount > 0 && (
         <View aria-hidden style={[styles.layer, styles.centered, styles.scrim]}>

@@ -19,7 +19,7 @@ interface StudentScoresProps {
 
 export const StudentScores = memo(function StudentScores({
   row: { student, isMember, studentId, email, cells, totalScore },
-  columns: { assignments, width },
+  columns: { assignments, width, isStacked },
 }: StudentScoresProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const styles = useStyles(buildTableStyles);
@@ -68,7 +68,7 @@ export const StudentScores = memo(function StudentScores({
 
   return (
     <View style={styles.row}>
-      <View accessible style={styles.nameCell}>
+      <View accessible style={[styles.nameCell, isStacked ? styles.nameLine : styles.nameColumn]}>
         <Text variant="label" numberOfLines={3}>
           {student.name}
         </Text>

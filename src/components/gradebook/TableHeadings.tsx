@@ -15,6 +15,7 @@ interface TableHeadingsProps extends TableColumns {
 export function TableHeadings({
   assignments,
   width,
+  isStacked,
   maxTotalScore,
 }: TableHeadingsProps): ReactElement {
   const { t } = useTranslation(['gradebook', 'assignments']);
@@ -23,9 +24,11 @@ export function TableHeadings({
 
   return (
     <View style={[styles.row, styles.headings]}>
-      <View style={styles.nameCell}>
-        <Text variant="small">{t('student')}</Text>
-      </View>
+      {!isStacked && (
+        <View style={[styles.nameCell, styles.nameColumn]}>
+          <Text variant="small">{t('student')}</Text>
+        </View>
+      )}
       {assignments.map(({ postId, title, maxScore, holdScores }) => (
         <Touchable
           key={postId}

@@ -8,18 +8,23 @@ const MAX_NAME_WIDTH = 360;
 
 /** Shared by the headings and the rows, so that their columns line up. */
 export const buildTableStyles = defineStyles((palette) => ({
-  row: { flexDirection: 'row', minHeight: MIN_ROW_HEIGHT, ...buildBottomBorder(palette) },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: MIN_ROW_HEIGHT,
+    ...buildBottomBorder(palette),
+  },
   headings: {
     backgroundColor: palette.panel,
     borderTopWidth: sizes.border,
     borderTopColor: palette.border,
   },
   nameCell: {
-    flex: 1,
-    maxWidth: MAX_NAME_WIDTH,
     justifyContent: 'center',
     paddingStart: sizes.gutter,
     paddingVertical: spacing.sm,
   },
+  nameColumn: { flex: 1, maxWidth: MAX_NAME_WIDTH },
+  nameLine: { width: '100%', paddingBottom: 0 },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import type { GradebookAssignment } from '@quadside/rules/gradebook/types';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { sizes } from '../../styles/scales';
 
@@ -11,6 +12,8 @@ export interface TableColumns {
   assignments: GradebookAssignment[];
   /** The width of each assignment's column, and of the total's. */
   width: number;
+  /** At large text sizes, a name takes a line of its own above the scores. */
+  isStacked: boolean;
 }
 
 export interface VisibleColumns {
@@ -24,22 +27,30 @@ export interface VisibleColumns {
 export function useVisibleColumns(assignments: GradebookAssignment[] | undefined): VisibleColumns {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const breakpoint = useBreakpoint();
+  const insets = useSafeAreaInsets();
   const [requestedIndex, setFirstIndex] = useState(Infinity);
 
   const widths = breakpoint === 'compact' ? COMPACT_WIDTHS : REGULAR_WIDTHS;
-  const tableWidth = breakpoint === 'wide' ? windowWidth - sizes.sidebar : windowWidth;
+  const sidebarWidth = breakpoint === 'wide' ? sizes.sidebar : 0;
+  const tableWidth = windowWidth - sidebarWidth - insets.left - insets.right;
   const totalCount = assignments?.length ?? 0;
-  const scoresWidth = tableWidth - widths.minName;
   const minWidth = widths.minScore * fontScale;
+  const widthBesideNames = tableWidth - widths.minName * fontScale;
+  const isStacked = widthBesideNames < 2 * minWidth;
+  const scoresWidth = isStacked ? tableWidth : widthBesideNames;
   // The total takes one of the score columns.
   const fittingCount = Math.max(1, Math.floor(scoresWidth / minWidth) - 1);
   const visibleCount = Math.min(fittingCount, totalCount);
-  const width = Math.max(minWidth, Math.min(widths.maxScore, scoresWidth / (visibleCount + 1)));
+  const width = Math.min(widths.maxScore * fontScale, Math.floor(scoresWidth / (visibleCount + 1)));
   const firstIndex = Math.max(0, Math.min(requestedIndex, totalCount - visibleCount));
 
   const columns = useMemo(
-    () => ({ assignments: assignments?.slice(firstIndex, firstIndex + visibleCount) ?? [], width }),
-    [assignments, firstIndex, visibleCount, width],
+    () => ({
+      assignments: assignments?.slice(firstIndex, firstIndex + visibleCount) ?? [],
+      width,
+      isStacked,
+    }),
+    [assignments, firstIndex, visibleCount, width, isStacked],
   );
   return { columns, firstIndex, totalCount, setFirstIndex };
 }

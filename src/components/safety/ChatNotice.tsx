@@ -25,5 +25,5 @@ export function ChatNotice({ message, children }: ChatNoticeProps): ReactElement
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -31,6 +31,6 @@ export function HighlightedText({
 }
 
 const buildStyles = defineStyles((palette) => ({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   match: { backgroundColor: palette.accentTint },
 }));

@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // Without minWidth, a browser does not break a word that is wider than the row.
   label: { flexShrink: 1, minWidth: 0 },
   result: { marginLeft: 'auto', flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -53,6 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   box: { padding: spacing.md, borderRadius: radius.md },
-  // Without minWidth, a browser does not break a word that is wider than the row.
   message: { flexShrink: 1, minWidth: 0 },
 });

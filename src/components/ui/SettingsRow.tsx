@@ -34,5 +34,5 @@ export function SettingsRow({
 
 const styles = StyleSheet.create({
   trailing: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, minWidth: 0 },
 });

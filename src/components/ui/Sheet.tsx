@@ -57,6 +57,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
   },
   // The margin centres the first line on the close button.
-  title: { flex: 1, marginVertical: (sizes.touchTarget - textVariants.heading.lineHeight) / 2 },
+  title: {
+    flex: 1,
+    minWidth: 0,
+    marginVertical: (sizes.touchTarget - textVariants.heading.lineHeight) / 2,
+  },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
 import { createForumServices, FORUM } from '../posts/support';
@@ -7,6 +8,12 @@ import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 
 const LINK_ROUTE = `POST /forums/${FORUM.id}/gradebook.csv/link`;
+
+function setPhoneFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), width: 390, fontScale } });
+}
+
+beforeEach(() => setPhoneFontScale(1));
 
 function openGradebook(pageOverrides = {}) {
   const services = createForumServices();
@@ -67,6 +74,13 @@ test('pages to the assignments that do not fit', async () => {
   await pressControl('Earlier assignments');
   expect(screen.getByLabelText(`${STUDENT.name}, Set 9: 70`)).toBeOnTheScreen();
   expect(screen.queryByText('Set 12')).toBeNull();
+});
+
+test('large text gives up the column of names, but not the names', async () => {
+  setPhoneFontScale(2);
+  await openGradebook();
+  expect(await screen.findByText(STUDENT.name)).toBeOnTheScreen();
+  expect(screen.queryByText('Student')).toBeNull();
 });
 
 test('the maximum total leaves out a removed assignment', async () => {
