@@ -50,6 +50,12 @@ export async function loadPostAccess(
   };
 }
 
+/** Throws the 403 or 404 that explains why a read of the post returned no row. */
+export async function throwPostRefusal(context: UserContext, postId: string): Promise<never> {
+  await loadPostAccess(context, postId);
+  throw new RequestError(404, 'notFound');
+}
+
 /** Whether the viewer may read the content of a post, which nobody may once it is removed. */
 export async function canReadPost({ db, viewer }: UserContext, postId: string): Promise<boolean> {
   const [row] = await db.runStatement(selectPostAccessStatement, [viewer.id, postId]);

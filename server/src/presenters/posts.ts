@@ -5,7 +5,7 @@ import type { UserContext } from '../context';
 import { presentAuthor, type AuthorRow } from './authors';
 import { presentMentions } from './mentions';
 
-/** The columns that posts and comments have in common. */
+/** The columns that posts and comments have in common. Both rows are also read as JSON. */
 interface AuthoredRow extends AuthorRow {
   id: string;
   sequence: number;

@@ -1,16 +1,16 @@
-import type { Page, PageQuery } from '@quadside/rules/common/pagination';
+import type { Page } from '@quadside/rules/common/pagination';
 import type { CommentsQuery } from '@quadside/rules/posts/schemas';
 import type { Comment, CommentPageWithPost } from '@quadside/rules/posts/types';
 import { getListRank } from '@quadside/rules/questions/order';
 import { joinViewerMembership } from '../../access/forums';
-import { loadPostAccess } from '../../access/posts';
+import { loadPostAccess, throwPostRefusal } from '../../access/posts';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
-import { presentComment, type CommentRow } from '../../presenters/posts';
-import { buildPage, parsePageRequest } from '../pagination';
+import { presentComment, type CommentRow, type PostRow } from '../../presenters/posts';
+import { buildPage, parsePageRequest, type PageRequest } from '../pagination';
 import { joinAuthor, selectAuthoredColumns } from './authors';
-import { getPost } from './posts';
+import { presentPostWithKind, selectPostStatement } from './posts';
 
 const REPLY_SQL = `json_build_object(
   'endorsed', comments.endorsed,
@@ -41,6 +41,11 @@ const selectCommentPageStatement = defineStatement<CommentRow>(`
   WHERE posts.id = $2
   ORDER BY comments.list_rank, comments.sequence`);
 
+const selectPostWithCommentsStatement = defineStatement<{ post: PostRow; comments: CommentRow[] }>(`
+  SELECT to_json(post) AS post,
+         to_json(ARRAY(SELECT comment FROM (${selectCommentPageStatement.text}) AS comment)) AS comments
+  FROM (${selectPostStatement.text}) AS post`);
+
 const selectCommentStatement = defineStatement<CommentRow>(
   `${selectComments('comments')} WHERE comments.id = $2`,
 );
@@ -54,19 +59,11 @@ export async function getComment(context: UserContext, commentId: string): Promi
   return presentComment(context, row);
 }
 
-/** The page is empty if the viewer may not read the post. */
-async function selectCommentPage(
+function buildCommentPage(
   context: UserContext,
-  postId: string,
-  query: PageQuery,
-): Promise<Page<Comment>> {
-  const pageRequest = parsePageRequest(query, ['integer', 'integer']);
-  const rows = await context.db.runStatement(selectCommentPageStatement, [
-    context.viewer.id,
-    postId,
-    ...(pageRequest.afterKey ?? [0, 0]),
-    pageRequest.rowLimit,
-  ]);
+  rows: CommentRow[],
+  pageRequest: PageRequest,
+): Page<Comment> {
   return buildPage(
     rows,
     pageRequest,
@@ -81,11 +78,21 @@ export async function listComments(
   postId: string,
   query: CommentsQuery,
 ): Promise<Page<Comment> | CommentPageWithPost> {
-  const page = await selectCommentPage(context, postId, query);
-  if (query.include === 'post') return { ...page, post: await getPost(context, postId) };
-  // A comment proves access, so only an empty page needs the separate check.
-  if (page.items.length === 0) await loadPostAccess(context, postId);
-  return page;
+  const { db, viewer } = context;
+  const pageRequest = parsePageRequest(query, ['integer', 'integer']);
+  const values = [viewer.id, postId, ...(pageRequest.afterKey ?? [0, 0]), pageRequest.rowLimit];
+
+  if (query.include === 'post') {
+    const [row] = await db.runStatement(selectPostWithCommentsStatement, values);
+    if (!row) return throwPostRefusal(context, postId);
+    const page = buildCommentPage(context, row.comments, pageRequest);
+    return { ...page, post: presentPostWithKind(context, row.post) };
+  }
+
+  const rows = await db.runStatement(selectCommentPageStatement, values);
+  // A row proves access, so only an empty page needs the separate check.
+  if (rows.length === 0) await loadPostAccess(context, postId);
+  return buildCommentPage(context, rows, pageRequest);
 }
 
 const selectCommentsByIdsStatement = defineStatement<CommentRow>(

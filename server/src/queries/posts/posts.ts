@@ -2,7 +2,7 @@ import type { Page } from '@quadside/rules/common/pagination';
 import type { FeedQuery } from '@quadside/rules/posts/schemas';
 import { FEED_FILTERS, POST_KINDS, type FeedFilter, type Post } from '@quadside/rules/posts/types';
 import { joinViewerMembership, loadActiveMembership } from '../../access/forums';
-import { loadPostAccess } from '../../access/posts';
+import { throwPostRefusal } from '../../access/posts';
 import type { UserContext } from '../../context';
 import { defineStatement, type Statement } from '../../db/statements';
 import { RequestError } from '../../errors';
@@ -31,7 +31,9 @@ const SELECT_POSTS_SQL = `${SELECT_ALL_POSTS_SQL}
   ${joinViewerMembership('posts.forum_id', '$1')}
   ${joinAuthor('posts')}`;
 
-const selectPostStatement = defineStatement<PostRow>(`${SELECT_POSTS_SQL} WHERE posts.id = $2`);
+export const selectPostStatement = defineStatement<PostRow>(
+  `${SELECT_POSTS_SQL} WHERE posts.id = $2`,
+);
 
 const selectSharedPostStatement = defineStatement<PostRow>(`${SELECT_ALL_POSTS_SQL}
   CROSS JOIN (SELECT $1::uuid AS user_id, 'member' AS role, false AS teaches) AS viewer_membership
@@ -58,16 +60,14 @@ const feedStatements = Object.fromEntries(
   FEED_FILTERS.map((filter) => [filter, defineFeedStatement(filter)]),
 ) as Record<FeedFilter, Statement<PostRow>>;
 
-function presentPostWithKind(context: UserContext, row: PostRow): Post {
+export function presentPostWithKind(context: UserContext, row: PostRow): Post {
   return presentPost(context, row, postKindQueries[row.kind]?.present(context, row.kindRow, row));
 }
 
 /** Returns a post as the viewer sees it, or throws the refusal of loadPostAccess. */
 export async function getPost(context: UserContext, postId: string): Promise<Post> {
   const [row] = await context.db.runStatement(selectPostStatement, [context.viewer.id, postId]);
-  if (row) return presentPostWithKind(context, row);
-  await loadPostAccess(context, postId);
-  throw new RequestError(404, 'notFound');
+  return row ? presentPostWithKind(context, row) : throwPostRefusal(context, postId);
 }
 
 /** Returns a post as it looks to a member with no rights, answer or vote, which all members may see. */
