@@ -5,6 +5,12 @@ import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import { CHAT_PATH, CONVERSATION_ID, createFakeChat, type FakeChat } from './fakeChat';
 
+// A module's exports are read-only, so jest.spyOn needs a copy of them.
+jest.mock('../../../src/components/messages/Bubble', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../../src/components/messages/Bubble'),
+}));
+
 function renderChat({ services }: FakeChat) {
   return renderApp({ services, user: STUDENT, path: CHAT_PATH });
 }

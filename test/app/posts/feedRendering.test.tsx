@@ -6,6 +6,16 @@ import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 import { createForumServices, FORUM } from './support';
 
+// A module's exports are read-only, so jest.spyOn needs a copy of them.
+jest.mock('../../../src/components/posts/Byline', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../../src/components/posts/Byline'),
+}));
+jest.mock('../../../src/components/posts/PostMenu', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../../src/components/posts/PostMenu'),
+}));
+
 afterEach(() => jest.restoreAllMocks());
 
 async function openFeed() {
