@@ -9,7 +9,6 @@ export default defineConfig({
   // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
   workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -2,13 +2,30 @@ import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 import { loadEnvironment } from '../server/src/settings';
 
-// The headless shell comes first because it opens a page about four times as fast.
+// The headless shell comes first because it opens a page faster.
 const CHROMIUM_COMMANDS = [
   'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
   'chrome',
+];
+
+const DISABLED_FEATURES = [
+  // Full Chromium loads these two pages of its address bar for every new profile.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables the rest by default, but its switch is replaced and not merged.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
 ];
 
 function findChromium(): string {
@@ -23,5 +40,8 @@ function findChromium(): string {
 
 /** Launch options for the system's Chromium; Playwright downloads no browser. */
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+  };
 }

@@ -5,6 +5,7 @@ import {
   handInAnswer,
 } from '../../support/assignments';
 import { SAMPLE_PDF } from '../../support/files';
+import { readBrowserStorage } from '../support/accounts';
 import { attachFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
@@ -47,7 +48,7 @@ test('acceptance 5: answer visibility after end', async ({ server, openApp }) =>
   await expect(page.getByText('Use Bellman–Ford.').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('87')).toHaveCount(0);
 
-  const storage = JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  const storage = await readBrowserStorage(page);
   const receivedText = [storage, ...(await Promise.all(responseBodies))].join('\n');
   expect(receivedText).toContain('Use Bellman–Ford.');
   expect(receivedText).not.toMatch(/Elegant proof|score\W+87/);

@@ -10,6 +10,7 @@ test('acceptance 10: offline draft', async ({ server, openApp }) => {
   const page = await openApp(student, `/forums/${forum.id}`);
   const postButton = page.getByRole('button', { name: 'Post', exact: true });
   await page.getByRole('button', { name: 'New post' }).click();
+  await expect(postButton).toBeVisible();
 
   await page.context().setOffline(true);
   await page.getByLabel('Text').fill('Written on the train');

@@ -4,17 +4,10 @@ import { createForum } from '../../support/forums';
 import { sendMessages, setUpConversation } from '../../support/messages';
 import { createForumWithSurvey } from '../../support/surveys';
 import { createStudent, TEST_PASSWORD } from '../../support/users';
+import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const MAX_TAB_COUNT = 40;
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 /** Presses Tab until `control` has the focus, which proves that it is in the tab order. */
 async function tabToControl(control: Locator) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../support/fixtures';
+import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 import { createCampus, type Campus } from './campus';
 import { screenVisits, type ScreenVisit } from './screenVisits';
 import { expectNoViolations } from './violations';
@@ -36,7 +36,7 @@ test.describe('no WCAG 2.2 AA violation in either theme', () => {
 
   test('in the wide layouts', async ({ server, openApp }) => {
     const campus = await createCampus(server);
-    const page = await openApp(campus.lecturer, '/', { viewport: { width: 1280, height: 800 } });
+    const page = await openApp(campus.lecturer, '/', WIDE_WINDOW);
     await checkScreens(page, screenVisits.wide, campus);
   });
 });

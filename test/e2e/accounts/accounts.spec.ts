@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
 import { requestSignIn, takeCode } from '../../support/accounts';
 import { createStudent, generateEmail, TEST_PASSWORD } from '../../support/users';
 import { readBrowserStorage } from '../support/accounts';
+import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('a newcomer signs up, closes the app to read the code, and reaches Home', async ({
   server,

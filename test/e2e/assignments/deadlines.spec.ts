@@ -5,11 +5,6 @@ import { expect, test } from '../support/fixtures';
 
 const NOON = '2027-03-29T12:00:59.999Z';
 
-async function setDeviceTime(page, time) {
-  await page.clock.setSystemTime(time);
-  await page.reload();
-}
-
 test('a due time picked before the clocks change is right in every time zone', async ({
   server,
   openApp,
@@ -22,8 +17,8 @@ test('a due time picked before the clocks change is right in every time zone', a
 
   const berlinPage = await openApp(lecturer, `/forums/${forum.id}/compose`, {
     timezoneId: 'Europe/Berlin',
+    preparePage: ({ clock }) => clock.setSystemTime('2027-03-01T09:00:00Z'),
   });
-  await setDeviceTime(berlinPage, '2027-03-01T09:00:00Z');
   await berlinPage.getByRole('radio', { name: 'Assignment' }).click();
   await berlinPage.getByLabel('Title').fill('Problem set 5');
   await berlinPage.getByLabel('Due').fill('2027-03-29T18:00');
@@ -40,8 +35,9 @@ test('a due time picked before the clocks change is right in every time zone', a
 test('a phone whose clock is past the deadline can still hand in', async ({ server, openApp }) => {
   server.clock.freezeAt('2027-03-29T11:50:00Z');
   const { student, post } = await createClassWithAssignment(server, { dueAt: NOON });
-  const page = await openApp(student, `/posts/${post.id}/answer`);
-  await setDeviceTime(page, '2027-03-29T13:50:00Z');
+  const page = await openApp(student, `/posts/${post.id}/answer`, {
+    preparePage: ({ clock }) => clock.setSystemTime('2027-03-29T13:50:00Z'),
+  });
 
   await page.getByLabel('Your answer').fill('Just in time');
   await page.getByRole('button', { name: 'Submit' }).click();
@@ -55,8 +51,9 @@ test('a phone whose clock says yesterday is refused, and keeps its draft', async
 }) => {
   server.clock.freezeAt('2027-03-29T11:50:00Z');
   const { student, post } = await createClassWithAssignment(server, { dueAt: NOON });
-  const page = await openApp(student, `/posts/${post.id}/answer`);
-  await setDeviceTime(page, '2027-03-28T12:02:00Z');
+  const page = await openApp(student, `/posts/${post.id}/answer`, {
+    preparePage: ({ clock }) => clock.setSystemTime('2027-03-28T12:02:00Z'),
+  });
   await page.getByLabel('Your answer').fill('Two minutes late');
 
   server.clock.freezeAt('2027-03-29T12:02:00Z');

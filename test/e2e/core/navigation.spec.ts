@@ -1,7 +1,7 @@
 import { createClass } from '../../support/forums';
 import { createLecturer, createStudent } from '../../support/users';
 import { submitSignIn } from '../support/accounts';
-import { expect, test } from '../support/fixtures';
+import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 
 test('a link survives signing in, and the next user starts on Home', async ({
   server,
@@ -43,8 +43,7 @@ test('the sidebar stays beside a form, and asks before discarding it', async ({
   server,
   openApp,
 }) => {
-  const viewport = { width: 1280, height: 800 };
-  const page = await openApp(await createLecturer(server), '/create/class', { viewport });
+  const page = await openApp(await createLecturer(server), '/create/class', WIDE_WINDOW);
   const nameField = page.getByRole('textbox', { name: 'Name' });
   await nameField.fill('Databases');
 

@@ -115,10 +115,10 @@ test('a member who becomes the last one while leaving must confirm the deletion'
   const member = await createStudent(server);
   const forum = await createForum(owner);
   await addMembers(owner, forum, member);
-  const page = await openApp(member, `/forums/${forum.id}/leave`);
-  // Without live events, the page learns of the owner's exit only from the server's refusal.
-  await page.routeWebSocket(/socket\.io/, () => {});
-  await page.reload();
+  const page = await openApp(member, `/forums/${forum.id}/leave`, {
+    // Without live events, the page learns of the owner's exit only from the server's refusal.
+    preparePage: (newPage) => newPage.routeWebSocket(/socket\.io/, () => {}),
+  });
   await expect(page.getByText('Your posts stay in it')).toBeVisible();
 
   await leaveForum(owner, forum);

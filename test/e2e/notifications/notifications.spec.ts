@@ -10,12 +10,7 @@ import { expect, test } from '../support/fixtures';
 declare const createdNotifications: Notification[];
 
 /** Records each Notification. The permission is scripted, as the headless shell always denies it. */
-async function openWithPermission(
-  page: Page,
-  path: string,
-  permission: string,
-  promptResult = permission,
-) {
+async function stubNotifications(page: Page, permission: string, promptResult = permission) {
   await page.addInitScript(
     (settings) => {
       Object.assign(window, { createdNotifications: [] });
@@ -32,7 +27,6 @@ async function openWithPermission(
     },
     { permission, promptResult },
   );
-  await page.goto(`/app${path}`);
 }
 
 function listNotificationBodies(page: Page) {
@@ -44,8 +38,9 @@ test('a message raises a notification that opens its chat, and a muted category 
   openApp,
 }) => {
   const { sender, recipient, forum, conversation } = await setUpConversation(server);
-  const page = await openApp(recipient);
-  await openWithPermission(page, '/profile', 'granted');
+  const page = await openApp(recipient, '/profile', {
+    preparePage: (newPage) => stubNotifications(newPage, 'granted'),
+  });
   await page.getByRole('switch', { name: 'New posts' }).click();
   // The first notification proves that the socket is connected.
   await expect(async () => {
@@ -67,9 +62,12 @@ test('a message raises a notification that opens its chat, and a muted category 
 test('a member who is going is reminded an hour before the event', async ({ server, openApp }) => {
   const { sender, recipient, forum } = await setUpConversation(server);
   const post = await createEvent(sender, forum);
-  const page = await openApp(recipient);
-  await page.clock.install();
-  await openWithPermission(page, `/posts/${post.id}`, 'granted');
+  const page = await openApp(recipient, `/posts/${post.id}`, {
+    async preparePage(newPage) {
+      await newPage.clock.install();
+      await stubNotifications(newPage, 'granted');
+    },
+  });
   const eventList = page.waitForResponse(
     async (response) =>
       response.url().includes('/agenda') && (await response.text()).includes('"state":"going"'),
@@ -96,8 +94,9 @@ test('refusing the permission after a join explains the limitation', async ({
   openApp,
 }) => {
   const forum = await createForum(await createStudent(server));
-  const page = await openApp(await createStudent(server));
-  await openWithPermission(page, '/join', 'default', 'denied');
+  const page = await openApp(await createStudent(server), '/join', {
+    preparePage: (newPage) => stubNotifications(newPage, 'default', 'denied'),
+  });
   await page.getByLabel('Join code').fill(forum.joinCode);
   await page.getByRole('button', { name: 'Join', exact: true }).click();
   await expect(page.getByText('You won’t get alerts or reminders here')).toBeVisible();

@@ -22,11 +22,12 @@ test('the content policy blocks an inline script on a deep link', async ({ page,
 });
 
 test('a tab with an outdated release returns to the app by reloading', async ({ openApp }) => {
-  const page = await openApp(null);
-  await page.route('**/version-policy', (route) =>
-    route.fulfill({ json: { minimumVersion: '99.0.0' } }),
-  );
-  await page.reload();
+  const page = await openApp(null, '/', {
+    preparePage: (newPage) =>
+      newPage.route('**/version-policy', (route) =>
+        route.fulfill({ json: { minimumVersion: '99.0.0' } }),
+      ),
+  });
   await expect(page.getByRole('heading', { name: 'Time to update' })).toBeVisible();
 
   await page.unroute('**/version-policy');

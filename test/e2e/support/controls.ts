@@ -1,12 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
 
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true }).first().click();
+  return getButton(scope, name).first().click();
 }
 
 export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
+  return getField(page, name).fill(text);
 }
 
 /** Returns the value of a date and time input for 23:59 on a later day. */

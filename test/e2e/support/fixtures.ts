@@ -10,12 +10,13 @@ import { storeBrowserSession } from '../../../dev/browserSession';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/users';
 
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Runs before the app loads, to add routes, init scripts or a fake clock. */
+  preparePage?: (page: Page) => Promise<unknown>;
+}
+
 /** Opens `/app{path}` in a new browser profile, signed in as `user` unless it is null. */
-type OpenApp = (
-  user: TestUser | null,
-  path?: string,
-  options?: BrowserContextOptions,
-) => Promise<Page>;
+type OpenApp = (user: TestUser | null, path?: string, options?: OpenAppOptions) => Promise<Page>;
 
 /** Runs in the page, so that a violation of the content policy fails the test. */
 function throwOnPolicyViolation() {
@@ -38,6 +39,8 @@ function isConsoleProblem(message: ConsoleMessage) {
   return ['warning', 'error'].includes(message.type()) && !isExpected;
 }
 
+export const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
+
 export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
@@ -52,7 +55,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
   openApp: async ({ browser, server }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
-    await provideFixture(async (user, path = '/', options = {}) => {
+    await provideFixture(async (user, path = '/', { preparePage, ...options } = {}) => {
       const context = await browser.newContext({ baseURL: server.url, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(String(webError.error().stack)));
@@ -62,6 +65,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
       await context.addInitScript(throwOnPolicyViolation);
       const page = await context.newPage();
       if (user) await storeBrowserSession(page, server.url, user);
+      await preparePage?.(page);
       await page.goto(`/app${path}`);
       return page;
     });

@@ -15,12 +15,11 @@ import {
   pressButton,
 } from '../support/controls';
 import { captureDownload, chooseFile } from '../support/files';
-import { expect, test } from '../support/fixtures';
+import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 import { buildCanvasGradebook, buildCanvasRoster, createCohort, mapInBatches } from './cohort';
 
 const TITLE = 'Problem set 4';
 const ARCHIVE_BANNER = 'Archived · Read-only';
-const LAPTOP = { viewport: { width: 1280, height: 800 } };
 
 function expectText(page: Page, text: string) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -47,7 +46,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     expect(recipients.sort()).toEqual(users.map(({ email }) => email).sort());
   }
 
-  const lecturerPage = await openApp(lecturer, `/forums/${forum.id}?tab=settings`, LAPTOP);
+  const lecturerPage = await openApp(lecturer, `/forums/${forum.id}?tab=settings`, WIDE_WINDOW);
 
   await test.step('import the roster', async () => {
     await pressButton(lecturerPage, /^Roster/);

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createForum } from '../../support/forums';
 import { createStudent } from '../../support/users';
 import { expectNoViolations } from '../accessibility/violations';
-import { expect, test } from '../support/fixtures';
+import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 
 const MAX_ICON_FONT_BYTES = 30_000;
 
@@ -12,7 +12,7 @@ let page: Page;
 test.beforeEach(async ({ server, openApp }) => {
   const owner = await createStudent(server);
   const forum = await createForum(owner);
-  page = await openApp(owner, `/forums/${forum.id}`, { viewport: { width: 1280, height: 800 } });
+  page = await openApp(owner, `/forums/${forum.id}`, WIDE_WINDOW);
   await expect(page.getByRole('tab', { name: 'Posts' })).toBeVisible();
 });
 

@@ -2,9 +2,7 @@ import type { Locator } from '@playwright/test';
 import { createForum } from '../../support/forums';
 import { createStudent } from '../../support/users';
 import { chooseMenuItem } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-
-const WIDE_WINDOW = { viewport: { width: 1280, height: 800 } };
+import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 
 async function getHorizontalCenter(locator: Locator) {
   const { x, width } = await locator.boundingBox();
