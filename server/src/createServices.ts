@@ -12,9 +12,11 @@ import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
 import type { Settings } from './settings';
 
-export function createServices(settings: Settings): ServerServices {
+export function createServices(
+  settings: Settings,
+  logger = createLogger(settings.LOG_LEVEL),
+): ServerServices {
   const db = createDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
-  const logger = createLogger(settings.LOG_LEVEL);
   const socketServer = new SocketServer({ serveClient: false });
   const cluster = createCluster(socketServer, settings.DATABASE_URL, logger);
   return {

@@ -9,9 +9,11 @@ import { createContext, type ServerServices } from '../../server/src/context';
 import { createServer } from '../../server/src/createServer';
 import { createServices } from '../../server/src/createServices';
 import type { JobName } from '../../server/src/db/jobQueue';
+import { defineStatement } from '../../server/src/db/statements';
 import { createWebAppHandler } from '../../server/src/http/webApp';
 import { jobHandlers } from '../../server/src/jobs/handlers';
 import { createLimiter } from '../../server/src/limits/limiter';
+import { createLogger } from '../../server/src/services/logger';
 import { parseSettings, type Environment } from '../../server/src/settings';
 import { createAdjustableClock } from '../fakes/adjustableClock';
 import { createApiClient } from './apiClient';
@@ -20,6 +22,8 @@ import { cloneTemplateDatabase } from './templateDatabase';
 import { waitUntil } from './waitUntil';
 
 export const TEST_WEB_DIRECTORY = path.resolve('.cache/test-web');
+
+const SELECT_DUE_JOBS = defineStatement('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
 
 interface TestServerOptions {
   environment?: Environment;
@@ -49,7 +53,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.environment,
   });
   const clock = createAdjustableClock();
-  const services = { ...createServices(settings), clock, ...options.services };
+  // Vitest prints console output only for a test that fails.
+  const logger = createLogger(settings.LOG_LEVEL, { write: (line) => console.error(line.trim()) });
+  const services = { ...createServices(settings, logger), clock, ...options.services };
   if (options.limits) {
     const limits = overrideLimits(settings, options.limits);
     services.limiter = createLimiter(services.db, settings.APP_SECRET, limits);
@@ -64,7 +70,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   function waitForJobs() {
     return waitUntil('no job is due', async () => {
-      const dueJobs = await selectRows('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
+      const dueJobs = await services.db.runStatement(SELECT_DUE_JOBS, []);
       return dueJobs.length === 0;
     });
   }

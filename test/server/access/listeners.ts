@@ -13,7 +13,8 @@ export function createListeners(server: TestServer, scene: Scene) {
 
   async function connectRole(role: Role) {
     clientsByRole.get(role)?.close();
-    const client = await connectSocket(server, scene[role]);
+    // `takeEvents` waits for the background work once, and not for each socket.
+    const client = await connectSocket({ url: server.url }, scene[role]);
     client.socket.on('disconnect', () => staleRoles.add(role));
     client.socket.on('membership:changed', () => staleRoles.add(role));
     client.socket.onAny((name, payload) => events.push({ role, name, payload }));
@@ -34,6 +35,7 @@ export function createListeners(server: TestServer, scene: Scene) {
     connectSockets: () => Promise.all([...staleRoles].map(connectRole)),
     /** Returns the events emitted since the previous call. */
     async takeEvents() {
+      await server.waitForJobs();
       await server.services.events.flush();
       await Promise.all([...clientsByRole.values()].map(waitForDelivery));
       return events.splice(0);

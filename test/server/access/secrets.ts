@@ -85,19 +85,22 @@ export function listSecrets(scene: Scene): Record<string, Secret> {
   };
 }
 
-function containsMarker(value: unknown, marker: Marker): boolean {
-  if (typeof value === 'string' || Buffer.isBuffer(value)) {
-    return typeof marker === 'string' && value.includes(marker);
-  }
-  if (typeof value !== 'object' || value === null) return false;
-  if (typeof marker === 'function' && marker(value)) return true;
+/** Returns `value`, and every key and value that it holds at any depth. */
+function listNestedValues(value: unknown): unknown[] {
+  if (Buffer.isBuffer(value)) return [value.toString()];
+  if (typeof value !== 'object' || value === null) return [value];
   const entries = value instanceof Headers ? [...value] : Object.entries(value);
-  return entries.flat().some((keyOrValue) => containsMarker(keyOrValue, marker));
+  return [value, ...entries.flat().flatMap(listNestedValues)];
 }
 
 /** Returns the names of the secrets that `payload` holds. */
 export function findSecrets(secrets: Record<string, Secret>, payload: unknown) {
+  const values = listNestedValues(payload);
+  const text = values.filter((value) => typeof value === 'string').join('\n');
+  const objects = values.filter((value) => typeof value === 'object' && value !== null);
+  const containsMarker = (marker: Marker) =>
+    typeof marker === 'string' ? text.includes(marker) : objects.some(marker);
   return Object.entries(secrets)
-    .filter(([, [, ...markers]]) => markers.some((marker) => containsMarker(payload, marker)))
+    .filter(([, [, ...markers]]) => markers.some(containsMarker))
     .map(([name]) => name);
 }

@@ -1,12 +1,12 @@
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdirSync } from 'node:fs';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { defineStatement } from '../../../server/src/db/statements';
 import type { TestServer } from '../../support/testServer';
-import { addDependentTables, listTables, replaceRows } from './tables';
+import { addDependentTables, createRowReader, listTables, replaceRows } from './tables';
 
-async function listFilePaths({ filesDirectory, services }: TestServer) {
-  const entries = await readdir(filesDirectory, { recursive: true, withFileTypes: true });
+function listFilePaths({ filesDirectory, services }: TestServer) {
+  const entries = readdirSync(filesDirectory, { recursive: true, withFileTypes: true });
   return entries
     .filter(
       (entry) =>
@@ -19,22 +19,13 @@ async function listFilePaths({ filesDirectory, services }: TestServer) {
 /** Records every row and stored file. Restoring them is far cheaper than building a new scene. */
 export async function takeSnapshot(server: TestServer) {
   const tables = await listTables(server);
-  const selections = tables.map(
-    ({ name }) => `
-      SELECT '${name}' AS name, jsonb_agg(stored ORDER BY stored::text) AS rows
-      FROM ${name} AS stored HAVING count(*) > 0`,
-  );
-  const selectStatement = defineStatement(selections.join(' UNION ALL '));
+  const readRows = createRowReader(server, tables);
 
   /** Waits for the background work of earlier requests, then reads what is stored. */
   async function readState() {
     await server.waitForJobs();
     await server.services.events.flush();
-    const results = await server.db.runStatement(selectStatement, []);
-    return {
-      rowsByTable: Object.fromEntries(results.map(({ name, rows }) => [name, rows])),
-      filePaths: await listFilePaths(server),
-    };
+    return { rowsByTable: await readRows(), filePaths: listFilePaths(server) };
   }
 
   const state = await readState();

@@ -1,3 +1,4 @@
+import { defineStatement } from '../../../server/src/db/statements';
 import type { TestServer } from '../../support/testServer';
 
 interface Table {
@@ -23,6 +24,30 @@ const SELECT_TABLES = `
 
 export function listTables(server: TestServer): Promise<Table[]> {
   return server.selectRows(SELECT_TABLES);
+}
+
+/** Returns a function that reads the rows of `tables`, and fetches only the tables that changed. */
+export function createRowReader(server: TestServer, tables: Table[]) {
+  // xmin is the transaction that last wrote a row, so every write changes a table's version.
+  const selections = tables.map(
+    ({ name }) => `
+      SELECT '${name}' AS name, version,
+        (SELECT json_agg(stored ORDER BY stored::text) FROM ${name} AS stored) AS rows
+      FROM (SELECT string_agg(xmin::text, ',') AS version FROM ${name}) AS versions
+      WHERE version IS DISTINCT FROM $1::jsonb ->> '${name}'`,
+  );
+  const selectChangedTables = defineStatement(selections.join(' UNION ALL '));
+  const versionsByTable = {};
+  const rowsByTable = Object.fromEntries(tables.map(({ name }) => [name, []]));
+
+  return async () => {
+    const changedTables = await server.db.runStatement(selectChangedTables, [versionsByTable]);
+    for (const { name, version, rows } of changedTables) {
+      versionsByTable[name] = version;
+      rowsByTable[name] = rows ?? [];
+    }
+    return { ...rowsByTable };
+  };
 }
 
 /** Returns `tables` and every table that a deletion from them can cascade to. */
