@@ -9,6 +9,7 @@ import { migrateDatabase } from './db/migrate';
 import { createApp } from './http/createApp';
 import { createMessageClasses } from './http/messageClasses';
 import { trackConnections } from './http/trackConnections';
+import { jobSchedules, type JobSchedules } from './jobs/handlers';
 import { startJobWorker } from './jobs/worker';
 import { startMonitoring } from './monitoring/startMonitoring';
 import { attachSocketServer } from './realtime/attachSocketServer';
@@ -31,12 +32,13 @@ export interface RunningServer {
 export async function createServer(
   services: ServerServices,
   webApp: RequestHandler,
+  schedules: JobSchedules = jobSchedules,
 ): Promise<RunningServer> {
   const { settings, db } = services;
   await migrateDatabase(db, settings.DATABASE_URL);
   const monitoring = await startMonitoring(services);
   await services.cluster.start();
-  const jobWorker = await startJobWorker(services);
+  const jobWorker = await startJobWorker(services, schedules);
 
   const app = createApp(services, allRoutes, webApp, monitoring.recordRequest);
   // Node's default requestTimeout would abort a slow upload that is still making progress.

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findFreePort } from '../../dev/freePort';
 import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
 import { disableSynchronousCommit } from '../../dev/postgres';
 import { createStatementRecorder } from '../../dev/statementRecorder';
@@ -23,6 +22,9 @@ import { waitUntil } from './waitUntil';
 
 export const TEST_WEB_DIRECTORY = path.resolve('.cache/test-web');
 
+// A periodic job would change rows at fixed times of day. Tests start one with `runJob`.
+const NO_JOB_SCHEDULES = {};
+
 const SELECT_DUE_JOBS = defineStatement('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
 
 interface TestServerOptions {
@@ -37,16 +39,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
   await disableSynchronousCommit(database.name);
   const mailbox = await startSmtpMailbox();
   const filesDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-test-'));
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
   const settings = parseSettings({
     DATABASE_URL: database.url,
     DATABASE_POOL_SIZE: '5',
     // Pooled, because the mailbox delays its greeting on every new connection.
     SMTP_URL: `${mailbox.smtpUrl}?pool=true`,
     MAIL_FROM: 'Quadside <quadside@uni.example>',
-    PUBLIC_URL: url,
-    PORT: String(port),
+    PUBLIC_URL: 'http://127.0.0.1:0',
+    PORT: '0',
     APP_SECRET: 'test-secret-that-is-long-enough-to-be-valid',
     FILES_DIR: filesDirectory,
     LOG_LEVEL: 'error',
@@ -61,7 +61,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     services.limiter = createLimiter(services.db, settings.APP_SECRET, limits);
   }
   const recordStatements = createStatementRecorder(services.db);
-  const server = await createServer(services, createWebAppHandler(TEST_WEB_DIRECTORY));
+  const server = await createServer(
+    services,
+    createWebAppHandler(TEST_WEB_DIRECTORY),
+    NO_JOB_SCHEDULES,
+  );
+  const url = `http://127.0.0.1:${server.port}`;
+  // A port that was chosen before listening could be taken by another worker in the meantime.
+  settings.PUBLIC_URL = options.environment?.PUBLIC_URL ?? url;
 
   async function selectRows(sql: string, bind?: unknown[]) {
     const [rows] = await services.db.sequelize.query(sql, { bind });

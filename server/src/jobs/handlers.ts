@@ -35,7 +35,9 @@ export const jobHandlers: { [Name in JobName]: JobHandler<JobPayloads[Name]> } =
 };
 
 /** Cron expressions in UTC. */
-export const jobSchedules: Partial<Record<JobName, string>> = {
+export type JobSchedules = Partial<Record<JobName, string>>;
+
+export const jobSchedules: JobSchedules = {
   enqueueDigests: '2 * * * *',
   deleteExpiredActivity: '11 3 * * *',
   deleteExpiredSessions: '17 3 * * *',

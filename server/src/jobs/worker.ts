@@ -14,7 +14,7 @@ import { createContext, type ServerServices } from '../context';
 import { createAuxiliaryPool } from '../db/auxiliaryPool';
 import { startRepeatingTask } from '../services/repeatingTask';
 import { recordWorkerHeartbeats, releaseAbandonedJobs } from './abandonedJobs';
-import { jobHandlers, jobSchedules, type JobHandler } from './handlers';
+import { jobHandlers, type JobHandler, type JobSchedules } from './handlers';
 
 const JOB_CONCURRENCY = 4;
 const QUEUE_POOL_SIZE = 4;
@@ -34,7 +34,12 @@ function createTaskList(services: ServerServices): TaskList {
   );
 }
 
-function startRunner(services: ServerServices, pool: Pool, events: WorkerEvents): Promise<Runner> {
+function startRunner(
+  services: ServerServices,
+  schedules: JobSchedules,
+  pool: Pool,
+  events: WorkerEvents,
+): Promise<Runner> {
   return run({
     pgPool: pool,
     events,
@@ -44,7 +49,7 @@ function startRunner(services: ServerServices, pool: Pool, events: WorkerEvents)
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: createTaskList(services),
     parsedCronItems: parseCronItems(
-      Object.entries(jobSchedules).map(([task, match]) => ({ task, match })),
+      Object.entries(schedules).map(([task, match]) => ({ task, match })),
     ),
     logger: new Logger(() => (level, message) => {
       services.logger[level === 'error' ? 'error' : 'debug'](message);
@@ -56,7 +61,10 @@ function startRunner(services: ServerServices, pool: Pool, events: WorkerEvents)
  * A query that fails may leave a job locked under the runner's id, so the runner is then replaced.
  * Its id stops sending heartbeats, and its jobs are released like those of a killed process.
  */
-export async function startJobWorker(services: ServerServices): Promise<JobWorker> {
+export async function startJobWorker(
+  services: ServerServices,
+  schedules: JobSchedules,
+): Promise<JobWorker> {
   const { settings, logger } = services;
   const pool = createAuxiliaryPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, logger);
   const liveWorkerIds = new Set<string>();
@@ -72,7 +80,7 @@ export async function startJobWorker(services: ServerServices): Promise<JobWorke
   events.on('worker:getJob:error', () => (hasFetchFailed = true));
   // A runner stops by itself when it cannot record a job's result.
   events.on('stop', () => (isRunning = false));
-  let runner = await startRunner(services, pool, events);
+  let runner = await startRunner(services, schedules, pool, events);
 
   async function superviseRunner(): Promise<void> {
     await recordWorkerHeartbeats(pool, [...liveWorkerIds]);
@@ -80,7 +88,7 @@ export async function startJobWorker(services: ServerServices): Promise<JobWorke
     // Not awaited, because the jobs in progress need heartbeats until they finish.
     if (isRunning && hasFetchFailed) void runner.stop();
     if (isRunning) return;
-    runner = await startRunner(services, pool, events);
+    runner = await startRunner(services, schedules, pool, events);
     isRunning = true;
     hasFetchFailed = false;
   }

@@ -23,22 +23,18 @@ async function signUpStudent() {
   return createApiClient(server.url, token);
 }
 
-test(
-  '400 people sign up and join from the IP address of a limited code guesser',
-  { timeout: 180_000 },
-  async () => {
-    const { joinCode } = await createClass(await createLecturer(server));
-    const guesser = await signUpStudent();
-    const guesses = await sendConcurrently(20, () =>
-      guesser.post('/memberships', { joinCode: '222222' }),
-    );
+test('400 people sign up and join from the IP address of a limited code guesser', async () => {
+  const { joinCode } = await createClass(await createLecturer(server));
+  const guesser = await signUpStudent();
+  const guesses = await sendConcurrently(20, () =>
+    guesser.post('/memberships', { joinCode: '222222' }),
+  );
 
-    const joins = [];
-    const signUpAndJoin = async () => (await signUpStudent()).post('/memberships', { joinCode });
-    while (joins.length < 400) joins.push(...(await sendConcurrently(40, signUpAndJoin)));
+  const joins = [];
+  const signUpAndJoin = async () => (await signUpStudent()).post('/memberships', { joinCode });
+  while (joins.length < 400) joins.push(...(await sendConcurrently(40, signUpAndJoin)));
 
-    expect(countStatuses(guesses)).toEqual({ 404: 10, 429: 10 });
-    expect(countStatuses(joins)).toEqual({ 201: 400 });
-    expect((await guesser.post('/memberships', { joinCode })).status).toBe(429);
-  },
-);
+  expect(countStatuses(guesses)).toEqual({ 404: 10, 429: 10 });
+  expect(countStatuses(joins)).toEqual({ 201: 400 });
+  expect((await guesser.post('/memberships', { joinCode })).status).toBe(429);
+});
