@@ -20,9 +20,6 @@ import { createForum } from '../support/forums';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { generateEmail, TEST_PASSWORD, type TestUser } from '../support/users';
 
-// Each running server process rewrites its own rows in these.
-const HEARTBEAT_TABLES = ['server_processes', 'job_workers'];
-
 const original = await startTestServer();
 const workingDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-restore-'));
 const restoredDatabaseName = `quadside_test_restored_${process.pid}`;
@@ -68,10 +65,10 @@ function connectToRestored(user: TestUser) {
 }
 
 async function readAllTables(server: TestServer) {
-  const tables = await server.selectRows(
-    `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
-    [HEARTBEAT_TABLES],
-  );
+  // The backup omits the rows of unlogged tables.
+  const tables = await server.selectRows(`
+    SELECT relname AS name FROM pg_class
+    WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relpersistence = 'p'`);
   const rowsByTable = {};
   for (const { name } of tables) {
     rowsByTable[name] = await server.selectRows(
@@ -89,7 +86,7 @@ async function hashAllFiles({ services: { fileStore } }: TestServer) {
   return hashesByKey;
 }
 
-test('every table has the same rows', async () => {
+test('every logged table has the same rows', async () => {
   const tables = await readAllTables(restored);
   expect(tables.messages).not.toHaveLength(0);
   expect(tables).toEqual(await readAllTables(original));

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { eraseVotes } from '../../../server/src/actions/surveys/votes';
 import { removeMember } from '../../support/forums';
+import { deleteAccount } from '../../support/profile';
 import { connectSocket } from '../../support/sockets';
 import { castVote, createForumWithSurvey, getVoteCounts } from '../../support/surveys';
 import { setUpTestServer } from '../setUpTestServer';
@@ -86,7 +86,7 @@ test('the remaining voters receive the tally after a vote is erased', async () =
   const { voter, otherMember, post } = await createVotedSurvey();
   await castVote(otherMember, post, 'No');
   const socket = await connectSocket(server, otherMember);
-  await eraseVotes(server.createContext(), voter.id);
+  await deleteAccount(server, voter);
   const payloads = await socket.collectEvents('survey:tally');
   expect(getVoteCounts(payloads.at(-1).tally)).toEqual({ Yes: 0, No: 1 });
 });

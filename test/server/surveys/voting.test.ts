@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { updatePost } from '../../../server/src/actions/posts/posts';
-import { eraseVotes } from '../../../server/src/actions/surveys/votes';
 import { getTimeInDays } from '../../support/assignments';
 import { joinByCode, removeMember } from '../../support/forums';
 import { createPost } from '../../support/posts';
+import { deleteAccount } from '../../support/profile';
 import {
   castVote,
   createForumWithSurvey,
@@ -166,7 +166,7 @@ test('erasing a user’s votes subtracts them from every tally', async () => {
     await castVote(voter, surveyPost, 'Mon', 'Tue');
     await castVote(otherMember, surveyPost, 'Tue');
   }
-  await eraseVotes(server.createContext(), voter.id);
+  await deleteAccount(server, voter);
   for (const surveyPost of posts) {
     const survey = await getSurvey(otherMember, surveyPost);
     expect([survey.voterCount, getVoteCounts(survey)]).toEqual([1, { Mon: 0, Tue: 1, Wed: 0 }]);
