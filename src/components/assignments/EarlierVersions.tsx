@@ -5,7 +5,8 @@ import { useListEarlierVersionsInfiniteQuery } from '../../store/api/answersApi'
 import { Card } from '../ui/Card';
 import { AnswerContent } from './AnswerContent';
 import { GradeCard } from './GradeCard';
-import { HistoryItems, HistorySection } from './HistorySection';
+import { HistoryItems } from './HistoryItems';
+import { HistorySection } from './HistorySection';
 
 interface EarlierVersionsProps {
   answer: Answer;

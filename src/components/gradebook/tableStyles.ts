@@ -25,6 +25,6 @@ export const buildTableStyles = defineStyles((palette) => ({
     paddingVertical: spacing.sm,
   },
   nameColumn: { flex: 1, maxWidth: MAX_NAME_WIDTH },
-  nameLine: { width: '100%', paddingBottom: 0 },
+  nameLine: { width: '100%', paddingEnd: sizes.gutter, paddingBottom: 0 },
   cell: { justifyContent: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 }));
