@@ -49,16 +49,21 @@ async function loadFileEntries(context: UserContext): Promise<Map<string, ZipEnt
   return entries;
 }
 
-async function* serializeRecords(
-  records: AsyncIterable<ExportRecord>,
+/** Yields one JSON array in a chunk for each batch, since every chunk costs a socket write. */
+async function* serializeBatches(
+  batches: AsyncIterable<ExportRecord[]>,
   fileEntries: Map<string, ZipEntry>,
 ): AsyncGenerator<string> {
   let separator = '';
   yield '[';
-  for await (const { attachmentIds, ...fields } of records) {
-    const files = attachmentIds?.flatMap((id) => fileEntries.get(id)?.path ?? []);
-    yield separator + JSON.stringify({ ...fields, files }, null, 2);
-    separator = ', ';
+  for await (const records of batches) {
+    let chunk = '';
+    for (const { attachmentIds, ...fields } of records) {
+      const files = attachmentIds?.flatMap((id) => fileEntries.get(id)?.path ?? []);
+      chunk += separator + JSON.stringify({ ...fields, files }, null, 2);
+      separator = ', ';
+    }
+    yield chunk;
   }
   yield ']\n';
 }
@@ -75,7 +80,7 @@ async function listEntries(context: UserContext): Promise<ZipEntry[]> {
     ...exportSections.map((section) =>
       createTextEntry(
         `${section.name}.json`,
-        serializeRecords(section.readRecords(context), fileEntries),
+        serializeBatches(section.readBatches(context), fileEntries),
       ),
     ),
     ...fileEntries.values(),

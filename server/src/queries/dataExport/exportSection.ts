@@ -16,13 +16,13 @@ interface SectionDefinition {
   /** The value of `userColumn`, if it is not the user's id. */
   userValue?: string;
   condition?: string;
-  /** Unique among the user's rows. */
+  /** A UUID that is unique among the user's rows. */
   keyColumn: string;
   sortColumns?: string;
 }
 
 export interface ExportSection extends Pick<SectionDefinition, 'name' | 'userColumn'> {
-  readRecords(context: UserContext): AsyncGenerator<ExportRecord>;
+  readBatches(context: UserContext): AsyncGenerator<ExportRecord[]>;
 }
 
 /** Reads in batches by key, so that a slow download holds neither a connection nor every text. */
@@ -37,21 +37,22 @@ export function defineExportSection({
   sortColumns = keyColumn,
 }: SectionDefinition): ExportSection {
   const source = `FROM ${tables} WHERE ${userColumn} = ${userValue} AND ${condition}`;
-  const order = `ORDER BY ${sortColumns}, ${keyColumn}`;
   const selectKeysStatement = defineStatement<{ key: string }>(
-    `SELECT ${keyColumn} AS key ${source} ${order}`,
+    `SELECT ${keyColumn} AS key ${source} ORDER BY ${sortColumns}, ${keyColumn}`,
   );
-  const selectRecordsStatement = defineStatement<ExportRecord>(
-    `SELECT ${columns} ${source} AND ${keyColumn} = ANY ($2) ${order}`,
-  );
+  // The LIMIT keeps it one lookup per key; without it each batch may scan all of the user's rows.
+  const selectRecordsStatement = defineStatement<ExportRecord>(`
+    SELECT record.* FROM unnest($2::uuid[]) WITH ORDINALITY AS batch (key, key_index)
+    CROSS JOIN LATERAL (SELECT ${columns} ${source} AND ${keyColumn} = batch.key LIMIT 1) AS record
+    ORDER BY batch.key_index`);
   return {
     name,
     userColumn,
-    async *readRecords({ db, viewer }) {
+    async *readBatches({ db, viewer }) {
       const rows = await db.runStatement(selectKeysStatement, [viewer.id]);
       for (let start = 0; start < rows.length; start += BATCH_SIZE) {
         const keys = rows.slice(start, start + BATCH_SIZE).map(({ key }) => key);
-        yield* await db.runStatement(selectRecordsStatement, [viewer.id, keys]);
+        yield await db.runStatement(selectRecordsStatement, [viewer.id, keys]);
       }
     },
   };
