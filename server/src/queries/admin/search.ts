@@ -3,6 +3,7 @@ import { normalizeJoinCode } from '@quadside/rules/forums/joinCodes';
 import type { ForumType } from '@quadside/rules/forums/types';
 import type { Context } from '../../context';
 import { defineStatement } from '../../db/statements';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 interface AccountMatch {
   id: string;
@@ -29,8 +30,7 @@ const selectAccountsStatement = defineStatement<AccountMatch>(`
   FROM users
   WHERE deletion_requested_at IS NULL AND (
     id::text = lower($1)
-    OR normalize_search_text(name || ' ' || email)
-       LIKE ALL ((SELECT build_search_patterns($1))::text[]))
+    OR ${buildContainsWordsSql("normalize_search_text(name || ' ' || email)", '$1')})
   ORDER BY email`);
 
 const selectForumsStatement = defineStatement<ForumMatch>(`
@@ -42,7 +42,7 @@ const selectForumsStatement = defineStatement<ForumMatch>(`
           WHERE memberships.forum_id = forums.id AND memberships.teaches) AS teachers
   FROM forums
   WHERE id::text = lower($1) OR join_code = $2
-     OR search_text LIKE ALL ((SELECT build_search_patterns($1))::text[])
+     OR ${buildContainsWordsSql('search_text', '$1')}
   ORDER BY search_text, id`);
 
 export function findAccounts({ db }: Context, query: string): Promise<AccountMatch[]> {

@@ -11,6 +11,7 @@ import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentForum, presentForumSummary, type ForumRow } from '../../presenters/forums';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 interface SortableRow {
   searchText: string;
@@ -96,7 +97,7 @@ const searchForumsStatement = defineStatement<ForumSearchResult & SortableRow>(`
   FROM forums
   LEFT JOIN memberships ON memberships.forum_id = forums.id AND memberships.user_id = $1
   WHERE forums.visibility = 'public' AND forums.archived_at IS NULL
-    AND forums.search_text LIKE ALL ((SELECT build_search_patterns($2))::text[])
+    AND ${buildContainsWordsSql('forums.search_text', '$2')}
     AND (forums.search_text, forums.id) > ($4, $5)
   ORDER BY forums.search_text, forums.id
   LIMIT $3`);

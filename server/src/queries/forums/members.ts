@@ -8,6 +8,7 @@ import { defineStatement, type Statement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentMember, type MemberRow } from '../../presenters/forums';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 type MemberPageStatement = Statement<MemberRow & { listRank: number; searchName: string }>;
 
@@ -52,7 +53,7 @@ async function selectMemberPage(
 
 const selectMembersStatement = defineMemberPageStatement(`
   memberships.status = $6
-  AND memberships.search_name LIKE ALL ((SELECT build_search_patterns($7))::text[])`);
+  AND ${buildContainsWordsSql('memberships.search_name', '$7')}`);
 
 /** Lists the owner, then the teachers, then everyone else, each by name. */
 export async function listMembers(

@@ -12,6 +12,7 @@ import {
 import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from '../assignments/answerJoins';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 import { joinRosterEntry } from '../roster/joinRosterEntry';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 const FIRST_SORT_KEY = ['', KEY_BOUNDS.minUuid];
 
@@ -36,7 +37,7 @@ const selectStudentsStatement = defineStatement<StudentScoresRow & { searchName:
       AND (memberships.status = 'active' AND NOT memberships.teaches OR (
         SELECT true FROM answers
         WHERE answers.student_id = memberships.user_id AND answers.post_id = ANY ($2) LIMIT 1))
-      AND memberships.search_name LIKE ALL ((SELECT build_search_patterns($4))::text[])
+      AND ${buildContainsWordsSql('memberships.search_name', '$4')}
       AND (memberships.search_name, memberships.user_id) > ($5, $6)
     ORDER BY memberships.search_name, memberships.user_id LIMIT $7
   ) AS users

@@ -5,6 +5,7 @@ import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentUserSummary, type UserSummaryRow } from '../../presenters/users';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 interface ContactRow extends UserSummaryRow {
   searchName: string;
@@ -19,7 +20,7 @@ const selectContactsStatement = defineStatement<ContactRow>(`
     CROSS JOIN LATERAL (
       SELECT search_name, user_id, forum_id FROM memberships
       WHERE forum_id = viewer_membership.forum_id AND status = 'active' AND user_id <> $1
-        AND search_name LIKE ALL ((SELECT build_search_patterns($2))::text[])
+        AND ${buildContainsWordsSql('search_name', '$2')}
         AND (search_name, user_id) > ($4, $5)
       ORDER BY search_name, user_id
       LIMIT $3

@@ -6,6 +6,7 @@ import { assertCanManageRoster } from '../../access/roster';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildContainsWordsSql } from '../wordFilterSql';
 
 /**
  * SQL that exposes the membership of an address, if any, as `listed_membership`. Both arguments are
@@ -35,7 +36,7 @@ const SELECT_ENTRIES = `
 
 const selectEntryPageStatement = defineStatement<RosterEntry & { searchText: string }>(`
   ${SELECT_ENTRIES} AND (search_text, id) > ($3, $4)
-    AND search_text LIKE ALL ((SELECT build_search_patterns($5))::text[])
+    AND ${buildContainsWordsSql('search_text', '$5')}
     AND $6 IN ('all', CASE WHEN listed_membership.status = 'active' THEN 'joined' ELSE 'notJoined' END)
   ORDER BY search_text, id
   LIMIT $2`);
