@@ -23,7 +23,7 @@ function replaceControlCharacters(text: string): string {
   return text.replace(/\p{Cc}+/gu, ' ');
 }
 
-function formatDateTime(time: Date): string {
+function formatJcalTime(time: Date): string {
   return time.toISOString().replace(/\.\d+Z$/, 'Z');
 }
 
@@ -39,14 +39,14 @@ function presentCalendarEvent({ language, now, settings }: Context, row: AgendaI
   ];
   const properties: Property[] = [
     ['uid', {}, 'text', postId],
-    ['dtstamp', {}, 'date-time', formatDateTime(now)],
-    ['dtstart', {}, 'date-time', formatDateTime(truncateToMinute(row.startsAt))],
+    ['dtstamp', {}, 'date-time', formatJcalTime(now)],
+    ['dtstart', {}, 'date-time', formatJcalTime(truncateToMinute(row.startsAt))],
     ['summary', {}, 'text', replaceControlCharacters(summary)],
     ['description', {}, 'text', descriptionLines.filter(Boolean).join('\n')],
     ['url', {}, 'uri', url],
     ['transp', {}, 'text', state === 'going' ? 'OPAQUE' : 'TRANSPARENT'],
   ];
-  if (kind === 'event') properties.push(['dtend', {}, 'date-time', formatDateTime(row.endsAt)]);
+  if (kind === 'event') properties.push(['dtend', {}, 'date-time', formatJcalTime(row.endsAt)]);
   if (location) properties.push(['location', {}, 'text', replaceControlCharacters(location)]);
   return ['vevent', properties, []];
 }
