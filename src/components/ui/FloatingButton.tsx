@@ -1,41 +1,40 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { IconButton } from 'react-native-paper';
 
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { sizes } from '../../styles/scales';
-import { Icon, type GlyphName } from './Icon';
+import { Icon } from './Icon';
 
 /** The bottom padding that keeps the last row of a list clear of the floating button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + 2 * sizes.gutter;
 
 interface FloatingButtonProps {
   label: string;
-  icon?: GlyphName;
   onPress: () => void;
 }
 
-export function FloatingButton({
-  label,
-  icon = 'plus',
-  onPress,
-}: FloatingButtonProps): ReactElement {
+export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactElement {
+  const styles = useStyles(buildStyles);
   return (
-    <FAB
+    <IconButton
       accessibilityLabel={label}
-      animated={false}
-      customSize={sizes.floatingButton}
-      icon={({ size }) => <Icon name={icon} size={size} tone="onAccent" />}
+      icon={() => <Icon name="plus" size={sizes.floatingButton / 2} tone="onAccent" />}
       onPress={() => onPress()}
       style={styles.button}
     />
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles((palette) => ({
   button: {
     position: 'absolute',
-    right: sizes.gutter,
-    bottom: sizes.gutter,
+    right: 0,
+    bottom: 0,
+    width: sizes.floatingButton,
+    height: sizes.floatingButton,
+    margin: sizes.gutter,
     borderRadius: sizes.floatingButton / 2,
+    backgroundColor: palette.accent,
+    boxShadow: palette.shadow,
   },
-});
+}));

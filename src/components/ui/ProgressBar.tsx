@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+import { View } from 'react-native';
 
-import { usePalette } from '../../contexts/AppearanceContext';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { radius } from '../../styles/scales';
 
 interface ProgressBarProps {
@@ -19,24 +18,28 @@ export function ProgressBar({
   size = 'medium',
   tone = 'accent',
 }: ProgressBarProps): ReactElement {
-  const palette = usePalette();
-  // In a browser, Paper's bar fills the height of its parent and does not report its value.
+  const styles = useStyles(buildStyles);
+  const percentage = Math.round(progress * 100);
   return (
-    <View style={styles[size]}>
-      <PaperProgressBar
-        aria-label={label}
-        aria-valuenow={Math.round(progress * 100)}
-        progress={progress}
-        color={tone === 'accent' ? palette.accent : palette.fieldBorder}
-        style={[styles[size], styles.rounded]}
-        fillStyle={styles.rounded}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, styles[size]]}
+    >
+      <View style={[styles.fill, styles[tone], { width: `${percentage}%` }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles((palette) => ({
+  track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: palette.border },
   small: { height: 4 },
   medium: { height: 8 },
-  rounded: { borderRadius: radius.pill },
-});
+  fill: { flex: 1, borderRadius: radius.pill },
+  accent: { backgroundColor: palette.accent },
+  muted: { backgroundColor: palette.fieldBorder },
+}));

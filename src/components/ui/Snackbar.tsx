@@ -1,11 +1,21 @@
-import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
+import { Button } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequiredContext } from '../../hooks/useRequiredContext';
-import { radius, sizes } from '../../styles/scales';
+import { defineStyles, useStyles } from '../../hooks/useStyles';
+import { radius, sizes, spacing } from '../../styles/scales';
 import { fonts } from '../../styles/typography';
 import type { ButtonAction } from './Button';
+import { Text } from './Text';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
@@ -27,6 +37,9 @@ interface SnackbarProviderProps {
 }
 
 export function SnackbarProvider({ hasSidebar, children }: SnackbarProviderProps): ReactElement {
+  const styles = useStyles(buildStyles);
+  // Clears the tab bar, an entry bar or the floating button.
+  const paddingBottom = useSafeAreaInsets().bottom + sizes.tabBar;
   const [entry, setEntry] = useState<SnackbarEntry | null>(null);
 
   const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
@@ -34,9 +47,16 @@ export function SnackbarProvider({ hasSidebar, children }: SnackbarProviderProps
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
-  // Paper dismisses after an action, which may itself have shown a newer message.
-  function dismissEntry(): void {
-    setEntry((current) => (current?.id === entry?.id ? null : current));
+  useEffect(() => {
+    if (entry === null) return undefined;
+    const durationMs = entry.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timer = setTimeout(() => setEntry(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [entry]);
+
+  function runAction(): void {
+    setEntry(null);
+    entry?.action?.onPress();
   }
 
   return (
@@ -46,21 +66,18 @@ export function SnackbarProvider({ hasSidebar, children }: SnackbarProviderProps
         behavior="padding"
         style={[styles.overlay, hasSidebar && styles.besideSidebar]}
       >
-        <View role="status" style={styles.region}>
+        <View role="status" style={[styles.region, { paddingBottom }]}>
           {entry && (
-            <Snackbar
-              key={entry.id}
-              visible
-              accessibilityLiveRegion="none"
-              pointerEvents={entry.action ? 'auto' : 'none'}
-              action={entry.action && { ...entry.action, labelStyle: styles.actionLabel }}
-              duration={entry.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-              onDismiss={dismissEntry}
-              wrapperStyle={styles.wrapper}
-              style={styles.snackbar}
-            >
-              {entry.message}
-            </Snackbar>
+            <View key={entry.id} style={[styles.snackbar, !entry.action && styles.withoutAction]}>
+              <Text variant="label" style={styles.message}>
+                {entry.message}
+              </Text>
+              {entry.action && (
+                <Button labelStyle={styles.actionLabel} onPress={runAction}>
+                  {entry.action.label}
+                </Button>
+              )}
+            </View>
           )}
         </View>
       </KeyboardAvoidingView>
@@ -73,7 +90,7 @@ export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
 }
 
-const styles = StyleSheet.create({
+const buildStyles = defineStyles((palette) => ({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   besideSidebar: { paddingLeft: sizes.sidebar },
   region: {
@@ -81,10 +98,32 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.column,
     alignSelf: 'center',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
-  // Clears the tab bar, an entry bar or the floating button.
-  wrapper: { bottom: sizes.tabBar },
-  snackbar: { margin: sizes.gutter, borderRadius: radius.md },
-  actionLabel: { ...fonts.bold, marginVertical: 12, textDecorationLine: 'underline' },
-});
+  snackbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    margin: sizes.gutter,
+    borderRadius: radius.md,
+    backgroundColor: palette.text,
+    boxShadow: palette.shadow,
+  },
+  withoutAction: { pointerEvents: 'none' },
+  message: {
+    ...fonts.medium,
+    flexGrow: 1,
+    flexBasis: '50%',
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: 14,
+    color: palette.page,
+  },
+  actionLabel: {
+    ...fonts.bold,
+    marginVertical: spacing.md,
+    color: palette.page,
+    textDecorationLine: 'underline',
+  },
+}));

@@ -30,8 +30,6 @@ const EXPECTED_CONSOLE_MESSAGES = [
   /^Failed to load resource: /,
   /^WebSocket connection to .+ failed/,
   /^Service Worker registration blocked by Playwright/,
-  // react-native-paper requests the native animation driver on every platform.
-  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 function isConsoleProblem(message: ConsoleMessage) {
