@@ -11,6 +11,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { ListCell } from './ListCell';
 import { getVisibleData, type QueryResult } from './QueryContent';
 import { QueryError } from './QueryError';
 
@@ -111,6 +112,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       windowSize={11}
+      CellRendererComponent={ListCell}
       {...listProps}
       data={items}
       keyExtractor={keyExtractor}

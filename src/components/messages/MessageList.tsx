@@ -5,10 +5,10 @@ import { FlatList, View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Thread } from '../../store/messages/thread';
 import { spacing } from '../../styles/scales';
+import { ListCell } from '../common/ListCell';
 import { getVisibleData, QueryContent, type QueryResult } from '../common/QueryContent';
 import { Button } from '../ui/Button';
 import { StatusBlock } from '../ui/StatusBlock';
-import { ChatCell } from './ChatCell';
 import { buildChatItems, getChatItemKey, type ChatItem } from './chatItems';
 import { MessageRow } from './MessageRow';
 import { OlderMessagesLoader } from './OlderMessagesLoader';
@@ -83,7 +83,7 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
         data={items}
         keyExtractor={getChatItemKey}
         renderItem={renderChatItem}
-        CellRendererComponent={ChatCell}
+        CellRendererComponent={ListCell}
         initialNumToRender={14}
         maxToRenderPerBatch={3}
         windowSize={5}

@@ -1,5 +1,5 @@
 import { canDeleteMessage } from '@quadside/rules/messages/permissions';
-import { memo, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -11,7 +11,7 @@ import { deleteMessage } from '../../store/messages/messageThunks';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius, spacing } from '../../styles/scales';
 import { AttachmentList } from '../files/AttachmentList';
-import { ReportMessageButton } from '../safety/ReportMessageButton';
+import { EndReportSelectionContext, ReportMessageButton } from '../safety/ReportMessageButton';
 import { Text } from '../ui/Text';
 import type { MessageCaption, StoredMessageItem } from './chatItems';
 import { DayHeading } from './DayHeading';
@@ -37,28 +37,35 @@ export const MessageRow = memo(function MessageRow({
   const dispatch = useAppDispatch();
   const showError = useErrorSnackbar();
   const viewer = useCurrentUser();
+  const isSelectingReport = use(EndReportSelectionContext) !== null;
   const { attachments, createdAt } = message;
 
+  const row = (
+    <MessageLayout
+      text={message.text}
+      isOwn={canDeleteMessage(viewer.id, message)}
+      files={attachments.length > 0 ? <AttachmentList attachments={attachments} /> : null}
+      accessory={
+        isSelectingReport && <ReportMessageButton message={message} viewerId={viewer.id} />
+      }
+      deletionWarning={t('chat.deleteMessage')}
+      onDelete={() => dispatch(deleteMessage(message.id)).catch(showError)}
+    >
+      {message.deleted && (
+        <View style={styles.deleted}>
+          <Text variant="caption" tone="muted">
+            {t('chat.deleted')}
+          </Text>
+        </View>
+      )}
+      {caption && <Caption caption={caption} date={createdAt} />}
+    </MessageLayout>
+  );
+  if (!startsDay) return row;
   return (
     <View>
-      {startsDay && <DayHeading date={createdAt} />}
-      <MessageLayout
-        text={message.text}
-        isOwn={canDeleteMessage(viewer.id, message)}
-        files={attachments.length > 0 ? <AttachmentList attachments={attachments} /> : null}
-        accessory={<ReportMessageButton message={message} viewerId={viewer.id} />}
-        deletionWarning={t('chat.deleteMessage')}
-        onDelete={() => dispatch(deleteMessage(message.id)).catch(showError)}
-      >
-        {message.deleted && (
-          <View style={styles.deleted}>
-            <Text variant="caption" tone="muted">
-              {t('chat.deleted')}
-            </Text>
-          </View>
-        )}
-        {caption && <Caption caption={caption} date={createdAt} />}
-      </MessageLayout>
+      <DayHeading date={createdAt} />
+      {row}
     </View>
   );
 });
