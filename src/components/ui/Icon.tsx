@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '../../contexts/AppearanceContext';
 import { getToneColor, type Tone } from '../../styles/palettes';
@@ -17,7 +17,11 @@ interface GlyphProps {
 }
 
 /** Decorative: the text or the control around an icon carries its meaning. */
-export function Icon({ name, size = 24, tone = 'default' }: GlyphProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  tone = 'default',
+}: GlyphProps): ReactElement {
   const color = getToneColor(usePalette(), tone);
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
-}
+});

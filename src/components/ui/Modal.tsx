@@ -49,7 +49,10 @@ interface ModalProps extends ModalVisibilityProps {
   children: ReactNode;
 }
 
-/** Covers the window, holds the focus while open and returns it on closing. */
+/**
+ * Covers the window, holds the focus while open and returns it on closing. A child must not use
+ * `autoFocus`, which takes the focus before the opener is recorded.
+ */
 export function Modal({
   visible,
   onClose,
@@ -62,8 +65,9 @@ export function Modal({
 }: ModalProps): ReactElement | null {
   const styles = useStyles(buildStyles);
   const frame = useWindowSize();
-  // True from the start of the entry animation to the end of the exit animation.
-  const [isPresented, setIsPresented] = useState(false);
+  // True until the end of the exit animation.
+  const [isPresented, setIsPresented] = useState(visible);
+  if (visible && !isPresented) setIsPresented(true);
   const isNative = Platform.OS !== 'web';
 
   function handleWillShow(): void {
@@ -71,7 +75,6 @@ export function Modal({
     if (isNative) {
       Keyboard.dismiss();
     }
-    setIsPresented(true);
   }
 
   function handleHidden(): void {
@@ -79,7 +82,7 @@ export function Modal({
     onHidden?.();
   }
 
-  if (!visible && !isPresented) {
+  if (!isPresented) {
     return null;
   }
   return (
@@ -114,8 +117,7 @@ export function Modal({
           onAccessibilityEscape={onClose}
           style={[styles.layer, !visible && styles.closing, style]}
         >
-          {/* Mounted second, so that the opener is recorded before an autoFocus takes the focus. */}
-          {isPresented && <IsGroupedContext value={false}>{children}</IsGroupedContext>}
+          <IsGroupedContext value={false}>{children}</IsGroupedContext>
         </View>
       </KeyboardAvoidingView>
     </AnimatedModal>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
-import { spacing } from '../../styles/scales';
+import { radius, spacing } from '../../styles/scales';
 import { Button, type ButtonAction } from './Button';
 import type { GlyphName } from './Icon';
 
@@ -25,7 +25,11 @@ export function NewItemsPill({
   return (
     <View style={styles.container}>
       <View aria-live="polite" style={[styles.overlay, styles[edge]]}>
-        {isVisible && <Button {...buttonProps} size="small" style={styles.pill} />}
+        {isVisible && (
+          <View style={styles.pill}>
+            <Button {...buttonProps} size="small" />
+          </View>
+        )}
       </View>
       {children}
     </View>
@@ -37,5 +41,5 @@ const buildStyles = defineStyles((palette) => ({
   overlay: { position: 'absolute', zIndex: 1, alignSelf: 'center' },
   top: { top: 0 },
   bottom: { bottom: spacing.sm },
-  pill: { margin: spacing.sm, boxShadow: palette.shadow },
+  pill: { margin: spacing.sm, borderRadius: radius.pill, boxShadow: palette.shadow },
 }));

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
-  StyleSheet,
   View,
   type PressableProps,
   type StyleProp,
@@ -35,36 +34,28 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
-    <Pressable {...pressableProps} role={role} hitSlop={hitSlop} style={style}>
-      {({ pressed, hovered }: InteractionState) => (
-        <>
-          {/* react-native-web ignores hitSlop. */}
-          {Platform.OS === 'web' && hitSlop !== undefined && (
-            <View style={[styles.touchArea, { inset: -hitSlop }]} />
-          )}
-          {(pressed || hovered) && (
-            <View
-              style={[
-                styles.stateLayer,
-                pressed && styles.pressed,
-                { borderRadius: StyleSheet.flatten(style)?.borderRadius },
-              ]}
-            />
-          )}
-          {children}
-        </>
+    <Pressable
+      {...pressableProps}
+      role={role}
+      hitSlop={hitSlop}
+      style={({ pressed, hovered }: InteractionState) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+    >
+      {/* react-native-web ignores hitSlop. */}
+      {Platform.OS === 'web' && hitSlop !== undefined && (
+        <View style={[styles.touchArea, { inset: -hitSlop }]} />
       )}
+      {children}
     </Pressable>
   );
 }
 
+// An inset shadow tints any background without a layout. Android before 10 shows only the opacity.
 const buildStyles = defineStyles((palette) => ({
   touchArea: { position: 'absolute' },
-  stateLayer: {
-    position: 'absolute',
-    inset: 0,
-    pointerEvents: 'none',
-    backgroundColor: palette.hovered,
-  },
-  pressed: { backgroundColor: palette.pressed },
+  hovered: { boxShadow: `inset 0 0 0 999px ${palette.hovered}` },
+  pressed: { boxShadow: `inset 0 0 0 999px ${palette.pressed}`, opacity: 0.85 },
 }));
