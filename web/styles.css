@@ -7,8 +7,7 @@ html {
   -webkit-font-smoothing: antialiased;
 }
 
-/* AppearanceProvider names its root view after the scheme. Scrollbars and pickers follow it. */
-html:has(#dark-scheme) {
+html[data-scheme='dark'] {
   --page-color: #000000;
   --accent-color: #1da1f2;
 
@@ -17,7 +16,7 @@ html:has(#dark-scheme) {
 
 /* Before the app has rendered. */
 @media (prefers-color-scheme: dark) {
-  html:not(:has(#light-scheme)) {
+  html:not([data-scheme]) {
     --page-color: #000000;
   }
 }
@@ -35,6 +34,23 @@ body {
 
 #root {
   display: flex;
+}
+
+/* BrowserFocusScope's element. Containment keeps a change in one screen from laying out the rest. */
+.screen {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  contain: strict;
+}
+
+/* A covered screen keeps its layout, but is neither painted nor focusable. */
+.screen[data-active='false'] {
+  content-visibility: hidden;
+
+  @supports not (content-visibility: hidden) {
+    display: none;
+  }
 }
 
 /* Inset, so that no scroll view clips it; two colours, so that it shows on an accent button. */

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useLayoutEffect,
   useMemo,
   type ReactElement,
   type ReactNode,
@@ -18,30 +19,33 @@ const PaletteContext = createContext(lightPalette);
 
 interface AppearanceProviderProps {
   mode: AppearanceMode;
+  onSchemeChange?: (scheme: Palette['scheme']) => void;
   children: ReactNode;
 }
 
-export function AppearanceProvider({ mode, children }: AppearanceProviderProps): ReactElement {
+export function AppearanceProvider({
+  mode,
+  onSchemeChange,
+  children,
+}: AppearanceProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
   const palette = isDark ? darkPalette : lightPalette;
   const paperTheme = useMemo(() => buildPaperTheme(palette), [palette]);
 
-  // The keyboard and the system's pickers follow the mode. A browser's own controls follow the
-  // root view's id, through web/styles.css.
+  // The keyboard and the system's pickers follow the mode.
   useEffect(() => {
     if (Platform.OS !== 'web') {
       Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode);
     }
   }, [mode]);
 
+  useLayoutEffect(() => onSchemeChange?.(palette.scheme), [onSchemeChange, palette.scheme]);
+
   return (
     <PaletteContext value={palette}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <View
-        id={`${palette.scheme}-scheme`}
-        style={[styles.root, { backgroundColor: palette.page }]}
-      >
+      <View style={[styles.root, { backgroundColor: palette.page }]}>
         <PaperProvider theme={paperTheme}>{children}</PaperProvider>
       </View>
     </PaletteContext>

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
+import { runAfterPaint } from '../utils/runAfterPaint';
 import { useAppNavigation } from './useAppNavigation';
 
 /**
@@ -11,13 +12,15 @@ export function useRefetchOnReturn(refetch: () => unknown): void {
 
   useEffect(() => {
     let hasLostFocus = !navigation.isFocused();
+    let cancelRefetch: (() => void) | undefined;
     const removeBlurListener = navigation.addListener('blur', () => {
       hasLostFocus = true;
     });
     const removeFocusListener = navigation.addListener('focus', () => {
-      if (hasLostFocus) onReturn();
+      if (hasLostFocus) cancelRefetch = runAfterPaint(() => onReturn());
     });
     return () => {
+      cancelRefetch?.();
       removeBlurListener();
       removeFocusListener();
     };

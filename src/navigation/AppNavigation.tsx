@@ -1,6 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PendingHandInsProvider } from '../components/handIns/PendingHandInsProvider';
 import { usePalette } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -29,7 +28,6 @@ function buildNavigationTheme(palette: Palette): Theme {
 }
 
 export function AppNavigation(): ReactElement {
-  const { t } = useTranslation(['common', 'ui']);
   const palette = usePalette();
   const theme = useMemo(() => buildNavigationTheme(palette), [palette]);
   const linking = useLinkingOptions();
@@ -37,18 +35,9 @@ export function AppNavigation(): ReactElement {
   const unmetVersionPolicy = useUnmetVersionPolicy();
   useSessionExpiryNotice();
 
-  function formatDocumentTitle(options: { title?: string } | undefined): string {
-    const productName = t('ui:productName');
-    return options?.title ? t('documentTitle', { title: options.title, productName }) : productName;
-  }
-
   if (unmetVersionPolicy) return <UpdateRequiredScreen policy={unmetVersionPolicy} />;
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={theme}
-      documentTitle={{ formatter: formatDocumentTitle }}
-    >
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <PendingHandInsProvider>
         <AppStack />
       </PendingHandInsProvider>

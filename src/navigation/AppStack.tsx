@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useHasSidebar } from '../hooks/useHasSidebar';
 import { selectIsSignedIn } from '../store/sessionSlice';
@@ -18,6 +18,12 @@ import type { AppStackParamList, ScreenDefinition } from './types';
 import { usePendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<AppStackParamList>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A browser discards the layout of a screen under a card, and would compute it again on return.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 function getActiveTabName(state: NavigationState): string {
   const topScreen = signedInScreens.find(({ name }) => name === state.routes.at(-1)?.name);
@@ -62,7 +68,7 @@ export function AppStack(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       layout={({ state, navigation, children }) => (
         <View style={styles.row}>
           {hasSidebar && (

@@ -13,6 +13,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { visiblePathChanged } from '../store/notifications/notificationsSlice';
+import { runAfterPaint } from '../utils/runAfterPaint';
 import { linking } from './linking';
 
 const PATH_PREFIX = '/app/';
@@ -44,7 +45,16 @@ export function NotificationController(): null {
       if (path) void notifier.dismissNotification(path);
     }
     reportVisiblePath();
-    return container?.addListener('state', reportVisiblePath);
+
+    let cancelReport: (() => void) | undefined;
+    const removeListener = container?.addListener('state', () => {
+      cancelReport?.();
+      cancelReport = runAfterPaint(reportVisiblePath);
+    });
+    return () => {
+      cancelReport?.();
+      removeListener?.();
+    };
   }, [container, dispatch, isForeground, notifier]);
 
   return null;

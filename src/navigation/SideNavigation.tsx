@@ -28,7 +28,7 @@ export function SideNavigation({ activeTabName, onSelectTab }: SideNavigationPro
             tab={tab}
             placement="sidebar"
             isActive={tab.name === activeTabName}
-            onPress={() => onSelectTab(tab.name)}
+            onSelect={onSelectTab}
           />
         ))}
       </View>

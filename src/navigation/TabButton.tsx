@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../components/ui/Badge';
@@ -15,10 +15,15 @@ interface TabButtonProps {
   tab: TabDefinition;
   placement: 'tabBar' | 'sidebar';
   isActive: boolean;
-  onPress: () => void;
+  onSelect: (name: TabDefinition['name']) => void;
 }
 
-export function TabButton({ tab, placement, isActive, onPress }: TabButtonProps): ReactElement {
+export const TabButton = memo(function TabButton({
+  tab,
+  placement,
+  isActive,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
   const badgeCount = useAppSelector((state) => tab.selectBadgeCount?.(state) ?? 0);
@@ -32,7 +37,7 @@ export function TabButton({ tab, placement, isActive, onPress }: TabButtonProps)
       role="tab"
       aria-selected={isActive}
       aria-label={badgeCount > 0 ? t('tabWithUnread', { label, count: badgeCount }) : label}
-      onPress={onPress}
+      onPress={() => onSelect(tab.name)}
       style={[styles[placement], isInSidebar && isActive && styles.activeInSidebar]}
     >
       <View>
@@ -52,7 +57,7 @@ export function TabButton({ tab, placement, isActive, onPress }: TabButtonProps)
       </Text>
     </Touchable>
   );
-}
+});
 
 const buildStyles = defineStyles((palette) => ({
   tabBar: {

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../hooks/useStyles';
@@ -13,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles(buildStyles);
+  const selectTab = useCallback((name: string) => navigation.navigate(name), [navigation]);
   if (useBreakpoint() === 'wide') return null;
   return (
     <View style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
@@ -23,7 +24,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             tab={tab}
             placement="tabBar"
             isActive={index === state.index}
-            onPress={() => navigation.navigate(tab.name)}
+            onSelect={selectTab}
           />
         ))}
       </View>

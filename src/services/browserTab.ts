@@ -6,6 +6,9 @@ export interface BrowserTab {
   warnBeforeClosing(): () => void;
   /** Sets the language that screen readers pronounce the page in. */
   setDocumentLanguage(language: string): void;
+  setDocumentTitle(title: string): void;
+  /** Sets the scheme of the page's background, scrollbars and pickers. */
+  setColorScheme: (scheme: 'light' | 'dark') => void;
   /** Loads the app again, at its first screen. */
   restartApp(): void;
 }

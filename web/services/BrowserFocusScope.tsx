@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { runAfterPaint } from '../../src/utils/runAfterPaint';
 
 /** True if nothing has the focus, or a control of a screen that the navigator has hidden does. */
 function isFocusLost(): boolean {
@@ -28,8 +29,7 @@ export function BrowserFocusScope({ children }: PropsWithChildren): ReactElement
     const scope = scopeRef.current;
     if (!isScreenActive || !scope) return;
 
-    // focus() forces a layout, which the next frame needs anyway.
-    const frameId = requestAnimationFrame(() => {
+    const cancelFocus = runAfterPaint(() => {
       if (isFocusLost()) lastFocusedRef.current?.focus({ preventScroll: true });
       if (isFocusLost()) focusHeading(scope);
       observer.observe(scope, { childList: true, subtree: true });
@@ -42,7 +42,7 @@ export function BrowserFocusScope({ children }: PropsWithChildren): ReactElement
     });
 
     return () => {
-      cancelAnimationFrame(frameId);
+      cancelFocus();
       observer.disconnect();
     };
   }, [isScreenActive]);
@@ -53,10 +53,8 @@ export function BrowserFocusScope({ children }: PropsWithChildren): ReactElement
   }
 
   return (
-    <div ref={scopeRef} inert={!isScreenActive} onFocus={recordFocus} style={SCOPE_STYLE}>
+    <div ref={scopeRef} onFocus={recordFocus} className="screen" data-active={isScreenActive}>
       {children}
     </div>
   );
 }
-
-const SCOPE_STYLE = { display: 'contents' };

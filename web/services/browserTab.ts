@@ -16,5 +16,13 @@ export const browserTab: BrowserTab = {
     document.documentElement.lang = language;
   },
 
+  setDocumentTitle(title) {
+    document.title = title;
+  },
+
+  setColorScheme(scheme) {
+    document.documentElement.dataset.scheme = scheme;
+  },
+
   restartApp: () => location.replace(import.meta.env.BASE_URL),
 };

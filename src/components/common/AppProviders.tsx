@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { AppearanceProvider } from '../../contexts/AppearanceContext';
-import { ServicesContext } from '../../contexts/ServicesContext';
+import { ServicesContext, useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useConnectionMonitor } from '../../hooks/useConnectionMonitor';
 import { useHasSidebar } from '../../hooks/useHasSidebar';
@@ -21,12 +21,13 @@ interface AppProvidersProps {
 }
 
 function StoreDependentProviders({ children }: { children: ReactNode }): ReactElement {
+  const { browserTab } = useServices();
   const appearanceMode = useAppSelector(selectAppearanceMode);
   const hasSidebar = useHasSidebar();
   useConnectionMonitor();
   useRealtimeConnection();
   return (
-    <AppearanceProvider mode={appearanceMode}>
+    <AppearanceProvider mode={appearanceMode} onSchemeChange={browserTab?.setColorScheme}>
       <FeedbackProvider hasSidebar={hasSidebar}>
         <ReportSheetProvider>{children}</ReportSheetProvider>
       </FeedbackProvider>

@@ -1,6 +1,6 @@
-import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -34,28 +34,42 @@ export function Screen({
   header,
   parent,
   hasDraft = false,
+  footer,
+  children,
   ...pageProps
 }: ScreenLayoutProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { t } = useTranslation(['common', 'ui']);
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
   const hasExitButton = header === undefined && variant !== 'tab';
   useHardwareBack(goBack, hasExitButton);
+  useDocumentTitle(
+    title ? t('documentTitle', { title, productName: t('ui:productName') }) : t('ui:productName'),
+  );
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // The title paints in the frame after the tap. The rest follows in an interruptible render.
+  const isContentMounted = useDeferredValue(true, false);
+  const headerProps = { title, actions: isContentMounted && actions };
 
   function renderHeader(): ReactNode {
     if (header !== undefined) return header;
-    if (variant === 'tab') return <TopHeader title={title} actions={actions} />;
+    if (variant === 'tab') return <TopHeader {...headerProps} />;
     const exitProps = variant === 'editor' ? { onClose: goBack } : { onBack: goBack };
-    return <InnerHeader title={title} subtitle={subtitle} actions={actions} {...exitProps} />;
+    return <InnerHeader {...headerProps} subtitle={subtitle} {...exitProps} />;
   }
 
   const banner = isOffline && (
     <Banner icon="cloud-off-outline" message={t(hasDraft ? 'offlineDraftSaved' : 'offline')} />
   );
   return (
-    <Page {...pageProps} header={renderHeader()} banner={banner} hasTabBar={variant === 'tab'} />
+    <Page
+      {...pageProps}
+      header={renderHeader()}
+      banner={banner}
+      footer={isContentMounted && footer}
+      hasTabBar={variant === 'tab'}
+    >
+      {isContentMounted && children}
+    </Page>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -19,7 +19,6 @@ interface PageProps {
   footer?: ReactNode;
   /** Makes the body a scrolling form, with the gutter around it and a gap between its children. */
   scrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Fills a wide window instead of the centred column. */
   fullWidth?: boolean;
   /** The tab bar below this page already clears the home indicator. */
@@ -34,7 +33,6 @@ export function Page({
   banner,
   footer,
   scrollable = false,
-  scrollRef,
   fullWidth = false,
   hasTabBar = false,
   contentStyle,
@@ -66,7 +64,6 @@ export function Page({
         {banner}
         {scrollable ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.form, contentStyle]}
           >

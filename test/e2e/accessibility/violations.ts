@@ -32,7 +32,7 @@ export async function expectNoViolations(page: Page) {
   await page.evaluate(AXE_SCRIPT);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.locator(`#${colorScheme}-scheme`).waitFor();
+    await page.locator(`html[data-scheme=${colorScheme}]`).waitFor();
     const summaries = await page.evaluate(listViolations, RULES_BY_THEME[colorScheme]);
     expect.soft(summaries, `${page.url()} in the ${colorScheme} theme`).toEqual([]);
   }
