@@ -3,8 +3,8 @@ import type { RequestHandler } from 'express';
 import { createServer as createViteServer } from 'vite';
 import { createContext } from '../server/src/context';
 import { createServer } from '../server/src/createServer';
-import { createServices } from '../server/src/createServices';
 import { loadEnvironment, parseSettings, type Settings } from '../server/src/settings';
+import { createSourceServices } from './createSourceServices';
 import { seedDemoCampus } from './demo/seedDemoCampus';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demoAccounts';
 import { findFreePort } from './freePort';
@@ -52,7 +52,7 @@ async function startDevEnvironment(): Promise<void> {
   const mailbox = await startSmtpMailbox();
   const settings = getDevSettings(mailbox.smtpUrl);
   await ensureDatabaseExists(settings.DATABASE_URL);
-  const services = createServices(settings);
+  const services = createSourceServices(settings);
   const server = await createServer(services, await createViteHandler());
   await startMailboxPage(mailbox.mails, mailboxPort);
   await seedDemoCampus(createContext(services, DEFAULT_LANGUAGE));

@@ -10,13 +10,14 @@ export default defineConfig({
     outDir: 'dist',
     emptyOutDir: true,
     sourcemap: true,
-    // Shared chunks stay beside the entry points, because they locate the worker by a relative URL.
+    // Shared chunks stay beside the entry points, because they locate the workers by relative URLs.
     assetsDir: '',
     rolldownOptions: {
       input: {
         main: 'src/main.ts',
         admin: 'src/admin.ts',
         formulaWorker: 'src/services/formulas/formulaWorker.js',
+        sheetWorker: 'src/sheets/sheetWorker.ts',
       },
     },
   },

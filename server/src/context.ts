@@ -11,6 +11,7 @@ import type { FileStore } from './services/fileStore';
 import type { Typesetter } from './services/formulas/typesetter';
 import type { Mailer } from './services/mailer';
 import type { Settings } from './settings';
+import type { SheetProcessor } from './sheets/sheetProcessor';
 
 /** The dependencies that an entry point passes to createServer. */
 export interface ServerServices {
@@ -22,6 +23,7 @@ export interface ServerServices {
   mailer: Mailer;
   fileStore: FileStore;
   typesetter: Typesetter;
+  sheetProcessor: SheetProcessor;
   socketServer: SocketServer;
   cluster: Cluster;
   events: EventPublisher;

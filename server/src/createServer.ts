@@ -76,6 +76,7 @@ export async function createServer(
       destroyConnections();
       monitoring.stop();
       await services.typesetter.stop();
+      await services.sheetProcessor.stop();
       await jobWorker.stop();
       await services.events.flush();
       await services.cluster.stop();

@@ -11,6 +11,7 @@ import { createTypesetter } from './services/formulas/typesetter';
 import { createLogger } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
 import type { Settings } from './settings';
+import { createSheetProcessor } from './sheets/sheetProcessor';
 
 export function createServices(
   settings: Settings,
@@ -28,6 +29,7 @@ export function createServices(
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     fileStore: createFileStore(settings),
     typesetter: createTypesetter(logger),
+    sheetProcessor: createSheetProcessor(logger),
     socketServer,
     cluster,
     events: createEventPublisher(cluster, db.runAfterCommit, logger),

@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createSourceServices } from '../../dev/createSourceServices';
 import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
 import { disableSynchronousCommit } from '../../dev/postgres';
 import { createStatementRecorder } from '../../dev/statementRecorder';
 import { createContext, type ServerServices } from '../../server/src/context';
 import { createServer } from '../../server/src/createServer';
-import { createServices } from '../../server/src/createServices';
 import type { JobName } from '../../server/src/db/jobQueue';
 import { defineStatement } from '../../server/src/db/statements';
 import { createWebAppHandler } from '../../server/src/http/webApp';
@@ -55,7 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const clock = createAdjustableClock();
   // Vitest prints console output only for a test that fails.
   const logger = createLogger(settings.LOG_LEVEL, { write: (line) => console.error(line.trim()) });
-  const services = { ...createServices(settings, logger), clock, ...options.services };
+  const services = { ...createSourceServices(settings, logger), clock, ...options.services };
   if (options.limits) {
     const limits = overrideLimits(settings, options.limits);
     services.limiter = createLimiter(services.db, settings.APP_SECRET, limits);

@@ -144,7 +144,8 @@ export const englishErrors = {
   // Roster and gradebook files
   sheetRequired: 'Choose a file or paste addresses, but not both',
   sheetEmpty: 'Nobody is listed here. In a workbook, the list has to be on the first sheet',
-  sheetUnreadable: 'This file is damaged, or in a format that can’t be read. Save it again as CSV',
+  sheetUnreadable:
+    'This file is damaged, or in a format that can’t be read. Save it again as CSV UTF-8',
   sheetLegacyFormat: 'This is an old or password-protected Office file. Open it and save it as CSV',
   sheetUnmatchedQuote: 'Row {{rowNumber}} has a stray quotation mark. Remove it and try again',
   sheetTooManyRows: 'A list can have at most {{max, number}} rows. Split it into several',

@@ -152,7 +152,7 @@ export const spanishErrors: Record<ErrorCode, string> = {
   sheetRequired: 'Elige un archivo o pega direcciones, pero no ambas cosas',
   sheetEmpty: 'Aquí no figura nadie. En un libro de Excel, la lista debe estar en la primera hoja',
   sheetUnreadable:
-    'Este archivo está dañado o tiene un formato que no se puede leer. Vuelve a guardarlo como CSV',
+    'Este archivo está dañado o tiene un formato que no se puede leer. Vuelve a guardarlo como CSV UTF-8',
   sheetLegacyFormat:
     'Es un archivo de Office antiguo o protegido con contraseña. Ábrelo y guárdalo como CSV',
   sheetUnmatchedQuote:

@@ -149,7 +149,7 @@ export const ukrainianErrors: Record<ErrorCode, string> = {
   // Roster and gradebook files
   sheetRequired: 'Виберіть щось одне: файл або вставлені адреси',
   sheetEmpty: 'Тут нікого немає. У книзі Excel список має бути на першому аркуші',
-  sheetUnreadable: 'Файл пошкоджено, або його формат не підтримується. Збережіть його як CSV',
+  sheetUnreadable: 'Файл пошкоджено, або його формат не підтримується. Збережіть його як CSV UTF-8',
   sheetLegacyFormat:
     'Це застарілий або захищений паролем файл Office. Відкрийте його і збережіть як CSV',
   sheetUnmatchedQuote: 'У рядку {{rowNumber}} є зайві лапки. Приберіть їх і спробуйте ще раз',

@@ -36,7 +36,7 @@ export interface RosterProblem {
   rowNumber: number;
   code: RosterProblemCode;
   message: string;
-  /** Identifies the row to the reader: its address, login, name or first cell. */
+  /** Identifies the row to the reader: its address, login, name or student ID. */
   value: string;
 }
 
@@ -48,4 +48,6 @@ export interface RosterPreview {
   sheetColumns: SheetColumn[];
   /** True when a row has a login without a domain, whether or not the request gave `domain`. */
   hasBareLogins: boolean;
+  /** Set when the file is not in Unicode, so that names may have wrong letters: "Windows-1250". */
+  guessedEncoding?: string;
 }

@@ -1,7 +1,11 @@
-import type { GradebookAssignment, GradebookRow } from '@quadside/rules/gradebook/types';
+import type {
+  GradebookAssignment,
+  GradebookCell,
+  GradebookRow,
+} from '@quadside/rules/gradebook/types';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
-import type { Table } from '../services/tableFormats';
+import type { Table } from '../sheets/encodeTable';
 import { presentUserSummary, type UserSummaryRow } from './users';
 
 export type StudentScoresRow = UserSummaryRow & Omit<GradebookRow, 'student'>;
@@ -28,12 +32,22 @@ export function presentGradebookRow(context: Context, row: StudentScoresRow): Gr
   };
 }
 
+/** Returns a score or null for each of `assignments`. */
+export function listScores(
+  assignments: GradebookAssignment[],
+  cells: GradebookCell[],
+): (number | null)[] {
+  const scoresByPostId = new Map(cells.map(({ postId, score }) => [postId, score]));
+  return assignments.map(({ postId }) => scoresByPostId.get(postId) ?? null);
+}
+
 export function presentGradebookTable(
   { language }: Context,
   { assignments, rows }: ClassScores,
 ): Table {
   const t = getTranslator(language);
   return {
+    title: t('gradebook.title'),
     headings: [
       t('gradebook.columns.name'),
       t('gradebook.columns.email'),
@@ -43,15 +57,12 @@ export function presentGradebookTable(
       ),
       t('gradebook.columns.total'),
     ],
-    rows: rows.map(({ student: { name }, isMember, email, studentId, cells, totalScore }) => {
-      const scoresByPostId = new Map(cells.map(({ postId, score }) => [postId, score]));
-      return [
-        isMember ? name : t('gradebook.formerMember', { name }),
-        email,
-        studentId,
-        ...assignments.map(({ postId }) => scoresByPostId.get(postId) ?? null),
-        totalScore,
-      ];
-    }),
+    rows: rows.map(({ student: { name }, isMember, email, studentId, cells, totalScore }) => [
+      isMember ? name : t('gradebook.formerMember', { name }),
+      email,
+      studentId,
+      ...listScores(assignments, cells),
+      totalScore,
+    ]),
   };
 }

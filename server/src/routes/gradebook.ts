@@ -5,9 +5,8 @@ import { defineDownloadRoute, defineRoute, type Route } from '../http/defineRout
 import { sendGeneratedFile } from '../http/sendAttachment';
 import { prepareAnswersZip } from '../queries/gradebook/answersZip';
 import { getGradebookPage } from '../queries/gradebook/gradebook';
-import { prepareGradebookExport } from '../queries/gradebook/gradebookExport';
+import { prepareGradebookExport, TABLE_MIME_TYPES } from '../queries/gradebook/gradebookExport';
 import { getOwnGrades } from '../queries/gradebook/ownGrades';
-import { csvFormat, xlsxFormat } from '../services/tableFormats';
 
 export const gradebookRoutes: Route[] = [
   defineRoute({
@@ -30,9 +29,9 @@ export const gradebookRoutes: Route[] = [
     path: '/forums/:id/gradebook.csv',
     summary: 'Download the gradebook as CSV',
     params: idParamsSchema,
-    responseMediaType: csvFormat.mimeType,
+    responseMediaType: TABLE_MIME_TYPES.csv,
     async handle(context, { params, response }) {
-      const file = await prepareGradebookExport(context, params.id, csvFormat);
+      const file = await prepareGradebookExport(context, params.id, 'csv');
       await sendGeneratedFile(response, file);
     },
   }),
@@ -44,7 +43,7 @@ export const gradebookRoutes: Route[] = [
     status: 201,
     allowedWhenArchived: true,
     async handle(context, { params }) {
-      const file = await prepareGradebookExport(context, params.id, csvFormat);
+      const file = await prepareGradebookExport(context, params.id, 'csv');
       return createDownloadLink(context, `/forums/${params.id}/gradebook.csv`, file);
     },
   }),
@@ -53,9 +52,9 @@ export const gradebookRoutes: Route[] = [
     path: '/forums/:id/gradebook.xlsx',
     summary: 'Download the gradebook as XLSX',
     params: idParamsSchema,
-    responseMediaType: xlsxFormat.mimeType,
+    responseMediaType: TABLE_MIME_TYPES.xlsx,
     async handle(context, { params, response }) {
-      const file = await prepareGradebookExport(context, params.id, xlsxFormat);
+      const file = await prepareGradebookExport(context, params.id, 'xlsx');
       await sendGeneratedFile(response, file);
     },
   }),
@@ -67,7 +66,7 @@ export const gradebookRoutes: Route[] = [
     status: 201,
     allowedWhenArchived: true,
     async handle(context, { params }) {
-      const file = await prepareGradebookExport(context, params.id, xlsxFormat);
+      const file = await prepareGradebookExport(context, params.id, 'xlsx');
       return createDownloadLink(context, `/forums/${params.id}/gradebook.xlsx`, file);
     },
   }),

@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { agendaRoutes } from './agenda';
 import { archiveRoutes } from './archive';
 import { assignmentRoutes } from './assignments';
+import { campusGradebookRoutes } from './campusGradebook';
 import { dataExportRoutes } from './dataExport';
 import { eventRoutes } from './events';
 import { extensionRoutes } from './extensions';
@@ -20,7 +21,6 @@ import { postRoutes } from './posts';
 import { safetyRoutes } from './safety';
 import { sealRoutes } from './seals';
 import { searchRoutes } from './search';
-import { sheetRoutes } from './sheets';
 import { questionRoutes } from './questions';
 import { rosterRoutes } from './roster';
 import { surveyRoutes } from './surveys';
@@ -39,13 +39,13 @@ export const allRoutes: Route[] = [
   ...searchRoutes,
   ...moderationRoutes,
   ...eventRoutes,
-  ...sheetRoutes,
   ...surveyRoutes,
   ...assignmentRoutes,
   ...gradingRoutes,
   ...sealRoutes,
   ...extensionRoutes,
   ...gradebookRoutes,
+  ...campusGradebookRoutes,
   ...dataExportRoutes,
   ...agendaRoutes,
   ...messageRoutes,

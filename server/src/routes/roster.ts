@@ -15,6 +15,17 @@ import { listOwnInvitations } from '../queries/roster/invitations';
 export const rosterRoutes: Route[] = [
   defineRoute({
     method: 'post',
+    path: '/forums/:id/roster/preview',
+    summary: 'List the people in a roster file or in pasted text, without importing them',
+    params: idParamsSchema,
+    multipartFields: rosterFieldsSchema,
+    async handle(context, input) {
+      assertCanManageRoster(await loadActiveMembership(context, input.params.id));
+      return receiveRoster(context, input);
+    },
+  }),
+  defineRoute({
+    method: 'post',
     path: '/forums/:id/roster',
     summary: 'Import the people that the preview of the same request lists, and invite them',
     params: idParamsSchema,

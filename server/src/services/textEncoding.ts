@@ -2,13 +2,14 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 
 const BYTE_ORDER_MARK = '\uFEFF';
+const SWAPPED_BYTE_ORDER_MARK = '\uFFFE';
 
-const EXCLUDED_ENCODINGS = [
-  // Such files are then reported as UTF-8, UTF-16LE or UTF-16BE, the names that iconv-lite needs.
-  'utf-8-sig',
-  'utf-16',
-  // Spanish names in Windows-1252 score higher as this encoding, where ñ reads as ń.
-  'cp1250',
+const CANDIDATE_ENCODINGS = [
+  // Without utf-8-sig and utf-16, such files are reported by the names that iconv-lite needs.
+  ...['ascii', 'utf-8', 'utf-16-le', 'utf-16-be'],
+  // What Excel saves as "CSV". Baltic cp1257 is omitted, because Western names often match it.
+  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256'],
+  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
 ];
 
 export interface DecodedText {
@@ -18,20 +19,24 @@ export interface DecodedText {
   hasByteOrderMark: boolean;
 }
 
-/** Returns null if `content` is not text. */
+/** Returns null if `content` cannot be decoded as text. */
 export function decodeText(content: Buffer): DecodedText | null {
   const { encoding } = chardet.detect(content, {
     maxBytes: content.length,
-    encodingEra: chardet.EncodingEra.MODERN_WEB,
-    excludeEncodings: EXCLUDED_ENCODINGS,
+    includeEncodings: CANDIDATE_ENCODINGS,
   });
   if (!encoding || !iconv.encodingExists(encoding)) return null;
   const text = iconv.decode(content, encoding, { stripBOM: false });
-  if (text.includes('\0')) return null;
+  if (text.includes('\0') || text.startsWith(SWAPPED_BYTE_ORDER_MARK)) return null;
   const hasByteOrderMark = text.startsWith(BYTE_ORDER_MARK);
   return { text: text.replace(/^\uFEFF+/, ''), encoding, hasByteOrderMark };
 }
 
 export function encodeText({ text, encoding, hasByteOrderMark }: DecodedText): Buffer {
   return Buffer.from(iconv.encode(text, encoding, { addBOM: hasByteOrderMark }));
+}
+
+/** Bytes do not identify a legacy encoding, so it is inferred from letter frequencies. */
+export function isGuessedEncoding(encoding: string): boolean {
+  return !/^(ascii|utf-)/i.test(encoding);
 }

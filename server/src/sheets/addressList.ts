@@ -27,12 +27,12 @@ function parseRecipient(text: string): Entry[] {
   return [[words.filter((word) => word !== firstAddress).join(' '), firstAddress]];
 }
 
-/** Splits at commas, except the one in `Last, First <address>`. */
+/** Splits at commas, except those in `Last, First, Jr. <address>`. */
 function splitRecipients(segment: string): string[] {
   const parts = segment.split(',');
-  const [lastName = '', remainder = ''] = parts.slice(-2);
-  const isInvertedName = remainder.includes('<') && /^[^@]+$/.test(lastName.trim());
-  return isInvertedName ? [...parts.slice(0, -2), `${lastName},${remainder}`] : parts;
+  if (!parts.at(-1)?.includes('<')) return parts;
+  const nameStart = parts.slice(0, -1).findLastIndex((part) => /@|^\s*$/.test(part)) + 1;
+  return [...parts.slice(0, nameStart), parts.slice(nameStart).join(',')];
 }
 
 /** Reads addresses as they are typed or copied from a mail client, into name and address columns. */

@@ -9,7 +9,7 @@ export const HEADER_NAMES = {
     adresse mail, adresse de courriel, adresse électronique, courriel, correo, correo electrónico,
     dirección de correo, indirizzo email, posta elettronica, endereço de email, e-mailadres,
     e-post, e-postadress, e-postadresse, sähköposti, sähköpostiosoite, adres e-mail,
-    e-mailová adresa, електронна пошта, електронна адреса, пошта`,
+    e-mailová adresa, e-posta, електронна пошта, електронна адреса, пошта`,
   login: `
     sis login id, login id, login, username, netid, anmeldename, benutzername, kennung,
     nom d'utilisateur, identifiant, nombre de usuario, usuario, nome utente, nome de utilizador,
@@ -23,19 +23,20 @@ export const HEADER_NAMES = {
     numéro étudiant, n° étudiant, numéro d'identification, número de id, matrícula, matricola,
     codice identificativo, número de identificação, número de aluno, studentnummer, studienummer,
     opiskelijanumero, tunnistenumero, numer albumu, nr albumu, numer indeksu, numer id,
-    número de matrícula, студентський номер`,
+    número de matrícula, öğrenci no, студентський номер`,
   ambiguousId: 'id',
   fullName: `
     full name, student name, student, sortable name, display name, vollständiger name, nom complet,
     étudiant, nombre completo, estudiante, alumno, nome completo, studente, volledige naam,
-    imię i nazwisko, повне ім’я, піб, студент`,
+    nombre y apellidos, nombres y apellidos, apellidos y nombre, apellidos y nombres,
+    imię i nazwisko, jméno a příjmení, adı soyadı, повне ім’я, прізвище та ім’я, піб, студент`,
   firstName: `
     first name, first names, first, given name, given names, forename, forenames, vorname, prénom,
-    nome próprio, voornaam, förnamn, fornavn, etunimi, imię, křestní jméno`,
+    nome próprio, voornaam, förnamn, fornavn, etunimi, imię, křestní jméno, nombres, adı`,
   lastName: `
     last name, last, surname, family name, nachname, familienname, nom de famille, apellido,
     apellidos, cognome, sobrenome, apelido, achternaam, efternamn, efternavn, etternavn, sukunimi,
-    nazwisko, příjmení, прізвище`,
+    nazwisko, příjmení, soyadı, прізвище`,
   // The full name on its own, but the other part beside "Vorname" or "Apellidos".
   ambiguousName: 'name, nom, nombre, nome, naam, namn, navn, nimi, jméno, ім’я',
 };

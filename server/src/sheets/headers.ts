@@ -35,11 +35,13 @@ export function findColumns(headers: string[], kind: HeaderKind): number[] {
     .filter((index) => index >= 0);
 }
 
-/** Finds the first row with the most known headers. `index` is -1 if there is none. */
+/** Finds the row with the most known headers above the people. `index` is -1 if there is none. */
 export function findHeaderRow(rows: SheetRow[]): { index: number; matchCount: number } {
   let bestMatch = { index: -1, matchCount: 0 };
   let hasSeenAddress = false;
   for (const [index, row] of rows.slice(0, MAX_PREAMBLE_ROW_COUNT).entries()) {
+    // A fuller header further down starts a second list, and must not discard the first.
+    if (bestMatch.matchCount > 1 && hasAddress(row)) break;
     const knownHeaders = row.cells
       .filter((cell) => !cell.includes('@'))
       .map(normalizeHeader)

@@ -1,15 +1,23 @@
-import type { GradebookRow } from '@quadside/rules/gradebook/types';
 import type { MatchReport, UnmatchedRow } from '@quadside/rules/sheets/fillIn';
 import type { CampusGradebook } from './campusGradebook';
 import type { DelimitedRow } from './delimitedText';
 import { completeAddress, type SheetPerson } from './people';
 
-export interface StudentMatch {
-  row: DelimitedRow;
-  student: GradebookRow;
+export interface ClassStudent {
+  id: string;
+  name: string;
+  email: string | null;
+  studentId: string | null;
+  /** One for each assignment of the gradebook, in its order. */
+  scores: (number | null)[];
 }
 
-type MatchPerson = (person: SheetPerson) => GradebookRow | UnmatchedRow['reason'];
+export interface StudentMatch {
+  row: DelimitedRow;
+  student: ClassStudent;
+}
+
+type MatchPerson = (person: SheetPerson) => ClassStudent | UnmatchedRow['reason'];
 
 /** Spreadsheets drop leading zeros, so 00123 and 123 are one student ID. */
 function getStudentIdKey(studentId: string): string {
@@ -32,7 +40,7 @@ function groupByStudentId<Item extends { studentId: string | null }>(
 
 function createMatcher(
   { people, columnCount }: CampusGradebook,
-  students: GradebookRow[],
+  students: ClassStudent[],
   domain: string | undefined,
 ): MatchPerson {
   const studentsByEmail = new Map(students.map((student) => [student.email, student]));
@@ -58,7 +66,7 @@ function createMatcher(
 /** Matches by address or student ID, and never by name. */
 export function matchStudents(
   gradebook: CampusGradebook,
-  students: GradebookRow[],
+  students: ClassStudent[],
   domain: string | undefined,
 ): { matches: StudentMatch[]; report: MatchReport } {
   const matchPerson = createMatcher(gradebook, students, domain);
@@ -77,7 +85,7 @@ export function matchStudents(
   const matchedStudents = new Set(matches.map(({ student }) => student));
   const unmatchedStudents = students
     .filter((student) => !matchedStudents.has(student))
-    .map(({ student: { id, name }, email }) => ({ id, name, email }));
+    .map(({ id, name, email }) => ({ id, name, email }));
   return {
     matches,
     report: { matchedCount: matchedStudents.size, unmatchedRows, unmatchedStudents },

@@ -1,5 +1,5 @@
 import type { RosterColumns } from '@quadside/rules/sheets/types';
-import { getCell, type SheetRow } from './sheet';
+import { assertRowCount, getCell, type SheetRow } from './sheet';
 
 const LOGIN_PATTERN = /^[a-z\d][\w.+'-]*$/;
 const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv)\.?$/i;
@@ -42,6 +42,10 @@ export function isBareLogin(address: string): boolean {
   return LOGIN_PATTERN.test(address);
 }
 
+export function hasBareLogins(people: SheetPerson[]): boolean {
+  return people.some(({ address }) => isBareLogin(address));
+}
+
 export function completeAddress(address: string, domain: string | undefined): string {
   return domain && isBareLogin(address) ? `${address}@${domain}` : address;
 }
@@ -60,7 +64,7 @@ export function listPeople<Row extends SheetRow>(
   rows: Row[],
   columns: RosterColumns,
 ): SheetPerson<Row>[] {
-  return rows
+  const people = rows
     .map((row) => ({
       row,
       address: normalizeAddress(getCell(row, columns.email)),
@@ -70,4 +74,6 @@ export function listPeople<Row extends SheetRow>(
       studentId: normalizeStudentId(getCell(row, columns.studentId)),
     }))
     .filter(isPerson);
+  assertRowCount(people.length, 0);
+  return people;
 }

@@ -1,4 +1,4 @@
-import { decodeText, type DecodedText } from '../services/textEncoding';
+import { decodeText, isGuessedEncoding, type DecodedText } from '../services/textEncoding';
 import { isAddressList, parseAddressList } from './addressList';
 import { chooseDelimiter, parseDelimitedText } from './delimitedText';
 import { splitAtHeader } from './headers';
@@ -32,5 +32,7 @@ export function readSheetText(text: string): Sheet {
 
 export async function readSheetFile(content: Buffer): Promise<Sheet> {
   if (getSheetFormat(content) === 'workbook') return splitAtHeader(await parseWorkbook(content));
-  return readSheetText(decodeSheet(content).text);
+  const { text, encoding } = decodeSheet(content);
+  const sheet = readSheetText(text);
+  return isGuessedEncoding(encoding) ? { ...sheet, guessedEncoding: encoding } : sheet;
 }

@@ -22,6 +22,8 @@ export interface Sheet<Row extends SheetRow = SheetRow> {
   /** Empty when there is no header row. */
   headers: string[];
   rows: Row[];
+  /** Set for a text file in a legacy encoding. */
+  guessedEncoding?: string;
 }
 
 /** A 400 response about the sheet as a whole. */

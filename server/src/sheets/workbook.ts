@@ -12,6 +12,9 @@ const INFLATE_CHUNK_BYTES = 4096;
 
 const GRID_TAG_PATTERN = /<(?:[^\s<>:]+:)?(row|c)(?=[\s/>])([^<]*)/g;
 const REFERENCE_PATTERN = /\br\s*=\s*["']([A-Z]*)([^"']*)/;
+const WORKSHEET_PATH_PATTERN = /worksheets\/[^/]+\.xml$/;
+const ROW_END_PATTERN = /<\/(?:\w+:)?row>/;
+const VALUE_PATTERN = /<(?:\w+:)?[vt]>[^\s<]/;
 
 /** Inflates the XML parts, counting actual bytes because an archive can misstate its sizes. */
 function inflateXmlParts(archive: Buffer): Map<string, Buffer> {
@@ -65,9 +68,19 @@ function assertBoundedGrid(xml: string): void {
   }
 }
 
+/** Spares parsing when every worksheet, and therefore the first, has too many rows. */
+function assertAnyWorksheetFits(parts: Map<string, Buffer>): void {
+  const rowCounts = [...parts]
+    .filter(([partName]) => WORKSHEET_PATH_PATTERN.test(partName))
+    .map(([, xml]) => xml.toString().split(ROW_END_PATTERN, MAX_EXCEL_ROW_NUMBER))
+    .map((rows) => rows.filter((row) => VALUE_PATTERN.test(row)).length);
+  if (rowCounts.length > 0) assertRowCount(Math.min(...rowCounts));
+}
+
 async function readFirstWorksheet(content: Buffer): Promise<unknown[][]> {
   try {
     const parts = inflateXmlParts(content);
+    assertAnyWorksheetFits(parts);
     for (const part of parts.values()) assertBoundedGrid(part.toString());
     // Repacked, so that readSheet receives exactly the parts that were checked.
     const archive = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));

@@ -3,13 +3,14 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { readSheetFile } from '../../../server/src/sheets/readSheet';
-import { buildRosterPreview } from '../../../server/src/sheets/roster';
+import { buildRosterPreview } from '../../../server/src/sheets/previewRoster';
 import { createSamplePhoto, SAMPLE_PDF } from '../../support/files';
 import { FIXTURE_PEOPLE } from '../../support/sheets';
 
 const HEADER = ['Name', 'Email', 'Student ID'];
 const ROWS = FIXTURE_PEOPLE.map(({ name, email, studentId }) => [name, email, studentId]);
 const ASCII_ROWS = Array.from({ length: 3_000 }, (_, index) => ['Jun', `s${index}@uni.example`]);
+const EXCESS_ROWS = [...ASCII_ROWS, ...ASCII_ROWS];
 const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function readRoster(content: Buffer | string, domain?: string) {
@@ -77,13 +78,91 @@ test('a Windows-1252 apostrophe far below the first accent is kept', async () =>
   expect(rows.at(-1).name).toBe('Pat O’Hara');
 });
 
-test.each([
-  ['windows-1252', ['José Núñez', 'María Peña']],
-  ['windows-1251', ['Олена Коваль', 'Андрій Шевченко', 'Ірина Бондаренко']],
-])('names in %s are kept', async (encoding, names) => {
+function encodeNames(names: string[], encoding: string) {
   const people = names.map((name, index) => [name, `p${index}@uni.example`, `0012${index}`]);
-  const { rows } = await readRoster(iconv.encode(joinRows([HEADER, ...people]), encoding));
+  return iconv.encode(joinRows([HEADER, ...people]), encoding);
+}
+
+// Eight names each, because fewer can be too little evidence to tell Latin code pages apart.
+test.each([
+  [
+    'Spanish',
+    'windows-1252',
+    `José Núñez, María Peña, Iñigo Muñoz, Begoña Ibáñez,
+     Carlos García, Lucía Fernández, Alejandro Romero, Carmen Delgado`,
+  ],
+  [
+    'German',
+    'windows-1252',
+    `Jürgen Weiß, Käthe Schröder, Björn Müller, Anna Schäfer,
+     Lukas Schneider, Lena Fischer, Felix Krüger, Marie Wagner`,
+  ],
+  [
+    'French',
+    'windows-1252',
+    `François Lefèvre, Hélène Côté, Anaïs Bérard, Léa Dubois,
+     Théo Moreau, Camille Laurent, Jérôme Petit, Inès Roux`,
+  ],
+  [
+    'Polish',
+    'windows-1250',
+    `Łukasz Wiśniewski, Małgorzata Dąbrowska, Paweł Zieliński, Anna Nowak,
+     Piotr Wójcik, Zofia Kamińska, Jakub Mazur, Maja Król`,
+  ],
+  [
+    'Czech',
+    'windows-1250',
+    `Jiří Dvořák, Kateřina Černá, Tomáš Růžička, Jan Novák,
+     Eliška Veselá, Petr Kučera, Tereza Němcová, Ondřej Svoboda`,
+  ],
+  [
+    'Ukrainian',
+    'windows-1251',
+    `Олена Коваль, Андрій Шевченко, Ірина Бондаренко, Тарас Мельник,
+     Софія Ткаченко, Максим Бойко, Юлія Кравець, Євген Олійник`,
+  ],
+  [
+    'Turkish',
+    'windows-1254',
+    `Ayşe Yılmaz, İbrahim Doğan, Çağla Şahin, Mehmet Kaya,
+     Zeynep Demir, Emre Yıldırım, Elif Öztürk, Burak Aydın`,
+  ],
+])('%s names in %s are kept', async (_language, encoding, nameList) => {
+  const names = nameList.split(/,\s+/);
+  const { rows } = await readRoster(encodeNames(names, encoding));
   expect(rows.map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  ['windows-1250', 'Windows-1250'],
+  ['utf-8', undefined],
+  ['utf-16le', undefined],
+])('a file in %s reports the guessed encoding %s', async (encoding, expected) => {
+  const content = encodeNames(['Łukasz Wiśniewski', 'Małgorzata Dąbrowska'], encoding);
+  expect((await readRoster(content)).guessedEncoding).toBe(expected);
+});
+
+test('an address that resembles UTF-7 is kept', async () => {
+  const { rows } = await readRoster('Email\nann+AGEAYgBj-1@uni.example');
+  expect(rows).toMatchObject([{ email: 'ann+ageaygbj-1@uni.example' }]);
+});
+
+test('a second list with a fuller header does not discard the first', async () => {
+  const text = joinRows([['Name', 'Email'], ['Jun', 'jun@uni.example'], HEADER, ...ROWS]);
+  expect((await readRoster(text)).rows).toHaveLength(4);
+});
+
+test('a recipient with two commas in the name is one person', async () => {
+  const { rows } = await readRoster('"Smith, John, Jr." <j@uni.example>', 'uni.example');
+  expect(rows).toMatchObject([{ name: 'Smith, John, Jr.', email: 'j@uni.example' }]);
+});
+
+test('a second worksheet may have more rows than a roster', async () => {
+  const content = await writeXlsxFile([
+    { data: [HEADER, ...ROWS] },
+    { data: EXCESS_ROWS },
+  ]).toBuffer();
+  expect((await readRoster(content)).rows).toEqual(FIXTURE_PEOPLE);
 });
 
 test('a workbook with a title gives the same people', async () => {
@@ -95,6 +174,8 @@ test.each([
   'Vorname;Name;Matrikelnummer;E-Mail',
   'Prénom;Nom;Numéro d’identification;Adresse de courriel',
   'Nombre;Apellido(s);Número de ID;Dirección de correo',
+  'Nombres;Apellidos;Matrícula;Correo',
+  'Adı;Soyadı;Öğrenci No;E-posta',
   'NOME;COGNOME;MATRICOLA;INDIRIZZO EMAIL',
   'Imię;Nazwisko;Numer albumu;E-mail',
   'first_name;last_name;student_id;email',
@@ -151,6 +232,7 @@ test.each([
   ['a photo', 'sheetUnreadable', async () => (await createSamplePhoto()).content],
   ['a ZIP of other files', 'sheetUnreadable', () => zipSync({ 'notes.xml': strToU8('<a/>') })],
   ['a binary Excel file', 'sheetLegacyFormat', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+  ['a workbook of 6,000 rows', 'sheetTooManyRows', () => writeXlsxFile(EXCESS_ROWS).toBuffer()],
   ['a row of 1,001 cells', 'sheetTooLarge', () => `Email${',x'.repeat(1_000)}`],
   [
     'a workbook that inflates to 33 MB',

@@ -5,8 +5,13 @@ import { getTranslator } from '../../localization/translator';
 import { presentGradebookTable } from '../../presenters/gradebook';
 import { createBufferContent, type GeneratedFile } from '../../services/generatedFile';
 import { buildPortableName } from '../../services/portableNames';
-import type { TableFormat } from '../../services/tableFormats';
+import type { TableFormat } from '../../sheets/encodeTable';
 import { getClassScores } from './gradebook';
+
+export const TABLE_MIME_TYPES: Record<TableFormat, string> = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 
 export async function prepareGradebookExport(
   context: UserContext,
@@ -18,13 +23,12 @@ export async function prepareGradebookExport(
   if (!forum) throw new RequestError(404, 'notFound');
   const t = getTranslator(context.language);
   return {
-    fileName: buildPortableName(
-      `${t('gradebook.fileName', { className: forum.name })}.${format.extension}`,
-    ),
-    mimeType: format.mimeType,
+    fileName: buildPortableName(`${t('gradebook.fileName', { className: forum.name })}.${format}`),
+    mimeType: TABLE_MIME_TYPES[format],
     async generateContent() {
       const table = presentGradebookTable(context, await getClassScores(context, forumId));
-      return createBufferContent(await format.encodeTable(table, t('gradebook.title')));
+      const content = await context.sheetProcessor.runTask('encodeTable', { table, format });
+      return createBufferContent(Buffer.from(content));
     },
   };
 }

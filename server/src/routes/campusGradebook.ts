@@ -1,20 +1,16 @@
 import { idParamsSchema } from '@quadside/rules/common/schemas';
-import { canSeeMemberEmails } from '@quadside/rules/forums/permissions';
 import {
   columnPairsSchema,
   fillInFieldsSchema,
   fillInPreviewFieldsSchema,
-  rosterFieldsSchema,
 } from '@quadside/rules/sheets/schemas';
-import { loadActiveMembership } from '../access/forums';
 import { authorizeGradebookRead } from '../access/gradebook';
-import { fillInGradebook, previewFillIn } from '../actions/sheets/fillInGradebook';
+import { fillInGradebook } from '../actions/gradebook/fillInGradebook';
 import type { UserContext } from '../context';
-import { RequestError } from '../errors';
 import { defineRoute, type Route } from '../http/defineRoute';
-import { receiveRoster } from '../http/receiveRoster';
 import { receiveUpload, SHEET_LIMITS, type Exchange } from '../http/receiveUpload';
 import { parseInput, parseJsonField } from '../parseInput';
+import { getFillInPreview } from '../queries/gradebook/fillInPreview';
 import type { StagedUpload } from '../services/stagedUploads';
 
 /** Authorises first, so that nothing is received from someone who does not teach the class. */
@@ -29,19 +25,7 @@ async function receiveCampusGradebook<Result>(
   return receiveUpload(context, exchange, handleUpload, SHEET_LIMITS);
 }
 
-export const sheetRoutes: Route[] = [
-  defineRoute({
-    method: 'post',
-    path: '/forums/:id/roster/preview',
-    summary: 'List the people in a roster file or in pasted text, without importing them',
-    params: idParamsSchema,
-    multipartFields: rosterFieldsSchema,
-    async handle(context, input) {
-      const membership = await loadActiveMembership(context, input.params.id);
-      if (!canSeeMemberEmails(membership)) throw new RequestError(403, 'forbidden');
-      return receiveRoster(context, input);
-    },
-  }),
+export const campusGradebookRoutes: Route[] = [
   defineRoute({
     method: 'post',
     path: '/forums/:id/gradebook/fill-in/preview',
@@ -52,7 +36,7 @@ export const sheetRoutes: Route[] = [
     handle: (context, { params: { id: forumId }, ...exchange }) =>
       receiveCampusGradebook(context, forumId, exchange, (upload) => {
         const { domain } = parseInput(fillInPreviewFieldsSchema, { ...exchange.request.body });
-        return previewFillIn(context, { forumId, upload, domain });
+        return getFillInPreview(context, { forumId, upload, domain });
       }),
   }),
   defineRoute({

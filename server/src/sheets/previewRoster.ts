@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { isEmailAddress } from '@quadside/rules/accounts/schemas';
 import type { Language } from '@quadside/rules/common/languages';
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
@@ -15,12 +16,21 @@ import { InvalidInputError } from '../errors';
 import { translateError } from '../localization/translator';
 import { formatDomains, hasAllowedDomain } from '../services/domainPatterns';
 import { recognizeColumns } from './columns';
-import { completeAddress, isBareLogin, listPeople, type SheetPerson } from './people';
-import { assertRowCount, listColumns, SheetError, type Sheet } from './sheet';
+import {
+  completeAddress,
+  hasBareLogins,
+  isBareLogin,
+  listPeople,
+  type SheetPerson,
+} from './people';
+import { readSheetFile, readSheetText } from './readSheet';
+import { listColumns, SheetError, type Sheet } from './sheet';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 
 type ProblemDetail = ErrorDetail & { code: RosterProblemCode };
+
+export type RosterSource = { filePath: string } | { text: string };
 
 interface RosterOptions {
   language: Language;
@@ -91,12 +101,28 @@ export function buildRosterPreview(sheet: Sheet, options: RosterOptions): Roster
     throw new InvalidInputError({ columns: { code: 'sheetColumnMissing' } });
   }
   const people = listPeople(sheet.rows, columns);
-  assertRowCount(people.length, 0);
   const sampleRows = [...people.map(({ row }) => row), ...sheet.rows];
   return {
     ...validatePeople(people, options),
     columns,
     sheetColumns: listColumns({ headers: sheet.headers, rows: sampleRows }),
-    hasBareLogins: people.some(({ address }) => isBareLogin(address)),
+    hasBareLogins: hasBareLogins(people),
+    guessedEncoding: sheet.guessedEncoding,
   };
+}
+
+/** Reports an unusable sheet under the field `file` or `text`, whichever `source` came from. */
+export async function previewRoster({
+  source,
+  ...options
+}: RosterOptions & { source: RosterSource }): Promise<RosterPreview> {
+  if ('filePath' in source) {
+    return buildRosterPreview(await readSheetFile(await readFile(source.filePath)), options);
+  }
+  try {
+    return buildRosterPreview(readSheetText(source.text), options);
+  } catch (error) {
+    if (!(error instanceof SheetError)) throw error;
+    throw new InvalidInputError({ text: { code: error.code, values: error.options.values } });
+  }
 }
