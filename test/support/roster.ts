@@ -1,9 +1,13 @@
 import { requireSuccess } from './apiClient';
 import { buildSheetForm } from './sheets';
-import type { TestUser } from './users';
+import { generateEmail, type TestUser } from './users';
 
 type TestForum = { id: string };
 type Person = { email: string; name?: string; studentId?: string };
+
+export function generatePeople(personCount: number): Person[] {
+  return Array.from({ length: personCount }, () => ({ email: generateEmail() }));
+}
 
 export function buildRosterCsv(people: Person[]) {
   const lines = people.map(({ email, name = '', studentId = '' }) =>
@@ -21,6 +25,11 @@ export function importRoster(teacher: TestUser, forum: TestForum, people: Person
 export async function listRoster(teacher: TestUser, forum: TestForum, query = {}) {
   const path = `/forums/${forum.id}/roster?${new URLSearchParams(query)}`;
   return (await requireSuccess(teacher.get(path))).items;
+}
+
+export async function deleteFirstRosterEntry(teacher: TestUser, forum: TestForum) {
+  const [entry] = await listRoster(teacher, forum);
+  await requireSuccess(teacher.delete(`/forums/${forum.id}/roster/${entry.id}`));
 }
 
 export async function listInvitations(user: TestUser) {

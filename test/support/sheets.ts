@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createAssignment, gradeAnswer, handInAnswer } from './assignments';
 import { buildUploadForm } from './files';
@@ -15,6 +15,10 @@ export const FIXTURE_PEOPLE = [
 ];
 
 export const ROSTER_FIXTURE_DIRECTORY = path.resolve('test/fixtures/rosters');
+
+export const ROSTER_FIXTURE_NAMES = readdirSync(ROSTER_FIXTURE_DIRECTORY).filter(
+  (name) => !name.startsWith('.'),
+);
 
 export function readRosterFixture(fileName: string) {
   return readFileSync(path.join(ROSTER_FIXTURE_DIRECTORY, fileName));

@@ -84,6 +84,15 @@ export function assertGrader({ participation }: AssignmentAccess): void {
   if (!isGrader(participation)) throw new RequestError(403, 'gradersOnly');
 }
 
+export async function loadAssignmentAsGrader(
+  context: UserContext,
+  postId: string,
+): Promise<AssignmentAccess> {
+  const access = await loadAssignmentAccess(context, postId);
+  assertGrader(access);
+  return access;
+}
+
 /**
  * Blocks changes to the assignment until the transaction ends. The lock is shared, so hand-ins
  * and grades do not wait for each other.
@@ -101,8 +110,7 @@ export async function lockAssignmentAsGrader(
     lock: Transaction.LOCK.NO_KEY_UPDATE,
   });
   if (!assignment) throw new RequestError(404, 'notFound');
-  const access = await loadAssignmentAccess(context, postId);
-  assertGrader(access);
+  const access = await loadAssignmentAsGrader(context, postId);
   if (access.participation.isRemoved) throw new RequestError(409, 'assignmentRemoved');
   return { assignment, participation: access.participation };
 }

@@ -1,15 +1,13 @@
 import { answersQuerySchema } from '@quadside/rules/assignments/grading';
-import { gradeSchema, handInSchema } from '@quadside/rules/assignments/schemas';
+import { handInSchema } from '@quadside/rules/assignments/schemas';
 import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
 import { loadAnswerWithHistory, loadReadableAnswer } from '../access/answers';
-import { assertGrader, loadAssignmentAccess } from '../access/assignments';
+import { loadAssignmentAccess } from '../access/assignments';
 import { endAssignment } from '../actions/assignments/assignments';
-import { gradeAnswer } from '../actions/assignments/gradeAnswer';
 import { handInAnswer } from '../actions/assignments/handInAnswer';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { getAnswer, listAnswers, listEarlierVersions } from '../queries/assignments/answers';
-import { getAnswerStatistics } from '../queries/assignments/answerStatistics';
 import { getPost } from '../queries/posts/posts';
 
 export const assignmentRoutes: Route[] = [
@@ -52,16 +50,6 @@ export const assignmentRoutes: Route[] = [
   }),
   defineRoute({
     method: 'get',
-    path: '/posts/:id/answers/statistics',
-    summary: 'Count the students, answers and grades of an assignment',
-    params: idParamsSchema,
-    async handle(context, { params }) {
-      assertGrader(await loadAssignmentAccess(context, params.id));
-      return getAnswerStatistics(context, params.id);
-    },
-  }),
-  defineRoute({
-    method: 'get',
     path: '/answers/:id',
     summary: 'Get an answer',
     params: idParamsSchema,
@@ -79,13 +67,5 @@ export const assignmentRoutes: Route[] = [
     async handle(context, { params, query }) {
       return listEarlierVersions(context, await loadAnswerWithHistory(context, params.id), query);
     },
-  }),
-  defineRoute({
-    method: 'put',
-    path: '/answers/:id/grade',
-    summary: 'Give, change or clear the score and feedback of an answer',
-    params: idParamsSchema,
-    body: gradeSchema,
-    handle: (context, { params, body }) => gradeAnswer(context, params.id, body),
   }),
 ];

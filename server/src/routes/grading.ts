@@ -1,15 +1,28 @@
+import { gradeSchema } from '@quadside/rules/assignments/schemas';
 import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
 import { loadAnswerAsGrader } from '../access/answers';
-import { assertGrader, loadAssignmentAccess } from '../access/assignments';
+import { loadAssignmentAsGrader } from '../access/assignments';
+import { gradeAnswer } from '../actions/assignments/gradeAnswer';
 import { remindMissingStudents } from '../actions/assignments/remindMissingStudents';
 import { setScoreHold } from '../actions/assignments/setScoreHold';
 import { defineRoute, type Route } from '../http/defineRoute';
 import { listGradeChanges } from '../queries/assignments/answers';
+import { getAnswerStatistics } from '../queries/assignments/answerStatistics';
 import { listMissingStudents } from '../queries/assignments/missingStudents';
 import { getPost } from '../queries/posts/posts';
 
 export const gradingRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/posts/:id/answers/statistics',
+    summary: 'Count the students, answers and grades of an assignment',
+    params: idParamsSchema,
+    async handle(context, { params }) {
+      await loadAssignmentAsGrader(context, params.id);
+      return getAnswerStatistics(context, params.id);
+    },
+  }),
   defineRoute({
     method: 'get',
     path: '/posts/:id/missing-students',
@@ -17,7 +30,7 @@ export const gradingRoutes: Route[] = [
     params: idParamsSchema,
     query: pageQuerySchema,
     async handle(context, { params, query }) {
-      assertGrader(await loadAssignmentAccess(context, params.id));
+      await loadAssignmentAsGrader(context, params.id);
       return listMissingStudents(context, params.id, query);
     },
   }),
@@ -47,6 +60,14 @@ export const gradingRoutes: Route[] = [
       await setScoreHold(context, params.id, false);
       return getPost(context, params.id);
     },
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/answers/:id/grade',
+    summary: 'Give, change or clear the score and feedback of an answer',
+    params: idParamsSchema,
+    body: gradeSchema,
+    handle: (context, { params, body }) => gradeAnswer(context, params.id, body),
   }),
   defineRoute({
     method: 'get',

@@ -8,7 +8,7 @@ import {
 } from '../../support/assignments';
 import { getStudentExtension, grantExtension, requestExtension } from '../../support/extensions';
 import { addMembers, leaveForum } from '../../support/forums';
-import { createLecturer } from '../../support/users';
+import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
@@ -85,6 +85,16 @@ test('the list pages through pending requests first', async () => {
   const secondPage = (await lecturer.get(`${listPath}?cursor=${firstPage.nextCursor}`)).body;
   expect(firstPage.items).toMatchObject([{ student: { id: student.id } }]);
   expect(secondPage.items).toMatchObject([{ student: { id: classmate.id } }]);
+});
+
+test('the list is sorted by name, whatever the case and accents', async () => {
+  const { lecturer, forum, post } = await createClassWithAssignment(server);
+  const names = ['Åse Møller', 'bell hooks', 'Zoë Bérard'];
+  const students = await Promise.all(names.map((name) => createStudent(server, name)));
+  await addMembers(lecturer, forum, ...students);
+  await Promise.all(students.map((student) => requestExtension(student, post)));
+  const { items } = (await lecturer.get(`/posts/${post.id}/extensions`)).body;
+  expect(items.map(({ student }) => student.name)).toEqual(names);
 });
 
 test('the request of a student who left is not listed', async () => {

@@ -2,8 +2,13 @@ import { addDuration, DAY_MS } from '@quadside/rules/common/durations';
 import { beforeEach, expect, test } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { addCoLecturer, addMembers, createClass, leaveForum } from '../../support/forums';
-import { declineInvitation, importRoster, listInvitations } from '../../support/roster';
-import { createLecturer, createStudent, generateEmail } from '../../support/users';
+import {
+  declineInvitation,
+  generatePeople,
+  importRoster,
+  listInvitations,
+} from '../../support/roster';
+import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const DAILY_LIMIT = 2;
@@ -20,10 +25,6 @@ beforeEach(async () => {
   lecturer = await createLecturer(server);
   forum = await createClass(lecturer);
 });
-
-function generatePeople(count) {
-  return Array.from({ length: count }, () => ({ email: generateEmail() }));
-}
 
 async function collectMails(people) {
   await server.waitForJobs();

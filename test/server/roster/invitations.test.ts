@@ -1,5 +1,4 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { requireSuccess } from '../../support/apiClient';
 import {
   addMembers,
   createClass,
@@ -11,6 +10,7 @@ import {
 import {
   acceptInvitation,
   declineInvitation,
+  deleteFirstRosterEntry,
   importRoster,
   listInvitations,
   listRoster,
@@ -90,8 +90,7 @@ describe('an invited student', () => {
   });
 
   test('needs approval after being taken off the roster', async () => {
-    const [entry] = await listRoster(lecturer, forum);
-    await requireSuccess(lecturer.delete(`/forums/${forum.id}/roster/${entry.id}`));
+    await deleteFirstRosterEntry(lecturer, forum);
 
     await expectApprovalRequired(student);
   });

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { MAX_SHEET_BYTES } from '@quadside/rules/sheets/limits';
 import { expect, test } from 'vitest';
 import { createClass } from '../../support/forums';
@@ -6,7 +5,7 @@ import {
   buildSheetForm,
   FIXTURE_PEOPLE,
   readRosterFixture,
-  ROSTER_FIXTURE_DIRECTORY,
+  ROSTER_FIXTURE_NAMES,
 } from '../../support/sheets';
 import { createLecturer } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
@@ -14,7 +13,6 @@ import { setUpTestServer } from '../setUpTestServer';
 const server = await setUpTestServer({ limits: { sheetsByUser: 1_000 } });
 const lecturer = await createLecturer(server);
 const previewPath = `/forums/${(await createClass(lecturer)).id}/roster/preview`;
-const fixtureNames = readdirSync(ROSTER_FIXTURE_DIRECTORY).filter((name) => !name.startsWith('.'));
 
 function previewFile(content: Buffer | string, fields = {}) {
   return lecturer.post(previewPath, buildSheetForm(content, fields));
@@ -30,7 +28,7 @@ function buildAddressLines(lineCount: number) {
   return Array.from({ length: lineCount }, (_, index) => `s${index}@uni.example`).join('\n');
 }
 
-test.each(fixtureNames)('%s gives the same three people', async (fileName) => {
+test.each(ROSTER_FIXTURE_NAMES)('%s gives the same three people', async (fileName) => {
   const { body } = await previewFile(readRosterFixture(fileName), { domain: ' @Uni.example' });
   expect(body.rows).toEqual(FIXTURE_PEOPLE);
   expect(body.problems.filter(({ code }) => code !== 'rosterDuplicate')).toEqual([]);

@@ -51,8 +51,9 @@ async function updateAssignment(
 ): Promise<void> {
   const { assignment } = await lockAssignmentAsGrader(context, postId);
   assignment.set(changes);
-  if (assignment.changed('maxScore'))
+  if (assignment.changed('maxScore')) {
     await assertNoHigherScore(context, postId, assignment.maxScore);
+  }
 
   const dueAt = new Date(dueAtText ?? assignment.dueAt);
   if (dueAt.getTime() !== assignment.dueAt.getTime()) {
@@ -70,7 +71,7 @@ export function endAssignment(context: UserContext, postId: string): Promise<voi
     const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
     // Read under the lock: a hand-in that arrived after context.now may have been accepted first.
     const closedAt = context.clock.getCurrentTime();
-    await endExtensions(context, assignment, closedAt);
+    await endExtensions(context, postId, closedAt);
     if (hasDeadlinePassed({ ...participation, extension: null }, closedAt)) return;
     await assignment.update({ closedAt });
     await publishPostChange(context, postId);

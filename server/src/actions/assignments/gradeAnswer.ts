@@ -1,7 +1,7 @@
 import { createGradeSchema, type GradeInput } from '@quadside/rules/assignments/schemas';
 import type { VisibleAnswer } from '@quadside/rules/assignments/types';
 import { loadAnswerAsGrader } from '../../access/answers';
-import { assertGrader, loadAssignmentAccess, lockAssignmentShared } from '../../access/assignments';
+import { loadAssignmentAsGrader, lockAssignmentShared } from '../../access/assignments';
 import type { UserContext } from '../../context';
 import { RequestError } from '../../errors';
 import { parseInput } from '../../parseInput';
@@ -20,8 +20,7 @@ export async function gradeAnswer(
   return db.runTransaction(async () => {
     // The maximum score is read under the lock, so it cannot drop below this score meanwhile.
     await lockAssignmentShared(context, postId);
-    const access = await loadAssignmentAccess(context, postId);
-    assertGrader(access);
+    const access = await loadAssignmentAsGrader(context, postId);
     const { score, feedback, revision } = parseInput(createGradeSchema(access.maxScore), input);
 
     const [, [answer]] = await db.models.Answer.update(

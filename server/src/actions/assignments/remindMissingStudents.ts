@@ -1,6 +1,6 @@
 import { REMINDER_INTERVAL_HOURS, type ReminderResult } from '@quadside/rules/assignments/grading';
 import { addDuration, HOUR_MS } from '@quadside/rules/common/durations';
-import { assertGrader, loadAssignmentAccess } from '../../access/assignments';
+import { loadAssignmentAsGrader } from '../../access/assignments';
 import type { UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { presentReminderMail } from '../../presenters/reminderMail';
@@ -22,7 +22,7 @@ export function remindMissingStudents(
 ): Promise<ReminderResult> {
   const { db, now } = context;
   return db.runTransaction(async () => {
-    assertGrader(await loadAssignmentAccess(context, postId));
+    await loadAssignmentAsGrader(context, postId);
     const students = await listReminderRecipients(context, postId);
     const reminders = await db.runStatement(recordRemindersStatement, [
       postId,

@@ -1,4 +1,4 @@
-import { assertGrader, loadAssignmentAccess } from '../../access/assignments';
+import { loadAssignmentAsGrader } from '../../access/assignments';
 import type { UserContext } from '../../context';
 import { publishPostChange } from '../posts/postEvents';
 import { publishReleasedGrades } from './answerEvents';
@@ -11,7 +11,7 @@ export function setScoreHold(
 ): Promise<void> {
   const { db } = context;
   return db.runTransaction(async () => {
-    assertGrader(await loadAssignmentAccess(context, postId));
+    await loadAssignmentAsGrader(context, postId);
     // Waits for the grades being saved, which hold a shared lock, so that each is published once.
     const [updatedCount] = await db.models.Assignment.update(
       { holdScores },

@@ -1,7 +1,6 @@
 import type { ActivityKind } from '@quadside/rules/activity/types';
 import type { ExtensionDecision } from '@quadside/rules/extensions/types';
 import type { Context, UserContext } from '../../context';
-import type { AssignmentRecord } from '../../db/models/assignments';
 import { recordActivity } from '../activity/recordActivity';
 import { listGraderIds } from '../assignments/answerEvents';
 
@@ -36,7 +35,7 @@ export async function recordExtensionRequest(context: UserContext, postId: strin
 
 export async function publishDecision(
   context: Context,
-  { postId }: AssignmentRecord,
+  postId: string,
   students: { id: string }[],
   decision: ExtensionDecision,
 ): Promise<void> {

@@ -4,7 +4,6 @@ import type { ExtensionGrant } from '@quadside/rules/extensions/schemas';
 import { Op } from 'sequelize';
 import { lockAssignmentAsGrader } from '../../access/assignments';
 import type { Context, UserContext } from '../../context';
-import type { AssignmentRecord } from '../../db/models/assignments';
 import { InvalidInputError } from '../../errors';
 import { hasActiveExtension } from '../../presenters/extensions';
 import {
@@ -35,7 +34,7 @@ export function grantExtension(
   const { Extension, ExtensionRequest } = context.db.models;
   const dueAt = new Date(input.dueAt);
   return context.db.runTransaction(async () => {
-    const { assignment, participation } = await lockAssignmentAsGrader(context, postId);
+    const { participation } = await lockAssignmentAsGrader(context, postId);
     const student = await getStudentExtensionRow(context, postId, userId);
     const classDeadline = getStudentDeadline({ ...participation, extension: null });
     assertLaterDueTime(context, dueAt, classDeadline, 'extensionNotAfterDeadline');
@@ -45,7 +44,7 @@ export function grantExtension(
     if (isUnchanged && student.request?.status !== 'pending') return;
     await guardReopening(context, { postId, confirmReopening }, () => Extension.upsert(extension));
     await ExtensionRequest.update({ status: 'granted' }, { where: { postId, userId } });
-    await publishDecision(context, assignment, [student], 'granted');
+    await publishDecision(context, postId, [student], 'granted');
   });
 }
 
@@ -57,21 +56,20 @@ export function withdrawExtension(
 ): Promise<void> {
   const { db, now } = context;
   return db.runTransaction(async () => {
-    const { assignment } = await lockAssignmentAsGrader(context, postId);
+    await lockAssignmentAsGrader(context, postId);
     const student = await getStudentExtensionRow(context, postId, userId);
     await db.models.Extension.destroy({ where: { postId, userId } });
     if (hasActiveExtension(student, now))
-      await publishDecision(context, assignment, [student], 'ended');
+      await publishDecision(context, postId, [student], 'ended');
   });
 }
 
 /** Call while holding the assignment's lock. */
 export async function endExtensions(
   context: Context,
-  assignment: AssignmentRecord,
+  postId: string,
   closedAt: Date,
 ): Promise<void> {
-  const { postId } = assignment;
   const rows = await listStudentExtensionRows(context, postId);
   const students = rows.filter((row) => hasActiveExtension(row, closedAt));
   // Includes the extensions of former members, and those that a later class due time superseded.
@@ -79,5 +77,5 @@ export async function endExtensions(
     { closedAt },
     { where: { postId, closedAt: null, dueAt: { [Op.gt]: closedAt } } },
   );
-  if (students.length > 0) await publishDecision(context, assignment, students, 'ended');
+  if (students.length > 0) await publishDecision(context, postId, students, 'ended');
 }

@@ -59,13 +59,13 @@ export function declineExtensionRequest(
 ): Promise<void> {
   const { db } = context;
   return db.runTransaction(async () => {
-    const { assignment } = await lockAssignmentAsGrader(context, postId);
+    await lockAssignmentAsGrader(context, postId);
     const student = await getStudentExtensionRow(context, postId, userId);
     const { request } = student;
     if (!request) throw new RequestError(404, 'notFound');
     if (request.status === 'granted') throw new RequestError(409, 'extensionRequestNotPending');
     if (request.status === 'declined') return;
     await db.models.ExtensionRequest.update({ status: 'declined' }, { where: { postId, userId } });
-    await publishDecision(context, assignment, [student], 'declined');
+    await publishDecision(context, postId, [student], 'declined');
   });
 }

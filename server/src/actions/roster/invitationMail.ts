@@ -3,7 +3,7 @@ import { enqueueJob, type JobPayloads } from '../../db/jobQueue';
 import type { UserRecord } from '../../db/models/accounts';
 import { defineStatement } from '../../db/statements';
 import { presentInvitationMail, type InvitationMailRow } from '../../presenters/invitationMail';
-import { enqueueMail } from '../mail/mailQueue';
+import { enqueueMails } from '../mail/mailQueue';
 
 // Bounds how long a transaction holds the entries' row locks.
 const BATCH_SIZE = 100;
@@ -57,9 +57,10 @@ function mailBatch(context: Context, inviter: UserRecord): Promise<boolean> {
       { mailCount: entries.length },
       { where: { userId: inviter.id } },
     );
-    for (const entry of entries) {
-      if (entry.isOpen) await enqueueMail(context, presentInvitationMail(context, inviter, entry));
-    }
+    const mails = entries
+      .filter(({ isOpen }) => isOpen)
+      .map((entry) => presentInvitationMail(context, inviter, entry));
+    await enqueueMails(context, mails);
     return entries.length < remainingCount;
   });
 }

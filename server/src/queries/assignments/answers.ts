@@ -146,10 +146,9 @@ export async function listGradeChanges(
   query: PageQuery,
 ): Promise<Page<GradeChange>> {
   const pageRequest = parsePageRequest(query, ['integer']);
-  const [beforeRevision = KEY_BOUNDS.maxInteger] = pageRequest.afterKey ?? [];
   const rows = await context.db.runStatement(selectGradePageStatement, [
     answerId,
-    beforeRevision,
+    ...(pageRequest.afterKey ?? [KEY_BOUNDS.maxInteger]),
     pageRequest.rowLimit,
   ]);
   return buildPage(

@@ -3,6 +3,7 @@ import type { ExtensionSummary, StudentExtension } from '@quadside/rules/extensi
 import {
   assertGrader,
   loadAssignmentAccess,
+  loadAssignmentAsGrader,
   selectIsGradingAuthor,
   selectParticipation,
 } from '../../access/assignments';
@@ -17,9 +18,11 @@ import {
 import { presentUserSummary } from '../../presenters/users';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 
+type PageRow = StudentExtensionRow & { rank: number; sortName: string };
+
 /** Selects the students of the assignment `$1`. Pending requests rank first. */
 const SELECT_STUDENTS_SQL = `
-  SELECT users.id, users.name, users.avatar_id AS "avatarId",
+  SELECT users.id, users.name, users.avatar_id AS "avatarId", memberships.search_name AS "sortName",
          ${selectParticipation('memberships')} AS participation,
          CASE WHEN request.user_id IS NOT NULL THEN json_build_object(
            'dueAt', request.due_at, 'reason', request.reason,
@@ -46,10 +49,10 @@ const selectListedStudentsStatement = defineStatement<StudentExtensionRow>(
   `${SELECT_LISTED_STUDENTS_SQL} ORDER BY memberships.search_name`,
 );
 
-const selectPageStatement = defineStatement<StudentExtensionRow & { rank: number }>(`
+const selectPageStatement = defineStatement<PageRow>(`
   SELECT * FROM (${SELECT_LISTED_STUDENTS_SQL}) AS students
-  WHERE (rank, name, id) > ($2, $3, $4)
-  ORDER BY rank, name, id LIMIT $5`);
+  WHERE (rank, "sortName", id) > ($2, $3, $4)
+  ORDER BY rank, "sortName", id LIMIT $5`);
 
 /** The caller has checked that the viewer is the student or a grader. */
 export async function getStudentExtensionRow(
@@ -86,8 +89,7 @@ export async function listStudentExtensions(
   postId: string,
   query: PageQuery,
 ): Promise<Page<StudentExtension>> {
-  const access = await loadAssignmentAccess(context, postId);
-  assertGrader(access);
+  const access = await loadAssignmentAsGrader(context, postId);
   const pageRequest = parsePageRequest(query, ['integer', 'text', 'uuid']);
   const rows = await context.db.runStatement(selectPageStatement, [
     postId,
@@ -97,7 +99,7 @@ export async function listStudentExtensions(
   return buildPage(
     rows,
     pageRequest,
-    (row) => [row.rank, row.name, row.id],
+    (row) => [row.rank, row.sortName, row.id],
     (row) => presentStudentExtension(context, access.participation, row),
   );
 }
@@ -106,7 +108,7 @@ export async function getExtensionSummary(
   context: UserContext,
   postId: string,
 ): Promise<ExtensionSummary> {
-  assertGrader(await loadAssignmentAccess(context, postId));
+  await loadAssignmentAsGrader(context, postId);
   const rows = await listStudentExtensionRows(context, postId);
   return {
     extendedStudents: rows

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import type { Attachment } from '@quadside/rules/files/types';
 import { authorizeClassmateRead } from '../../access/answers';
-import { assertGrader, loadAssignmentAccess } from '../../access/assignments';
+import { loadAssignmentAsGrader } from '../../access/assignments';
 import type { Context, UserContext } from '../../context';
 import { defineStatement } from '../../db/statements';
 import { RequestError } from '../../errors';
@@ -81,8 +81,7 @@ export async function prepareAnswersZip(
   postId: string,
 ): Promise<GeneratedFile> {
   const { db, language } = context;
-  const access = await loadAssignmentAccess(context, postId);
-  assertGrader(access);
+  const access = await loadAssignmentAsGrader(context, postId);
   const assignment = await db.models.Assignment.findByPk(postId);
   if (!assignment) throw new RequestError(404, 'notFound');
   const title = presentAssignmentTitle(context, assignment.title);

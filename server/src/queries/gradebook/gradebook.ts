@@ -9,7 +9,6 @@ import {
   type ClassScores,
   type StudentScoresRow,
 } from '../../presenters/gradebook';
-import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from '../assignments/answerJoins';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
 import { joinRosterEntry } from '../roster/joinRosterEntry';
 import { buildContainsWordsSql } from '../wordFilterSql';
@@ -45,9 +44,9 @@ const selectStudentsStatement = defineStatement<StudentScoresRow & { searchName:
   CROSS JOIN LATERAL (
     SELECT coalesce(json_agg(json_build_object(
              'postId', answers.post_id, 'answerId', answers.id,
-             'score', grade.score, 'late', answer_versions.late)), '[]') AS cells,
-           (sum(grade.score) FILTER (WHERE answers.post_id = ANY ($3)))::integer AS total
-    FROM answers ${JOIN_LATEST_VERSION} ${JOIN_CURRENT_GRADE}
+             'score', answers.current_score, 'late', answers.is_late)), '[]') AS cells,
+           (sum(answers.current_score) FILTER (WHERE answers.post_id = ANY ($3)))::integer AS total
+    FROM answers
     WHERE answers.student_id = users.id AND answers.post_id = ANY ($2)
   ) AS scores
   ORDER BY users.search_name, users.id`);
