@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@quadside/rules/messages/types';
+import type { Conversation } from '@quadside/rules/messages/types';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,17 +14,13 @@ import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
+import { summarizeMessage } from './summarizeMessage';
 import { getMessageDraftKey } from './useMessageDraft';
 import { useOutboxEntries } from './useOutboxEntries';
 
 interface ConversationRowProps {
   conversation: Conversation;
   isSelected: boolean;
-}
-
-function summarizeMessage(message: Message, t: TFunction<'messages'>): string {
-  if (message.deleted) return t('chat.deleted');
-  return message.text.replace(/\s+/g, ' ') || t('fileCount', { count: message.attachments.length });
 }
 
 function getPreview({ lastMessage, otherMember }: Conversation, t: TFunction<'messages'>): string {

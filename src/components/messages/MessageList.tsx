@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Thread } from '../../store/messages/thread';
-import { spacing } from '../../styles/scales';
+import { radius, spacing } from '../../styles/scales';
 import { ListCell } from '../common/ListCell';
 import { getVisibleData, QueryContent, type QueryResult } from '../common/QueryContent';
 import { Button } from '../ui/Button';
@@ -78,7 +78,7 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
         ref={listRef}
         inverted
         role="log"
-        // Rows mount as the list scrolls, which a live region would announce as new messages.
+        // Rows mount as the list scrolls, so MessageAnnouncer is the live region instead.
         aria-live="off"
         data={items}
         keyExtractor={getChatItemKey}
@@ -127,5 +127,11 @@ const buildStyles = defineStyles((palette) => ({
   // An opaque list is scrolled as one layer, without compositing its rows again in each frame.
   list: { backgroundColor: palette.page },
   content: { paddingVertical: spacing.sm },
-  scrollButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+  scrollButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radius.pill,
+    boxShadow: palette.shadow,
+  },
 }));

@@ -49,7 +49,7 @@ function FailureStatus({ entry }: OutboxRowProps): ReactElement {
           {t('outbox.tapToRetry')}
         </Text>
       </Touchable>
-      <Text variant="small" tone="muted" align="right" style={styles.reason}>
+      <Text role="alert" variant="small" tone="muted" align="right" style={styles.reason}>
         {entry.failureReason}
       </Text>
     </>

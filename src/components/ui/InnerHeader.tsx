@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
-import { MAX_BAR_FONT_SCALE } from '../../styles/typography';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 interface InnerHeaderProps {
   title: string;
@@ -34,7 +33,6 @@ export function InnerHeader({
   // The leading side matches the width of the actions, which keeps the title centred.
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   const isEditor = onClose !== undefined;
-  const align = isEditor ? 'left' : 'center';
 
   return (
     <View style={[styles.header, isEditor && styles.editorHeader]}>
@@ -43,30 +41,12 @@ export function InnerHeader({
         {onClose && <IconButton icon="close" label={t('close')} onPress={() => onClose()} />}
         {leading}
       </View>
-      <View style={styles.titles}>
-        {title !== '' && (
-          <Text
-            role="heading"
-            variant={isEditor ? 'heading' : 'bodyBold'}
-            align={align}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {title}
-          </Text>
-        )}
-        {subtitle ? (
-          <Text
-            variant="small"
-            tone="muted"
-            align={align}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <HeaderTitles
+        title={title}
+        subtitle={subtitle}
+        variant={isEditor ? 'heading' : 'bodyBold'}
+        align={isEditor ? 'left' : 'center'}
+      />
       <View
         style={styles.actions}
         onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
@@ -89,6 +69,5 @@ const buildStyles = defineStyles((palette) => ({
   editorHeader: { paddingRight: sizes.gutter },
   // Shrinks to its button before a long title is truncated.
   leading: { minWidth: sizes.touchTarget, flexShrink: 100 },
-  titles: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 }));

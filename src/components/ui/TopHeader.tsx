@@ -4,30 +4,35 @@ import { View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
-import { MAX_BAR_FONT_SCALE } from '../../styles/typography';
-import { Text } from './Text';
+import { HeaderTitles } from './HeaderTitles';
 import { Wordmark } from './Wordmark';
 
 interface TopHeaderProps {
   /** Without a title the header shows the wordmark. */
   title?: string;
+  subtitle?: string;
+  /** Uses a smaller title, for the detail pane beside a list. */
+  isDetail?: boolean;
   actions?: ReactNode;
 }
 
-/** The header of a tab's first screen. */
-export function TopHeader({ title, actions }: TopHeaderProps): ReactElement {
+/** The header of a tab's first screen, and of a pane beside it. */
+export function TopHeader({
+  title,
+  subtitle,
+  isDetail = false,
+  actions,
+}: TopHeaderProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.header}>
-      <View accessible role="heading" style={styles.title}>
-        {title ? (
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {title}
-          </Text>
-        ) : (
+      {title ? (
+        <HeaderTitles title={title} subtitle={subtitle} variant={isDetail ? 'bodyBold' : 'title'} />
+      ) : (
+        <View accessible role="heading" style={styles.wordmark}>
           <Wordmark />
-        )}
-      </View>
+        </View>
+      )}
       {actions}
     </View>
   );
@@ -42,5 +47,5 @@ const buildStyles = defineStyles((palette) => ({
     paddingLeft: sizes.gutter,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  wordmark: { flex: 1 },
 }));

@@ -7,11 +7,12 @@ import {
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { ChatFooter } from '../../components/messages/ChatFooter';
-import { ChatPaneHeader } from '../../components/messages/ChatPaneHeader';
 import { ConversationSplitView } from '../../components/messages/ConversationSplitView';
+import { MessageAnnouncer } from '../../components/messages/MessageAnnouncer';
 import { MessageList } from '../../components/messages/MessageList';
 import { ChatMenu } from '../../components/safety/ChatMenu';
 import { EndReportSelectionContext } from '../../components/safety/ReportMessageButton';
+import { TopHeader } from '../../components/ui/TopHeader';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetConversationQuery } from '../../store/api/conversationsApi';
@@ -48,11 +49,12 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
           // Keeps one chat's draft and scroll position out of the next.
           key={conversationId}
           {...headerProps}
-          header={isWide ? <ChatPaneHeader {...headerProps} /> : undefined}
+          header={isWide ? <TopHeader isDetail {...headerProps} /> : undefined}
           parent={{ name: 'Tabs', params: { screen: 'Messages' } }}
           fullWidth={isWide}
           footer={conversation && <ChatFooter conversation={conversation} />}
         >
+          {conversation && <MessageAnnouncer conversation={conversation} />}
           <QueryContent query={conversationQuery}>
             {(loadedConversation) => (
               <MessageList conversation={loadedConversation} threadQuery={threadQuery} />

@@ -121,7 +121,8 @@ test('a refusal for lack of a shared forum disables sending', async () => {
   await sendMessage('Hello');
   typeMessage('Hello again');
 
-  expect(screen.getByRole('alert', { name: reason })).toBeVisible();
+  // One alert is under the message, and the other above the input.
+  expect(screen.getAllByRole('alert', { name: reason })).toHaveLength(2);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 

@@ -12,7 +12,10 @@ function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-test('a message with a file is delivered, read and deleted live', async ({ server, openApp }) => {
+test('a message with a file is delivered, read, deleted and answered live', async ({
+  server,
+  openApp,
+}) => {
   const { sender, recipient } = await setUpConversation(server);
   const recipientPage = await openApp(recipient, '/messages');
   const senderPage = await openApp(sender, '/messages/new');
@@ -36,6 +39,9 @@ test('a message with a file is delivered, read and deleted live', async ({ serve
   await senderPage.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(getVisibleText(recipientPage, 'Message deleted')).toBeVisible();
   await expect(recipientPage.getByText('My notes')).toHaveCount(0);
+
+  await typeAndSend(recipientPage, 'Thanks');
+  await expect(senderPage.locator('[aria-live=polite]')).toHaveText('Amira Benali: Thanks');
 });
 
 test('messages written offline are sent in order when the connection returns', async ({

@@ -56,7 +56,7 @@ test('a message raises a notification that opens its chat, and a muted category 
 
   await page.evaluate(() => createdNotifications.at(-1)?.dispatchEvent(new Event('click')));
   await expect(page).toHaveURL(`/app/messages/${conversation.id}`);
-  await expect(page.getByText('See you at five')).toBeVisible();
+  await expect(page.getByRole('log').getByText('See you at five')).toBeVisible();
 });
 
 test('a member who is going is reminded an hour before the event', async ({ server, openApp }) => {

@@ -54,5 +54,5 @@ test('a message is reported, and its sender blocked until unblocked', async ({
   await pressButton(recipientPage, 'Unblock Jun Lindqvist');
   await expect(recipientPage.getByRole('textbox', { name: 'Message' })).toBeVisible();
   await pressButton(senderPage, /Not sent/);
-  await expect(recipientPage.getByText('Hello?').filter({ visible: true })).toBeVisible();
+  await expect(recipientPage.getByRole('log').getByText('Hello?')).toBeVisible();
 });
