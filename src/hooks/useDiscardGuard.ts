@@ -1,18 +1,16 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../components/ui/Confirmation';
 import { useServices } from '../contexts/ServicesContext';
 import { useAppNavigation } from './useAppNavigation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * Asks for confirmation before the screen or its browser tab closes with unsaved changes. Returns
  * a function that turns the guard off, to call before navigating away after a save.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowed = useRef(false);
   const { browserTab } = useServices();
 
@@ -22,14 +20,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   );
 
   async function confirmLeaving(action: NavigationAction): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(action);
+    if (await confirmDiscard()) navigation.dispatch(action);
   }
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {

@@ -2,8 +2,10 @@ import { commentChangesSchema } from '@quadside/rules/posts/schemas';
 import type { Comment } from '@quadside/rules/posts/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useUpdateCommentMutation } from '../../store/api/commentsApi';
 import { CommentEntryBar } from './CommentEntryBar';
 
@@ -16,6 +18,7 @@ interface EditCommentBarProps {
 export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProps): ReactElement {
   const { t } = useTranslation(['posts', 'common']);
   const [updateComment] = useUpdateCommentMutation();
+  const confirmDiscard = useDiscardConfirmation();
 
   const form = useForm({
     initialValues: { body: comment.body },
@@ -26,6 +29,11 @@ export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProp
     },
   });
   useDiscardGuard(form.isDirty);
+  useHardwareBack(cancelEditing, true);
+
+  async function cancelEditing(): Promise<void> {
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
 
   return (
     <CommentEntryBar
@@ -34,7 +42,7 @@ export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProp
       form={form}
       label={t('comment.edit')}
       sendLabel={t('common:actions.save')}
-      leadingAction={{ icon: 'close', label: t('comment.cancelEditing'), onPress: onClose }}
+      leadingAction={{ icon: 'close', label: t('comment.cancelEditing'), onPress: cancelEditing }}
     />
   );
 }

@@ -67,6 +67,7 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
       form={form}
       forumId={post.forumId}
       label={t('comment.add')}
+      placeholder={t('comment.placeholder')}
       disabled={isClosed}
     >
       {isQuestion && (

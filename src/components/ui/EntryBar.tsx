@@ -18,8 +18,9 @@ import { InputBox } from './InputBox';
 import { PageFooter } from './PageFooter';
 
 interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionChange'> {
-  /** The placeholder and the accessible name. */
+  /** The accessible name, and the default placeholder. */
   label: string;
+  placeholder?: string;
   value: string;
   /** The id of the input's list of suggestions. */
   'aria-controls'?: string;
@@ -44,6 +45,7 @@ interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionC
 /** The comment and message input, for the `footer` of a page. */
 export function EntryBar({
   label,
+  placeholder = label,
   value,
   'aria-controls': suggestionsId,
   onChangeText,
@@ -85,7 +87,7 @@ export function EntryBar({
           aria-label={label}
           aria-describedby={messagesId}
           aria-controls={suggestionsId}
-          placeholder={label}
+          placeholder={placeholder}
           value={value}
           onChangeText={onChangeText}
           selection={selection}

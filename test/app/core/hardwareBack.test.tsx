@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { buildComment } from '../posts/fixtures';
+import { createForumServices, POST } from '../posts/support';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
@@ -54,6 +56,17 @@ test('clears the search on Home', async () => {
   await pressBackButton();
 
   expect(screen.getByLabelText('Search public forums')).toHaveDisplayValue('');
+});
+
+test('ends the editing of a comment and stays on its post', async () => {
+  const services = createForumServices(POST, [buildComment(POST)]);
+  await renderApp({ services, user: STUDENT, path: `posts/${POST.id}` });
+  await pressControl('Comment options');
+  await pressControl('Edit comment', 'menuitem');
+
+  await pressBackButton();
+
+  expect(screen.getByLabelText('Add a comment')).toBeOnTheScreen();
 });
 
 test.each([

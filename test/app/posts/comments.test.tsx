@@ -115,3 +115,17 @@ test('a second comment cannot be opened for editing over the first', async () =>
   await screen.findByRole('button', { name: 'Cancel editing' });
   expect(screen.queryByRole('button', { name: 'Comment options' })).toBeNull();
 });
+
+test('cancelling a changed comment asks before discarding it', async () => {
+  await openPost(createForumServices(POST, [COMMENT]));
+  await pressControl('Comment options');
+  await pressControl('Edit comment', 'menuitem');
+  await typeText('Edit comment', 'Corrected');
+  await pressControl('Cancel editing');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('the empty bar says that @ mentions someone', async () => {
+  await openPost();
+  expect(await screen.findByPlaceholderText(/@ to mention/)).toBeOnTheScreen();
+});
