@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/scales';
 import { MarkdownParagraph } from './MarkdownParagraph';
@@ -24,7 +24,8 @@ function getColumnWidths(rows: MarkdownNode[]): number[] {
 
 export function MarkdownTable({ rows }: { rows: MarkdownNode[] }): ReactElement {
   const styles = useStyles(buildStyles);
-  const columnWidths = getColumnWidths(rows);
+  const { fontScale } = useWindowDimensions();
+  const columnWidths = getColumnWidths(rows).map((width) => width * fontScale);
 
   function renderCell({ token, children }: MarkdownNode, index: number): ReactElement {
     const isHeader = token.tag === 'th';
@@ -40,7 +41,7 @@ export function MarkdownTable({ rows }: { rows: MarkdownNode[] }): ReactElement 
   }
 
   return (
-    <ScrollView horizontal>
+    <ScrollView horizontal tabIndex={0}>
       <View role="table">
         {rows.map((row, index) => (
           <View key={index} role="row" style={styles.row}>

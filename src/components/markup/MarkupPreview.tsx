@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/scales';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
@@ -12,11 +12,6 @@ export function MarkupPreview({ text }: { text: string }): ReactElement {
   const { t } = useTranslation('markup');
   const [isVisible, setIsVisible] = useState(false);
 
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   return (
     <View style={styles.row}>
       <Text variant="caption" tone="muted" style={styles.hint}>
@@ -27,7 +22,7 @@ export function MarkupPreview({ text }: { text: string }): ReactElement {
         size="small"
         label={t('preview')}
         disabled={text.trim() === ''}
-        onPress={openPreview}
+        onPress={() => setIsVisible(true)}
       />
       <Sheet title={t('preview')} visible={isVisible} onClose={() => setIsVisible(false)}>
         <RichText selectable text={text.trim()} />

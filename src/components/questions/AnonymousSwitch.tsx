@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCachedForum } from '../../hooks/useCachedForum';
 import { SwitchRow } from '../ui/SwitchRow';
-import { useCachedForum } from './useCachedForum';
 
 interface AnonymousSwitchProps {
   forumId: string;

@@ -8,13 +8,13 @@ import type { Reply } from '@quadside/rules/questions/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCachedForum } from '../../hooks/useCachedForum';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMarkReplyMutation } from '../../store/api/questionsApi';
 import { spacing } from '../../styles/scales';
 import { ActionStrip } from '../posts/ActionStrip';
 import { StatusPill } from '../ui/StatusPill';
 import { MarkButton } from './MarkButton';
-import { useCachedForum } from './useCachedForum';
 
 interface ReplyFooterProps {
   post: Post;

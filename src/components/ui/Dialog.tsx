@@ -11,8 +11,6 @@ import { Text } from './Text';
 
 interface DialogAction extends ButtonAction {
   destructive?: boolean;
-  disabled?: boolean;
-  loading?: boolean;
 }
 
 interface DialogProps extends ModalVisibilityProps {
@@ -60,8 +58,6 @@ export function Dialog({
             <Button
               variant={action.destructive ? 'danger' : 'filled'}
               label={action.label}
-              disabled={action.disabled}
-              loading={action.loading}
               onPress={() => action.onPress()}
             />
           )}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { ChoiceRow } from './ChoiceRow';
 import type { RowLabelProps } from './ControlRow';
-import { IsGroupedContext } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
 import { Sheet } from './Sheet';
 
@@ -35,19 +34,17 @@ export function SelectRow<Value extends string | number | null>({
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={rowProps.label} visible={isOpen} onClose={() => setIsOpen(false)}>
-        <IsGroupedContext value={false}>
-          <View role="radiogroup" aria-label={rowProps.label}>
-            {options.map(({ value: optionValue, ...labelProps }) => (
-              <ChoiceRow
-                key={String(optionValue)}
-                {...labelProps}
-                role="radio"
-                checked={optionValue === value}
-                onPress={() => selectValue(optionValue)}
-              />
-            ))}
-          </View>
-        </IsGroupedContext>
+        <View role="radiogroup" aria-label={rowProps.label}>
+          {options.map(({ value: optionValue, ...labelProps }) => (
+            <ChoiceRow
+              key={String(optionValue)}
+              {...labelProps}
+              role="radio"
+              checked={optionValue === value}
+              onPress={() => selectValue(optionValue)}
+            />
+          ))}
+        </View>
       </Sheet>
     </>
   );

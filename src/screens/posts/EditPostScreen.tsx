@@ -8,6 +8,7 @@ import { PostComposer } from '../../components/posts/PostComposer';
 import { postKinds } from '../../components/posts/postKinds';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { ScreenProps, ScreenTarget } from '../../navigation/types';
 import { useGetPostQuery } from '../../store/api/postsApi';
 
@@ -17,11 +18,12 @@ function isEditable(post: Post, viewerId: string): boolean {
 }
 
 export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'ui']);
   const { postId } = route.params;
   const viewer = useCurrentUser();
   const query = useGetPostQuery(postId);
   const parent: ScreenTarget = { name: 'Post', params: { postId } };
+  const goBack = useGoBack(parent);
 
   // The form starts from the first fresh response. Saving a cached copy would undo newer changes.
   const [cachedTimestamp] = useState(query.fulfilledTimeStamp);
@@ -43,6 +45,7 @@ export function EditPostScreen({ route }: ScreenProps<'EditPost'>): ReactElement
             status="error"
             title={t('composer.notEditable')}
             message={t('composer.notEditableMessage')}
+            action={{ label: t('ui:back'), onPress: goBack }}
           />
         )}
       </QueryContent>

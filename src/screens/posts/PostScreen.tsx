@@ -1,5 +1,4 @@
 import { canModerate } from '@quadside/rules/forums/permissions';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveBanner } from '../../components/archive/ArchiveBanner';
@@ -10,11 +9,11 @@ import {
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
 import { PostThread } from '../../components/posts/PostThread';
+import { useCachedForum } from '../../hooks/useCachedForum';
 import { MANUAL_CATCH_UP } from '../../hooks/useCatchUp';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { ScreenProps } from '../../navigation/types';
 import { useCommentsSubscription } from '../../store/api/commentsApi';
-import { useGetForumQuery } from '../../store/api/forumsApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
 
 export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
@@ -27,10 +26,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
   });
   useRefetchOnReturn(query.refetch);
   const { forumId, kind = 'info' } = getVisibleData(query) ?? {};
-  const { currentData: forum } = useGetForumQuery(forumId ?? skipToken, {
-    refetchOnMountOrArgChange: false,
-    selectFromResult: selectQueryContent,
-  });
+  const forum = useCachedForum(forumId);
 
   return (
     <Screen
