@@ -9,6 +9,7 @@ import { toApiError, type ApiError } from '../services/apiError';
 import type { Draft } from '../store/draftsSlice';
 import { useDraft } from './useDraft';
 import { useErrorSnackbar } from './useErrorSnackbar';
+import { useInvalidFieldFocus, type FieldErrorProps } from './useInvalidFieldFocus';
 
 /** Pairs of a form field's name and its translated error message. */
 type FieldMessages = [fieldName: string, message: string][];
@@ -39,6 +40,8 @@ export interface Form<Values> {
   setValue: (fieldName: string, value: unknown) => void;
   /** Errors appear after the first submission, and then follow the edits. */
   getError: (fieldName: string) => string | undefined;
+  /** Adds a ref for the field's control, so that a failed submission can focus it. */
+  getErrorProps: (fieldName: string) => FieldErrorProps;
   submit: () => void;
   /** Restores `initialValues` and deletes the draft. */
   reset: () => void;
@@ -74,6 +77,7 @@ export function useForm<Values extends FormikValues, Request>(
     onSubmit: submitValues,
   });
   const { values } = formik;
+  const focusRef = useInvalidFieldFocus(formik.submitCount, formik.isSubmitting);
   const isDirty = !isSameJson(values, initialValues);
 
   const syncDraft = useEffectEvent(() => {
@@ -173,6 +177,8 @@ export function useForm<Values extends FormikValues, Request>(
     isSubmitting: formik.isSubmitting,
     setValue: formik.setFieldValue,
     getError: (fieldName) => visibleErrors.get(fieldName),
+    getErrorProps: (fieldName) =>
+      visibleErrors.has(fieldName) ? { error: visibleErrors.get(fieldName), focusRef } : {},
     submit,
     reset,
   };

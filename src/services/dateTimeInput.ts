@@ -18,6 +18,8 @@ export interface DateTimeInputProps {
   invalid?: boolean;
   /** The id of the hint or error under the field. */
   messagesId?: string;
+  /** Receives a browser's input. A phone's picker cannot take the keyboard focus. */
+  focusRef?: (input: { focus: () => void } | null) => void;
   colorScheme: 'light' | 'dark';
   accentColor: string;
   /** The field's box: border, background, padding and height. */

@@ -13,6 +13,7 @@ export function BrowserDateTimeInput({
   minimumDate,
   invalid,
   messagesId,
+  focusRef,
   colorScheme,
   accentColor,
   style,
@@ -38,6 +39,7 @@ export function BrowserDateTimeInput({
       ]}
     >
       <input
+        ref={focusRef}
         type="datetime-local"
         aria-label={label}
         aria-invalid={invalid}

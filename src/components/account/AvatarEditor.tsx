@@ -26,8 +26,7 @@ export function AvatarEditor(): ReactElement {
     <>
       <Touchable
         aria-label={t(hasPhoto ? 'avatar.change' : 'avatar.add')}
-        aria-busy={isSaving}
-        disabled={isSaving}
+        loading={isSaving}
         onPress={hasPhoto ? () => setIsMenuVisible(true) : choosePhoto}
         style={styles.button}
       >

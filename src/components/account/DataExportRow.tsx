@@ -11,7 +11,7 @@ export function DataExportRow(): ReactElement {
       icon="download-outline"
       label={t('dataExport.action')}
       description={isSaving ? t('dataExport.saving') : t('dataExport.description')}
-      disabled={isSaving}
+      loading={isSaving}
       onPress={() => void saveFile('/me/export.zip')}
     />
   );

@@ -2,6 +2,7 @@ import { USER_ROLES, type UserRole } from '@quadside/rules/accounts/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { fonts } from '../../styles/typography';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/FieldError';
@@ -14,13 +15,12 @@ const ROLE_ICONS: Record<UserRole, GlyphName> = {
   lecturer: 'human-male-board',
 };
 
-interface RoleFieldProps {
+interface RoleFieldProps extends FieldErrorProps {
   value: UserRole | null;
-  error: string | undefined;
   onChange: (role: UserRole) => void;
 }
 
-export function RoleField({ value, error, onChange }: RoleFieldProps): ReactElement {
+export function RoleField({ value, error, focusRef, onChange }: RoleFieldProps): ReactElement {
   const { t } = useTranslation('accounts');
   return (
     <View role="radiogroup" aria-label={t('fields.role')} style={styles.field}>
@@ -28,9 +28,10 @@ export function RoleField({ value, error, onChange }: RoleFieldProps): ReactElem
         {t('fields.role')}
       </Text>
       <SettingsGroup hint={error ? undefined : t('fields.roleHint')}>
-        {USER_ROLES.map((role) => (
+        {USER_ROLES.map((role, index) => (
           <ChoiceRow
             key={role}
+            ref={index === 0 ? focusRef : undefined}
             role="radio"
             icon={ROLE_ICONS[role]}
             label={t(`roles.${role}.label`)}

@@ -29,7 +29,7 @@ export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsPro
         label={t('fields.dueAt')}
         value={dueAt}
         hint={editedPost?.assignment?.state === 'ended' ? t('fields.reopenHint') : undefined}
-        error={form.getError('assignment.dueAt')}
+        {...form.getErrorProps('assignment.dueAt')}
         onChange={(value) => form.setValue('assignment.dueAt', value)}
       />
       <FormTextField

@@ -1,14 +1,14 @@
 import { addDuration, MINUTE_MS } from '@quadside/rules/common/durations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { useServerNow } from '../../hooks/useServerNow';
 import { DateTimeField } from '../common/DateTimeField';
 
-interface DueTimeFieldProps {
+interface DueTimeFieldProps extends FieldErrorProps {
   label: string;
   value: string | null;
   hint?: string;
-  error?: string;
   onChange: (dueAt: string | null) => void;
 }
 

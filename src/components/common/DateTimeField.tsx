@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePalette } from '../../contexts/AppearanceContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { DateTimeInputProps } from '../../services/dateTimeInput';
 import { radius, sizes, spacing } from '../../styles/scales';
@@ -10,13 +11,12 @@ import { fonts, textVariants } from '../../styles/typography';
 import { FieldMessages } from '../ui/FieldMessages';
 import { Text } from '../ui/Text';
 
-interface DateTimeFieldProps extends Pick<
-  DateTimeInputProps,
-  'label' | 'value' | 'onChange' | 'minimumDate'
-> {
+interface DateTimeFieldProps
+  extends
+    FieldErrorProps,
+    Pick<DateTimeInputProps, 'label' | 'value' | 'onChange' | 'minimumDate'> {
   placeholder: string;
   hint?: string;
-  error?: string;
 }
 
 /** The platform's date and time picker, drawn like a TextField. */

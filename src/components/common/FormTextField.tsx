@@ -22,7 +22,7 @@ export function FormTextField<Values>({
     <TextField
       {...textFieldProps}
       value={getIn(form.values, name)}
-      error={form.getError(name)}
+      {...form.getErrorProps(name)}
       onChangeText={(text) => form.setValue(name, text)}
     />
   );

@@ -45,7 +45,7 @@ export function EventFields({ form }: ComposerFieldsProps): ReactElement {
         placeholder={t('fields.chooseStartsAt')}
         value={start}
         minimumDate={now}
-        error={form.getError('event.startsAt')}
+        {...form.getErrorProps('event.startsAt')}
         onChange={moveEvent}
       />
       <DateTimeField
@@ -53,7 +53,7 @@ export function EventFields({ form }: ComposerFieldsProps): ReactElement {
         placeholder={t('fields.chooseEndsAt')}
         value={end}
         minimumDate={start ?? now}
-        error={form.getError('event.endsAt')}
+        {...form.getErrorProps('event.endsAt')}
         onChange={setEnd}
       />
       <FormTextField

@@ -58,7 +58,7 @@ export function RequestForm({
         label={t('dueAt')}
         value={form.values.dueAt}
         hint={deadline && t('request.currentDueAt', { time: formatDayAndTime(deadline) })}
-        error={form.getError('dueAt')}
+        {...form.getErrorProps('dueAt')}
         onChange={(dueAt) => form.setValue('dueAt', dueAt)}
       />
       <FormTextField

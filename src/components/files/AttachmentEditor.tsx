@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
+import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -14,13 +15,15 @@ import { PICKER_BUTTONS } from './pickerButtons';
 import { PickerProblems } from './PickerProblems';
 import { SavedAttachmentRow } from './SavedAttachmentRow';
 
-interface AttachmentEditorProps {
+interface AttachmentEditorProps extends FieldErrorProps {
   uploads: AttachmentUploads;
-  /** The form's error for its attachments field. */
-  error?: string;
 }
 
-export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): ReactElement {
+export function AttachmentEditor({
+  uploads,
+  error,
+  focusRef,
+}: AttachmentEditorProps): ReactElement {
   const { t } = useTranslation('files');
   const picker = useAttachmentPicker(uploads);
   const count = uploads.attachments.length;
@@ -48,9 +51,10 @@ export function AttachmentEditor({ uploads, error }: AttachmentEditorProps): Rea
       <FieldError message={error} />
       <PickerProblems picker={picker} />
       <ButtonRow>
-        {PICKER_BUTTONS.map(({ source, icon, labelKey }) => (
+        {PICKER_BUTTONS.map(({ source, icon, labelKey }, index) => (
           <Button
             key={source}
+            ref={index === 0 ? focusRef : undefined}
             variant="outline"
             size="small"
             icon={icon}

@@ -34,7 +34,7 @@ export function RenewCodeRow({ forum }: RenewCodeRowProps): ReactElement {
     <SettingsRow
       icon="refresh"
       label={t('joinCode.renew')}
-      disabled={isLoading}
+      loading={isLoading}
       onPress={confirmRenewal}
     />
   );

@@ -149,7 +149,7 @@ export function PostComposer({
         {isAuthor && (
           <TextField
             {...inputProps}
-            error={form.getError('body')}
+            {...form.getErrorProps('body')}
             label={t(`kinds.${kind}.bodyLabel`)}
             placeholder={t('moderation:mentionHint')}
             multiline
@@ -163,7 +163,7 @@ export function PostComposer({
         {FieldsBelowBody && (
           <FieldsBelowBody form={form} forumId={forumId} editedPost={editedPost} />
         )}
-        {isAuthor && <AttachmentEditor uploads={uploads} error={form.getError('attachments')} />}
+        {isAuthor && <AttachmentEditor uploads={uploads} {...form.getErrorProps('attachments')} />}
         {hasDraft && (
           <Button
             variant="dangerText"

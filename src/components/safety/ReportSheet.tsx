@@ -54,9 +54,10 @@ export function ReportSheet({ target, visible, onClose }: ReportSheetProps): Rea
       </Text>
       <View style={styles.group}>
         <SettingsGroup role="radiogroup" title={t('report.reason')}>
-          {REPORT_REASONS.map((reason) => (
+          {REPORT_REASONS.map((reason, index) => (
             <ChoiceRow
               key={reason}
+              ref={index === 0 ? form.getErrorProps('reason').focusRef : undefined}
               role="radio"
               label={t(`reasons.${reason}`)}
               checked={reason === selectedReason}

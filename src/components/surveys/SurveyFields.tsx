@@ -50,7 +50,7 @@ export function SurveyFields({ form, editedPost }: ComposerFieldsProps): ReactEl
             value={closesAt === '' ? null : new Date(closesAt)}
             minimumDate={now}
             hint={savedSurvey?.closed ? t('fields.reopenHint') : undefined}
-            error={form.getError('survey.closesAt')}
+            {...form.getErrorProps('survey.closesAt')}
             onChange={(time) => form.setValue('survey.closesAt', time?.toISOString() ?? '')}
           />
         )}

@@ -27,8 +27,6 @@ interface ButtonProps extends Omit<ComponentProps<typeof Touchable>, 'children'>
   variant?: keyof typeof LABEL_TONES;
   size?: keyof typeof LABEL_VARIANTS;
   icon?: GlyphName;
-  /** Shows a spinner and ignores presses. The button keeps its width and its accessible name. */
-  loading?: boolean;
 }
 
 /** A button that another component draws on its caller's behalf. */
@@ -37,6 +35,7 @@ export interface ButtonAction {
   onPress: () => void;
 }
 
+/** While `loading` it shows a spinner, and keeps its width and its accessible name. */
 export function Button({
   label,
   variant = 'filled',
@@ -53,8 +52,8 @@ export function Button({
     <Touchable
       aria-label={label}
       {...touchableProps}
-      aria-busy={loading}
-      disabled={disabled || loading}
+      loading={loading}
+      disabled={disabled}
       hitSlop={size === 'small' ? spacing.xs : undefined}
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
     >

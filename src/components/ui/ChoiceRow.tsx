@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { View } from 'react-native';
 
 import { ControlRow, type RowLabelProps } from './ControlRow';
 import { Icon } from './Icon';
@@ -12,6 +13,7 @@ interface ChoiceRowProps extends RowLabelProps {
   role: keyof typeof INDICATORS;
   checked: boolean;
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
 export function ChoiceIndicator({

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 
 import type { Tone } from '../../styles/palettes';
@@ -13,6 +13,7 @@ export interface RowLabelProps {
   description?: string;
   icon?: GlyphName;
   disabled?: boolean;
+  loading?: boolean;
 }
 
 interface ControlRowProps extends RowLabelProps {
@@ -20,6 +21,7 @@ interface ControlRowProps extends RowLabelProps {
   checked?: boolean;
   tone?: Tone;
   onPress?: () => void;
+  ref?: Ref<View>;
   /** The indicator at the end of the row. The row itself is the control. */
   children?: ReactNode;
 }
@@ -30,17 +32,19 @@ export function ControlRow({
   description,
   icon,
   disabled,
+  loading,
   role,
   checked,
   tone,
   onPress,
+  ref,
   children,
 }: ControlRowProps): ReactElement {
   const isGrouped = useContext(IsGroupedContext);
   const style = [
     styles.row,
     isGrouped ? styles.grouped : styles.flush,
-    disabled && styles.disabled,
+    (disabled || loading) && styles.disabled,
   ];
   const content = (
     <>
@@ -66,9 +70,11 @@ export function ControlRow({
   }
   return (
     <Touchable
+      ref={ref}
       role={role}
       aria-checked={checked}
       disabled={disabled}
+      loading={loading}
       onPress={() => onPress()}
       style={style}
     >

@@ -17,7 +17,6 @@ interface IconButtonProps extends Omit<ComponentProps<typeof Touchable>, 'childr
   tone?: Tone;
   /** Draws the icon on an accent circle. */
   filled?: boolean;
-  loading?: boolean;
 }
 
 export function IconButton({
@@ -36,8 +35,8 @@ export function IconButton({
     <Touchable
       {...touchableProps}
       aria-label={label}
-      aria-busy={loading}
-      disabled={disabled || loading}
+      loading={loading}
+      disabled={disabled}
       hitSlop={filled ? FILLED_HIT_SLOP : undefined}
       style={[styles.button, filled && styles.filled, disabled && styles.disabled, style]}
     >

@@ -1,7 +1,7 @@
-import { useId, useState, type ReactElement } from 'react';
+import { useId, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { fonts, textVariants } from '../../styles/typography';
 import { FieldMessages } from './FieldMessages';
@@ -11,12 +11,12 @@ import { Text } from './Text';
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-interface TextFieldProps extends Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
+interface TextFieldProps
+  extends FieldErrorProps, Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
   label: string;
   /** Keeps the label for screen readers only. */
   labelHidden?: boolean;
   hint?: string;
-  error?: string;
   /** Shows a counter near this limit. Longer text is kept, for the form's schema to refuse. */
   maxCharacters?: number;
   /** The initial height of a `multiline` field, which then grows with its text. */
@@ -33,6 +33,7 @@ export function TextField({
   labelHidden = false,
   hint,
   error,
+  focusRef,
   maxCharacters,
   minLines = 4,
   width,
@@ -40,12 +41,16 @@ export function TextField({
   secureTextEntry = false,
   trailing,
   style,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const messagesId = useId();
   const { fontScale } = useWindowDimensions();
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+  useImperativeHandle(focusRef, () => inputRef.current as TextInput, []);
   const minHeight = minLines * textVariants.body.lineHeight + 2 * spacing.md;
 
   const revealButton = (
@@ -67,6 +72,7 @@ export function TextField({
       )}
       <View style={styles.row}>
         <InputBox
+          ref={inputRef}
           aria-label={label}
           aria-describedby={messagesId}
           // iOS keeps the caret above the keyboard only when the page does the scrolling.

@@ -19,15 +19,22 @@ interface InteractionState {
 interface TouchableProps extends Omit<PressableProps, 'children' | 'hitSlop' | 'style'> {
   /** Extra touch area on every side, for a control drawn smaller than the 44 minimum. */
   hitSlop?: number;
+  /** Ignores presses. Unlike a disabled control, a loading one keeps the focus. */
+  loading?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
   children?: ReactNode;
 }
 
+function ignorePress(): void {}
+
 /** The base of every control: a button by default, with hovered and pressed states. */
 export function Touchable({
   role = 'button',
   hitSlop,
+  loading,
+  disabled,
+  onPress,
   style,
   children,
   ...pressableProps
@@ -37,6 +44,9 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
+      aria-busy={loading}
+      disabled={disabled && !loading}
+      onPress={loading ? ignorePress : onPress}
       hitSlop={hitSlop}
       style={({ pressed, hovered }: InteractionState) => [
         style,

@@ -37,7 +37,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     <Screen title={t('signUp.title')} scrollable>
       <RoleField
         value={form.values.role}
-        error={form.getError('role')}
+        {...form.getErrorProps('role')}
         onChange={(role) => form.setValue('role', role)}
       />
       <FormTextField

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Badge } from '../../../src/components/ui/Badge';
 import { Button } from '../../../src/components/ui/Button';
 import { ChipRow } from '../../../src/components/ui/ChipRow';
+import { IconButton } from '../../../src/components/ui/IconButton';
 import { SwitchRow } from '../../../src/components/ui/SwitchRow';
 import { Tabs } from '../../../src/components/ui/Tabs';
 import { renderPrimitive } from './renderPrimitive';
@@ -17,6 +18,14 @@ test('a loading button keeps its name and ignores presses', () => {
   renderPrimitive(<Button label="Save" loading onPress={onPress} />);
   fireEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['button', <Button key="button" label="Save" loading disabled />],
+  ['icon button', <IconButton key="icon" icon="send" label="Save" loading />],
+])('a loading %s stays enabled, so that it keeps the focus', (_name, button) => {
+  renderPrimitive(button);
+  expect(screen.getByRole('button', { name: 'Save', busy: true })).toBeEnabled();
 });
 
 test('pressing an unselected tab reports its value', () => {

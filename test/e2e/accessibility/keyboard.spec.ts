@@ -165,7 +165,7 @@ test.describe('the focus', () => {
   });
 });
 
-test('a field error is an alert that describes its field', async ({ openApp }) => {
+test('a field error is an alert that describes the focused field', async ({ openApp }) => {
   const page = await openApp(null, '/forgot-password');
 
   await activateControl(getButton(page, 'Send code'));
@@ -173,4 +173,5 @@ test('a field error is an alert that describes its field', async ({ openApp }) =
   await expect(page.getByRole('alert')).toHaveText('This is required');
   await expect(getField(page, 'Email')).toHaveAccessibleDescription('This is required');
   await expect(getField(page, 'Email')).toHaveAttribute('aria-invalid', 'true');
+  await expect(getField(page, 'Email')).toBeFocused();
 });

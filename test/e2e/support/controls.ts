@@ -10,7 +10,9 @@ export function getField(page: Page, name: string) {
 }
 
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
-  return getButton(scope, name).first().click();
+  const button = getButton(scope, name).first();
+  // A loading button ignores presses, and Playwright waits only for a disabled one.
+  return button.and(button.page().locator(':not([aria-busy=true])')).click();
 }
 
 export function fillField(page: Page, name: string, text: string) {
