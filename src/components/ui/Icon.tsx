@@ -1,7 +1,7 @@
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+} from '@react-native-vector-icons/material-design-icons';
 import { memo, type ReactElement } from 'react';
 
 import { usePalette } from '../../contexts/AppearanceContext';
@@ -23,5 +23,7 @@ export const Icon = memo(function Icon({
   tone = 'default',
 }: GlyphProps): ReactElement {
   const color = getToneColor(usePalette(), tone);
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
+  // A phone draws no glyph until it has loaded the font, which must not shift the layout.
+  const box = { minWidth: size, minHeight: size };
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} style={box} />;
 });
