@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
-import { usePalette } from '../../contexts/AppearanceContext';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { flattenPages, type PagedData } from '../../store/api/pagination';
 import { sizes, spacing } from '../../styles/scales';
@@ -14,6 +13,7 @@ import { Text } from '../ui/Text';
 import { ListCell } from './ListCell';
 import { getVisibleData, type QueryResult } from './QueryContent';
 import { QueryError } from './QueryError';
+import { useRefreshControl } from './useRefreshControl';
 
 export interface PagedQueryResult<Item> extends QueryResult<PagedData<Item>> {
   isFetching: boolean;
@@ -53,9 +53,10 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation(['common', 'ui']);
-  const palette = usePalette();
   const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() =>
+    Promise.allSettled([query.refetch(), onRefresh?.()]),
+  );
   const data = getVisibleData(query);
 
   // An item whose sort key changed between two requests can appear on two pages.
@@ -63,12 +64,6 @@ export function PagedList<Item>({
     () => [...new Map(flattenPages(data).map((item) => [keyExtractor(item), item])).values()],
     [data, keyExtractor],
   );
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.allSettled([query.refetch(), onRefresh?.()]);
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
@@ -124,15 +119,7 @@ export function PagedList<Item>({
         </>
       }
       onEndReached={loadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={palette.accent}
-          colors={[palette.accent]}
-          progressBackgroundColor={palette.elevated}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,
         hasFloatingButton && styles.floatingButtonClearance,

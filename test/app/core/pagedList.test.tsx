@@ -1,5 +1,5 @@
 import type { Page } from '@quadside/rules/common/pagination';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { PagedList } from '../../../src/components/common/PagedList';
 import { Screen } from '../../../src/components/common/Screen';
@@ -14,6 +14,7 @@ import {
   type Responder,
 } from '../../fakes/scriptedServer';
 import { pressControl } from '../support/interactions';
+import { pullToRefresh } from '../support/interactions';
 import { advanceTime, renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
@@ -55,11 +56,6 @@ async function renderNotes(responder: Responder = respondWithTwoPages) {
 
 async function scrollToEnd() {
   fireEvent(screen.getByTestId('notes'), 'endReached');
-  await advanceTime();
-}
-
-async function pullToRefresh() {
-  act(() => void screen.getByTestId('notes').props.refreshControl.props.onRefresh());
   await advanceTime();
 }
 

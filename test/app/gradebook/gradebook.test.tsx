@@ -3,10 +3,11 @@ import { Dimensions } from 'react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
 import { createForumServices, FORUM } from '../posts/support';
-import { pressControl } from '../support/interactions';
+import { pressControl, pullToRefresh } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 
+const OWN_GRADES_ROUTE = `GET /forums/${FORUM.id}/grades`;
 const LINK_ROUTE = `POST /forums/${FORUM.id}/gradebook.csv/link`;
 
 function setPhoneFontScale(fontScale: number) {
@@ -118,10 +119,34 @@ test('says why an export was refused', async () => {
   expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
 });
 
-test('"My grades" totals only the graded assignments, a zero included', async () => {
+async function openOwnGrades(grades) {
   const services = createForumServices();
-  const grades = [buildOwnGrade('Essay', null), buildOwnGrade('Quiz', 0), buildOwnGrade('Lab', 85)];
-  services.server.setResponse(`GET /forums/${FORUM.id}/grades`, { body: { grades } });
+  services.server.setResponse(OWN_GRADES_ROUTE, { body: { grades } });
   await renderApp({ services, user: STUDENT, path: `forums/${FORUM.id}/grades` });
+  return services.server;
+}
+
+test('"My grades" totals only the graded assignments, a zero included', async () => {
+  await openOwnGrades([
+    buildOwnGrade('Essay', null),
+    buildOwnGrade('Quiz', 0),
+    buildOwnGrade('Lab', 85),
+  ]);
   expect(await screen.findByText('85 / 200')).toBeOnTheScreen();
+});
+
+test('"My grades" refreshes on a pull, even when it is empty', async () => {
+  const server = await openOwnGrades([]);
+  await screen.findByText('No assignments yet');
+  server.setResponse(OWN_GRADES_ROUTE, { body: { grades: [buildOwnGrade('Lab', 85)] } });
+  await pullToRefresh();
+  expect(screen.getByText('Lab')).toBeOnTheScreen();
+});
+
+test('"My grades" says why a refresh failed', async () => {
+  const server = await openOwnGrades([buildOwnGrade('Lab', 85)]);
+  await screen.findByText('Lab');
+  server.setResponse(OWN_GRADES_ROUTE, createErrorResponse(500, 'internal', 'Server error'));
+  await pullToRefresh();
+  expect(await screen.findByText('Server error')).toBeOnTheScreen();
 });

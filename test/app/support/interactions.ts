@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { advanceTime } from './renderApp';
 
 /** Presses a control, then completes the animation and the requests that follow. */
@@ -10,5 +11,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime();
+}
+
+export async function pullToRefresh() {
+  act(() => void screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
   await advanceTime();
 }
