@@ -8,7 +8,8 @@ declare module './types' {
     MyAnswer: { postId: string };
     /** `answerId` is the answer shown beside the list on a wide window. */
     Answers: { postId: string; answerId?: string; filter?: string };
-    Answer: { postId: string; answerId: string; filter?: string };
+    /** `filter` and `searchText` select the answers that Previous and Next step through. */
+    Answer: { postId: string; answerId: string; filter?: string; searchText?: string };
   }
 }
 

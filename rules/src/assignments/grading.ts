@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import type { UserSummary } from '../accounts/types';
-import { pageQueryFields } from '../common/pagination';
+import { searchQueryFields } from '../common/pagination';
 import { createEnumSchema, createObjectSchema } from '../common/schemas';
 import type { Grade } from './types';
 
@@ -10,12 +10,15 @@ export const REMINDER_INTERVAL_HOURS = 24;
 export const ANSWER_FILTERS = ['all', 'toGrade', 'graded', 'late'] as const;
 export type AnswerFilter = (typeof ANSWER_FILTERS)[number];
 
+/** `q`, and any filter but `all`, are for graders only. */
 export const answersQuerySchema = createObjectSchema({
-  ...pageQueryFields,
-  /** Any filter but `all` is for graders only. */
+  ...searchQueryFields,
   filter: createEnumSchema(ANSWER_FILTERS).optional(),
 });
 export type AnswersQuery = InferType<typeof answersQuerySchema>;
+
+export const missingStudentsQuerySchema = createObjectSchema(searchQueryFields);
+export type MissingStudentsQuery = InferType<typeof missingStudentsQuerySchema>;
 
 /** An active member who is expected to answer and has not. */
 export interface MissingStudent extends UserSummary {

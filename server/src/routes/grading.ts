@@ -1,3 +1,4 @@
+import { missingStudentsQuerySchema } from '@quadside/rules/assignments/grading';
 import { gradeSchema } from '@quadside/rules/assignments/schemas';
 import { pageQuerySchema } from '@quadside/rules/common/pagination';
 import { idParamsSchema } from '@quadside/rules/common/schemas';
@@ -28,7 +29,7 @@ export const gradingRoutes: Route[] = [
     path: '/posts/:id/missing-students',
     summary: 'List the students who have not answered an assignment, by name',
     params: idParamsSchema,
-    query: pageQuerySchema,
+    query: missingStudentsQuerySchema,
     async handle(context, { params, query }) {
       await loadAssignmentAsGrader(context, params.id);
       return listMissingStudents(context, params.id, query);

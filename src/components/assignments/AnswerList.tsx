@@ -18,17 +18,19 @@ import { useDeskRows, type DeskRow } from '../grading/useDeskRows';
 import { useScrollToSelection } from '../grading/useScrollToSelection';
 import type { ButtonAction } from '../ui/Button';
 import { NewItemsPill } from '../ui/NewItemsPill';
-import { StatusBlock } from '../ui/StatusBlock';
 import { AnswerRow } from './AnswerRow';
+import { EmptyAnswerList } from './EmptyAnswerList';
 
 interface AnswerListProps {
   postId: string;
   assignment: Assignment;
   statistics: AnswerStatistics | undefined;
   filter: DeskFilter;
+  searchText: string;
   selectedId: string | undefined;
   emptyAction: ButtonAction;
   onFilterChange: (filter: DeskFilter) => void;
+  onClearSearch: () => void;
   onSelect: (answer: VisibleAnswer) => void;
   onRefresh: (() => unknown) | undefined;
 }
@@ -38,17 +40,19 @@ export function AnswerList({
   assignment,
   statistics,
   filter,
+  searchText,
   selectedId,
   emptyAction,
   onFilterChange,
+  onClearSearch,
   onSelect,
   onRefresh,
 }: AnswerListProps): ReactElement {
-  const { t } = useTranslation(['assignments', 'grading']);
+  const { t } = useTranslation('assignments');
   const navigation = useAppNavigation();
   const { maxScore, isGrader } = assignment;
   const { canManageDeadlines } = useDeskPermissions(postId);
-  const { query, newAnswerCount, reloadRows } = useDeskRows(postId, filter, statistics);
+  const { query, newAnswerCount, reloadRows } = useDeskRows(postId, filter, searchText, statistics);
   const rows = flattenPages(query.currentData);
   const scrollProps = useScrollToSelection(rows, selectedId);
   useCatchUp(reloadRows);
@@ -84,15 +88,6 @@ export function AnswerList({
     [maxScore, isGrader, selectedId, onSelect, canManageDeadlines, openExtension],
   );
 
-  const emptyState =
-    filter === 'all'
-      ? { title: t('answers.emptyTitle'), message: t('answers.emptyMessage'), action: emptyAction }
-      : {
-          title: t(`grading:empty.${filter}.title`),
-          message: t(`grading:empty.${filter}.message`),
-          action: { label: t('grading:empty.showAll'), onPress: (): void => onFilterChange('all') },
-        };
-
   return (
     <NewItemsPill
       icon="refresh"
@@ -102,6 +97,8 @@ export function AnswerList({
       onPress={reloadRows}
     >
       <PagedList
+        // Resets the scroll offset for each search.
+        key={searchText}
         {...scrollProps}
         query={query}
         keyExtractor={getItemId}
@@ -114,11 +111,20 @@ export function AnswerList({
               assignment={assignment}
               statistics={statistics}
               filter={filter}
+              isSearching={searchText !== ''}
               onFilterChange={onFilterChange}
             />
           ) : null
         }
-        empty={<StatusBlock status="empty" icon="clipboard-text-outline" {...emptyState} />}
+        empty={
+          <EmptyAnswerList
+            filter={filter}
+            isSearching={searchText !== ''}
+            backAction={emptyAction}
+            onClearFilter={() => onFilterChange('all')}
+            onClearSearch={onClearSearch}
+          />
+        }
       />
     </NewItemsPill>
   );

@@ -11,6 +11,7 @@ interface AnswerSidePaneProps {
   answerId: string;
   assignment: Assignment;
   filter: DeskFilter;
+  searchText: string;
   onSelect: (answer: VisibleAnswer) => void;
 }
 
@@ -20,6 +21,7 @@ export function AnswerSidePane({
   answerId,
   assignment,
   filter,
+  searchText,
   onSelect,
 }: AnswerSidePaneProps): ReactElement {
   const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
@@ -27,6 +29,7 @@ export function AnswerSidePane({
     answerId,
     isGrader: assignment.isGrader,
     filter,
+    searchText,
     onSelect,
   });
   return (

@@ -1,4 +1,4 @@
-import { isFullAnswer, type VisibleAnswer } from '@quadside/rules/assignments/types';
+import type { VisibleAnswer } from '@quadside/rules/assignments/types';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,13 +8,19 @@ import {
 } from '../../store/api/answersApi';
 import { flattenPages } from '../../store/api/pagination';
 import { getVisibleData } from '../common/QueryContent';
-import { countMatches, getAnswerFilter, type DeskFilter } from '../grading/deskFilters';
+import {
+  countMatches,
+  countRetainedAnswers,
+  getAnswerFilter,
+  type DeskFilter,
+} from '../grading/deskFilters';
 
 interface AnswerStepperOptions {
   postId: string;
   answerId: string;
   isGrader: boolean;
   filter: DeskFilter;
+  searchText: string;
   onSelect: (answer: VisibleAnswer) => void;
 }
 
@@ -28,21 +34,18 @@ interface AnswerStepper {
 
 const CACHED_QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
-function hasScore(answer: VisibleAnswer): boolean {
-  return isFullAnswer(answer) && answer.score !== null;
-}
-
 /** Steps through an assignment's answers, and loads pages up to the answer after `answerId`. */
 export function useAnswerStepper({
   postId,
   answerId,
   isGrader,
   filter,
+  searchText,
   onSelect,
 }: AnswerStepperOptions): AnswerStepper {
   const { t } = useTranslation('assignments', { keyPrefix: 'answers' });
   const listQuery = useListAnswersInfiniteQuery(
-    { postId, filter: getAnswerFilter(filter) },
+    { postId, filter: getAnswerFilter(filter), searchText },
     CACHED_QUERY_OPTIONS,
   );
   const { currentData: statistics } = useGetAnswerStatisticsQuery(postId, {
@@ -63,9 +66,11 @@ export function useAnswerStepper({
   if (!answer) return { title: openAnswer?.student.name ?? t('answer') };
   const previousAnswer = answers[index - 1];
   const nextAnswer = answers[index + 1];
-  // Answers graded since the list loaded stay in it, though the statistics no longer count them.
-  const retainedCount = filter === 'toGrade' ? answers.filter(hasScore).length : 0;
-  const expectedCount = statistics && countMatches(statistics, filter) + retainedCount;
+  // The statistics don't count the matches of a search.
+  const expectedCount =
+    statistics && !searchText
+      ? countMatches(statistics, filter) + countRetainedAnswers(answers, filter)
+      : undefined;
   const total = hasNextPage ? expectedCount : answers.length;
   return {
     title: answer.student.name,

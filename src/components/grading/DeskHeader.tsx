@@ -19,6 +19,8 @@ interface DeskHeaderProps {
   assignment: Assignment;
   statistics: AnswerStatistics | undefined;
   filter: DeskFilter;
+  /** Hides what concerns the whole class, which also keeps the matches above the keyboard. */
+  isSearching: boolean;
   onFilterChange: (filter: DeskFilter) => void;
 }
 
@@ -28,6 +30,7 @@ export function DeskHeader({
   assignment: { maxScore, holdScores },
   statistics,
   filter,
+  isSearching,
   onFilterChange,
 }: DeskHeaderProps): ReactElement {
   const { t } = useTranslation(['grading', 'assignments']);
@@ -44,28 +47,30 @@ export function DeskHeader({
 
   return (
     <>
-      <View style={styles.summary}>
-        <FactTileRow>
-          <FactTile
-            label={t('assignments:answers.handedIn')}
-            value={handedIn ? t('assignments:answers.fraction', handedIn) : placeholder}
-          />
-          <FactTile
-            label={t('assignments:answers.graded')}
-            value={formatStatistic(statistics?.gradedCount)}
-          />
-          <FactTile label={t('median')} value={formatStatistic(statistics?.medianScore)} />
-        </FactTileRow>
-        <ScoreHistogram bins={statistics?.histogram ?? []} maxScore={maxScore} />
-        {canGrade && <ScoreHoldControl postId={postId} isHeld={holdScores} />}
-      </View>
+      {!isSearching && (
+        <View style={styles.summary}>
+          <FactTileRow>
+            <FactTile
+              label={t('assignments:answers.handedIn')}
+              value={handedIn ? t('assignments:answers.fraction', handedIn) : placeholder}
+            />
+            <FactTile
+              label={t('assignments:answers.graded')}
+              value={formatStatistic(statistics?.gradedCount)}
+            />
+            <FactTile label={t('median')} value={formatStatistic(statistics?.medianScore)} />
+          </FactTileRow>
+          <ScoreHistogram bins={statistics?.histogram ?? []} maxScore={maxScore} />
+          {canGrade && <ScoreHoldControl postId={postId} isHeld={holdScores} />}
+        </View>
+      )}
       <ChipRow
         label={t('filters.label')}
         options={DESK_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
         value={filter}
         onChange={onFilterChange}
       />
-      {filter === 'missing' && missingCount > 0 && canManageDeadlines && (
+      {!isSearching && filter === 'missing' && missingCount > 0 && canManageDeadlines && (
         <View style={styles.reminder}>
           <ReminderControl postId={postId} missingCount={missingCount} />
         </View>

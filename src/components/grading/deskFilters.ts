@@ -1,5 +1,9 @@
 import { ANSWER_FILTERS, type AnswerFilter } from '@quadside/rules/assignments/grading';
-import type { AnswerStatistics } from '@quadside/rules/assignments/types';
+import {
+  isFullAnswer,
+  type AnswerStatistics,
+  type VisibleAnswer,
+} from '@quadside/rules/assignments/types';
 
 export const DESK_FILTERS = [...ANSWER_FILTERS, 'missing'] as const;
 export type DeskFilter = (typeof DESK_FILTERS)[number];
@@ -24,4 +28,10 @@ export function countMatches(statistics: AnswerStatistics, filter: DeskFilter): 
     missing: studentCount - answerCount,
   };
   return counts[filter];
+}
+
+/** Answers graded since the list loaded stay under `toGrade`, where no response includes them. */
+export function countRetainedAnswers(answers: VisibleAnswer[], filter: DeskFilter): number {
+  if (filter !== 'toGrade') return 0;
+  return answers.filter((answer) => isFullAnswer(answer) && answer.score !== null).length;
 }

@@ -1,31 +1,37 @@
 import type { MissingStudent } from '@quadside/rules/assignments/grading';
 import type { AnswerStatistics, VisibleAnswer } from '@quadside/rules/assignments/types';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { MANUAL_CATCH_UP } from '../../hooks/useCatchUp';
 import { useListAnswersInfiniteQuery } from '../../store/api/answersApi';
 import { useListMissingStudentsInfiniteQuery } from '../../store/api/gradingApi';
 import { flattenPages } from '../../store/api/pagination';
 import type { PagedQueryResult } from '../common/PagedList';
-import { countMatches, getAnswerFilter, type DeskFilter } from './deskFilters';
+import {
+  countMatches,
+  countRetainedAnswers,
+  getAnswerFilter,
+  type DeskFilter,
+} from './deskFilters';
 
 export type DeskRow = VisibleAnswer | MissingStudent;
 
 interface DeskRows {
   query: PagedQueryResult<DeskRow>;
-  /** The answers that have arrived since the list was loaded to its end. */
+  /** The answers that have arrived since the list was loaded to its end. Zero in a search. */
   newAnswerCount: number;
   /** Reloads every loaded page. */
   reloadRows: () => Promise<unknown>;
 }
 
-/** Loads the rows of one filter. Under `all`, the missing students follow the last answer. */
+/** Loads the rows of one filter and search. Under `all`, the missing students follow the answers. */
 export function useDeskRows(
   postId: string,
   filter: DeskFilter,
+  searchText: string,
   statistics: AnswerStatistics | undefined,
 ): DeskRows {
   const answersQuery = useListAnswersInfiniteQuery(
-    { postId, filter: getAnswerFilter(filter) },
+    { postId, filter: getAnswerFilter(filter), searchText },
     MANUAL_CATCH_UP,
   );
   const answers = answersQuery.currentData;
@@ -33,10 +39,13 @@ export function useDeskRows(
   const missingCount = statistics ? countMatches(statistics, 'missing') : 0;
   const showsMissing =
     filter === 'missing' || (filter === 'all' && hasAllAnswers && missingCount > 0);
-  const missingQuery = useListMissingStudentsInfiniteQuery(postId, {
-    ...MANUAL_CATCH_UP,
-    skip: !showsMissing,
-  });
+  const missingQuery = useListMissingStudentsInfiniteQuery(
+    { postId, searchText },
+    {
+      ...MANUAL_CATCH_UP,
+      skip: !showsMissing,
+    },
+  );
   const missingStudents = missingQuery.currentData;
   const combinedData = useMemo(
     () => ({ pages: [...(answers?.pages ?? []), ...(missingStudents?.pages ?? [])] }),
@@ -50,14 +59,22 @@ export function useDeskRows(
     ]);
   }
 
-  if (filter === 'missing') {
-    const newAnswerCount = statistics ? flattenPages(missingStudents).length - missingCount : 0;
-    return { query: missingQuery, newAnswerCount, reloadRows };
-  }
+  // The statistics don't say whether a new answer matches the search, so its rows are reloaded.
+  const reloadSearchResults = useEffectEvent(() => {
+    if (searchText && countRetainedAnswers(flattenPages(answers), filter) === 0) void reloadRows();
+  });
+  useEffect(() => reloadSearchResults(), [statistics?.answerCount]);
 
   const answerCount = flattenPages(answers).length;
-  const newAnswerCount =
-    statistics && hasAllAnswers ? countMatches(statistics, filter) - answerCount : 0;
+
+  function countNewAnswers(): number {
+    if (!statistics || searchText) return 0;
+    if (filter === 'missing') return flattenPages(missingStudents).length - missingCount;
+    return hasAllAnswers ? countMatches(statistics, filter) - answerCount : 0;
+  }
+
+  const newAnswerCount = countNewAnswers();
+  if (filter === 'missing') return { query: missingQuery, newAnswerCount, reloadRows };
   if (!showsMissing) return { query: answersQuery, newAnswerCount, reloadRows };
 
   const currentData = answerCount > 0 || missingStudents ? combinedData : undefined;

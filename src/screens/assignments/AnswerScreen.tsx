@@ -12,7 +12,7 @@ import { useGetPostQuery } from '../../store/api/postsApi';
 
 export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { postId, answerId } = route.params;
+  const { postId, answerId, searchText = '' } = route.params;
   const postQuery = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
   const isGrader = postQuery.currentData?.assignment?.isGrader ?? false;
   const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
@@ -20,6 +20,7 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
     answerId,
     isGrader,
     filter: parseDeskFilter(route.params.filter, isGrader),
+    searchText: isGrader ? searchText : '',
     onSelect(answer) {
       dispatch(cacheAnswer(answer));
       navigation.setParams({ answerId: answer.id });

@@ -8,6 +8,7 @@ import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGu
 import { AnswerSidePane } from '../../components/assignments/AnswerSidePane';
 import { getVisibleData } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { SearchBar } from '../../components/common/SearchBar';
 import { parseDeskFilter } from '../../components/grading/deskFilters';
 import { DownloadAnswersButton } from '../../components/grading/DownloadAnswersButton';
 import { Page } from '../../components/ui/Page';
@@ -16,6 +17,7 @@ import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useSearchText } from '../../hooks/useSearchText';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ScreenProps, ScreenTarget } from '../../navigation/types';
 import { cacheAnswer, useGetAnswerStatisticsQuery } from '../../store/api/answersApi';
@@ -25,7 +27,7 @@ import { sizes } from '../../styles/scales';
 const LIST_WIDTH = 400;
 
 export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'gradebook']);
   const styles = useStyles(buildStyles);
   const dispatch = useAppDispatch();
   const isWide = useBreakpoint() === 'wide';
@@ -36,6 +38,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
   const postQuery = useGetPostQuery(postId);
   const assignment = getVisibleData(postQuery)?.assignment;
   const filter = parseDeskFilter(route.params.filter, assignment?.isGrader ?? false);
+  const { fieldProps, searchText } = useSearchText();
   const statisticsQuery = useGetAnswerStatisticsQuery(assignment?.isGrader ? postId : skipToken);
   const statistics = statisticsQuery.currentData;
   const hasSidePane =
@@ -44,11 +47,18 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
   const selectAnswer = useCallback(
     (answer: VisibleAnswer) => {
       dispatch(cacheAnswer(answer));
+      const listParams = { postId, filter, searchText: searchText || undefined };
       if (isWide) navigation.setParams({ answerId: answer.id });
-      else navigation.navigate('Answer', { postId, answerId: answer.id, filter });
+      else navigation.navigate('Answer', { ...listParams, answerId: answer.id });
     },
-    [dispatch, isWide, navigation, postId, filter],
+    [dispatch, isWide, navigation, postId, filter, searchText],
   );
+
+  function changeSearchText(text: string): void {
+    fieldProps.onChangeText(text);
+    // The open answer may not be among the new matches.
+    if (answerId) navigation.setParams({ answerId: undefined });
+  }
 
   function getTitle(): string {
     if (assignment?.isGrader === false) return t('classmates.title');
@@ -66,6 +76,13 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
           actions={Boolean(statistics?.answerCount) && <DownloadAnswersButton postId={postId} />}
           fullWidth={hasSidePane}
         >
+          {assignment?.isGrader && (
+            <SearchBar
+              label={t('gradebook:search')}
+              value={fieldProps.value}
+              onChangeText={changeSearchText}
+            />
+          )}
           <AnswersAccessGuard
             postQuery={postQuery}
             skeleton={<SkeletonRows />}
@@ -77,11 +94,13 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
                 assignment={readableAssignment}
                 statistics={statistics}
                 filter={filter}
+                searchText={searchText}
                 selectedId={hasSidePane ? answerId : undefined}
                 emptyAction={backAction}
                 onFilterChange={(value) =>
                   navigation.setParams({ filter: value, answerId: undefined })
                 }
+                onClearSearch={() => changeSearchText('')}
                 onSelect={selectAnswer}
                 onRefresh={readableAssignment.isGrader ? statisticsQuery.refetch : undefined}
               />
@@ -97,6 +116,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
               answerId={answerId}
               assignment={assignment}
               filter={filter}
+              searchText={searchText}
               onSelect={selectAnswer}
             />
           ) : (

@@ -1,4 +1,4 @@
-import { ANSWER_FILTERS, type AnswerFilter } from '@quadside/rules/assignments/grading';
+import type { AnswerFilter } from '@quadside/rules/assignments/grading';
 import type { GradeInput, HandIn } from '@quadside/rules/assignments/schemas';
 import type {
   Answer,
@@ -10,13 +10,14 @@ import type { Page } from '@quadside/rules/common/pagination';
 import type { Post } from '@quadside/rules/posts/types';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, patchPagedItem, type Cursor } from './pagination';
-import type { CacheThunk } from './patchCachedList';
+import type { CacheState, CacheThunk } from './patchCachedList';
 import { cachePost } from './postsApi';
 import { dispatchOnSuccess } from './runOnSuccess';
 
 interface AnswerListKey {
   postId: string;
   filter: AnswerFilter;
+  searchText: string;
 }
 
 export const answersApi = baseApi
@@ -39,9 +40,9 @@ export const answersApi = baseApi
       }),
       listAnswers: build.infiniteQuery<Page<VisibleAnswer>, AnswerListKey, Cursor>({
         infiniteQueryOptions: pagedQueryOptions,
-        query: ({ queryArg: { postId, filter }, pageParam }) => ({
+        query: ({ queryArg: { postId, filter, searchText }, pageParam }) => ({
           url: `/posts/${postId}/answers`,
-          params: { filter, cursor: pageParam },
+          params: { filter, q: searchText || undefined, cursor: pageParam },
         }),
       }),
       getAnswerStatistics: build.query<AnswerStatistics, string>({
@@ -76,14 +77,17 @@ function cacheOwnAnswer(answer: Answer): CacheThunk {
   return (dispatch) => dispatch(answersApi.util.upsertQueryEntries([entry]));
 }
 
-export function getAnswerListKeys(postId: string): AnswerListKey[] {
-  return ANSWER_FILTERS.map((filter) => ({ postId, filter }));
+/** Returns the key of each cached filter and search of an assignment's answers. */
+export function selectAnswerListKeys(state: CacheState, postId: string): AnswerListKey[] {
+  return answersApi.util
+    .selectCachedArgsForQuery(state, 'listAnswers')
+    .filter((key) => key.postId === postId);
 }
 
 /** A row that no longer matches its list's filter stays, so that the grader keeps their position. */
 function updateAnswerList(answer: VisibleAnswer): CacheThunk {
-  return (dispatch) => {
-    for (const key of getAnswerListKeys(answer.postId)) {
+  return (dispatch, getState) => {
+    for (const key of selectAnswerListKeys(getState(), answer.postId)) {
       dispatch(
         answersApi.util.updateQueryData('listAnswers', key, (answers) =>
           patchPagedItem<VisibleAnswer>(answers, ({ id }) => id === answer.id, answer),

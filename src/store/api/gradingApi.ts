@@ -15,13 +15,20 @@ const gradingApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['MissingStudents', 'Extensions'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      listMissingStudents: build.infiniteQuery<Page<MissingStudent>, string, Cursor>({
+      listMissingStudents: build.infiniteQuery<
+        Page<MissingStudent>,
+        { postId: string; searchText: string },
+        Cursor
+      >({
         infiniteQueryOptions: { ...pagedQueryOptions, refetchCachedPages: true },
-        query: ({ queryArg: postId, pageParam }) => ({
+        query: ({ queryArg: { postId, searchText }, pageParam }) => ({
           url: `/posts/${postId}/missing-students`,
-          params: { cursor: pageParam },
+          params: { q: searchText || undefined, cursor: pageParam },
         }),
-        providesTags: (_pages, _error, postId) => ['MissingStudents', ...getExtensionTags(postId)],
+        providesTags: (_pages, _error, { postId }) => [
+          'MissingStudents',
+          ...getExtensionTags(postId),
+        ],
       }),
       remindMissingStudents: build.mutation<ReminderResult, string>({
         query: (postId) => ({ url: `/posts/${postId}/reminders`, method: 'POST' }),

@@ -11,11 +11,10 @@ import {
   type Thread,
 } from '../messages/thread';
 import { baseApi, REFETCH_OPTIONS } from './baseApi';
-import type { CacheThunk } from './patchCachedList';
+import type { CacheState, CacheThunk } from './patchCachedList';
 import { sendRequest } from './sendRequest';
 
 type PageResult = Promise<ApiResult<Page<Message>>>;
-type CacheState = ReturnType<Parameters<CacheThunk>[1]>;
 
 function requestHistory(conversationId: string, before?: number): AppThunk<PageResult> {
   const params = { before, limit: THREAD_PAGE_SIZE };

@@ -1,6 +1,6 @@
 import { isFullAnswer } from '@quadside/rules/assignments/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
-import { answersApi, getAnswerListKeys } from '../api/answersApi';
+import { answersApi, selectAnswerListKeys } from '../api/answersApi';
 import { REFETCH_OPTIONS } from '../api/baseApi';
 import { flattenPages } from '../api/pagination';
 import { patchPost } from '../api/postsApi';
@@ -24,8 +24,8 @@ function refreshAnswer({
   revision,
 }: ServerEvents['answer:updated']): RealtimeThunk {
   const { endpoints, util } = answersApi;
-  const listKeys = getAnswerListKeys(postId);
   return async (dispatch, getState) => {
+    const listKeys = selectAnswerListKeys(getState(), postId);
     // A response that is in flight may predate the event.
     for (const key of listKeys) await dispatch(util.getRunningQueryThunk('listAnswers', key));
     await dispatch(util.getRunningQueryThunk('getAnswer', answerId));
@@ -34,7 +34,7 @@ function refreshAnswer({
       flattenPages(endpoints.listAnswers.select(key)(state).data),
     );
     const cachedCopies = [
-      rows.find(({ id }) => id === answerId),
+      ...rows.filter(({ id }) => id === answerId),
       endpoints.getAnswer.select(answerId)(state).data,
     ];
     if (

@@ -61,6 +61,30 @@ test.each(['toGrade', 'graded', 'late'])('a student cannot use the filter %s', a
   expect((await student.get(`/posts/${post.id}/answers?filter=${filter}`)).status).toBe(403);
 });
 
+test.each([
+  ['q=ELOD', ['Élodie']],
+  ['q=die', ['Diego', 'Élodie']],
+  ['q=go+die', ['Diego']],
+  ['q=die&filter=graded', ['Élodie']],
+  ['q=%25', []],
+  ['q=', ['Amira', 'Diego', 'Élodie', 'Noor']],
+])('the search %s pages through the answers of %j', async (query, expectedNames) => {
+  const { lecturer, post } = gradedClass;
+  const answers = await listAllPages(lecturer, `/posts/${post.id}/answers?limit=1&${query}`);
+  expect(answers.map(({ student }) => student.name)).toEqual(expectedNames);
+});
+
+test('a search of the missing students omits matches who have answered', async () => {
+  const { lecturer, post } = gradedClass;
+  const students = await listAllPages(lecturer, `/posts/${post.id}/missing-students?q=O`);
+  expect(students).toMatchObject([{ name: 'Tom' }]);
+});
+
+test.each(['answers', 'missing-students'])('a student cannot search the %s', async (list) => {
+  const { student, post } = gradedClass;
+  expect((await student.get(`/posts/${post.id}/${list}?q=Tom`)).status).toBe(403);
+});
+
 test('an answer moves in the list when its student changes name', async () => {
   const { lecturer, student, classmate, post } = await createClassWithAssignment(server);
   await handInAnswer(student, post);

@@ -17,9 +17,11 @@ import {
 } from '../../presenters/answers';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildContainsWordsSql } from '../wordFilterSql';
 import { JOIN_CURRENT_GRADE, JOIN_LATEST_VERSION } from './answerJoins';
 
 type AnswerPageRow = AnswerRow & { sortName: string };
+type AnswerPageStatements = Record<'list' | 'search', Statement<AnswerPageRow>>;
 
 function selectUserSummary(userIdSql: string): string {
   return `(
@@ -57,11 +59,20 @@ function defineAnswerPageStatement(conditionSql: string): Statement<AnswerPageRo
     ORDER BY answers.sort_name, answers.id`);
 }
 
-const answerPageStatements: Record<AnswerFilter, Statement<AnswerPageRow>> = {
-  all: defineAnswerPageStatement('true'),
-  toGrade: defineAnswerPageStatement('current_score IS NULL'),
-  graded: defineAnswerPageStatement('current_score IS NOT NULL'),
-  late: defineAnswerPageStatement('is_late'),
+// A search has its own statement, so that the whole list builds and matches no patterns.
+function defineFilterStatements(conditionSql: string): AnswerPageStatements {
+  const nameConditionSql = buildContainsWordsSql('sort_name', '$5');
+  return {
+    list: defineAnswerPageStatement(conditionSql),
+    search: defineAnswerPageStatement(`${conditionSql} AND ${nameConditionSql}`),
+  };
+}
+
+const answerPageStatements: Record<AnswerFilter, AnswerPageStatements> = {
+  all: defineFilterStatements('true'),
+  toGrade: defineFilterStatements('current_score IS NULL'),
+  graded: defineFilterStatements('current_score IS NOT NULL'),
+  late: defineFilterStatements('is_late'),
 };
 
 const selectGradePageStatement = defineStatement<GradeChangeRow>(`
@@ -93,19 +104,22 @@ export async function getAnswer(
 export async function listAnswers(
   context: UserContext,
   access: AssignmentAccess,
-  { filter = 'all', ...query }: AnswersQuery,
+  { filter = 'all', q: searchText, ...query }: AnswersQuery,
 ): Promise<Page<VisibleAnswer>> {
   const { postId, participation } = access;
   const refusal = getAnswersRefusal(participation, context.now);
   if (refusal) throw new RequestError(403, refusal);
-  // A filter would show a student who was late and who has been graded.
-  if (filter !== 'all') assertGrader(access);
+  // A filter would show a student who was late and who has been graded, and a search without
+  // matches would show who has not answered before authorizeClassmateRead has run.
+  if (filter !== 'all' || searchText) assertGrader(access);
 
   const pageRequest = parsePageRequest(query, ['text', 'uuid']);
-  const rows = await context.db.runStatement(answerPageStatements[filter], [
+  const statement = answerPageStatements[filter][searchText ? 'search' : 'list'];
+  const rows = await context.db.runStatement(statement, [
     postId,
     ...(pageRequest.afterKey ?? ['', KEY_BOUNDS.minUuid]),
     pageRequest.rowLimit,
+    ...(searchText ? [searchText] : []),
   ]);
 
   if (rows.some((row) => row.studentId !== context.viewer.id)) {
