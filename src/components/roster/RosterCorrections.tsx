@@ -6,6 +6,7 @@ import { formatFacts } from '../../utils/formatFacts';
 import { LoginDomainField } from '../sheets/LoginDomainField';
 import { SheetSourceStrip } from '../sheets/SheetSourceStrip';
 import { FieldError } from '../ui/FieldError';
+import { Text } from '../ui/Text';
 import { RosterColumnFields } from './RosterColumnFields';
 import type { PreviewedUpload, RosterPreviewState } from './useRosterPreview';
 
@@ -21,7 +22,7 @@ export function RosterCorrections({
 }: RosterCorrectionsProps): ReactElement {
   const { t } = useTranslation('roster');
   const { pendingUpload, fieldErrors, loadPreview, clearPreview } = previewState;
-  const { rows, problems, sheetColumns, hasBareLogins } = preview;
+  const { rows, problems, sheetColumns, hasBareLogins, guessedEncoding } = preview;
   const isLoading = pendingUpload !== null;
 
   return (
@@ -35,6 +36,11 @@ export function RosterCorrections({
         disabled={isLoading}
         onClear={clearPreview}
       />
+      {guessedEncoding !== undefined && (
+        <Text variant="caption" tone="muted">
+          {t('import.guessedEncoding', { encoding: guessedEncoding })}
+        </Text>
+      )}
       {hasBareLogins && (
         <LoginDomainField
           appliedDomain={upload.domain}

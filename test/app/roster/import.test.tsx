@@ -42,6 +42,15 @@ async function previewPastedText() {
   await pressButton('Preview');
 }
 
+test('the preview names an encoding that was guessed', async () => {
+  const services = await renderImport({ body: { ...PREVIEW, guessedEncoding: 'Windows-1250' } });
+  services.pickers.queueFiles([{ fileName: 'roster.csv' }]);
+
+  await pressButton('Choose file');
+
+  expect(await screen.findByText(/was read as Windows-1250/)).toBeOnTheScreen();
+});
+
 test('a skipped row shows its number and its problem', async () => {
   await renderImport();
   await previewPastedText();
