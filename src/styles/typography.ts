@@ -59,4 +59,11 @@ export function scaleLineCount(lineCount: number): number {
   return Math.round(lineCount * PixelRatio.getFontScale());
 }
 
+const MIN_LARGE_FONT_SCALE = 1.5;
+
+/** True if a row must stack its parts, because side by side they would break words. */
+export function isTextLarge(): boolean {
+  return PixelRatio.getFontScale() >= MIN_LARGE_FONT_SCALE;
+}
+
 export type TextVariant = keyof typeof textVariants;

@@ -24,6 +24,13 @@ export function ChatNotice({ message, children }: ChatNoticeProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  message: { flex: 1, minWidth: 0 },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.md,
+  },
+  // A button that is too wide to leave this much wraps under the message.
+  message: { flex: 1, minWidth: '65%' },
 });

@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
-import { scaleLineCount } from '../../styles/typography';
+import { isTextLarge, scaleLineCount } from '../../styles/typography';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
-
-/** From this text size, `trailing` goes under the subtitle so that the title keeps its width. */
-const MIN_STACKED_FONT_SCALE = 1.5;
 
 interface ListRowProps {
   title: string;
@@ -43,7 +40,7 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const isStacked = PixelRatio.getFontScale() >= MIN_STACKED_FONT_SCALE;
+  const isStacked = isTextLarge();
   return (
     <View style={[styles.container, selected && styles.selected]}>
       {selected && <View style={styles.selectionBar} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { spacing } from '../../styles/scales';
+import { isTextLarge } from '../../styles/typography';
 import { ControlRow, type RowLabelProps } from './ControlRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,13 +15,19 @@ interface SettingsRowProps extends RowLabelProps {
 
 export function SettingsRow({
   value,
+  description,
   destructive = false,
   ...rowProps
 }: SettingsRowProps): ReactElement {
+  const isStacked = isTextLarge();
   return (
-    <ControlRow {...rowProps} tone={destructive ? 'error' : undefined}>
+    <ControlRow
+      {...rowProps}
+      description={isStacked ? [description, value].filter(Boolean).join('\n') : description}
+      tone={destructive ? 'error' : undefined}
+    >
       <View style={styles.trailing}>
-        {value ? (
+        {value && !isStacked ? (
           <Text tone="muted" align="right" numberOfLines={2} style={styles.value}>
             {value}
           </Text>
