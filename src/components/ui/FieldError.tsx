@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-
+import { use, useEffect, useRef, type ReactElement } from 'react';
+import type { Text as NativeText } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { RevealErrorContext } from './FormScrollView';
 import { Text } from './Text';
 
 interface FieldErrorProps {
@@ -9,12 +10,20 @@ interface FieldErrorProps {
 
 /** An error under a field or a form, announced to screen readers when it appears. */
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  const revealError = use(RevealErrorContext);
+  const textRef = useRef<NativeText>(null);
+  const isVisible = Boolean(message);
   useAnnouncement(message);
+
+  useEffect(() => {
+    if (isVisible && textRef.current) revealError?.(textRef.current);
+  }, [isVisible, revealError]);
+
   if (!message) {
     return null;
   }
   return (
-    <Text role="alert" variant="caption" tone="error">
+    <Text ref={textRef} role="alert" variant="caption" tone="error">
       {message}
     </Text>
   );

@@ -1,16 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { sizes, spacing } from '../../styles/scales';
+import { FormScrollView } from './FormScrollView';
 
 interface PageProps {
   header?: ReactNode;
@@ -63,12 +57,9 @@ export function Page({
         {header}
         {banner}
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.form, contentStyle]}
-          >
+          <FormScrollView contentContainerStyle={[styles.form, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

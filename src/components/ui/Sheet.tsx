@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-
+import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { sizes, spacing } from '../../styles/scales';
 import { textVariants } from '../../styles/typography';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import type { ModalVisibilityProps } from './Modal';
 import { ModalPanel } from './ModalPanel';
@@ -38,13 +38,9 @@ export function Sheet({ title, children, ...visibilityProps }: SheetProps): Reac
           onPress={() => visibilityProps.onClose()}
         />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
     </ModalPanel>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -9,6 +9,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
+  ref?: Ref<NativeText>;
 }
 
 export function Text({

@@ -58,7 +58,7 @@ test('a shared URL that reaches the running app survives signing in', async () =
   const services = await renderApp({ services: createForumServices() });
   const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
 
-  handleUrl({ url: POST_URL });
+  act(() => handleUrl({ url: POST_URL }));
   await submitSignIn(services, STUDENT);
 
   expect(screen.getByText(POST.body)).toBeOnTheScreen();
