@@ -1,8 +1,9 @@
-import { useDeferredValue, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenTarget } from '../../navigation/types';
 import { Banner } from '../ui/Banner';
@@ -47,8 +48,8 @@ export function Screen({
     title ? t('documentTitle', { title, productName: t('ui:productName') }) : t('ui:productName'),
   );
 
-  // The title paints in the frame after the tap. The rest follows in an interruptible render.
-  const isContentMounted = useDeferredValue(true, false);
+  // The title paints in the frame after the tap, and the rest in the next one.
+  const isContentMounted = useHasPainted();
   const headerProps = { title, actions: isContentMounted && actions };
 
   function renderHeader(): ReactNode {
