@@ -10,6 +10,9 @@ jest.mock(
 // React's development build captures a stack trace for every element, and Jest's limit is 100.
 Error.stackTraceLimit = 10;
 
+// React reads this clock for every component, and the preset's mock would record each call.
+performance.now = Date.now;
+
 // react-native-modal uses InteractionManager, which logs a deprecation notice on its first access.
 const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
 void InteractionManager;
