@@ -1,6 +1,6 @@
 import { requestSignIn, takeCode } from '../../support/accounts';
 import { createStudent, generateEmail, TEST_PASSWORD } from '../../support/users';
-import { readBrowserStorage } from '../support/accounts';
+import { readBrowserStorage, waitForStoredText } from '../support/accounts';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
@@ -19,6 +19,7 @@ test('a newcomer signs up, closes the app to read the code, and reaches Home', a
   await takeCode(server, email);
   await getButton(page, 'Send again').click();
   const code = await takeCode(server, email);
+  await waitForStoredText(page, new RegExp(email, 'i'));
   await page.close();
 
   const reopenedPage = await page.context().newPage();
@@ -59,7 +60,7 @@ test('signing out revokes the session and leaves nothing of the account in the b
   await getField(page, 'Email').fill(student.email);
   await page.keyboard.press('Enter');
   await page.keyboard.type(`${TEST_PASSWORD}\n`);
-  await expect.poll(() => readBrowserStorage(page)).toContain(student.id);
+  await waitForStoredText(page, student.id);
 
   await getButton(page, 'Sign out').click();
 

@@ -1,7 +1,7 @@
 import { takeCode } from '../../support/accounts';
 import { createClass } from '../../support/forums';
 import { createLecturer, generateEmail, TEST_PASSWORD } from '../../support/users';
-import { readBrowserStorage } from '../support/accounts';
+import { waitForStoredText } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 test('a copied invitation survives signing up and a restart', async ({ server, openApp }) => {
@@ -23,7 +23,7 @@ test('a copied invitation survives signing up and a restart', async ({ server, o
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
   await page.getByRole('button', { name: 'Sign up' }).click();
-  await expect.poll(() => readBrowserStorage(page)).toContain(email);
+  await waitForStoredText(page, email);
   await page.goto('/');
   await page.getByRole('textbox', { name: '6-digit code' }).fill(await takeCode(server, email));
 

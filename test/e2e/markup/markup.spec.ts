@@ -1,7 +1,7 @@
 import { createForum } from '../../support/forums';
 import { createPost } from '../../support/posts';
 import { createStudent } from '../../support/users';
-import { readBrowserStorage } from '../support/accounts';
+import { waitForStoredText } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 test('a formula is previewed, posted and still drawn offline', async ({ server, openApp }) => {
@@ -18,8 +18,8 @@ test('a formula is previewed, posted and still drawn offline', async ({ server, 
   await page.getByRole('button', { name: 'Post', exact: true }).click();
   await expect(postedFormula).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await expect.poll(() => readBrowserStorage(page)).toMatch(/listPosts.*commentCount/);
-  await expect.poll(() => readBrowserStorage(page)).toContain('pathIndex');
+  await waitForStoredText(page, /listPosts.*commentCount/);
+  await waitForStoredText(page, 'pathIndex');
 
   await page.context().setOffline(true);
   await page.reload();

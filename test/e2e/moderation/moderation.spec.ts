@@ -1,5 +1,6 @@
 import { setUpClass } from '../../support/classes';
 import { createPost } from '../../support/posts';
+import { waitForStoredText } from '../support/accounts';
 import { chooseMenuItem, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
@@ -42,6 +43,7 @@ test('a mention picked in mid-sentence survives a reload and a rename', async ({
   await expect(field).toHaveValue('Ask @Amira Benali tomorrow');
   await page.keyboard.type('again ');
   await expect(field).toHaveValue('Ask @Amira Benali again tomorrow');
+  await waitForStoredText(page, 'again tomorrow');
   await classmate.patch('/me', { name: 'Amira Roth' });
   await page.reload();
   await pressButton(page, 'Send');

@@ -3,7 +3,7 @@ import { createClassWithAssignment } from '../../support/assignments';
 import { createForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
 import { createStudent } from '../../support/users';
-import { readBrowserStorage, submitSignIn } from '../support/accounts';
+import { submitSignIn, waitForStoredText } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 
 async function openSecondTab(page: Page, path: string) {
@@ -24,7 +24,7 @@ test('the app opens with no network and shows what was read', async ({ server, o
   }
   await openComments();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await expect.poll(() => readBrowserStorage(page)).toContain(comment.body);
+  await waitForStoredText(page, comment.body);
 
   await page.context().setOffline(true);
   const response = await page.goto('/app/home');

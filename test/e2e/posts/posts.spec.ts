@@ -2,6 +2,7 @@ import { SAMPLE_PDF } from '../../support/files';
 import { createForum } from '../../support/forums';
 import { createComment, createPost } from '../../support/posts';
 import { createStudent } from '../../support/users';
+import { waitForStoredText } from '../support/accounts';
 import { attachFile } from '../support/files';
 import { expect, test } from '../support/fixtures';
 
@@ -13,6 +14,7 @@ test('a draft with a file survives a reload and is posted', async ({ server, ope
   await page.getByRole('button', { name: 'New post' }).click();
   await page.getByLabel('Text').fill('Slides from today');
   await attachFile(page, SAMPLE_PDF);
+  await waitForStoredText(page, SAMPLE_PDF.fileName);
   await page.reload();
   await page.getByRole('button', { name: 'Post', exact: true }).click();
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { TEST_PASSWORD, type TestUser } from '../../support/users';
 
 export async function submitSignIn(page: Page, user: TestUser) {
@@ -9,4 +9,9 @@ export async function submitSignIn(page: Page, user: TestUser) {
 
 export async function readBrowserStorage(page: Page) {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+/** Storage is written asynchronously, so call this before a reload that must keep `text`. */
+export function waitForStoredText(page: Page, text: string | RegExp) {
+  return expect.poll(() => readBrowserStorage(page)).toMatch(text);
 }

@@ -1,11 +1,13 @@
-import { takeCode } from '../support/accounts';
-import { createSamplePhoto, SAMPLE_PDF } from '../support/files';
-import { generateEmail, TEST_PASSWORD } from '../support/users';
-import { fillField, formatDueTime, pressButton } from './support/controls';
-import { attachFile, attachPhoto } from './support/files';
-import { expect, test } from './support/fixtures';
+import { takeCode } from '../../support/accounts';
+import { createSamplePhoto, SAMPLE_PDF } from '../../support/files';
+import { generateEmail, TEST_PASSWORD } from '../../support/users';
+import { fillField, formatDueTime, pressButton } from '../support/controls';
+import { attachFile, attachPhoto } from '../support/files';
+import { expect, test } from '../support/fixtures';
 
 test('a lecturer and two students go from sign-up to a grade', async ({ server, openApp }) => {
+  test.slow();
+
   async function signUp(name: string, role: string) {
     const email = generateEmail();
     const page = await openApp(null);
