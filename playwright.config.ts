@@ -2,6 +2,12 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
+// A test's page closes too soon to gain from optimised code or from spare renderer processes.
+const SHORT_LIVED_PAGE_ARGS = [
+  '--js-flags=--no-maglev --no-opt',
+  '--disable-site-isolation-trials',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/templateDatabase.ts', './test/e2e/support/buildWebApp.ts'],
@@ -20,6 +26,6 @@ export default defineConfig({
     // It would download the whole app into every profile, and hide requests from page.route.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions(SHORT_LIVED_PAGE_ARGS),
   },
 });

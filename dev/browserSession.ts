@@ -1,30 +1,47 @@
 import type { Page } from '@playwright/test';
 import type { User } from '@quadside/rules/accounts/types';
 
-/** Writes the browser storage that signing in leaves behind, and waits until it is committed. */
-export async function storeBrowserSession(
-  page: Page,
-  serverUrl: string,
-  { token, user }: { token: string; user: User },
-): Promise<void> {
+interface BrowserSession {
+  token: string;
+  user: User;
+}
+
+/** Runs in the page, and writes the browser storage that signing in leaves behind. */
+function writeSession({ token, user }: BrowserSession): Promise<void> {
   const session = JSON.stringify({
     user: JSON.stringify(user),
     _persist: JSON.stringify({ version: 1, rehydrated: true }),
   });
+  localStorage.setItem('quadside.token', token);
+  return new Promise((resolve) => {
+    const request = indexedDB.open('quadside-state');
+    request.addEventListener('upgradeneeded', () => request.result.createObjectStore('state'));
+    request.addEventListener('success', () => {
+      const transaction = request.result.transaction('state', 'readwrite');
+      transaction.objectStore('state').put(session, 'persist:session');
+      transaction.addEventListener('complete', () => resolve());
+    });
+  });
+}
+
+/** Signs the browser profile in without loading the app. */
+export async function storeBrowserSession(
+  page: Page,
+  serverUrl: string,
+  { token, user }: BrowserSession,
+): Promise<void> {
   // Any document of the server's origin can write the app's storage.
   await page.goto(`${serverUrl}/app/favicon.svg`);
-  await page.evaluate(
-    (values) =>
-      new Promise((resolve) => {
-        localStorage.setItem('quadside.token', values.token);
-        const request = indexedDB.open('quadside-state');
-        request.addEventListener('upgradeneeded', () => request.result.createObjectStore('state'));
-        request.addEventListener('success', () => {
-          const transaction = request.result.transaction('state', 'readwrite');
-          transaction.objectStore('state').put(values.session, 'persist:session');
-          transaction.addEventListener('complete', () => resolve(null));
-        });
-      }),
-    { token, session },
-  );
+  await page.evaluate(writeSession, { token, user });
+}
+
+/** Signs in and loads `url` in one navigation. IndexedDB queues the app's read behind the write. */
+export async function loadWithSession(
+  page: Page,
+  url: string,
+  { token, user }: BrowserSession,
+): Promise<void> {
+  const initScript = await page.addInitScript(writeSession, { token, user });
+  await page.goto(url);
+  await initScript.dispose();
 }

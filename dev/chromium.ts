@@ -15,6 +15,8 @@ const DISABLED_FEATURES = [
   // Full Chromium loads these two pages of its address bar for every new profile.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // It replaces a page's frame at every navigation.
+  'RenderDocument',
   // Playwright disables the rest by default, but its switch is replaced and not merged.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
@@ -39,9 +41,14 @@ function findChromium(): string {
 }
 
 /** Launch options for the system's Chromium; Playwright downloads no browser. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function getChromiumLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArgs,
+    ],
   };
 }

@@ -6,7 +6,7 @@ import {
   type ConsoleMessage,
   type Page,
 } from '@playwright/test';
-import { storeBrowserSession } from '../../../dev/browserSession';
+import { loadWithSession } from '../../../dev/browserSession';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/users';
 
@@ -62,9 +62,9 @@ export const test = baseTest.extend<{ openApp: OpenApp }, { server: TestServer }
       });
       await context.addInitScript(throwOnPolicyViolation);
       const page = await context.newPage();
-      if (user) await storeBrowserSession(page, server.url, user);
       await preparePage?.(page);
-      await page.goto(`/app${path}`);
+      const url = `/app${path}`;
+      await (user ? loadWithSession(page, url, user) : page.goto(url));
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
