@@ -30,6 +30,10 @@ export interface Activity extends UserNotification {
   /** The comment of a reply or a mention, in the post at `path`. */
   commentId: string | null;
   forumName: string;
+  /** The due time that `body` states, for a client that formats it in the device's time zone. */
+  dueAt: string | null;
+  /** Likewise, the times of a moved event. */
+  eventTimes: { startsAt: string; endsAt: string } | null;
   seen: boolean;
 }
 

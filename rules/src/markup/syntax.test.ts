@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { hasMarkup, stripMarkup } from './syntax';
+import { flattenMarkup, hasMarkup, stripMarkup } from './syntax';
 
 test.each([
   'It costs $5 and $10',
@@ -28,6 +28,16 @@ test.each([
   ['Use `*pointer*`', 'Use *pointer*'],
   ['The $n$th term is $$a_1 r^n$$', 'The nth term is a_1 r^n'],
   ['\\$x\\$', '$x$'],
-])('the preview of %j is %j', (text, expected) => {
+])('%j without delimiters is %j', (text, expected) => {
   expect(stripMarkup(text)).toBe(expected);
+});
+
+test.each([
+  ['**$\\Theta(n \\log n)$**', 'Θ(n log n)'],
+  ['\\(\\alpha \\le \\sqrt{n + 1}\\)', 'α ≤ √(n + 1)'],
+  ['$$\\sum_{i=1}^{10} \\frac{i^{2}}{2}x$$', '∑_(i=1)^10 ((i^2)/2)x'],
+  ['$2\\,\\mathrm{T}\\left\\{n\\right\\}$', '2 T{n}'],
+  ['`\\Theta` costs $5 and $10', '\\Theta costs $5 and $10'],
+])('the preview of %j is %j', (text, expected) => {
+  expect(flattenMarkup(text)).toBe(expected);
 });

@@ -1,3 +1,5 @@
+import { formatPlainFormula } from './plainFormula';
+
 const DISPLAY_FORMULA_SOURCE = /(?<![$\\])\$\$(?!\$)([^`]+?)(?<!\$)\$\$(?!\$)|\\\[([^`]+?)\\\]/
   .source;
 
@@ -37,6 +39,7 @@ const CONTAINER_SOURCES = [
 
 const MARKUP_SOURCE = [...MARKUP_SOURCES, ...CONTAINER_SOURCES].join('|');
 const MARKUP_PATTERN = new RegExp(MARKUP_SOURCE, 'gm');
+const FORMULA_START_PATTERN = /^(?:\$|\\[[(])/;
 const CONTAINER_START_PATTERN = /^(?:[![*_]|~~(?!~))/;
 
 /** False for text that is shown exactly as typed, which therefore needs no Markdown parser. */
@@ -44,11 +47,21 @@ export function hasMarkup(text: string): boolean {
   return text.search(MARKUP_PATTERN) !== -1;
 }
 
-/** Removes the delimiters of Markdown and TeX for a one-line preview. Mentions are left intact. */
-export function stripMarkup(text: string): string {
+function replaceMarkup(text: string, formatFormula: (tex: string) => string): string {
   return text.replace(MARKUP_PATTERN, (markup: string, ...args: unknown[]) => {
     // The last two arguments are the offset and the whole text.
     const content = args.slice(0, -2).join('');
-    return CONTAINER_START_PATTERN.test(markup) ? stripMarkup(content) : content;
+    if (FORMULA_START_PATTERN.test(markup)) return formatFormula(content);
+    return CONTAINER_START_PATTERN.test(markup) ? replaceMarkup(content, formatFormula) : content;
   });
+}
+
+/** Removes the delimiters of Markdown and TeX. Mentions and TeX commands stay, for search. */
+export function stripMarkup(text: string): string {
+  return replaceMarkup(text, (tex) => tex);
+}
+
+/** Like `stripMarkup`, but also rewrites TeX commands as readable text, for a one-line preview. */
+export function flattenMarkup(text: string): string {
+  return replaceMarkup(text, formatPlainFormula);
 }

@@ -1,4 +1,4 @@
-import { stripMarkup } from '../markup/syntax';
+import { flattenMarkup } from '../markup/syntax';
 import { flattenMentions } from '../mentions/format';
 import type { Post, PostKind } from './types';
 
@@ -21,7 +21,7 @@ export function getPostTitle(post: Post): string | undefined {
 export function getPostPreview(post: Post): string {
   const text =
     getPostTitle(post) ||
-    flattenMentions(stripMarkup(post.body)).trim() ||
+    flattenMentions(flattenMarkup(post.body)).trim() ||
     (post.attachments[0]?.fileName ?? '');
   return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
 }

@@ -5,14 +5,14 @@ import {
 } from '@quadside/rules/activity/types';
 import { getStudentDeadline, type Participation } from '@quadside/rules/assignments/permissions';
 import type { Language } from '@quadside/rules/common/languages';
-import { stripMarkup } from '@quadside/rules/markup/syntax';
+import { flattenMarkup } from '@quadside/rules/markup/syntax';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import { presentAuthor, type AuthorRow } from './authors';
 import { presentAssignmentTitle } from './gradebook';
 import { presentMentionsAsText } from './mentions';
 import { truncateLine } from './notifications';
-import { formatLocalTime, formatLocalTimeRange } from './timestamps';
+import { formatLocalTime, formatLocalTimeRange, type TimeReader } from './timestamps';
 
 export interface ActivityTarget {
   id: string;
@@ -53,13 +53,26 @@ export function getActivityPath({ kind, forumId, postId }: ActivityTarget): stri
   }
 }
 
-function formatActivityTime(
-  { language }: Context,
-  { participation, eventTimes, timeZone }: ActivityRow,
+type ActivityTimes = Pick<Activity, 'dueAt' | 'eventTimes'>;
+
+function presentActivityTimes({ kind, participation, eventTimes }: ActivityRow): ActivityTimes {
+  if (ACTIVITY_CATEGORIES[kind] !== 'deadlines') return { dueAt: null, eventTimes: null };
+  return {
+    dueAt: participation && getStudentDeadline(participation).toISOString(),
+    eventTimes: eventTimes && {
+      startsAt: eventTimes[0].toISOString(),
+      endsAt: eventTimes[1].toISOString(),
+    },
+  };
+}
+
+function formatActivityTimes(
+  reader: TimeReader,
+  { dueAt, eventTimes }: ActivityTimes,
 ): string | undefined {
-  const reader = { language, timeZone };
-  if (participation) return formatLocalTime(reader, getStudentDeadline(participation));
-  return eventTimes ? formatLocalTimeRange(reader, ...eventTimes) : undefined;
+  if (dueAt) return formatLocalTime(reader, new Date(dueAt));
+  if (!eventTimes) return undefined;
+  return formatLocalTimeRange(reader, new Date(eventTimes.startsAt), new Date(eventTimes.endsAt));
 }
 
 /** A grade's text omits the score, because it also shows on a lock screen and in mail. */
@@ -67,12 +80,13 @@ export function presentActivity(context: Context, row: ActivityRow): Activity {
   const { id, kind, forumName, seen, content } = row;
   const t = getTranslator(context.language);
   const author = content && presentAuthor({ ...context, viewer: { id: row.userId } }, content);
+  const times = presentActivityTimes(row);
   const values = {
     forumName,
     name: author?.name ?? row.actorName,
     title: presentAssignmentTitle(context, presentMentionsAsText(context, row.postPreview ?? '')),
-    text: content && truncateLine(presentMentionsAsText(context, stripMarkup(content.body))),
-    time: formatActivityTime(context, row),
+    text: content && truncateLine(presentMentionsAsText(context, flattenMarkup(content.body))),
+    time: formatActivityTimes({ language: context.language, timeZone: row.timeZone }, times),
   };
   return {
     id,
@@ -83,6 +97,7 @@ export function presentActivity(context: Context, row: ActivityRow): Activity {
     path: getActivityPath(row),
     commentId: row.commentId,
     forumName,
+    ...times,
     seen,
     createdAt: row.createdAt.toISOString(),
   };

@@ -35,11 +35,17 @@ interface ActivityRowProps {
 
 export const ActivityRow = memo(function ActivityRow({ activity }: ActivityRowProps): ReactElement {
   const { t } = useTranslation('notifications');
-  const { formatAge } = useDateFormatters();
+  const { formatAge, formatDayAndTime, formatTimeRange } = useDateFormatters();
   const openPath = useLinkTo();
-  const { kind, title, body, forumName, path, commentId, seen, createdAt } = activity;
+  const { kind, title, forumName, path, commentId, dueAt, eventTimes, seen, createdAt } = activity;
   const query = commentId ? `?commentId=${commentId}` : '';
 
+  function formatBody(): string {
+    if (dueAt) return t('activity.due', { time: formatDayAndTime(dueAt) });
+    return eventTimes ? formatTimeRange(eventTimes.startsAt, eventTimes.endsAt) : activity.body;
+  }
+
+  const body = formatBody();
   return (
     <ListRow
       leading={<Avatar shape="square" icon={KIND_ICONS[kind]} />}

@@ -49,6 +49,17 @@ test('opening an item’s screen by another route marks it as seen', async () =>
   );
 });
 
+const startsAt = new Date(2099, 0, 13, 17).toISOString();
+const endsAt = new Date(2099, 0, 13, 19).toISOString();
+
+test.each([
+  ['Due Tue 13 Jan 2099, 19:00', { kind: 'dueTimeMoved', dueAt: endsAt }],
+  ['Tue 13 Jan 2099, 17:00–19:00', { kind: 'eventMoved', eventTimes: { startsAt, endsAt } }],
+])('an item shows "%s" in the format and zone of the device', async (expectedText, fields) => {
+  await launchApp([{ ...activity, ...fields }], 'activity');
+  expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
+});
+
 test('the app reports its time zone once', async () => {
   const { server } = await launchApp([]);
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();

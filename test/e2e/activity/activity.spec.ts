@@ -14,7 +14,7 @@ test('the bell lists a moved due time in the reader’s zone, and opens its assi
   await page.getByRole('button', { name: 'Activity, 3 new items' }).click();
   await expect.poll(async () => (await student.get('/activity/unseen')).body.items).toEqual([]);
 
-  await page.getByRole('button', { name: /has moved.*18:00 CEST/ }).click();
+  await page.getByRole('button', { name: /has moved.*Due Wed 1 Jul 2099, 18:00/ }).click();
   await expect(page).toHaveURL(`/app/posts/${post.id}`);
 });
 

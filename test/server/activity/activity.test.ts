@@ -95,6 +95,29 @@ describe('moved times', () => {
   );
 });
 
+describe('timestamps', () => {
+  test('a new assignment has its due time', async () => {
+    const { student, post } = await createClassWithAssignment(server);
+    const [{ dueAt }] = await listActivity(server, student, 'newAssignment');
+    expect(dueAt).toBe(post.assignment.dueAt);
+  });
+
+  test('a moved event has its new times', async () => {
+    const { lecturer, student, forum } = await createClassWithAssignment(server);
+    const post = await createEvent(lecturer, forum);
+    const eventTimes = buildEventTimes(96);
+    await setRsvp(student, post, true);
+    await updateEvent(lecturer, post, eventTimes);
+    expect(await listActivity(server, student, 'eventMoved')).toMatchObject([{ eventTimes }]);
+  });
+
+  test('a grade has no due time', async () => {
+    const { lecturer, student, post } = await createClassWithAssignment(server);
+    await gradeAnswer(lecturer, await handInAnswer(student, post), { score: 85 });
+    expect(await listActivity(server, student, 'grade')).toMatchObject([{ dueAt: null }]);
+  });
+});
+
 test('a grade that is saved empty is not announced', async () => {
   const { lecturer, student, post } = await createClassWithAssignment(server);
   await gradeAnswer(lecturer, await handInAnswer(student, post), { score: null });

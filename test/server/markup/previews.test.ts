@@ -9,9 +9,11 @@ const server = await setUpTestServer();
 test('the preview of the latest post has no markup', async () => {
   const student = await createStudent(server);
   const forum = await createForum(student);
-  await createPost(student, forum, { body: '## Week 3\n**Bubble sort** takes $n^2$ steps' });
+  await createPost(student, forum, {
+    body: '## Week 3\n**Bubble sort** takes $\\Theta(n^2)$ steps',
+  });
 
   const { body } = await student.get(`/forums/${forum.id}`);
 
-  expect(body.latestPostPreview).toBe('Week 3 Bubble sort takes n^2 steps');
+  expect(body.latestPostPreview).toBe('Week 3 Bubble sort takes Θ(n^2) steps');
 });
