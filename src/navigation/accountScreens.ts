@@ -5,6 +5,7 @@ import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { ServerAddressScreen } from '../screens/account/ServerAddressScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SignUpScreen } from '../screens/account/SignUpScreen';
+import { UnknownLinkScreen } from '../screens/links/UnknownLinkScreen';
 import { createLazyScreen } from './createLazyScreen';
 import type { ScreenDefinition } from './types';
 
@@ -16,6 +17,7 @@ declare module './types' {
     Code: undefined;
     ServerAddress: undefined;
     Privacy: undefined;
+    UnknownLink: undefined;
     EditName: undefined;
     ChangePassword: undefined;
     DeleteAccount: undefined;
@@ -34,6 +36,7 @@ export const signedOutScreens: ScreenDefinition[] = [
 /** These open with or without a session. */
 export const publicScreens: ScreenDefinition[] = [
   { name: 'Privacy', component: PrivacyScreen, path: 'privacy' },
+  { name: 'UnknownLink', component: UnknownLinkScreen, path: 'not-found' },
 ];
 
 export const accountScreens: ScreenDefinition[] = [

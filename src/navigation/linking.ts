@@ -4,6 +4,8 @@ import { signedInScreens } from './signedInScreens';
 import { tabs } from './tabs';
 import type { AppStackParamList } from './types';
 
+const ROOT_PATH_PATTERN = /^\/?(?:app\/?)?(?:[?#]|$)/;
+
 function mapNamesToPaths(screens: { name: string; path: string }[]): Record<string, string> {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 }
@@ -20,7 +22,8 @@ export const linking: LinkingOptions<AppStackParamList> = {
   prefixes: ['quadside://'],
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
-    return state && hasUnsafeId(findFocusedRoute(state)?.params) ? undefined : state;
+    if (state && !hasUnsafeId(findFocusedRoute(state)?.params)) return state;
+    return ROOT_PATH_PATTERN.test(path) ? undefined : { routes: [{ name: 'UnknownLink' }] };
   },
   config: {
     path: 'app',

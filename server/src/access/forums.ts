@@ -1,4 +1,5 @@
 import type {
+  ForumSummary,
   ForumType,
   ForumVisibility,
   MembershipRights,
@@ -34,13 +35,19 @@ export function joinViewerMembership(forumIdSql: string, userIdSql: string): str
      AND viewer_membership.status = 'active'`;
 }
 
-/** Throws a 403 to a non-member who may know that the forum exists, and a 404 to any other. */
+/**
+ * Throws a 403 to a non-member who may know that the forum exists, and a 404 to any other.
+ * `summary` becomes the error's details only if the forum is public.
+ */
 export function assertActiveMember<Row extends ForumAccessRow>(
   row: Row | undefined,
+  summary?: ForumSummary,
 ): asserts row is Row {
   if (row?.status === 'active') return;
   if (row?.status === 'pending') throw new RequestError(403, 'requestPending');
-  if (row?.visibility === 'public') throw new RequestError(403, 'membershipRequired');
+  if (row?.visibility === 'public') {
+    throw new RequestError(403, 'membershipRequired', { details: summary });
+  }
   throw new RequestError(404, 'notFound');
 }
 

@@ -1,3 +1,4 @@
+import type { ForumSummary } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
@@ -6,12 +7,12 @@ import { Button } from '../ui/Button';
 import { StatusBlock } from '../ui/StatusBlock';
 
 interface JoinPromptProps {
-  forumId: string;
+  forum: ForumSummary;
   onJoined: () => unknown;
 }
 
 /** Replaces the content of a public forum that a non-member opened. */
-export function JoinPrompt({ forumId, onJoined }: JoinPromptProps): ReactElement {
+export function JoinPrompt({ forum, onJoined }: JoinPromptProps): ReactElement {
   const { t } = useTranslation('forums');
   const showError = useErrorSnackbar();
   const [joinForum, { isLoading }] = useJoinForumMutation();
@@ -20,13 +21,13 @@ export function JoinPrompt({ forumId, onJoined }: JoinPromptProps): ReactElement
     <StatusBlock
       status="empty"
       icon="account-group-outline"
-      title={t('join.notMemberTitle')}
+      title={t('join.notMemberTitle', { name: forum.name })}
       message={t('join.notMemberMessage')}
     >
       <Button
         label={t('join.submit')}
         loading={isLoading}
-        onPress={() => joinForum({ forumId }).unwrap().then(onJoined, showError)}
+        onPress={() => joinForum({ forumId: forum.id }).unwrap().then(onJoined, showError)}
       />
     </StatusBlock>
   );

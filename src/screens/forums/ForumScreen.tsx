@@ -1,3 +1,4 @@
+import type { ForumSummary } from '@quadside/rules/forums/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -27,14 +28,15 @@ export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactE
     selectFromResult: selectQueryContent,
   });
   const forum = getVisibleData(query);
+  const error = toApiError(query.error);
+  const refusal = error.kind === 'server' ? error : undefined;
+  const joinableForum =
+    refusal?.code === 'membershipRequired' ? (refusal.details as ForumSummary) : undefined;
+  const summary = forum ?? joinableForum;
 
   function renderContent(): ReactElement {
-    const error = toApiError(query.error);
-    const errorCode = error.kind === 'server' ? error.code : null;
-    if (errorCode === 'membershipRequired') {
-      return <JoinPrompt forumId={forumId} onJoined={query.refetch} />;
-    }
-    if (errorCode === 'requestPending') {
+    if (joinableForum) return <JoinPrompt forum={joinableForum} onJoined={query.refetch} />;
+    if (refusal?.code === 'requestPending') {
       return (
         <StatusBlock
           status="empty"
@@ -61,9 +63,9 @@ export function ForumScreen({ navigation, route }: ScreenProps<'Forum'>): ReactE
 
   return (
     <Screen
-      title={forum?.name ?? t('type.discussion')}
+      title={summary?.name ?? t('type.discussion')}
       subtitle={
-        forum && formatFacts(forum.courseCode, t('memberCount', { count: forum.memberCount }))
+        summary && formatFacts(summary.courseCode, t('memberCount', { count: summary.memberCount }))
       }
       actions={
         forum && (

@@ -1,7 +1,9 @@
+import { canManageRoster } from '@quadside/rules/roster/permissions';
 import type { RosterImportResult } from '@quadside/rules/roster/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
+import { TeacherGuard } from '../../components/forums/TeacherGuard';
 import { RosterCorrections } from '../../components/roster/RosterCorrections';
 import { RosterImportOutcome } from '../../components/roster/RosterImportOutcome';
 import { RosterPreviewList } from '../../components/roster/RosterPreviewList';
@@ -50,7 +52,9 @@ export function ImportRosterScreen({ route }: ScreenProps<'ImportRoster'>): Reac
   if (!previewedUpload) {
     return (
       <Screen {...screenProps} scrollable>
-        <RosterSourceForm previewState={previewState} text={text} onChangeText={setText} />
+        <TeacherGuard forumId={forumId} isPermitted={canManageRoster}>
+          <RosterSourceForm previewState={previewState} text={text} onChangeText={setText} />
+        </TeacherGuard>
       </Screen>
     );
   }

@@ -1,6 +1,8 @@
+import { canSeeGradebook } from '@quadside/rules/gradebook/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
+import { TeacherGuard } from '../../components/forums/TeacherGuard';
 import { FillInForm } from '../../components/sheets/FillInForm';
 import { FillInResultActions } from '../../components/sheets/FillInResultActions';
 import { FillInSummary } from '../../components/sheets/FillInSummary';
@@ -27,27 +29,29 @@ export function FillGradebookScreen({ route }: ScreenProps<'FillGradebook'>): Re
   if (!source) {
     return (
       <Screen {...screenProps} scrollable>
-        <StatusBlock
-          status="empty"
-          icon="file-table-outline"
-          title={t('introTitle')}
-          message={t('introMessage')}
-        >
-          <Button
-            label={t('chooseFile')}
-            loading={isLoading}
-            disabled={isOffline}
-            onPress={fillIn.pickFile}
-          />
-          {fieldErrors.file && (
-            <Banner
-              variant="box"
-              tone="error"
-              icon="alert-circle-outline"
-              message={fieldErrors.file}
+        <TeacherGuard forumId={forumId} isPermitted={canSeeGradebook}>
+          <StatusBlock
+            status="empty"
+            icon="file-table-outline"
+            title={t('introTitle')}
+            message={t('introMessage')}
+          >
+            <Button
+              label={t('chooseFile')}
+              loading={isLoading}
+              disabled={isOffline}
+              onPress={fillIn.pickFile}
             />
-          )}
-        </StatusBlock>
+            {fieldErrors.file && (
+              <Banner
+                variant="box"
+                tone="error"
+                icon="alert-circle-outline"
+                message={fieldErrors.file}
+              />
+            )}
+          </StatusBlock>
+        </TeacherGuard>
       </Screen>
     );
   }

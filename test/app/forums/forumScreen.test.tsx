@@ -55,16 +55,26 @@ test('a request that arrives while Settings is open appears', async () => {
   expect(await screen.findByText('Noor Patel')).toBeOnTheScreen();
 });
 
-test('a link to a public forum lets a non-member join it', async () => {
+function openForumAsNonMember() {
   const services = createServicesWithForums(buildForum());
   services.server.setResponse(
     `GET /${FORUM_PATH}`,
-    createErrorResponse(403, 'membershipRequired', ''),
+    createErrorResponse(403, 'membershipRequired', '', { details: buildForum() }),
   );
+  return renderApp({ services, user: STUDENT, path: FORUM_PATH });
+}
+
+test('the prompt to join a public forum names it', async () => {
+  await openForumAsNonMember();
+
+  expect(await screen.findByText('You aren’t a member of Algorithms')).toBeOnTheScreen();
+});
+
+test('a link to a public forum lets a non-member join it', async () => {
+  const services = await openForumAsNonMember();
   services.server.setResponse('POST /memberships', {
     body: { forumId: FORUM_ID, status: 'active' },
   });
-  await renderApp({ services, user: STUDENT, path: FORUM_PATH });
   const joinButton = await screen.findByRole('button', { name: 'Join' });
 
   services.server.setResponse(`GET /${FORUM_PATH}`, { body: buildForum() });

@@ -130,3 +130,11 @@ test('a failed import keeps the preview for another attempt', async () => {
   expect(await screen.findByText('Try again in a minute')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 1 person' })).toBeEnabled();
 });
+
+test('a member who does not teach gets no form', async () => {
+  const services = createServicesWithForums(buildForum());
+  await renderApp({ services, user: LECTURER, path: `forums/${FORUM_ID}/roster/import` });
+
+  expect(await screen.findByText(/only for the lecturers who teach/)).toBeOnTheScreen();
+  expect(screen.queryByText('Choose file')).toBeNull();
+});

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
-import { createForumServices, FORUM } from '../posts/support';
+import { buildForum, createServicesWithForums, FORUM_ID, TEACHING_OWNER } from '../forums/fixtures';
 import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER } from '../support/users';
 
-const FILL_IN_ROUTE = `POST /forums/${FORUM.id}/gradebook/fill-in`;
+const FILL_IN_ROUTE = `POST /forums/${FORUM_ID}/gradebook/fill-in`;
 const PREVIEW = {
   assignments: [
     { postId: 'homework', title: 'Homework', maxScore: 100 },
@@ -20,10 +20,10 @@ const PREVIEW = {
 };
 
 async function chooseExport(previewResponse: object = { body: PREVIEW }) {
-  const services = createForumServices();
+  const services = createServicesWithForums(buildForum({ membership: TEACHING_OWNER }));
   services.server.setResponse(`${FILL_IN_ROUTE}/preview`, previewResponse);
   services.pickers.queueFiles([{ fileName: 'grades.csv' }]);
-  await renderApp({ services, user: LECTURER, path: `forums/${FORUM.id}/gradebook/fill-in` });
+  await renderApp({ services, user: LECTURER, path: `forums/${FORUM_ID}/gradebook/fill-in` });
   await pressControl('Choose file');
   return services;
 }
@@ -63,4 +63,12 @@ test('a failed request keeps the chosen columns', async () => {
   await pressControl('Fill in scores');
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Quiz/ })).toHaveTextContent(/HW/);
+});
+
+test('a member who does not teach gets no form', async () => {
+  const services = createServicesWithForums(buildForum());
+  await renderApp({ services, user: LECTURER, path: `forums/${FORUM_ID}/gradebook/fill-in` });
+
+  expect(await screen.findByText(/only for the lecturers who teach/)).toBeOnTheScreen();
+  expect(screen.queryByText('Choose file')).toBeNull();
 });

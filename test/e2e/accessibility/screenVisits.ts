@@ -43,6 +43,7 @@ const student: ScreenVisit[] = [
   { screen: 'ChangePassword', path: '/profile/password', text: 'Current password' },
   { screen: 'DeleteAccount', path: '/profile/delete', text: 'Type DELETE' },
   { screen: 'BlockedUsers', path: '/profile/blocked', text: 'Tom Whitaker' },
+  { screen: 'UnknownLink', path: '/no/such/screen', text: 'nothing at this link' },
   { screen: 'JoinForum', path: '/join', text: 'Join code' },
   { screen: 'Forum', path: '/forums/{forum}', text: 'Graphs study group' },
   { screen: 'MyGrades', path: '/forums/{forum}/grades', text: 'Total so far' },

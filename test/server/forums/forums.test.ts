@@ -91,6 +91,22 @@ describe('reading a forum as a non-member', () => {
     }
   });
 
+  test('the refusal of a public forum has its summary and nothing more', async () => {
+    const forum = await createForum(await createStudent(server), { visibility: 'public' });
+    const nonMember = await createStudent(server);
+    const { body } = await nonMember.get(`/forums/${forum.id}`);
+    const { id, type, name, description, courseCode, visibility, memberCount } = forum;
+    const summary = { id, type, name, description, courseCode, visibility, memberCount };
+    expect(body.error.details).toEqual(summary);
+  });
+
+  test('the refusal of a private forum does not name it', async () => {
+    const forum = await createForum(await createStudent(server), { visibility: 'private' });
+    const nonMember = await createStudent(server);
+    const { body } = await nonMember.get(`/forums/${forum.id}`);
+    expect(JSON.stringify(body)).not.toContain(forum.name);
+  });
+
   test('a pending request gives no access', async () => {
     const forum = await createClass(await createLecturer(server));
     const student = await createStudent(server);

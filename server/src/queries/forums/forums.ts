@@ -61,7 +61,7 @@ const selectForumStatement = defineStatement<ForumRow & { status: MembershipStat
 export async function getForum(context: UserContext, forumId: string): Promise<Forum> {
   const { db, viewer } = context;
   const [row] = await db.runStatement(selectForumStatement, [viewer.id, forumId]);
-  assertActiveMember(row);
+  assertActiveMember(row, row && presentForumSummary(row));
   return presentForum(context, row);
 }
 
