@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent, type QueryResult } from '../common/QueryContent';
 import type { ButtonAction } from '../ui/Button';
 import { StatusBlock } from '../ui/StatusBlock';
+import { getLockReason } from './getLockReason';
+import { useAssignment } from './useAssignment';
 
 interface AnswersAccessGuardProps {
   postQuery: QueryResult<Post>;
@@ -21,15 +23,12 @@ export function AnswersAccessGuard({
   children,
 }: AnswersAccessGuardProps): ReactElement {
   const { t } = useTranslation(['assignments', 'errors']);
+  const assignment = useAssignment(postQuery.currentData);
 
-  function renderPost({ assignment }: Post): ReactNode {
+  function renderContent(): ReactNode {
     if (assignment?.answersRefusal === null) return children(assignment);
     const refusal = assignment?.answersRefusal ?? 'assignmentRemoved';
-    const explanation = t(
-      assignment?.state === 'open' || assignment?.sealExpiresAt
-        ? 'classmates.lockedMessage'
-        : 'classmates.afterLateAnswer',
-    );
+    const explanation = assignment && t(`classmates.lockReasons.${getLockReason(assignment)}`);
     return (
       <StatusBlock
         status="empty"
@@ -43,7 +42,7 @@ export function AnswersAccessGuard({
 
   return (
     <QueryContent query={postQuery} skeleton={skeleton}>
-      {renderPost}
+      {renderContent}
     </QueryContent>
   );
 }

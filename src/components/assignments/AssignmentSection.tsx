@@ -42,7 +42,7 @@ export function AssignmentSection({ post }: AssignmentSectionProps): ReactElemen
         </FactTileRow>
       )}
       {!isRemoved && <ExtensionNote assignment={assignment} />}
-      {!isRemoved && allowLate && (
+      {!isRemoved && !isArchived && allowLate && (
         <Text variant="caption" tone="muted">
           {t('lateAllowed')}
         </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { Text } from '../ui/Text';
+import { getLockReason } from './getLockReason';
 
 interface ClassmateAnswersLinkProps {
   postId: string;
@@ -12,10 +13,11 @@ interface ClassmateAnswersLinkProps {
 
 export function ClassmateAnswersLink({
   postId,
-  assignment: { answersRefusal, state, sealExpiresAt },
+  assignment,
 }: ClassmateAnswersLinkProps): ReactElement {
   const { t } = useTranslation(['assignments', 'errors']);
   const navigation = useAppNavigation();
+  const { answersRefusal, state } = assignment;
   return (
     <EmbeddedStrip
       icon={answersRefusal ? 'lock-outline' : 'account-multiple-outline'}
@@ -25,7 +27,7 @@ export function ClassmateAnswersLink({
     >
       {answersRefusal && state === 'ended' && (
         <Text variant="caption" tone="muted">
-          {t(sealExpiresAt ? 'classmates.afterUpload' : 'classmates.afterLateAnswer')}
+          {t(`classmates.lockReasons.${getLockReason(assignment)}`)}
         </Text>
       )}
     </EmbeddedStrip>

@@ -19,6 +19,10 @@ import { Text } from '../ui/Text';
 import { GradeConflict } from './GradeConflict';
 import { useGradeForm } from './useGradeForm';
 
+// Leaves the height to the answer. The field grows with its text.
+const BAR_FEEDBACK_LINE_COUNT = 2;
+const MIN_STATUS_WIDTH = 240;
+
 interface GradeFormProps {
   answer: Answer;
   maxScore: number;
@@ -76,6 +80,7 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
 
   const status = getStatusText();
   const isBar = variant === 'bar';
+  const hasInlineStatus = isBar && !hasConflict;
   const Container = isBar ? View : Card;
 
   return (
@@ -103,6 +108,7 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
             name="feedback"
             label={t('grade.feedback')}
             multiline
+            minLines={isBar ? BAR_FEEDBACK_LINE_COUNT : undefined}
             readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.feedback}
             onKeyPress={(event) =>
@@ -112,38 +118,44 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
         </View>
       </View>
       {hasMarkup(form.values.feedback) && <MarkupPreview text={form.values.feedback} />}
-      {hasConflict ? (
-        <GradeConflict
-          answer={answer}
-          maxScore={maxScore}
-          canSave={canSave}
-          onDiscard={form.reset}
-          onSave={overwriteGrade}
-        />
-      ) : (
-        <ButtonRow>
-          <Button
-            size="small"
-            variant={onNext ? 'outline' : 'filled'}
-            label={t('grade.save')}
-            disabled={!canSave}
-            onPress={() => saveGrade()}
+      <View style={hasInlineStatus ? styles.actionRow : styles.column}>
+        {hasConflict ? (
+          <GradeConflict
+            answer={answer}
+            maxScore={maxScore}
+            canSave={canSave}
+            onDiscard={form.reset}
+            onSave={overwriteGrade}
           />
-          {onNext && (
+        ) : (
+          <ButtonRow>
             <Button
               size="small"
-              label={t('grade.saveAndNext')}
+              variant={onNext ? 'outline' : 'filled'}
+              label={t('grade.save')}
               disabled={!canSave}
-              onPress={saveAndAdvance}
+              onPress={() => saveGrade()}
             />
-          )}
-        </ButtonRow>
-      )}
-      {status && (
-        <Text variant="caption" tone={hasChanges ? 'warning' : 'muted'}>
-          {status}
-        </Text>
-      )}
+            {onNext && (
+              <Button
+                size="small"
+                label={t('grade.saveAndNext')}
+                disabled={!canSave}
+                onPress={saveAndAdvance}
+              />
+            )}
+          </ButtonRow>
+        )}
+        {status && (
+          <Text
+            variant="caption"
+            tone={hasChanges ? 'warning' : 'muted'}
+            style={hasInlineStatus && styles.inlineStatus}
+          >
+            {status}
+          </Text>
+        )}
+      </View>
     </Container>
   );
 }
@@ -151,6 +163,13 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.lg },
-  scoreColumn: { maxWidth: '40%' },
+  scoreColumn: { maxWidth: '45%' },
   feedbackColumn: { flex: 1 },
+  actionRow: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+  },
+  inlineStatus: { flexGrow: 1, flexBasis: MIN_STATUS_WIDTH, minWidth: 0 },
 });

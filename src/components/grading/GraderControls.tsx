@@ -78,7 +78,13 @@ export function GraderControls({ post, isOpen }: GraderControlsProps): ReactElem
         onPress={() => navigation.navigate('Answers', { postId })}
       />
       {post.assignment?.holdScores && !isArchived && <ScoreHoldControl postId={postId} isHeld />}
-      {!post.deleted && <ExtensionsLink postId={postId} summary={extensionsQuery.currentData} />}
+      {!post.deleted && (
+        <ExtensionsLink
+          postId={postId}
+          summary={extensionsQuery.currentData}
+          isArchived={isArchived}
+        />
+      )}
       {!post.deleted && !isArchived && (
         <ButtonRow>
           <Button

@@ -19,7 +19,8 @@ export function SealStatus({ seal }: SealStatusProps): ReactElement {
   const { formatExactTime } = useDateFormatters();
   const now = useServerNow(5 * SECOND_MS);
   const isSecured = seal !== null && isSealActive(seal.expiresAt, now);
-  useAnnouncement(isSecured ? t('secured.title') : undefined);
+  const sealTitle = t(isSecured ? 'secured.title' : 'expired.title');
+  useAnnouncement(seal ? sealTitle : undefined);
 
   if (!isSecured) {
     const status = seal ? 'expired' : 'securing';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ArchiveBanner } from '../../components/archive/ArchiveBanner';
 import { AnswerPane } from '../../components/assignments/AnswerPane';
 import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGuard';
 import { StepButton } from '../../components/assignments/StepButton';
@@ -6,6 +7,7 @@ import { useAnswerStepper } from '../../components/assignments/useAnswerStepper'
 import { Screen } from '../../components/common/Screen';
 import { parseDeskFilter } from '../../components/grading/deskFilters';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import type { ScreenProps } from '../../navigation/types';
 import { cacheAnswer } from '../../store/api/answersApi';
 import { useGetPostQuery } from '../../store/api/postsApi';
@@ -14,6 +16,7 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
   const dispatch = useAppDispatch();
   const { postId, answerId, searchText = '' } = route.params;
   const postQuery = useGetPostQuery(postId, { refetchOnMountOrArgChange: false });
+  const isArchived = useIsArchived(postQuery.currentData?.forumId);
   const isGrader = postQuery.currentData?.assignment?.isGrader ?? false;
   const { title, subtitle, onPrevious, onNext } = useAnswerStepper({
     postId,
@@ -39,6 +42,7 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
         </>
       }
     >
+      {isArchived && <ArchiveBanner />}
       <AnswersAccessGuard postQuery={postQuery}>
         {(assignment) => (
           <AnswerPane postId={postId} answerId={answerId} assignment={assignment} onNext={onNext} />

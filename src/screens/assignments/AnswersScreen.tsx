@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ArchiveBanner } from '../../components/archive/ArchiveBanner';
 import { AnswerList } from '../../components/assignments/AnswerList';
 import { AnswersAccessGuard } from '../../components/assignments/AnswersAccessGuard';
 import { AnswerSidePane } from '../../components/assignments/AnswerSidePane';
@@ -17,6 +18,7 @@ import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsArchived } from '../../hooks/useIsArchived';
 import { useSearchText } from '../../hooks/useSearchText';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { ScreenProps, ScreenTarget } from '../../navigation/types';
@@ -37,6 +39,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
 
   const postQuery = useGetPostQuery(postId);
   const assignment = getVisibleData(postQuery)?.assignment;
+  const isArchived = useIsArchived(postQuery.currentData?.forumId);
   const filter = parseDeskFilter(route.params.filter, assignment?.isGrader ?? false);
   const { fieldProps, searchText } = useSearchText();
   const statisticsQuery = useGetAnswerStatisticsQuery(assignment?.isGrader ? postId : skipToken);
@@ -76,6 +79,7 @@ export function AnswersScreen({ route, navigation }: ScreenProps<'Answers'>): Re
           actions={Boolean(statistics?.answerCount) && <DownloadAnswersButton postId={postId} />}
           fullWidth={hasSidePane}
         >
+          {isArchived && <ArchiveBanner />}
           {assignment?.isGrader && (
             <SearchBar
               label={t('gradebook:search')}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildAssignmentPost, AS_GRADER } from '../assignments/fixtures';
+import { buildAnswer, buildAssignmentPost, AS_GRADER } from '../assignments/fixtures';
 import { buildEventPost } from '../events/fixtures';
 import { buildForum, createServicesWithForums, FORUM_ID, TEACHING_OWNER } from '../forums/fixtures';
 import { buildComment } from '../posts/fixtures';
@@ -77,6 +77,27 @@ test('a teacher can open the answers but not edit or end the assignment', async 
   await openArchivedPost(buildAssignmentPost(AS_GRADER), LECTURER);
   expect(screen.getByRole('button', { name: /^Answers/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|End now)/ })).toBeNull();
+});
+
+test('a teacher is not invited to give more time', async () => {
+  await openArchivedPost(buildAssignmentPost(AS_GRADER), LECTURER);
+  expect(screen.queryByText('Give a student more time')).toBeNull();
+});
+
+test('a student is not invited to hand in late', async () => {
+  await openArchivedPost(buildAssignmentPost({ state: 'ended', allowLate: true }));
+  expect(screen.queryByText(/late answer/i)).toBeNull();
+  expect(screen.getByText(/if this class is restored/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['the answer list', 'answers'],
+  ['an answer', `answers/${buildAnswer().id}`],
+])('%s is labelled read-only', async (_screenName, subpath) => {
+  const post = { ...buildAssignmentPost(AS_GRADER), forumId: FORUM_ID };
+  const services = createForumServices(post, [], ARCHIVED_CLASS);
+  await renderApp({ services, user: LECTURER, path: `posts/${post.id}/${subpath}` });
+  expect(await screen.findByText(BANNER_TEXT)).toBeOnTheScreen();
 });
 
 test('an event offers no RSVP', async () => {

@@ -82,6 +82,25 @@ test('a teacher grades by keyboard alone, and reads a source file on the way', a
   expect((await getOwnAnswer(student, post)).feedback).toBe('Clear.\nCheck 2b.');
 });
 
+test('typing a search keeps the focus and saves no grade', async ({ server, openApp }) => {
+  const { lecturer, student, classmate, post } = await createClassWithAssignment(server);
+  const answer = await handInAnswer(student, post);
+  await handInAnswer(classmate, post);
+  const page = await openApp(
+    lecturer,
+    `/posts/${post.id}/answers?answerId=${answer.id}`,
+    WIDE_WINDOW,
+  );
+  await page.getByRole('textbox', { name: 'Score' }).fill('55');
+  await page.getByRole('searchbox').pressSequentially(classmate.name);
+
+  await expect(page.getByRole('button', { name: student.name })).toBeHidden();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: classmate.name })).toBeVisible();
+  expect((await getOwnAnswer(student, post)).score).toBeNull();
+});
+
 test('the grade form stays in view under a long answer', async ({ server, openApp }) => {
   const { lecturer, student, post } = await createClassWithAssignment(server);
   const answer = await handInAnswer(student, post, { text: 'A step of the proof.\n'.repeat(200) });
