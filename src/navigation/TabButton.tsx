@@ -42,19 +42,22 @@ export const TabButton = memo(function TabButton({
     >
       <View>
         <Icon name={isActive ? tab.activeIcon : tab.icon} tone={tone} />
-        <View style={styles.badge}>
-          <Badge count={badgeCount} size="small" />
-        </View>
+        {!isInSidebar && (
+          <View style={styles.badge}>
+            <Badge count={badgeCount} size="small" />
+          </View>
+        )}
       </View>
       <Text
         variant={isInSidebar ? 'heading' : 'small'}
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={isInSidebar && !isActive && styles.idleSidebarLabel}
+        style={isInSidebar && [styles.sidebarLabel, !isActive && styles.idleSidebarLabel]}
       >
         {label}
       </Text>
+      {isInSidebar && <Badge count={badgeCount} />}
     </Touchable>
   );
 });
@@ -76,6 +79,7 @@ const buildStyles = defineStyles((palette) => ({
     borderRadius: radius.pill,
   },
   activeInSidebar: { backgroundColor: palette.panel },
+  sidebarLabel: { flex: 1 },
   idleSidebarLabel: fonts.regular,
   badge: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
 import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
+import { fonts } from '../../styles/typography';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { FieldError } from '../ui/FieldError';
@@ -30,7 +31,9 @@ export function AttachmentEditor({
 
   return (
     <View style={styles.editor}>
-      <Text variant="label">{t('heading', { count, max: MAX_ATTACHMENT_COUNT })}</Text>
+      <Text variant="label" style={fonts.bold}>
+        {t('heading', { count, max: MAX_ATTACHMENT_COUNT })}
+      </Text>
       {uploads.attachments.map((attachment) =>
         attachment.source === 'server' ? (
           <SavedAttachmentRow

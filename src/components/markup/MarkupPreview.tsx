@@ -32,6 +32,12 @@ export function MarkupPreview({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
-  hint: { flex: 1, marginRight: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginVertical: -spacing.sm,
+  },
+  hint: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.xs },
 });

@@ -69,7 +69,7 @@ const buildStyles = defineStyles((palette) => ({
   list: {
     ...buildRoundedBorder(palette, radius.md),
     flexGrow: 0,
-    flexShrink: 0,
+    minHeight: sizes.touchTarget,
     maxHeight: VISIBLE_ROW_COUNT * sizes.touchTarget,
     backgroundColor: palette.elevated,
   },

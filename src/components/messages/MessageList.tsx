@@ -131,6 +131,9 @@ const buildStyles = defineStyles((palette) => ({
     position: 'absolute',
     bottom: spacing.md,
     alignSelf: 'center',
+    // Separates the button from a bubble of the same colour.
+    borderWidth: 2,
+    borderColor: palette.page,
     borderRadius: radius.pill,
     boxShadow: palette.shadow,
   },

@@ -45,7 +45,7 @@ function FailureStatus({ entry }: OutboxRowProps): ReactElement {
         style={styles.retry}
       >
         <Icon name="alert-circle-outline" size={16} tone="error" />
-        <Text variant="caption" tone="error">
+        <Text variant="caption" tone="error" style={styles.retryLabel}>
           {t('outbox.tapToRetry')}
         </Text>
       </Touchable>
@@ -85,12 +85,14 @@ export const OutboxRow = memo(function OutboxRow({ entry }: OutboxRowProps): Rea
 
 const styles = StyleSheet.create({
   retry: {
+    maxWidth: '100%',
     minHeight: spacing.xl,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     borderRadius: radius.sm,
   },
+  retryLabel: { flexShrink: 1 },
   // The text overlaps the retry control's extra touch area.
   reason: { pointerEvents: 'none' },
 });

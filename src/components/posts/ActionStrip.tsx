@@ -16,7 +16,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xl,
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
     pointerEvents: 'box-none',
   },
 });

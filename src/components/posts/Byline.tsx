@@ -20,12 +20,12 @@ export function Byline({ content, isCompact = false, status, menu }: BylineProps
   const { t } = useTranslation(['posts', 'questions']);
   const { formatAge } = useDateFormatters();
   const { author, createdAt, editedAt } = content;
-  const isTextEnlarged = PixelRatio.getFontScale() > 1;
+  const isAgeWide = Boolean(editedAt) || PixelRatio.getFontScale() > 1;
 
   return (
     <View style={styles.line}>
       <View style={styles.details}>
-        <View style={[styles.nameAndAge, isTextEnlarged && styles.wrapped]}>
+        <View style={[styles.nameAndAge, isAgeWide && styles.wrapped]}>
           <Text
             variant={isCompact ? 'captionBold' : 'bodyBold'}
             numberOfLines={1}
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   nameAndAge: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
-  // A large date would leave no room for the name beside it.
+  // A wide age would leave no room for the name beside it.
   wrapped: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1 },
-  age: { flexShrink: 0 },
+  age: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -45,9 +45,9 @@ export function CommentEntryBar({
       disabled={disabled || isOffline}
       onSend={form.submit}
     >
-      {pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
       {children}
       {hasMarkup(form.values.body) && <MarkupPreview text={form.values.body} />}
+      {pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
     </EntryBar>
   );
 }

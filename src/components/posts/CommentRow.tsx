@@ -68,5 +68,10 @@ const buildStyles = defineStyles((palette) => ({
     borderRadius: radius.md,
     backgroundColor: palette.panel,
   },
-  highlightedBox: { backgroundColor: palette.accentTint },
+  highlightedBox: {
+    backgroundColor: palette.accentTint,
+    outlineWidth: sizes.border,
+    outlineStyle: 'solid',
+    outlineColor: palette.accent,
+  },
 }));

@@ -55,7 +55,7 @@ export function MarkButton({
       style={styles.button}
     >
       <Icon name={isMarked ? markedIcon : icon} size={16} tone={tone} />
-      <Text variant="caption" tone={tone}>
+      <Text variant="caption" tone={tone} style={styles.label}>
         {count ? t('labelWithCount', { label, total: count }) : label}
       </Text>
     </Touchable>
@@ -68,8 +68,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
     borderRadius: radius.sm,
   },
+  label: { flexShrink: 1 },
 });

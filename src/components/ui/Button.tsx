@@ -72,6 +72,8 @@ export function Button({
   );
 }
 
+const OUTLINE_STYLE = { borderWidth: sizes.border, paddingVertical: spacing.xs - sizes.border };
+
 const buildStyles = defineStyles((palette) => ({
   button: {
     minWidth: sizes.touchTarget,
@@ -84,11 +86,11 @@ const buildStyles = defineStyles((palette) => ({
   medium: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xl },
   large: { minHeight: 50, paddingHorizontal: spacing.xxl },
   filled: { minWidth: 68, backgroundColor: palette.accent },
-  outline: { borderWidth: sizes.border, borderColor: palette.accent },
+  outline: { ...OUTLINE_STYLE, borderColor: palette.accent },
   text: { paddingHorizontal: spacing.md },
   mutedText: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: palette.error },
-  dangerOutline: { borderWidth: sizes.border, borderColor: palette.error },
+  dangerOutline: { ...OUTLINE_STYLE, borderColor: palette.error },
   dangerText: { paddingHorizontal: spacing.md },
   disabled: { opacity: DISABLED_OPACITY },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

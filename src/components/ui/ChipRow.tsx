@@ -56,7 +56,11 @@ export function ChipRow<Value extends string>({
               hitSlop={CHIP_HIT_SLOP}
               onLayout={isChecked && index > 0 ? revealChip : undefined}
               onPress={() => onChange(option.value)}
-              style={[styles.chip, isChecked && styles.checkedChip]}
+              style={[
+                styles.chip,
+                !isScrollable && styles.narrowChip,
+                isChecked && styles.checkedChip,
+              ]}
             >
               <Text variant="captionBold" tone={isChecked ? 'accent' : 'muted'}>
                 {option.label}
@@ -72,12 +76,14 @@ export function ChipRow<Value extends string>({
 const buildStyles = defineStyles((palette) => ({
   group: buildBottomBorder(palette),
   chips: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
-  wrappedChips: { width: '100%', flexWrap: 'wrap', rowGap: spacing.md },
+  wrappedChips: { width: '100%', flexWrap: 'wrap', rowGap: spacing.md, columnGap: 6 },
   chip: {
     ...buildRoundedBorder(palette, radius.pill),
     minHeight: CHIP_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
+  // Fits the eight English filters of a class on one line of the column.
+  narrowChip: { paddingHorizontal: 9 },
   checkedChip: { borderColor: palette.accent, backgroundColor: palette.accentTint },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -59,7 +59,7 @@ export function EmbeddedStrip({
         </PressableArea>
         {actions}
       </View>
-      {children ? <View style={styles.below}>{children}</View> : null}
+      {Children.toArray(children).length > 0 && <View style={styles.below}>{children}</View>}
     </View>
   );
 }

@@ -114,7 +114,13 @@ export function EntryBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: spacing.md },
+  // When a keyboard leaves too little height, the children are cropped and the input stays in view.
+  bar: {
+    maxHeight: '100%',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+  },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   leadingAction: { marginHorizontal: -spacing.sm },
   box: { flex: 1 },

@@ -42,6 +42,7 @@ export function InputBox({
           { borderRadius },
           isFocused && styles.focused,
           invalid && styles.invalid,
+          invalid && isFocused && styles.focusedInvalid,
         ]}
       />
       {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -76,6 +77,7 @@ const buildStyles = defineStyles((palette) => ({
   },
   focused: { borderWidth: 2, borderColor: palette.accent },
   invalid: { borderWidth: 2, borderColor: palette.error },
+  focusedInvalid: { borderWidth: 3 },
   leading: { marginLeft: spacing.md, marginRight: -spacing.xs },
   // A lineHeight misaligns the text of a single-line input on iOS.
   input: {

@@ -116,6 +116,7 @@ const buildStyles = defineStyles((palette) => ({
     ...fonts.medium,
     flexGrow: 1,
     flexBasis: '50%',
+    minWidth: 0,
     paddingHorizontal: sizes.gutter,
     paddingVertical: 14,
     color: palette.page,

@@ -1,9 +1,10 @@
 import { createClassWithAssignment } from '../../support/assignments';
 import { grantExtension } from '../../support/extensions';
 import { addMembers } from '../../support/forums';
+import { createQuestion } from '../../support/questions';
 import { createForumWithSurvey } from '../../support/surveys';
 import { createStudent } from '../../support/users';
-import { pressButton } from '../support/controls';
+import { getButton, getField, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 480 } };
@@ -32,4 +33,15 @@ test('a row of chips opens at the chosen one', async ({ server, openApp }) => {
   const { lecturer, post } = await createClassWithAssignment(server);
   const page = await openApp(lecturer, `/posts/${post.id}/answers?filter=missing`, SMALL_PHONE);
   await expect(page.getByRole('radio', { name: 'Missing' })).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a reply and its mentions fit the height above a keyboard', async ({ server, openApp }) => {
+  const { student, forum } = await createClassWithAssignment(server);
+  const question = await createQuestion(student, forum);
+  const viewport = { width: 320, height: 260 };
+  const page = await openApp(student, `/posts/${question.id}`, { viewport });
+  await getField(page, 'Add a comment').pressSequentially('`x` @');
+  await expect(getButton(page, /^Mention /).first()).toBeInViewport({ ratio: 0.9 });
+  await expect(getField(page, 'Add a comment')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Back')).toBeInViewport({ ratio: 1 });
 });
