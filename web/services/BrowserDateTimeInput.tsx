@@ -75,5 +75,5 @@ const INPUT_STYLE: CSSProperties = {
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row' },
-  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
 });

@@ -9,6 +9,7 @@ import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { cacheConversation } from '../../store/api/conversationsApi';
 import { selectHasDraft } from '../../store/draftsSlice';
 import { spacing } from '../../styles/scales';
+import { isTextLarge } from '../../styles/typography';
 import { UserAvatar } from '../common/UserAvatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -64,7 +65,7 @@ export const ConversationRow = memo(function ConversationRow({
       titleAccessory={<UnsentPill conversation={conversation} isSelected={isSelected} />}
       subtitle={getPreview(conversation, t)}
       trailing={
-        <View style={styles.trailing}>
+        <View style={isTextLarge() ? styles.trailingLine : styles.trailing}>
           <Text variant="small" tone={unreadCount > 0 ? 'accent' : 'muted'}>
             {formatAge(conversation.lastMessageAt)}
           </Text>
@@ -79,4 +80,5 @@ export const ConversationRow = memo(function ConversationRow({
 
 const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', gap: spacing.xs },
+  trailingLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

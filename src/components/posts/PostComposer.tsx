@@ -4,7 +4,7 @@ import { newPostSchema } from '@quadside/rules/posts/schemas';
 import type { Post, PostKind } from '@quadside/rules/posts/types';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -22,6 +22,7 @@ import { useMentionInput } from '../mentions/useMentionInput';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { useConfirmation } from '../ui/Confirmation';
+import { FormScrollView } from '../ui/FormScrollView';
 import { useSnackbar } from '../ui/Snackbar';
 import { TextField } from '../ui/TextField';
 import { buildPostRequest, createComposerValues } from './composerValues';
@@ -142,7 +143,7 @@ export function PostComposer({
           onChange={chooseKind}
         />
       )}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <FormScrollView contentContainerStyle={styles.fields}>
         {FieldsAboveBody && (
           <FieldsAboveBody form={form} forumId={forumId} editedPost={editedPost} />
         )}
@@ -172,7 +173,7 @@ export function PostComposer({
             onPress={discardDraft}
           />
         )}
-      </ScrollView>
+      </FormScrollView>
     </Screen>
   );
 }

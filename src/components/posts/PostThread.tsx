@@ -63,11 +63,12 @@ export function PostThread({
   return (
     <>
       {post.deleted ? (
-        <ScrollView>{fullPost}</ScrollView>
+        <ScrollView style={styles.list}>{fullPost}</ScrollView>
       ) : (
         <PagedList
           {...listProps}
           {...targetScrollProps}
+          style={styles.list}
           query={query}
           keyExtractor={getItemId}
           renderItem={renderComment}
@@ -99,5 +100,7 @@ export function PostThread({
 }
 
 const styles = StyleSheet.create({
+  // Has no height of its own, so that long content does not shrink the entry bar.
+  list: { flex: 1 },
   empty: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter },
 });

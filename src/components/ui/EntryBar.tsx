@@ -116,7 +116,7 @@ export function EntryBar({
 const styles = StyleSheet.create({
   // When a keyboard leaves too little height, the children are cropped and the input stays in view.
   bar: {
-    maxHeight: '100%',
+    flexShrink: 1,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     paddingHorizontal: spacing.md,

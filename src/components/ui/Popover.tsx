@@ -17,21 +17,28 @@ interface PopoverProps extends ModalVisibilityProps {
 }
 
 /** Aligns with the right edge of `anchor`, above or below it, whichever has more space. */
-function getPosition(anchor: LayoutRectangle, windowHeight: number): ViewStyle {
-  const left = Math.max(spacing.sm, anchor.x + anchor.width - WIDTH);
-  const anchorBottom = anchor.y + anchor.height;
+function getPosition(
+  anchor: LayoutRectangle,
+  windowWidth: number,
+  windowHeight: number,
+): ViewStyle {
+  // A rotation or a resize can leave `anchor` outside the window.
+  const anchorRight = Math.min(anchor.x + anchor.width, windowWidth);
+  const anchorTop = Math.min(anchor.y, windowHeight - anchor.height);
+  const anchorBottom = anchorTop + anchor.height;
+  const left = Math.max(spacing.sm, anchorRight - WIDTH);
   const spaceBelow = windowHeight - anchorBottom;
-  return spaceBelow >= anchor.y
+  return spaceBelow >= anchorTop
     ? { left, top: anchorBottom, maxHeight: spaceBelow - spacing.xxxl }
-    : { left, bottom: windowHeight - anchor.y, maxHeight: anchor.y - spacing.xxxl };
+    : { left, bottom: windowHeight - anchorTop, maxHeight: anchorTop - spacing.xxxl };
 }
 
 export function Popover({ anchor, children, ...modalProps }: PopoverProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const { height } = useWindowSize();
+  const { width, height } = useWindowSize();
   return (
     <Modal {...modalProps} dimmed={false}>
-      <View style={[styles.panel, getPosition(anchor, height)]}>
+      <View style={[styles.panel, getPosition(anchor, width, height)]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

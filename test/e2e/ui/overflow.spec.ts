@@ -45,3 +45,14 @@ test('a reply and its mentions fit the height above a keyboard', async ({ server
   await expect(getField(page, 'Add a comment')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Back')).toBeInViewport({ ratio: 1 });
 });
+
+test('an open menu stays in view when the window narrows', async ({ server, openApp }) => {
+  const { student, post } = await createClassWithAssignment(server);
+  const viewport = { width: 1280, height: 720 };
+  const page = await openApp(student, `/posts/${post.id}`, { viewport });
+  await pressButton(page, 'Post options');
+  const firstItem = page.getByRole('menuitem').first();
+  await firstItem.waitFor();
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  await expect(firstItem).toBeInViewport({ ratio: 1 });
+});
