@@ -5,7 +5,7 @@ import type { ApiResult } from '../../services/httpClient';
 import { baseApi } from './baseApi';
 import { pagedQueryOptions, removePagedItem, type Cursor, type PagedData } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess, runOnSuccess } from './runOnSuccess';
 import { addThreadComment, replaceThreadComment } from './threadPages';
 import { fetchCommentPage } from './threadRequests';
 
@@ -20,13 +20,11 @@ const commentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEn
       query: ({ postId, ...data }) => ({ url: `/posts/${postId}/comments`, method: 'POST', data }),
       // The post has a new comment count or, after a refusal, may have been removed.
       invalidatesTags: (_comment, _error, { postId }) => [{ type: 'Post', id: postId }],
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (comment) => dispatch(addComment(comment))),
+      onQueryStarted: dispatchOnSuccess(addComment),
     }),
     updateComment: build.mutation<Comment, Pick<Comment, 'id' | 'body'>>({
       query: ({ id, body }) => ({ url: `/comments/${id}`, method: 'PATCH', data: { body } }),
-      onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, (comment) => dispatch(replaceComment(comment))),
+      onQueryStarted: dispatchOnSuccess(replaceComment),
     }),
     deleteComment: build.mutation<unknown, Comment>({
       query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),

@@ -11,10 +11,8 @@ import {
 } from './feedPages';
 import { flattenPages, pagedQueryOptions, type Cursor } from './pagination';
 import { patchCachedList, type CacheThunk } from './patchCachedList';
-import { runOnSuccess } from './runOnSuccess';
+import { dispatchOnSuccess } from './runOnSuccess';
 import { fetchPost } from './threadRequests';
-
-export type { CacheThunk };
 
 export interface FeedKey {
   forumId: string;
@@ -37,15 +35,13 @@ export const postsApi = baseApi
         infiniteQueryOptions: pagedQueryOptions,
         query: ({ queryArg, pageParam }) => buildFeedRequest(queryArg, pageParam),
         providesTags: (_pages, _error, { forumId }) => [{ type: 'Feed', id: forumId }],
-        onQueryStarted: (_feedKey, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (feed) => dispatch(applyRemovals(flattenPages(feed)))),
+        onQueryStarted: dispatchOnSuccess((feed) => applyRemovals(flattenPages(feed))),
       }),
       getPost: build.query<Post, string>({
         queryFn: (postId, { dispatch, signal }) =>
           dispatch<Promise<ApiResult<Post>>>(fetchPost(postId, signal)),
         providesTags: (_post, _error, postId) => [{ type: 'Post', id: postId }],
-        onQueryStarted: (_postId, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post))),
+        onQueryStarted: dispatchOnSuccess(updateFeeds),
       }),
       createPost: build.mutation<Post, NewPost & { forumId: string }>({
         query: ({ forumId, ...data }) => ({
@@ -55,18 +51,15 @@ export const postsApi = baseApi
         }),
         // The refetch brings in what others posted while this post was being written.
         invalidatesTags: (post) => (post ? [{ type: 'Feed', id: post.forumId }] : []),
-        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(updateFeeds(post, { isNew: true }))),
+        onQueryStarted: dispatchOnSuccess((post) => updateFeeds(post, { isNew: true })),
       }),
       updatePost: build.mutation<Post, PostChanges & { postId: string }>({
         query: ({ postId, ...data }) => ({ url: `/posts/${postId}`, method: 'PATCH', data }),
-        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+        onQueryStarted: dispatchOnSuccess(cachePost),
       }),
       removePost: build.mutation<Post, string>({
         query: (postId) => ({ url: `/posts/${postId}`, method: 'DELETE' }),
-        onQueryStarted: (_input, { dispatch, queryFulfilled }) =>
-          runOnSuccess(queryFulfilled, (post) => dispatch(cachePost(post))),
+        onQueryStarted: dispatchOnSuccess(cachePost),
       }),
     }),
   });

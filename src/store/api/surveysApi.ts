@@ -1,7 +1,8 @@
 import type { Post } from '@quadside/rules/posts/types';
 import { mergeTally } from '../realtime/mergeSurvey';
 import { baseApi } from './baseApi';
-import { patchPost, type CacheThunk } from './postsApi';
+import type { CacheThunk } from './patchCachedList';
+import { patchPost } from './postsApi';
 import { dispatchOnSuccess } from './runOnSuccess';
 
 const surveysApi = baseApi.enhanceEndpoints({ addTagTypes: ['Post'] }).injectEndpoints({
