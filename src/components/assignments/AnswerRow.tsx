@@ -1,5 +1,5 @@
 import { isFullAnswer, type Answer, type VisibleAnswer } from '@quadside/rules/assignments/types';
-import { stripMarkup } from '@quadside/rules/markup/syntax';
+import { flattenMarkup } from '@quadside/rules/markup/syntax';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
@@ -19,7 +19,7 @@ interface AnswerRowProps {
 }
 
 function getPreview({ text, attachments }: VisibleAnswer): string {
-  const content = stripMarkup(text) || attachments.map(({ fileName }) => fileName).join(', ');
+  const content = flattenMarkup(text) || attachments.map(({ fileName }) => fileName).join(', ');
   return content.slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, ' ');
 }
 

@@ -11,7 +11,7 @@ const LINE_WIDTHS = { list: ['45%', '70%'], feed: ['40%', '95%', '85%', '55%'] }
 interface SkeletonRowsProps {
   count?: number;
   variant?: keyof typeof LINE_WIDTHS;
-  avatarShape?: 'round' | 'square';
+  avatarShape?: 'round' | 'square' | 'none';
 }
 
 /** Placeholder rows for a list that is loading. They fade towards the bottom. */
@@ -26,7 +26,7 @@ export function SkeletonRows({
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.row, { opacity: 1 - index / count }]}>
-          <View style={[styles.avatar, styles[avatarShape]]} />
+          {avatarShape !== 'none' && <View style={[styles.avatar, styles[avatarShape]]} />}
           <View style={styles.lines}>
             {LINE_WIDTHS[variant].map((width) => (
               <View key={width} style={[styles.line, { width }]} />

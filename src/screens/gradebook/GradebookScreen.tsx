@@ -10,6 +10,7 @@ import { ExportMenu } from '../../components/gradebook/ExportMenu';
 import { StudentScores } from '../../components/gradebook/StudentScores';
 import { TableHeadings } from '../../components/gradebook/TableHeadings';
 import { useVisibleColumns } from '../../components/gradebook/useVisibleColumns';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
@@ -96,6 +97,7 @@ export function GradebookScreen({ route, navigation }: ScreenProps<'Gradebook'>)
         keyExtractor={getRowKey}
         renderItem={({ item }) => <StudentScores row={item} columns={columns} />}
         empty={empty}
+        skeleton={<SkeletonRows avatarShape="none" />}
         ListHeaderComponent={
           <View>
             {hasTable && <TableHeadings {...columns} maxTotalScore={sumMaxScores(assignments)} />}

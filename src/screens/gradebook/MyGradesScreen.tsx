@@ -51,7 +51,7 @@ export function MyGradesScreen({ route }: ScreenProps<'MyGrades'>): ReactElement
 
   return (
     <Screen title={t('own.title')} subtitle={forum?.name} parent={parent}>
-      <QueryContent query={query} skeleton={<SkeletonRows />}>
+      <QueryContent query={query} skeleton={<SkeletonRows avatarShape="none" />}>
         {renderGrades}
       </QueryContent>
     </Screen>

@@ -127,3 +127,12 @@ test('scores are released only after a confirmation', async () => {
   await pressControl('Release');
   expect(screen.getByRole('button', { name: 'Hold scores' })).toBeOnTheScreen();
 });
+
+test('the row of a classmate’s answer previews a formula as plain text', async () => {
+  const services = createServicesWithAssignment({ answersRefusal: null });
+  const { id, postId, student } = gradedAnswer;
+  const classmateAnswer = { id, postId, student, text: '$\\Theta(n)$', attachments: [] };
+  services.server.setResponse(`GET /${POST_PATH}/answers`, createPageResponse([classmateAnswer]));
+  await renderApp({ services, user: STUDENT, path: `${POST_PATH}/answers` });
+  expect(await screen.findByText('Θ(n)')).toBeOnTheScreen();
+});
