@@ -1,3 +1,4 @@
+import { truncateLine } from '../common/truncateLine';
 import { flattenMarkup } from '../markup/syntax';
 import { flattenMentions } from '../mentions/format';
 import type { Post, PostKind } from './types';
@@ -23,5 +24,5 @@ export function getPostPreview(post: Post): string {
     getPostTitle(post) ||
     flattenMentions(flattenMarkup(post.body)).trim() ||
     (post.attachments[0]?.fileName ?? '');
-  return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
+  return truncateLine(text, MAX_PREVIEW_LENGTH);
 }

@@ -5,13 +5,13 @@ import {
 } from '@quadside/rules/activity/types';
 import { getStudentDeadline, type Participation } from '@quadside/rules/assignments/permissions';
 import type { Language } from '@quadside/rules/common/languages';
+import { truncateLine } from '@quadside/rules/common/truncateLine';
 import { flattenMarkup } from '@quadside/rules/markup/syntax';
 import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import { presentAuthor, type AuthorRow } from './authors';
 import { presentAssignmentTitle } from './gradebook';
 import { presentMentionsAsText } from './mentions';
-import { truncateLine } from './notifications';
 import { formatLocalTime, formatLocalTimeRange, type TimeReader } from './timestamps';
 
 export interface ActivityTarget {

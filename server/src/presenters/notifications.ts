@@ -1,3 +1,4 @@
+import { truncateLine } from '@quadside/rules/common/truncateLine';
 import type { Message } from '@quadside/rules/messages/types';
 import {
   NOTIFICATION_TOGGLES,
@@ -8,8 +9,6 @@ import type { Context } from '../context';
 import { getTranslator } from '../localization/translator';
 import { presentAuthor, type AuthorRow } from './authors';
 import { presentMentionsAsText } from './mentions';
-
-const MAX_LINE_LENGTH = 200;
 
 export interface TogglesRow {
   /** Only the toggles that the user has set. */
@@ -29,12 +28,6 @@ export function presentToggles(row: TogglesRow | undefined): NotificationToggles
   return Object.fromEntries(
     NOTIFICATION_TOGGLES.map((name) => [name, row?.toggles[name] ?? true]),
   ) as NotificationToggles;
-}
-
-export function truncateLine(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  const ellipsis = characters.length > MAX_LINE_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_LINE_LENGTH).join('') + ellipsis;
 }
 
 export function presentMessageNotification(message: Message, senderName: string): UserNotification {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { spacing } from '../../styles/scales';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
@@ -30,7 +31,9 @@ export function RosterSourceForm({
   return (
     <>
       <Card title={t('import.fileTitle')}>
-        <Text tone="muted">{t('import.fileHint', { max: MAX_ROSTER_ROW_COUNT })}</Text>
+        <Text tone="muted" style={styles.fileHint}>
+          {t('import.fileHint', { max: MAX_ROSTER_ROW_COUNT })}
+        </Text>
         <Button
           icon="file-table-outline"
           label={t('import.chooseFile')}
@@ -64,6 +67,7 @@ export function RosterSourceForm({
 }
 
 const styles = StyleSheet.create({
+  fileHint: { marginBottom: spacing.xs },
   // Hundreds of pasted lines scroll inside the field, so that the button stays within reach.
   pasteField: { maxHeight: 220 },
 });

@@ -1,7 +1,9 @@
 import type { BlockedUser } from '@quadside/rules/safety/types';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { spacing } from '../../styles/scales';
 import { UserAvatar } from '../common/UserAvatar';
 import { ListRow } from '../ui/ListRow';
 import { UnblockButton } from './UnblockButton';
@@ -20,7 +22,16 @@ export const BlockedUserRow = memo(function BlockedUserRow({
       leading={<UserAvatar user={user} />}
       title={user.name}
       subtitle={t('blocks.blockedAt', { time: formatDayAndTime(user.blockedAt) })}
-      actions={<UnblockButton user={user} />}
+      actions={
+        <View style={styles.action}>
+          <UnblockButton user={user} />
+        </View>
+      }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  // The row's own padding suits an icon button. This aligns the pill with the gutter.
+  action: { marginRight: spacing.xs },
 });

@@ -6,6 +6,7 @@ import type { ListRenderItem } from 'react-native';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { SkeletonRows } from '../../components/ui/SkeletonRows';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useGoHome } from '../../hooks/useGoHome';
 import { useIsForeground } from '../../hooks/useIsForeground';
@@ -38,6 +39,7 @@ export function ActivityScreen(): ReactElement {
         query={query}
         keyExtractor={getItemId}
         renderItem={renderActivity}
+        skeleton={<SkeletonRows avatarShape="square" />}
         empty={
           <StatusBlock
             status="empty"

@@ -17,3 +17,13 @@ test('the preview of the latest post has no markup', async () => {
 
   expect(body.latestPostPreview).toBe('Week 3 Bubble sort takes Θ(n^2) steps');
 });
+
+test('the preview of a long post ends with an ellipsis', async () => {
+  const student = await createStudent(server);
+  const forum = await createForum(student);
+  await createPost(student, forum, { body: 'a'.repeat(121) });
+
+  const { body } = await student.get(`/forums/${forum.id}`);
+
+  expect(body.latestPostPreview).toBe(`${'a'.repeat(120)}…`);
+});

@@ -62,7 +62,7 @@ test('the name that the author sent is ignored', async () => {
 test('a preview never ends inside a mention', async () => {
   const start = 'a'.repeat(118);
   await createPost(student, forum, { body: `${start} ${buildMention(classmate)} knows` });
-  expect(await getHomePreview()).toBe(`${start} @Amira Benali`);
+  expect(await getHomePreview()).toBe(`${start} @Amira Benali…`);
 });
 
 test.each([
