@@ -4,10 +4,25 @@ import { createCampus, type Campus } from './campus';
 import { screenVisits, type ScreenVisit } from './screenVisits';
 import { expectNoViolations } from './violations';
 
+/** Replaces the app's screens as a step through the browser's history does, without a page load. */
+async function navigateInApp(page: Page, url: string) {
+  if (page.url().endsWith(url)) return;
+  const previousHeading = await page.getByRole('heading', { level: 1 }).first().elementHandle();
+  await page.evaluate((newUrl) => {
+    history.pushState(null, '', newUrl);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+  await previousHeading.waitForElementState('hidden');
+}
+
 async function checkScreens(page: Page, visits: ScreenVisit[], campus?: Campus) {
+  let needsPageLoad = true;
   for (const { screen, path, prepare, text } of visits) {
     await test.step(`${screen} at ${path}`, async () => {
-      await page.goto(`/app${path.replace(/{(\w+)}/g, (_match, name) => campus[name].id)}`);
+      const url = `/app${path.replace(/{(\w+)}/g, (_match, name) => campus[name].id)}`;
+      await (needsPageLoad ? page.goto(url) : navigateInApp(page, url));
+      // `prepare` may leave a dialog open or a form unsaved.
+      needsPageLoad = prepare !== undefined;
       await prepare?.(page);
       await expect.soft(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);

@@ -29,7 +29,8 @@ export async function expectNoViolations(page: Page) {
   await page.locator(':has(> [role=status]:empty)').evaluateAll((layers) => {
     for (const layer of layers) layer.style.display = 'none';
   });
-  await page.evaluate(AXE_SCRIPT);
+  const hasAxe = await page.evaluate(() => 'axe' in window);
+  if (!hasAxe) await page.evaluate(AXE_SCRIPT);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.locator(`html[data-scheme=${colorScheme}]`).waitFor();
