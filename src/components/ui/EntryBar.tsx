@@ -1,7 +1,15 @@
 import { countCharacters } from '@quadside/rules/common/text';
-import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useId,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Platform,
   StyleSheet,
   View,
   type TextInput,
@@ -65,6 +73,8 @@ export function EntryBar({
 }: EntryBarProps): ReactElement {
   const { t } = useTranslation('ui');
   const messagesId = useId();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
   const characterCount = countCharacters(value);
   const isSendable = (allowEmpty || characterCount > 0) && characterCount <= maxCharacters;
 
@@ -72,6 +82,12 @@ export function EntryBar({
     if (!isSendShortcut?.(event)) return;
     event.preventDefault();
     if (isSendable && !disabled && !sending) onSend();
+  }
+
+  function handleSendPress(): void {
+    // A browser has moved the focus to the button, which an empty input is about to disable.
+    if (Platform.OS === 'web') inputRef.current?.focus();
+    onSend();
   }
 
   return (
@@ -82,7 +98,7 @@ export function EntryBar({
           <IconButton {...leadingAction} tone="accent" style={styles.leadingAction} />
         )}
         <InputBox
-          ref={ref}
+          ref={inputRef}
           multiline
           aria-label={label}
           aria-describedby={messagesId}
@@ -104,7 +120,7 @@ export function EntryBar({
           label={sendLabel ?? t('send')}
           loading={sending}
           disabled={disabled || !isSendable}
-          onPress={() => onSend()}
+          onPress={handleSendPress}
           style={styles.send}
         />
       </View>

@@ -23,3 +23,14 @@ test('Enter sends a message, except with Shift or during a composition', async (
     .poll(async () => (await sender.get(`/conversations/${conversation.id}/messages`)).body.items)
     .toMatchObject([{ text: 'One\nTwo' }]);
 });
+
+test('the Send button returns the focus to the input', async ({ server, openApp }) => {
+  const { sender, conversation } = await setUpConversation(server);
+  const page = await openApp(sender, `/messages/${conversation.id}`);
+  const input = page.getByRole('textbox', { name: 'Message' });
+  await input.fill('One');
+
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect(input).toBeFocused();
+});
