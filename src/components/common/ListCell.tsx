@@ -1,10 +1,10 @@
-import { Children, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
+import { isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { View, type CellRendererProps } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 function isSameRow(previousChildren: ReactNode, nextChildren: ReactNode): boolean {
-  const [previous] = Children.toArray(previousChildren);
-  const [next] = Children.toArray(nextChildren);
+  const [previous] = [previousChildren].flat();
+  const [next] = [nextChildren].flat();
   return (
     isValidElement(previous) &&
     isValidElement(next) &&

@@ -4,7 +4,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { cacheForum } from '../../store/api/forumsApi';
+import { setForumEntry } from '../../store/api/forumsApi';
 import { FACT_SEPARATOR, formatFacts } from '../../utils/formatFacts';
 import { MutedIcon } from '../moderation/MutedIcon';
 import { Avatar } from '../ui/Avatar';
@@ -59,7 +59,7 @@ export const ForumRow = memo(function ForumRow({ forum }: ForumRowProps): ReactE
 
   function openForum(): void {
     // The feed can then load at once, instead of after the forum's own request.
-    dispatch(cacheForum(forum));
+    dispatch(setForumEntry(forum));
     navigation.navigate('Forum', { forumId: forum.id });
   }
 

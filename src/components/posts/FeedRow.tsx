@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { cachePost } from '../../store/api/postsApi';
+import { setPostEntry } from '../../store/api/postsApi';
 import { radius, spacing } from '../../styles/scales';
 import { AttachmentList } from '../files/AttachmentList';
 import { Icon } from '../ui/Icon';
@@ -28,7 +28,7 @@ export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps
 
   function openPost(): void {
     // The post screen paints this copy before its own request returns.
-    dispatch(cachePost(post));
+    dispatch(setPostEntry(post));
     navigation.navigate('Post', { postId: post.id });
   }
 

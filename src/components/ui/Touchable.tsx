@@ -67,5 +67,8 @@ export function Touchable({
 const buildStyles = defineStyles((palette) => ({
   touchArea: { position: 'absolute' },
   hovered: { boxShadow: `inset 0 0 0 999px ${palette.hovered}` },
-  pressed: { boxShadow: `inset 0 0 0 999px ${palette.pressed}`, opacity: 0.85 },
+  pressed: {
+    boxShadow: `inset 0 0 0 999px ${palette.pressed}`,
+    opacity: Platform.select({ android: 0.85 }),
+  },
 }));

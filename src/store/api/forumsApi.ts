@@ -56,11 +56,21 @@ export const forumsApi = baseApi
     }),
   });
 
+/** Writes `forum` to its own cache entry only. */
+export function setForumEntry(forum: Forum): CacheThunk {
+  return (dispatch) =>
+    dispatch(
+      forumsApi.util.upsertQueryEntries([
+        { endpointName: 'getForum', arg: forum.id, value: forum },
+      ]),
+    );
+}
+
 /** Writes `forum` to its own cache entry and to its row on Home. */
 export function cacheForum(forum: Forum): CacheThunk {
-  const { upsertQueryEntries, updateQueryData } = forumsApi.util;
+  const { updateQueryData } = forumsApi.util;
   return (dispatch) => {
-    dispatch(upsertQueryEntries([{ endpointName: 'getForum', arg: forum.id, value: forum }]));
+    dispatch(setForumEntry(forum));
     dispatch(
       updateQueryData('listForums', undefined, (forums) =>
         patchPagedItem(forums, ({ id }) => id === forum.id, forum),

@@ -119,12 +119,18 @@ export function applyRemovals(posts: Post[]): CacheThunk {
   };
 }
 
-/** Writes a post that the server returned to its own cache entry and to every feed that lists it. */
-export function cachePost(post: Post): CacheThunk {
-  return (dispatch) => {
+/** Writes `post` to its own cache entry only. */
+export function setPostEntry(post: Post): CacheThunk {
+  return (dispatch) =>
     dispatch(
       postsApi.util.upsertQueryEntries([{ endpointName: 'getPost', arg: post.id, value: post }]),
     );
+}
+
+/** Writes a post that the server returned to its own cache entry and to every feed that lists it. */
+export function cachePost(post: Post): CacheThunk {
+  return (dispatch) => {
+    dispatch(setPostEntry(post));
     dispatch(updateFeeds(post));
   };
 }
