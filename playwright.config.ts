@@ -12,8 +12,9 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/templateDatabase.ts', './test/e2e/support/buildWebApp.ts'],
   fullyParallel: true,
-  // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
-  workers: Math.min(availableParallelism(), 4),
+  // A spare worker uses the time that the others spend waiting. Each runs a server, so the count is
+  // bounded by PostgreSQL's connection limit.
+  workers: Math.min(availableParallelism() + 1, 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
