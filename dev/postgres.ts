@@ -31,10 +31,10 @@ async function connectClient(databaseUrl: string): Promise<pg.Client> {
   }
 }
 
-async function runMaintenanceSql(sql: string): Promise<void> {
+async function runMaintenanceSql<Row extends object>(sql: string): Promise<Row[]> {
   const client = await connectClient(getDatabaseUrl(MAINTENANCE_DATABASE));
   try {
-    await client.query(sql);
+    return (await client.query<Row>(sql)).rows;
   } finally {
     await client.end();
   }
@@ -60,6 +60,13 @@ export async function disableSynchronousCommit(name: string): Promise<void> {
 
 export async function dropPostgresDatabase(name: string): Promise<void> {
   await runMaintenanceSql(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+}
+
+export async function dropDatabasesByPrefix(prefix: string): Promise<void> {
+  const databases = await runMaintenanceSql<{ datname: string }>(
+    `SELECT datname FROM pg_database WHERE starts_with(datname, ${pg.escapeLiteral(prefix)})`,
+  );
+  for (const { datname } of databases) await dropPostgresDatabase(datname);
 }
 
 export async function ensureDatabaseExists(databaseUrl: string): Promise<void> {

@@ -4,7 +4,7 @@ import { cloneTemplateDatabase } from '../support/templateDatabase';
 
 test('a slow query is not mistaken for a connection that hangs', async () => {
   const database = await cloneTemplateDatabase();
-  onTestFinished(database.drop);
+  onTestFinished(database.dropInBackground);
   const { sequelize } = createDatabase(database.url, 2);
   onTestFinished(() => sequelize.close());
 

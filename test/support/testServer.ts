@@ -112,7 +112,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     runDelayedJobs,
     async stop() {
       await server.stop();
-      await Promise.all([mailbox.stop(), database.drop(), rm(filesDirectory, { recursive: true })]);
+      database.dropInBackground();
+      await Promise.all([mailbox.stop(), rm(filesDirectory, { recursive: true })]);
     },
   };
 }

@@ -19,7 +19,7 @@ const DEFAULT_POSTGRES_PORT = 5432;
  */
 export async function startDeployment() {
   const database = await cloneTemplateDatabase();
-  onTestFinished(database.drop);
+  onTestFinished(database.dropInBackground);
   const files = await createFilesDirectory();
   onTestFinished(files.remove);
   const mailbox = await startSmtpMailbox();

@@ -10,7 +10,7 @@ import { cloneTemplateDatabase } from '../../support/templateDatabase';
 const database = await cloneTemplateDatabase();
 const client = new pg.Client(database.url);
 await client.connect();
-afterAll(() => client.end().then(database.drop));
+afterAll(() => client.end().then(database.dropInBackground));
 
 /** Adds a job that a new worker locked `lockAge` ago, and returns that worker's id. */
 async function addLockedJob(lockAge: string) {
