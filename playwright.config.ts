@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
-// A test's page closes too soon to gain from optimised code or from spare renderer processes.
+// A test's page closes too soon to gain from optimised code or from site isolation.
 const SHORT_LIVED_PAGE_ARGS = [
   '--js-flags=--no-maglev --no-opt',
   '--disable-site-isolation-trials',
@@ -12,9 +12,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: ['./test/support/templateDatabase.ts', './test/e2e/support/buildWebApp.ts'],
   fullyParallel: true,
-  // A spare worker uses the time that the others spend waiting. Each runs a server, so the count is
-  // bounded by PostgreSQL's connection limit.
-  workers: Math.min(availableParallelism() + 1, 4),
+  // Each worker runs a server, so the count is bounded by PostgreSQL's connection limit.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

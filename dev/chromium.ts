@@ -15,6 +15,8 @@ const DISABLED_FEATURES = [
   // Full Chromium loads these two pages of its address bar for every new profile.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',
+  // It starts a second renderer process for every new profile.
+  'SpareRendererForSitePerProcess',
   // It replaces a page's frame at every navigation.
   'RenderDocument',
   // Playwright disables the rest by default, but its switch is replaced and not merged.
