@@ -9,8 +9,6 @@ export default defineConfig({
     // A spare worker uses the time that the others spend waiting for PostgreSQL's disk. Each runs a
     // server, so the count is bounded by PostgreSQL's connection limit.
     maxWorkers: Math.min(availableParallelism() + 1, 4),
-    // A larger young generation needs fewer garbage collections.
-    execArgv: ['--max-semi-space-size=64'],
     // Every test file has its own server and database, so files can share imported modules.
     isolate: false,
     // Tests cause server errors on purpose.

@@ -3,11 +3,12 @@ import { createLogger } from './logger';
 import { createTaskWorker, TaskLimitError } from './taskWorker';
 
 const ECHO_SCRIPT = `
-  import { parentPort } from 'node:worker_threads';
+  import { parentPort, resourceLimits } from 'node:worker_threads';
   parentPort.on('message', (input) => {
     const arrays = [];
     while (input === 'allocate') arrays.push(new Array(100_000).fill(0));
-    if (input !== 'ignore') parentPort.postMessage(input);
+    if (input === 'limits') parentPort.postMessage(JSON.stringify(resourceLimits));
+    else if (input !== 'ignore') parentPort.postMessage(input);
   });
   parentPort.postMessage('ready');`;
 
@@ -32,4 +33,9 @@ test('a task past the heap limit is rejected, and the next one runs', async () =
   const { runTask } = createEchoWorker();
   await expect(runTask('allocate')).rejects.toThrow(TaskLimitError);
   expect(await runTask('a')).toBe('a');
+});
+
+test('a semi-space is smaller than the 16 MB that Node adds at the heap limit', async () => {
+  const { maxYoungGenerationSizeMb } = JSON.parse(await createEchoWorker().runTask('limits'));
+  expect(maxYoungGenerationSizeMb / 3).toBeLessThan(16);
 });

@@ -3,6 +3,10 @@ import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 
+// Node allows a thread at its heap limit 16 MB more to stop in, and aborts the whole process if a
+// collection promotes more. A collection promotes at most a third of this size.
+const YOUNG_GENERATION_MEGABYTES = 24;
+
 interface TaskWorkerOptions {
   /** The script posts one message when it is ready, and then one for each that it receives. */
   scriptUrl: URL;
@@ -29,7 +33,10 @@ export function createTaskWorker<Input, Output>(
   async function startThread(): Promise<Worker> {
     const newThread = new Worker(scriptUrl, {
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
+      resourceLimits: {
+        maxOldGenerationSizeMb: heapMegabytes,
+        maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+      },
     });
     newThread.on('error', (error) =>
       logger.warn({ err: error, scriptUrl }, 'Worker thread failed'),
