@@ -4,6 +4,9 @@ import { chardet } from 'jschardet';
 const BYTE_ORDER_MARK = '\uFEFF';
 const SWAPPED_BYTE_ORDER_MARK = '\uFFFE';
 
+// jschardet reads a leading "BM" or "MZ" as a binary signature. Two bytes keep UTF-16 aligned.
+const DETECTION_PADDING = Buffer.from('\n\n');
+
 const CANDIDATE_ENCODINGS = [
   // Without utf-8-sig and utf-16, such files are reported by the names that iconv-lite needs.
   ...['ascii', 'utf-8', 'utf-16-le', 'utf-16-be'],
@@ -21,8 +24,9 @@ export interface DecodedText {
 
 /** Returns null if `content` cannot be decoded as text. */
 export function decodeText(content: Buffer): DecodedText | null {
-  const { encoding } = chardet.detect(content, {
-    maxBytes: content.length,
+  const paddedContent = Buffer.concat([DETECTION_PADDING, content]);
+  const { encoding } = chardet.detect(paddedContent, {
+    maxBytes: paddedContent.length,
     includeEncodings: CANDIDATE_ENCODINGS,
   });
   if (!encoding || !iconv.encodingExists(encoding)) return null;

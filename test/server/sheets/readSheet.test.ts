@@ -44,6 +44,15 @@ describe.each(['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'])('in %s', (encod
       expect(await readRoster(content)).toMatchObject({ rows: FIXTURE_PEOPLE, problems: [] });
     },
   );
+
+  test.each(['BME 201', 'MZB 125', 'ID3 seminar'])(
+    'the title %j is not mistaken for a binary signature',
+    async (title) => {
+      const text = joinRows([[title], HEADER, ...ROWS]);
+      const content = iconv.encode(text, encoding, { addBOM: false });
+      expect(await readRoster(content)).toMatchObject({ rows: FIXTURE_PEOPLE, problems: [] });
+    },
+  );
 });
 
 test.each([
