@@ -19,6 +19,7 @@ import { AttachmentEditor } from '../files/AttachmentEditor';
 import { MarkupPreview } from '../markup/MarkupPreview';
 import { MentionPicker } from '../mentions/MentionPicker';
 import { useMentionInput } from '../mentions/useMentionInput';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { useConfirmation } from '../ui/Confirmation';
@@ -27,6 +28,7 @@ import { useSnackbar } from '../ui/Snackbar';
 import { TextField } from '../ui/TextField';
 import { buildPostRequest, createComposerValues } from './composerValues';
 import { postKinds } from './postKinds';
+import { usePostingRefusal } from './usePostingRefusal';
 import { useSavePost } from './useSavePost';
 
 interface PostComposerProps {
@@ -50,6 +52,7 @@ export function PostComposer({
   const viewer = useCurrentUser();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
+  const refusal = usePostingRefusal(forumId);
   const isWide = useBreakpoint() === 'wide';
   const confirm = useConfirmation();
   const showSnackbar = useSnackbar();
@@ -130,11 +133,13 @@ export function PostComposer({
           size="small"
           label={t(editedPost ? 'common:actions.save' : 'composer.submit')}
           loading={form.isSubmitting}
-          disabled={isOffline || !uploads.isComplete || isUnchangedEdit}
+          disabled={isOffline || refusal !== null || !uploads.isComplete || isUnchangedEdit}
           onPress={form.submit}
         />
       }
     >
+      {/* The form stays, so that a draft can still be copied or discarded. */}
+      {refusal && <Banner icon="lock-outline" message={refusal} />}
       {kinds.some((otherKind) => otherKind !== kind) && (
         <ChipRow
           label={t('composer.kindsLabel')}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
 import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
@@ -53,6 +54,17 @@ test('offline, the draft is saved and "Post" is disabled', async () => {
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });
 
+test.each([
+  ['Only members can post here', createErrorResponse(403, 'membershipRequired', '')],
+  ['Archived · Read-only', { body: { ...FORUM, archivedAt: FORUM.createdAt } }],
+])('a link to the composer shows "%s" and disables "Post"', async (message, forumResponse) => {
+  const services = createForumServices();
+  services.server.setResponse(`GET /forums/${FORUM.id}`, forumResponse);
+  await openComposer(services);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
 test('"Post" is disabled while a file uploads', async () => {
   const { server, pickers } = await openComposer();
   server.setResponse('POST /attachments', () => new Promise(() => {}));
@@ -100,7 +112,8 @@ test('a discarded draft does not return after a restart', async () => {
 });
 
 test('an edit sends only the fields that were changed', async () => {
-  const post = { ...buildAssignmentPost({ dueAt: '2999-01-15T12:00:30.500Z' }), id: POST.id };
+  const assignmentPost = buildAssignmentPost({ dueAt: '2999-01-15T12:00:30.500Z' });
+  const post = { ...assignmentPost, id: POST.id, forumId: FORUM.id };
   const services = createForumServices(post);
   await renderApp({ services, user: LECTURER, path: `posts/${post.id}/edit` });
   await typeText('Title', 'Problem set 5');
