@@ -17,5 +17,5 @@ export interface LocalFiles {
   computeSha256(file: LocalFile): Promise<string>;
   /** Does nothing if the copy no longer exists. */
   deleteFile(file: LocalFile): Promise<void>;
-  deleteAllFiles(): Promise<void>;
+  deleteFilesExcept(retainedFileIds: string[]): Promise<void>;
 }

@@ -6,8 +6,8 @@ export interface StorageOwner {
   userId: string;
 }
 
-export function buildKeyPrefix(namespace: string, version: string, owner: StorageOwner): string {
-  return `${namespace}:v${version}:${encodeURIComponent(owner.serverUrl)}:${owner.userId}:`;
+export function buildKeyPrefix(rootPrefix: string, version: string, owner: StorageOwner): string {
+  return `${rootPrefix}v${version}:${encodeURIComponent(owner.serverUrl)}:${owner.userId}:`;
 }
 
 /** Resolves to null if the entry is missing or corrupt. */
@@ -38,14 +38,14 @@ export async function readEntries<Value>(
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
-/** Deletes the entries of every owner and version, except those under `retainedPrefix`. */
+/** Deletes the entries under `prefix`, except those under `retainedPrefix`. */
 export async function deleteEntries(
   storage: KeyValueStorage,
-  namespace: string,
+  prefix: string,
   retainedPrefix?: string,
 ): Promise<void> {
   const storageKeys = (await storage.getAllKeys()).filter(
-    (key) => key.startsWith(`${namespace}:`) && !(retainedPrefix && key.startsWith(retainedPrefix)),
+    (key) => key.startsWith(prefix) && !(retainedPrefix && key.startsWith(retainedPrefix)),
   );
   await Promise.all(storageKeys.map((key) => storage.removeItem(key)));
 }

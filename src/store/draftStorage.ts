@@ -9,8 +9,8 @@ import {
 } from './accountStorage';
 import type { Draft, DraftsState } from './draftsSlice';
 
-const NAMESPACE = 'drafts';
-/** Increment when the shape of a stored draft changes. Drafts of other versions are not loaded. */
+const ROOT_PREFIX = 'drafts:';
+/** Only this version is loaded, so a new version needs a migration of the stored drafts. */
 const DRAFT_VERSION = '1';
 
 /**
@@ -19,14 +19,15 @@ const DRAFT_VERSION = '1';
  */
 export interface DraftStorage {
   readDrafts(owner: StorageOwner): Promise<DraftsState>;
+  readDraftsOfAllOwners(): Promise<Draft[]>;
   readDraft(owner: StorageOwner, draftKey: string): Promise<Draft | null>;
   writeDraft(owner: StorageOwner, draftKey: string, draft: Draft): Promise<void>;
   deleteDraft(owner: StorageOwner, draftKey: string): Promise<void>;
-  deleteAllDrafts(): Promise<void>;
+  deleteDrafts(owner: StorageOwner): Promise<void>;
 }
 
 function getKeyPrefix(owner: StorageOwner): string {
-  return buildKeyPrefix(NAMESPACE, DRAFT_VERSION, owner);
+  return buildKeyPrefix(ROOT_PREFIX, DRAFT_VERSION, owner);
 }
 
 /** Returns null unless `storageKey` holds a draft of `owner`. */
@@ -46,6 +47,9 @@ export function createDraftStorage(
   return {
     readDrafts: (owner) => enqueueOperation(() => readEntries(storage, getKeyPrefix(owner))),
 
+    readDraftsOfAllOwners: () =>
+      enqueueOperation(async () => Object.values(await readEntries<Draft>(storage, ROOT_PREFIX))),
+
     readDraft: (owner, draftKey) =>
       enqueueOperation(() => readJson(storage, getKeyPrefix(owner) + draftKey)),
 
@@ -64,6 +68,6 @@ export function createDraftStorage(
     deleteDraft: (owner, draftKey) =>
       enqueueOperation(() => storage.removeItem(getKeyPrefix(owner) + draftKey)),
 
-    deleteAllDrafts: () => enqueueOperation(() => deleteEntries(storage, NAMESPACE)),
+    deleteDrafts: (owner) => enqueueOperation(() => deleteEntries(storage, getKeyPrefix(owner))),
   };
 }

@@ -1,3 +1,4 @@
+import type { DraftAttachment } from '../utils/draftAttachments';
 import type { StorageOwner } from './accountStorage';
 import type { AppThunk } from './appThunk';
 import {
@@ -58,5 +59,19 @@ export function discardDraft(draftKey: string): AppThunk {
     if (owner === null || !selectHasDraft(getState(), draftKey)) return;
     dispatch(draftDiscarded(draftKey));
     await draftStorage.deleteDraft(owner, draftKey);
+  };
+}
+
+function listFileIds({ values }: Draft): string[] {
+  const { attachments = [] } = values as { attachments?: DraftAttachment[] };
+  return attachments.map(({ file }) => file.id);
+}
+
+/** Also deletes every local file, except those in the drafts of accounts whose session expired. */
+export function deleteDrafts(owner: StorageOwner): AppThunk {
+  return async (_dispatch, _getState, { services, draftStorage }) => {
+    await draftStorage.deleteDrafts(owner);
+    const remainingDrafts = await draftStorage.readDraftsOfAllOwners();
+    await services.localFiles.deleteFilesExcept(remainingDrafts.flatMap(listFileIds));
   };
 }

@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded, sessionExpired } from './sessionSlice';
 
 export interface Draft<Values = unknown> {
-  /** JSON-serialisable form values. */
+  /** A JSON-serialisable object of form values. Its files, if any, are in `attachments`. */
   values: Values;
   /** The idempotency key, stored so that a retry after a restart creates no duplicate. */
   clientId: string;

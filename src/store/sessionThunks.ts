@@ -3,7 +3,7 @@ import { baseApi } from './api/baseApi';
 import { sendRequest } from './api/sendRequest';
 import type { AppThunk } from './appThunk';
 import { loadCache } from './cache/cacheThunks';
-import { getStorageOwner, loadDrafts } from './draftThunks';
+import { deleteDrafts, getStorageOwner, loadDrafts } from './draftThunks';
 import { selectUser, sessionEnded, sessionStarted } from './sessionSlice';
 
 function activateSession(credentials: SessionCredentials): AppThunk {
@@ -53,11 +53,15 @@ export function clearSessionData(): AppThunk {
   };
 }
 
-/** Signs out at once, without waiting for the server, and deletes drafts and their files. */
-export function signOut(): AppThunk {
-  return async (dispatch, _getState, { services, draftStorage }) => {
+/**
+ * Signs out at once, without waiting for the server, and deletes the drafts of `userId`. The id is
+ * a parameter because a 401 may already have ended the session.
+ */
+export function signOut(userId: string): AppThunk {
+  return async (dispatch) => {
+    const owner = dispatch(getStorageOwner(userId));
     void dispatch(sendRequest({ url: '/auth/signout', method: 'POST' }));
     dispatch(sessionEnded());
-    await Promise.all([draftStorage.deleteAllDrafts(), services.localFiles.deleteAllFiles()]);
+    if (owner) await dispatch(deleteDrafts(owner));
   };
 }

@@ -17,7 +17,11 @@ export function createFakeLocalFiles() {
     getPreviewUri: async (file) => getFileUri(file),
     computeSha256: async (file) => createHash('sha256').update(getFileUri(file)).digest('hex'),
     deleteFile: async (file) => void storedFiles.delete(file.id),
-    deleteAllFiles: async () => storedFiles.clear(),
+    async deleteFilesExcept(retainedFileIds) {
+      for (const fileId of storedFiles.keys()) {
+        if (!retainedFileIds.includes(fileId)) storedFiles.delete(fileId);
+      }
+    },
   };
   return { ...localFiles, storedFiles };
 }

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 import { DEFAULT_MIME_TYPE } from '../../src/services/fileFormats';
 import type { LocalFile, LocalFiles } from '../../src/services/localFiles';
@@ -20,10 +20,13 @@ async function readBlob(file: LocalFile): Promise<Blob> {
   return new Blob([bytes], { type: file.mimeType });
 }
 
-function revokePreviewUrl(fileId: string): void {
-  const url = previewUrlsByFileId.get(fileId);
-  if (url) URL.revokeObjectURL(url);
-  previewUrlsByFileId.delete(fileId);
+async function deleteFiles(fileIds: string[]): Promise<void> {
+  await delMany(fileIds, fileStore);
+  for (const fileId of fileIds) {
+    const url = previewUrlsByFileId.get(fileId);
+    if (url) URL.revokeObjectURL(url);
+    previewUrlsByFileId.delete(fileId);
+  }
 }
 
 export const browserLocalFiles: LocalFiles = {
@@ -44,13 +47,10 @@ export const browserLocalFiles: LocalFiles = {
     return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
   },
 
-  async deleteFile(file) {
-    await del(file.id, fileStore);
-    revokePreviewUrl(file.id);
-  },
+  deleteFile: (file) => deleteFiles([file.id]),
 
-  async deleteAllFiles() {
-    await clear(fileStore);
-    for (const fileId of previewUrlsByFileId.keys()) revokePreviewUrl(fileId);
+  async deleteFilesExcept(retainedFileIds) {
+    const fileIds = await keys<string>(fileStore);
+    await deleteFiles(fileIds.filter((fileId) => !retainedFileIds.includes(fileId)));
   },
 };

@@ -4,6 +4,7 @@ import type { ForumDeparture } from '@quadside/rules/forums/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useForm } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useDeleteAccountMutation } from '../../store/api/accountsApi';
@@ -23,6 +24,7 @@ interface DeleteAccountFormProps {
 export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps): ReactElement {
   const { t } = useTranslation('accounts');
   const dispatch = useAppDispatch();
+  const user = useCurrentUser();
   const isOffline = useIsOffline();
   const showSnackbar = useSnackbar();
   const [deleteAccount] = useDeleteAccountMutation();
@@ -34,7 +36,7 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
 
   function wipeDevice(message: string): Promise<void> {
     showSnackbar(message);
-    return dispatch(signOut());
+    return dispatch(signOut(user.id));
   }
 
   const form = useForm({

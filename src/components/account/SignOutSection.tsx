@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { selectDraftCount } from '../../store/draftsSlice';
 import { signOut } from '../../store/sessionThunks';
@@ -11,6 +12,7 @@ import { SettingsRow } from '../ui/SettingsRow';
 export function SignOutSection(): ReactElement {
   const { t } = useTranslation('accounts');
   const dispatch = useAppDispatch();
+  const user = useCurrentUser();
   const requestConfirmation = useConfirmation();
   const showError = useErrorSnackbar();
   const draftCount = useAppSelector(selectDraftCount);
@@ -25,7 +27,7 @@ export function SignOutSection(): ReactElement {
   }
 
   async function requestSignOut(): Promise<void> {
-    if (draftCount === 0 || (await confirmDraftDeletion())) await dispatch(signOut());
+    if (draftCount === 0 || (await confirmDraftDeletion())) await dispatch(signOut(user.id));
   }
 
   return (

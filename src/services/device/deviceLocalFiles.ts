@@ -4,6 +4,7 @@ import {
   exists,
   hash,
   mkdir,
+  readdir,
   stat,
 } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
@@ -50,5 +51,11 @@ export const deviceLocalFiles: LocalFiles = {
   getPreviewUri: getFileUri,
   computeSha256: (file) => hash(getPath(file.id), 'sha256'),
   deleteFile: (file) => deletePath(getPath(file.id)),
-  deleteAllFiles: () => deletePath(STORAGE_DIRECTORY),
+  async deleteFilesExcept(retainedFileIds) {
+    if (!(await exists(STORAGE_DIRECTORY))) return;
+    const fileIds = (await readdir(STORAGE_DIRECTORY)).filter(
+      (id) => !retainedFileIds.includes(id),
+    );
+    await Promise.all(fileIds.map((fileId) => deletePath(getPath(fileId))));
+  },
 };

@@ -3,7 +3,7 @@ import { createOperationQueue } from '../../utils/operationQueue';
 import { buildKeyPrefix, deleteEntries, readEntries, type StorageOwner } from '../accountStorage';
 import { storedEndpoints } from './storedEndpoints';
 
-const NAMESPACE = 'cache';
+const ROOT_PREFIX = 'cache:';
 const WRITE_DELAY_MS = 500;
 const MAX_ENTRIES_PER_ENDPOINT = 100;
 
@@ -90,14 +90,14 @@ export function createCacheStorage(storage: KeyValueStorage, appVersion: string)
   function clearCache(): Promise<void> {
     entries.clear();
     changedKeys.clear();
-    return enqueueOperation(() => deleteEntries(storage, NAMESPACE));
+    return enqueueOperation(() => deleteEntries(storage, ROOT_PREFIX));
   }
 
   return {
     openCache: (owner) =>
       enqueueOperation(async () => {
-        const prefix = buildKeyPrefix(NAMESPACE, appVersion, owner);
-        await deleteEntries(storage, NAMESPACE, prefix);
+        const prefix = buildKeyPrefix(ROOT_PREFIX, appVersion, owner);
+        await deleteEntries(storage, ROOT_PREFIX, prefix);
         const storedEntries = Object.entries(await readEntries<CacheEntry>(storage, prefix));
         storedEntries.sort(([, first], [, second]) => first.updatedAtMs - second.updatedAtMs);
         entries = new Map(storedEntries);

@@ -2,6 +2,7 @@ import { discardDraft, saveDraft } from '../../../src/store/draftThunks';
 import { serverUrlChanged } from '../../../src/store/preferencesSlice';
 import { sessionExpired } from '../../../src/store/sessionSlice';
 import { signOut, startSession } from '../../../src/store/sessionThunks';
+import { createLocalAttachment } from '../../../src/utils/draftAttachments';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { createTestStore } from '../support/createTestStore';
 import { LECTURER, STUDENT } from '../support/users';
@@ -48,15 +49,45 @@ test('signing out deletes drafts and their files', async () => {
   services.pickers.queueFiles([{ fileName: 'answer.pdf' }]);
   await services.pickers.pickFiles({ maxCount: 1 });
 
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
 
   expect([...services.storage.entries.keys()].join()).not.toContain('drafts');
   expect(services.localFiles.storedFiles.size).toBe(0);
 });
 
+test('another user’s sign-out keeps the draft of an expired session', async () => {
+  const { store } = await createStoreWithDraft();
+  store.dispatch(sessionExpired());
+  await store.dispatch(startSession({ token: 'next', user: LECTURER }));
+
+  await store.dispatch(signOut(LECTURER.id));
+
+  await store.dispatch(startSession({ token: 'last', user: STUDENT }));
+  expect(store.getState().drafts).toEqual({ 'answer:1': DRAFT });
+});
+
+test('another user’s sign-out keeps only the files of an expired session', async () => {
+  const services = createFakeServices();
+  const store = await createTestStore(services, STUDENT);
+  const saveDraftWithFile = (id: string) => {
+    const file = { id, fileName: 'answer.pdf', mimeType: 'application/pdf', sizeBytes: 1 };
+    services.localFiles.storedFiles.set(id, file);
+    const values = { attachments: [createLocalAttachment(file, id)] };
+    return store.dispatch(saveDraft('answer:1', { ...DRAFT, values }));
+  };
+  await saveDraftWithFile('student-file');
+  store.dispatch(sessionExpired());
+  await store.dispatch(startSession({ token: 'next', user: LECTURER }));
+  await saveDraftWithFile('lecturer-file');
+
+  await store.dispatch(signOut(LECTURER.id));
+
+  expect([...services.localFiles.storedFiles.keys()]).toEqual(['student-file']);
+});
+
 test('a save that comes after sign-out stores nothing', async () => {
   const { services, store } = await createStoreWithDraft();
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
 
   await store.dispatch(saveDraft('answer:1', DRAFT));
 

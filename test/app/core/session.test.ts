@@ -60,7 +60,7 @@ test('a 401 ends the session and deletes the token', async () => {
 test('signing out revokes the token on the server', async () => {
   const { services, store } = await createSignedInStore();
 
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
 
   const [request] = services.server.getRequests('POST /auth/signout');
   expect(request.config.headers.Authorization).toBe(`Bearer ${getTestToken(STUDENT)}`);
@@ -72,7 +72,7 @@ test('signing out offline leaves nothing of the user on the device', async () =>
   await store.dispatch(getNotes.initiate());
   services.server.setOffline(true);
 
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
   await flushPersistence();
 
   expect(JSON.stringify(store.getState())).not.toContain('private note');
@@ -86,7 +86,7 @@ test('a response that arrives after sign-out does not reach the next user', asyn
   const respond = services.server.deferResponse('GET /notes');
   store.dispatch(getNotes.initiate());
   await flushPersistence();
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
   await store.dispatch(startSession({ token: 'next', user: LECTURER }));
 
   respond({ body: ['private note'] });
@@ -100,7 +100,7 @@ test('a late 401 for the previous session does not sign out the next user', asyn
   const { services, store } = await createSignedInStore();
   const respond = services.server.deferResponse('GET /notes');
   const pendingRequest = store.dispatch(sendRequest({ url: '/notes' }));
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
   await store.dispatch(startSession({ token: 'next', user: LECTURER }));
 
   respond(UNAUTHENTICATED);
@@ -112,7 +112,7 @@ test('a late 401 for the previous session does not sign out the next user', asyn
 test('preferences outlive a sign-out and a restart', async () => {
   const { services, store } = await createSignedInStore();
   store.dispatch(appearanceModeChanged('dark'));
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
   await flushPersistence();
 
   const restartedStore = await createTestStore(services);

@@ -39,11 +39,15 @@ test('deleting a file twice leaves the others', async () => {
   expect(listFiles(documentDirectory)).toEqual([keptFile.id]);
 });
 
-test('holds only new files after all were deleted', async () => {
+test('deletes every file except the retained ones', async () => {
   await createLocalFile();
-  await deviceLocalFiles.deleteAllFiles();
-  const file = await createLocalFile();
-  expect(listFiles(documentDirectory)).toEqual([file.id]);
+  const retainedFile = await createLocalFile();
+  await deviceLocalFiles.deleteFilesExcept([retainedFile.id]);
+  expect(listFiles(documentDirectory)).toEqual([retainedFile.id]);
+});
+
+test('deleting files succeeds before the storage directory exists', async () => {
+  await expect(deviceLocalFiles.deleteFilesExcept([])).resolves.toBeUndefined();
 });
 
 test('excludes the storage directory from iOS backups', async () => {

@@ -22,6 +22,7 @@ export const fileSystemModule = {
   }),
   exists: async (filePath) => fs.existsSync(filePath),
   stat: async (filePath) => ({ size: fs.statSync(filePath).size }),
+  readDir: async (directory) => fs.readdirSync(directory).map((name) => ({ name })),
   read: async (filePath, length, position) =>
     fs.readFileSync(filePath).toString('base64', position, position + length),
   hash: async (filePath, algorithm) =>

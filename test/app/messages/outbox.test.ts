@@ -88,7 +88,7 @@ test('the next user sends nothing that was queued before a sign-out', async () =
   const firstClient = await launchClient(chat, STUDENT);
   chat.setOnline(false);
   await firstClient.sendText('Private note');
-  await firstClient.store.dispatch(signOut());
+  await firstClient.store.dispatch(signOut(STUDENT.id));
   await runPendingWork();
   firstClient.stop();
 

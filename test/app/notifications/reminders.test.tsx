@@ -102,6 +102,6 @@ test('signing out cancels the reminder', async () => {
   const { services, device } = await launchWithReminder();
   screen.unmount();
   const store = await createTestStore(services);
-  await store.dispatch(signOut());
+  await store.dispatch(signOut(STUDENT.id));
   expect(device.reminders).toEqual([]);
 });
