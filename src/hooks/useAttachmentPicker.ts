@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../contexts/ServicesContext';
 import type { LocalFile } from '../services/localFiles';
 import type { RejectedFile } from '../services/pickers';
-import type { AttachmentUploads } from './useAttachmentUploads';
 
 type PickerSource = 'files' | 'photos';
 
-interface AttachmentPicker {
+export interface AttachmentPicker {
   openPicker: (source: PickerSource) => Promise<void>;
   /** The picker that is open, or whose selection is being copied. */
   activeSource: PickerSource | null;
@@ -18,7 +17,10 @@ interface AttachmentPicker {
   isPermissionDenied: boolean;
 }
 
-export function useAttachmentPicker(uploads: AttachmentUploads): AttachmentPicker {
+export function useAttachmentPicker(
+  maxCount: number,
+  addFiles: (files: LocalFile[]) => void,
+): AttachmentPicker {
   const { t } = useTranslation('files');
   const { pickers, localFiles } = useServices();
   const [activeSource, setActiveSource] = useState<PickerSource | null>(null);
@@ -37,7 +39,7 @@ export function useAttachmentPicker(uploads: AttachmentUploads): AttachmentPicke
 
   async function attachFiles(files: LocalFile[], rejectedFiles: RejectedFile[]): Promise<void> {
     const executables = files.filter(isDeclaredExecutable);
-    uploads.addFiles(files.filter((file) => !executables.includes(file)));
+    addFiles(files.filter((file) => !executables.includes(file)));
     setProblems([
       ...executables.map(({ fileName }) => t('rejected.executable', { fileName })),
       ...describeRejections(rejectedFiles),
@@ -46,7 +48,7 @@ export function useAttachmentPicker(uploads: AttachmentUploads): AttachmentPicke
   }
 
   async function openPicker(source: PickerSource): Promise<void> {
-    const options = { maxCount: MAX_ATTACHMENT_COUNT - uploads.attachments.length };
+    const options = { maxCount };
     setActiveSource(source);
     setProblems([]);
     setIsPermissionDenied(false);

@@ -1,3 +1,4 @@
+import { MAX_ATTACHMENT_COUNT } from '@quadside/rules/common/limits';
 import { UNCLAIMED_LIFETIME_MS } from '@quadside/rules/files/timeouts';
 import type { UnavailableAttachments } from '@quadside/rules/files/types';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
@@ -11,15 +12,18 @@ import {
   needsUpload,
   type DraftAttachment,
 } from '../utils/draftAttachments';
+import { useAttachmentPicker, type AttachmentPicker } from './useAttachmentPicker';
 import { useUploadQueue, type UploadState } from './useUploadQueue';
 
 export interface AttachmentUploads {
   attachments: DraftAttachment[];
-  /** True when the server has every file. A form must not be submitted before that. */
+  picker: AttachmentPicker;
+  /** True until a selection has been copied into `attachments`. A submission would omit it. */
+  isPicking: boolean;
+  /** True when no file is being picked and the server has every file. */
   isComplete: boolean;
   /** Returns null for a file that the server has. */
   getUploadState: (attachment: DraftAttachment) => UploadState | null;
-  addFiles: (files: LocalFile[]) => void;
   /** Also cancels the file's upload and deletes its local copy. */
   removeAttachment: (attachment: DraftAttachment) => void;
   retryUpload: (attachment: DraftAttachment) => void;
@@ -84,17 +88,23 @@ export function useAttachmentUploads(
   const restartExpiredUploads = useEffectEvent(() => restartUploads(isUploadExpired));
   useEffect(() => restartExpiredUploads(), []);
 
+  function addFiles(files: LocalFile[]): void {
+    const addedAttachments = files.map((file) => createLocalAttachment(file, createUuid()));
+    // A closed form would store its outdated text over a later draft, or in the next account.
+    if (isMounted.current) setAttachments([...latest.current.attachments, ...addedAttachments]);
+    else void deleteLocalCopies(localFiles, addedAttachments);
+  }
+
+  const picker = useAttachmentPicker(MAX_ATTACHMENT_COUNT - attachments.length, addFiles);
+  const isPicking = picker.activeSource !== null;
+
   return {
     attachments,
-    isComplete: !attachments.some(needsUpload),
+    picker,
+    isPicking,
+    isComplete: !isPicking && !attachments.some(needsUpload),
     getUploadState: (attachment) =>
       needsUpload(attachment) ? queue.getUploadState(attachment.clientId) : null,
-    addFiles(files) {
-      const addedAttachments = files.map((file) => createLocalAttachment(file, createUuid()));
-      // A closed form would store its outdated text over a later draft, or in the next account.
-      if (isMounted.current) setAttachments([...latest.current.attachments, ...addedAttachments]);
-      else void deleteLocalCopies(localFiles, addedAttachments);
-    },
     removeAttachment(removed) {
       replaceAttachments((current) => (current.clientId === removed.clientId ? [] : current));
       void deleteLocalCopies(localFiles, [removed]);

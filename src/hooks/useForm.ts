@@ -9,7 +9,7 @@ import { toApiError, type ApiError } from '../services/apiError';
 import type { Draft } from '../store/draftsSlice';
 import { useDraft } from './useDraft';
 import { useErrorSnackbar } from './useErrorSnackbar';
-import { useInvalidFieldFocus, type FieldErrorProps } from './useInvalidFieldFocus';
+import { useInvalidFieldFocus, type FieldValidationProps } from './useInvalidFieldFocus';
 
 /** Pairs of a form field's name and its translated error message. */
 type FieldMessages = [fieldName: string, message: string][];
@@ -25,6 +25,10 @@ interface FormOptions<Values, Request> {
   fieldNames?: Record<string, string>;
   /** Persists the values under this key as they change, until they are submitted or reset. */
   draftKey?: string;
+  /** For a form that closes on success, where a late edit would stay as a draft of what was sent. */
+  ignoresEditsWhileSending?: boolean;
+  /** Returns a message to show instead of submitting. Unlike a disabled button, it stops a retry. */
+  getBlockingMessage?: () => string | null;
   /** `clientId` is an idempotency key that stays the same until a submission succeeds. */
   onSubmit: (request: Request, context: { values: Values; clientId: string }) => Promise<unknown>;
   /** Returns true if it handled the rejection of `onSubmit`, which is then not shown. */
@@ -41,7 +45,7 @@ export interface Form<Values> {
   /** Errors appear after the first submission, and then follow the edits. */
   getError: (fieldName: string) => string | undefined;
   /** Adds a ref for the field's control, so that a failed submission can focus it. */
-  getErrorProps: (fieldName: string) => FieldErrorProps;
+  getErrorProps: (fieldName: string) => FieldValidationProps;
   submit: () => void;
   /** Restores `initialValues` and deletes the draft. */
   reset: () => void;
@@ -70,6 +74,7 @@ export function useForm<Values extends FormikValues, Request>(
   // Formik's isSubmitting is state, so two presses before a render would both pass it.
   const isRequestPending = useRef(false);
   const hasLastRequestFailed = useRef(false);
+  const isLocked = useRef(false);
 
   const formik = useFormik<Values>({
     initialValues: { ...initialValues, ...restoredDraft?.values },
@@ -120,14 +125,25 @@ export function useForm<Values extends FormikValues, Request>(
     reportUnmatchedMessage(messages);
   }
 
+  async function sendRequest(request: Request): Promise<void> {
+    isLocked.current = options.ignoresEditsWhileSending ?? false;
+    try {
+      await options.onSubmit(request, { values, clientId });
+    } finally {
+      isLocked.current = false;
+    }
+  }
+
   async function submitValues(): Promise<void> {
+    const blockingMessage = options.getBlockingMessage?.();
+    if (blockingMessage) return showSnackbar(blockingMessage);
     setRefusal(null);
     const validation = validateInput(schema, toRequest(values));
     if (!validation.isValid) {
       return reportUnmatchedMessage(translateFieldErrors(validation.fieldErrors));
     }
     try {
-      await options.onSubmit(validation.value, { values, clientId });
+      await sendRequest(validation.value);
     } catch (error) {
       hasLastRequestFailed.current = true;
       return reportFailure(toApiError(error));
@@ -175,7 +191,9 @@ export function useForm<Values extends FormikValues, Request>(
     values,
     isDirty,
     isSubmitting: formik.isSubmitting,
-    setValue: formik.setFieldValue,
+    setValue(fieldName, value) {
+      if (!isLocked.current) void formik.setFieldValue(fieldName, value);
+    },
     getError: (fieldName) => visibleErrors.get(fieldName),
     getErrorProps: (fieldName) =>
       visibleErrors.has(fieldName) ? { error: visibleErrors.get(fieldName), focusRef } : {},

@@ -6,7 +6,7 @@ interface Focusable {
 
 type FocusRef = (control: Focusable | null) => void;
 
-export interface FieldErrorProps {
+export interface FieldValidationProps {
   error?: string;
   /** Attached to the control that a failed submission focuses. */
   focusRef?: FocusRef;

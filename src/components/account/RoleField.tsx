@@ -2,7 +2,7 @@ import { USER_ROLES, type UserRole } from '@quadside/rules/accounts/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
 import { fonts } from '../../styles/typography';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/FieldError';
@@ -15,7 +15,7 @@ const ROLE_ICONS: Record<UserRole, GlyphName> = {
   lecturer: 'human-male-board',
 };
 
-interface RoleFieldProps extends FieldErrorProps {
+interface RoleFieldProps extends FieldValidationProps {
   value: UserRole | null;
   onChange: (role: UserRole) => void;
 }

@@ -45,7 +45,7 @@ export function AnswerEditor({
   answer,
   parent,
 }: AnswerEditorProps): ReactElement {
-  const { t } = useTranslation('assignments');
+  const { t } = useTranslation(['assignments', 'files']);
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
   const confirm = useConfirmation();
@@ -62,6 +62,7 @@ export function AnswerEditor({
       attachmentIds: attachments.map((file) => getAttachmentId(file) ?? file.clientId),
     }),
     draftKey: getAnswerDraftKey(post.id),
+    getBlockingMessage: (): string | null => (uploads.isPicking ? t('files:notReady') : null),
     async onSubmit(request, draft): Promise<void> {
       if (draft.values.attachments.some(needsUpload)) return startPendingHandIn(draft.values);
       await sendAnswer(request, draft);
@@ -110,7 +111,7 @@ export function AnswerEditor({
           size="small"
           label={t(answer ? 'editor.resubmit' : 'editor.submit')}
           loading={form.isSubmitting}
-          disabled={isOffline || hasRefusedFile || !hasChanges}
+          disabled={isOffline || uploads.isPicking || hasRefusedFile || !hasChanges}
           onPress={isLate ? confirmLateSubmission : form.submit}
         />
       }
@@ -138,7 +139,7 @@ export function AnswerEditor({
         maxCharacters={MAX_LENGTH.answerText}
       />
       <MarkupPreview text={form.values.text} />
-      <AttachmentEditor uploads={uploads} />
+      <AttachmentEditor uploads={uploads} readOnly={form.isSubmitting} />
       {hasChanges && <DiscardDraftButton disabled={form.isSubmitting} onDiscard={discardDraft} />}
       {answer && <EarlierVersions answer={answer} maxScore={assignment.maxScore} />}
     </Screen>

@@ -1,11 +1,11 @@
 import { addDuration, MINUTE_MS } from '@quadside/rules/common/durations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
 import { useServerNow } from '../../hooks/useServerNow';
 import { DateTimeField } from '../common/DateTimeField';
 
-interface DueTimeFieldProps extends FieldErrorProps {
+interface DueTimeFieldProps extends FieldValidationProps {
   label: string;
   value: string | null;
   hint?: string;

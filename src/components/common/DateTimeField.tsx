@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { usePalette } from '../../contexts/AppearanceContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
-import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { DateTimeInputProps } from '../../services/dateTimeInput';
 import { radius, sizes, spacing } from '../../styles/scales';
@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 interface DateTimeFieldProps
   extends
-    FieldErrorProps,
+    FieldValidationProps,
     Pick<DateTimeInputProps, 'label' | 'value' | 'onChange' | 'minimumDate'> {
   placeholder: string;
   hint?: string;

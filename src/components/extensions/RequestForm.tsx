@@ -41,6 +41,7 @@ export function RequestForm({
     initialValues,
     schema: newExtensionRequestSchema,
     draftKey: `extension-request:${postId}`,
+    ignoresEditsWhileSending: true,
     async onSubmit(request, { clientId }) {
       const { request: stored } = await requestExtension({ ...request, postId, clientId }).unwrap();
       if (stored && (stored.reason !== request.reason || stored.dueAt !== request.dueAt)) {

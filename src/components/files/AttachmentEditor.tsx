@@ -2,9 +2,8 @@ import { MAX_ATTACHMENT_COUNT } from '@quadside/rules/common/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
-import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { fonts } from '../../styles/typography';
 import { Button } from '../ui/Button';
@@ -16,17 +15,19 @@ import { PICKER_BUTTONS } from './pickerButtons';
 import { PickerProblems } from './PickerProblems';
 import { SavedAttachmentRow } from './SavedAttachmentRow';
 
-interface AttachmentEditorProps extends FieldErrorProps {
+interface AttachmentEditorProps extends FieldValidationProps {
   uploads: AttachmentUploads;
+  readOnly?: boolean;
 }
 
 export function AttachmentEditor({
   uploads,
+  readOnly = false,
   error,
   focusRef,
 }: AttachmentEditorProps): ReactElement {
   const { t } = useTranslation('files');
-  const picker = useAttachmentPicker(uploads);
+  const { picker } = uploads;
   const count = uploads.attachments.length;
 
   return (
@@ -34,12 +35,13 @@ export function AttachmentEditor({
       <Text variant="label" style={fonts.bold}>
         {t('heading', { count, max: MAX_ATTACHMENT_COUNT })}
       </Text>
-      {uploads.attachments.map((attachment) =>
-        attachment.source === 'server' ? (
+      {uploads.attachments.map((attachment) => {
+        const onRemove = readOnly ? undefined : (): void => uploads.removeAttachment(attachment);
+        return attachment.source === 'server' ? (
           <SavedAttachmentRow
             key={attachment.clientId}
             attachment={attachment}
-            onRemove={() => uploads.removeAttachment(attachment)}
+            onRemove={onRemove}
           />
         ) : (
           <AttachmentEditorRow
@@ -47,10 +49,10 @@ export function AttachmentEditor({
             attachment={attachment}
             uploadState={uploads.getUploadState(attachment)}
             onRetry={() => uploads.retryUpload(attachment)}
-            onRemove={() => uploads.removeAttachment(attachment)}
+            onRemove={onRemove}
           />
-        ),
-      )}
+        );
+      })}
       <FieldError message={error} />
       <PickerProblems picker={picker} />
       <ButtonRow>
@@ -63,7 +65,7 @@ export function AttachmentEditor({
             icon={icon}
             label={t(labelKey)}
             loading={picker.activeSource === source}
-            disabled={count >= MAX_ATTACHMENT_COUNT || picker.activeSource !== null}
+            disabled={readOnly || uploads.isPicking || count >= MAX_ATTACHMENT_COUNT}
             onPress={() => picker.openPicker(source)}
           />
         ))}

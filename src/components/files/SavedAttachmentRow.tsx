@@ -6,7 +6,7 @@ import { AttachmentEditorRow } from './AttachmentEditorRow';
 
 interface SavedAttachmentRowProps {
   attachment: ServerAttachment;
-  onRemove: () => void;
+  onRemove?: () => void;
 }
 
 /** A file that the edited post or answer already has. It opens, so that its author can check it. */

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
 import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { MessageContent } from '../../store/messages/outboxSlice';
@@ -35,10 +34,10 @@ export function MessageComposer({ conversationId, canSend }: MessageComposerProp
   const uploads = useAttachmentUploads(content.attachments, (attachments) =>
     updateContent({ attachments }),
   );
-  const picker = useAttachmentPicker(uploads);
+  const { picker } = uploads;
   const attachmentCount = content.attachments.length;
   // While offline the files are queued with the message, and the outbox uploads them.
-  const areFilesReady = (uploads.isComplete || isOffline) && picker.activeSource === null;
+  const areFilesReady = isOffline ? !uploads.isPicking : uploads.isComplete;
 
   function sendMessage(message: MessageContent): void {
     dispatch(enqueueMessage(conversationId, message)).catch(() =>

@@ -48,7 +48,7 @@ export function PostComposer({
   editedPost,
   parent,
 }: PostComposerProps): ReactElement {
-  const { t } = useTranslation(['posts', 'common', 'moderation']);
+  const { t } = useTranslation(['posts', 'common', 'files', 'moderation']);
   const viewer = useCurrentUser();
   const goBack = useGoBack(parent);
   const isOffline = useIsOffline();
@@ -66,6 +66,8 @@ export function PostComposer({
     toRequest: buildPostRequest,
     fieldNames: { attachmentIds: 'attachments' },
     draftKey: editedPost ? undefined : `compose:${forumId}`,
+    ignoresEditsWhileSending: true,
+    getBlockingMessage: (): string | null => (uploads.isComplete ? null : t('files:notReady')),
     async onSubmit(request, { clientId }): Promise<void> {
       if (editedPost) {
         await editPost(editedPost, request);
@@ -169,7 +171,13 @@ export function PostComposer({
         {FieldsBelowBody && (
           <FieldsBelowBody form={form} forumId={forumId} editedPost={editedPost} />
         )}
-        {isAuthor && <AttachmentEditor uploads={uploads} {...form.getErrorProps('attachments')} />}
+        {isAuthor && (
+          <AttachmentEditor
+            uploads={uploads}
+            readOnly={form.isSubmitting}
+            {...form.getErrorProps('attachments')}
+          />
+        )}
         {hasDraft && (
           <Button
             variant="dangerText"

@@ -1,7 +1,8 @@
 import { useId, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
-import type { FieldErrorProps } from '../../hooks/useInvalidFieldFocus';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
+import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { fonts, textVariants } from '../../styles/typography';
 import { FieldMessages } from './FieldMessages';
@@ -12,7 +13,7 @@ import { Text } from './Text';
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface TextFieldProps
-  extends FieldErrorProps, Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
+  extends FieldValidationProps, Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
   label: string;
   /** Keeps the label for screen readers only. */
   labelHidden?: boolean;
@@ -46,7 +47,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const messagesId = useId();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);

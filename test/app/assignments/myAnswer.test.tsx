@@ -60,6 +60,22 @@ test('an unchanged answer cannot be resubmitted', async () => {
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeEnabled();
 });
 
+test('"Submit" is disabled while a picked file is being copied', async () => {
+  const { pickers } = await openMyAnswer();
+  pickers.pickFiles = () => new Promise(() => {});
+  await typeText('Your answer', 'See the PDF.');
+  await pressControl('Add file');
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+});
+
+test('no file can be added while the answer is being sent', async () => {
+  const { server } = await openMyAnswer();
+  server.deferResponse(HAND_IN_ROUTE);
+  await typeText('Your answer', 'See the PDF.');
+  await pressControl('Submit');
+  expect(screen.getByRole('button', { name: 'Add file' })).toBeDisabled();
+});
+
 test('edits made after a lost response are handed in under a new client id', async () => {
   const { server } = await openMyAnswer();
   const responses = [

@@ -1,19 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../fakes/scriptedServer';
+import { createForumServices, FORUM } from '../posts/support';
 import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
-import {
-  AS_GRADER,
-  buildAssignmentPost,
-  createServicesWithAssignment,
-  POST_PATH,
-} from './fixtures';
+import { AS_GRADER, buildAssignmentPost, POST_PATH } from './fixtures';
 
 const EDIT_ROUTE = `PATCH /${POST_PATH}`;
 
 async function requestReopening() {
-  const services = createServicesWithAssignment({ ...AS_GRADER, state: 'ended' });
+  const post = buildAssignmentPost({ ...AS_GRADER, state: 'ended' });
+  const services = createForumServices({ ...post, forumId: FORUM.id });
   const responses = [
     createErrorResponse(409, 'reopeningNotConfirmed', 'Confirm', {
       details: { students: [STUDENT] },

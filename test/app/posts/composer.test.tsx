@@ -73,6 +73,34 @@ test('"Post" is disabled while a file uploads', async () => {
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });
 
+test('"Post" is disabled while a picked file is being copied', async () => {
+  const { pickers } = await openComposer();
+  pickers.pickFiles = () => new Promise(() => {});
+  await pressControl('Add file');
+  expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+});
+
+test('"Retry" does not post without a file that is still uploading', async () => {
+  const { server, pickers } = await postWithLostResponse();
+  server.deferResponse('POST /attachments');
+  pickers.queueFiles([{ fileName: 'notes.pdf' }]);
+  await pressControl('Add file');
+  await pressControl('Retry');
+  expect(screen.getByText('Wait until your files are attached')).toBeOnTheScreen();
+  expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1);
+});
+
+test('a change made while a post is being sent does not leave it as a draft', async () => {
+  const { server, storage } = await openComposer();
+  const respond = server.deferResponse(CREATE_ROUTE);
+  await typeText('Text', OWN_POST.body);
+  await pressControl('Post');
+  await pressControl('Event', 'radio');
+  respond({ body: OWN_POST });
+  await screen.findByText('Posted');
+  expect([...storage.entries.keys()].join()).not.toContain('drafts');
+});
+
 test('a draft sent again after a restart repeats its request and clientId', async () => {
   const services = await postWithLostResponse();
   screen.unmount();
