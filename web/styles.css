@@ -53,6 +53,11 @@ body {
   }
 }
 
+/* The tab bar is outside every .screen, and must not be focusable either while it is covered. */
+[aria-hidden='true'] [role='tablist'] {
+  visibility: hidden;
+}
+
 /* Inset, so that no scroll view clips it; two colours, so that it shows on an accent button. */
 html :focus-visible:not(input, textarea, h1) {
   outline: 2px solid var(--accent-color);

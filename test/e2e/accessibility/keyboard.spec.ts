@@ -132,6 +132,15 @@ test.describe('the focus', () => {
     await expect(getButton(page, 'Enter a code')).toBeFocused();
   });
 
+  test('skips the tab bar while a screen covers it', async ({ server, openApp }) => {
+    const page = await openApp(await createStudent(server));
+    await activateControl(getButton(page, 'Join by code'));
+
+    await getButton(page, /^(Back|Close)$/).press('Shift+Tab');
+
+    await expect(page.locator('[role=tab]:focus')).toHaveCount(0);
+  });
+
   test('stays in a dialog and returns after Escape', async ({ server, openApp }) => {
     const { lecturer, post } = await createClassWithAssignment(server);
     const page = await openApp(lecturer, `/posts/${post.id}`);
