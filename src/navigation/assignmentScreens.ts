@@ -16,5 +16,10 @@ declare module './types' {
 export const assignmentScreens: ScreenDefinition[] = [
   { name: 'MyAnswer', component: MyAnswerScreen, path: 'posts/:postId/answer' },
   { name: 'Answers', component: AnswersScreen, path: 'posts/:postId/answers' },
-  { name: 'Answer', component: AnswerScreen, path: 'posts/:postId/answers/:answerId' },
+  {
+    name: 'Answer',
+    component: AnswerScreen,
+    path: 'posts/:postId/answers/:answerId',
+    handlesParamChanges: true,
+  },
 ];

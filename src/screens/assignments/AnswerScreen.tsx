@@ -45,7 +45,13 @@ export function AnswerScreen({ route, navigation }: ScreenProps<'Answer'>): Reac
       {isArchived && <ArchiveBanner />}
       <AnswersAccessGuard postQuery={postQuery}>
         {(assignment) => (
-          <AnswerPane postId={postId} answerId={answerId} assignment={assignment} onNext={onNext} />
+          <AnswerPane
+            key={answerId}
+            postId={postId}
+            answerId={answerId}
+            assignment={assignment}
+            onNext={onNext}
+          />
         )}
       </AnswersAccessGuard>
     </Screen>
