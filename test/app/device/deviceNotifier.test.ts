@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@quadside/rules/common/durations';
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
-import notifee, { AndroidImportance, EventType } from 'react-native-notify-kit';
+import notifee, { AlarmType, AndroidImportance, EventType } from 'react-native-notify-kit';
 import { createDeviceNotifier } from '../../../src/services/device/deviceNotifier';
 
 jest.mock('expo-background-task', () => ({
@@ -19,7 +19,9 @@ const nativeModule = {
   getInitialNotification: jest.fn(async (): Promise<unknown> => null),
   displayNotification: jest.fn(async (_notification) => {}),
   getTriggerNotificationIds: async () => [...pendingTriggers.keys()],
-  createTriggerNotification: async ({ id }, { timestamp }) => pendingTriggers.set(id, timestamp),
+  createTriggerNotification: jest.fn(async ({ id }, trigger) =>
+    pendingTriggers.set(id, trigger.timestamp),
+  ),
   cancelTriggerNotificationsWithIds: async (ids) => ids.forEach((id) => pendingTriggers.delete(id)),
   cancelAllNotifications: async () => pendingTriggers.clear(),
 };
@@ -69,6 +71,14 @@ describe('reminders', () => {
     await notifier.replaceReminders([buildReminder('moved', 1), buildReminder('cancelled', 2)]);
     await notifier.replaceReminders([buildReminder('moved', 3)]);
     expect([...pendingTriggers]).toEqual([['moved', Date.now() + 3 * HOUR_MS]]);
+  });
+
+  test('use the Android alarm type that falls back to an inexact alarm', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await createDeviceNotifier().replaceReminders([buildReminder('1', 1)]);
+    platform.restore();
+    const [, trigger] = nativeModule.createTriggerNotification.mock.calls[0];
+    expect(trigger.alarmManager.type).toBe(AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE);
   });
 
   test('are limited to the soonest 64', async () => {

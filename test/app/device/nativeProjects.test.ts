@@ -45,7 +45,9 @@ test('Info.plist names the scene delegate that Expo provides', () => {
 
 test.each(languages)('both projects declare the language %s', (language) => {
   const localeConfig = fs.readFileSync('android/app/src/main/res/xml/locales_config.xml', 'utf8');
+  const gradleScript = fs.readFileSync('android/app/build.gradle', 'utf8');
   expect(localeConfig).toContain(`android:name="${language}"`);
+  expect(gradleScript).toMatch(RegExp(`localeFilters .*'${language}'`));
   expect(infoPlist).toContain(`<string>${language}</string>`);
 });
 
