@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 import { breakpoints } from '../styles/scales';
+import { subscribeToDimensions } from '../utils/subscribeToDimensions';
 
 type Breakpoint = 'compact' | 'medium' | 'wide';
 
@@ -11,11 +12,6 @@ function getBreakpoint(): Breakpoint {
     return 'wide';
   }
   return width >= breakpoints.medium ? 'medium' : 'compact';
-}
-
-function subscribeToDimensions(onChange: () => void): () => void {
-  const subscription = Dimensions.addEventListener('change', onChange);
-  return () => subscription.remove();
 }
 
 /** Unlike `useWindowDimensions`, renders again only when the window crosses a breakpoint. */

@@ -1,4 +1,4 @@
-import { PixelRatio, Platform, type TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 interface Font {
   fontFamily: string;
@@ -55,15 +55,15 @@ export const textVariants = {
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** Scales a `numberOfLines` limit with the text size, so that large text shows as many words. */
-export function scaleLineCount(lineCount: number): number {
-  return Math.round(lineCount * PixelRatio.getFontScale());
+export function scaleLineCount(lineCount: number, fontScale: number): number {
+  return Math.round(lineCount * fontScale);
 }
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** True if a row must stack its parts, because side by side they would break words. */
-export function isTextLarge(): boolean {
-  return PixelRatio.getFontScale() >= MIN_LARGE_FONT_SCALE;
+export function isTextLarge(fontScale: number): boolean {
+  return fontScale >= MIN_LARGE_FONT_SCALE;
 }
 
 export type TextVariant = keyof typeof textVariants;

@@ -13,7 +13,7 @@ interface AssignmentInstructionsProps {
   assignment: Assignment;
 }
 
-/** Keeps the deadline and the task at hand while a student writes. */
+/** The deadline and the collapsible instructions. */
 export function AssignmentInstructions({
   post: { body, attachments },
   assignment: { state, deadline, maxScore },

@@ -7,6 +7,7 @@ import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { selectDraft } from '../../store/draftsSlice';
 import { discardDraft } from '../../store/draftThunks';
 import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
+import { deleteLocalCopies } from '../../utils/draftAttachments';
 import { Card } from '../ui/Card';
 import { EmbeddedStrip } from '../ui/EmbeddedStrip';
 import { StatusPill } from '../ui/StatusPill';
@@ -30,10 +31,8 @@ export function UnsentDraftCard({ postId, answer }: UnsentDraftCardProps): React
   const values = draft?.values as AnswerValues | undefined;
 
   function deleteDraft(): void {
-    const fileDeletions = (values?.attachments ?? [])
-      .filter((attachment) => attachment.source === 'local')
-      .map(({ file }) => localFiles.deleteFile(file));
-    Promise.all([dispatch(discardDraft(draftKey)), ...fileDeletions]).catch(showError);
+    dispatch(discardDraft(draftKey)).catch(showError);
+    void deleteLocalCopies(localFiles, values?.attachments ?? []);
   }
 
   // A hand-in whose response was lost leaves a draft that equals the stored answer.

@@ -2,6 +2,7 @@ import type { OwnGrades } from '@quadside/rules/gradebook/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNumberFormatter } from '../../hooks/useNumberFormatter';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes } from '../../styles/scales';
@@ -10,6 +11,7 @@ import { FactTile, FactTileRow } from '../ui/FactTile';
 export function OwnGradeSummary({ grades }: OwnGrades): ReactElement {
   const { t } = useTranslation(['gradebook', 'assignments']);
   const styles = useStyles(buildStyles);
+  const formatNumber = useNumberFormatter();
   const assignments = grades
     .filter(({ isRemoved }) => !isRemoved)
     .map(({ assignment }) => assignment);
@@ -34,7 +36,7 @@ export function OwnGradeSummary({ grades }: OwnGrades): ReactElement {
             total: assignments.length,
           })}
         />
-        <FactTile label={t('assignments:answers.graded')} value={String(graded.length)} />
+        <FactTile label={t('assignments:answers.graded')} value={formatNumber(graded.length)} />
       </FactTileRow>
     </View>
   );

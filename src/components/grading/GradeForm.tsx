@@ -19,7 +19,7 @@ import { Text } from '../ui/Text';
 import { GradeConflict } from './GradeConflict';
 import { useGradeForm } from './useGradeForm';
 
-// Leaves the height to the answer. The field grows with its text.
+// The initial height, kept small so that the answer stays visible. The field grows with its text.
 const BAR_FEEDBACK_LINE_COUNT = 2;
 const MIN_STATUS_WIDTH = 240;
 

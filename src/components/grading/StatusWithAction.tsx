@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../styles/scales';
 import { Button } from '../ui/Button';
@@ -14,7 +15,7 @@ interface StatusWithActionProps extends ComponentProps<typeof Button> {
 /** A line of status beside the button that changes it on the server. */
 export function StatusWithAction({ status, ...buttonProps }: StatusWithActionProps): ReactElement {
   const isOffline = useIsOffline();
-  const flexBasis = MIN_STATUS_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_STATUS_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       <Text variant="caption" tone="muted" style={[styles.status, { flexBasis }]}>

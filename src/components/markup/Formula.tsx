@@ -2,9 +2,10 @@ import type { FormulaShape, FormulaSource } from '@quadside/rules/markup/types';
 import { flattenMentions } from '@quadside/rules/mentions/format';
 import type { Token } from 'markdown-it';
 import { use, useId, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { usePalette } from '../../contexts/AppearanceContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Text } from '../ui/Text';
 import { MarkdownContext } from './MarkdownContext';
 
@@ -19,7 +20,7 @@ const MAX_INLINE_DESCENT = 350;
 export function Formula({ token }: { token: Token }): ReactElement {
   const { selectable, paths, drawings } = use(MarkdownContext);
   const color = usePalette().text;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const clipIdPrefix = useId();
   const source = token.meta as FormulaSource;
   const drawing = drawings.get(source);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/scales';
 import { MarkdownParagraph } from './MarkdownParagraph';
@@ -24,7 +25,7 @@ function getColumnWidths(rows: MarkdownNode[]): number[] {
 
 export function MarkdownTable({ rows }: { rows: MarkdownNode[] }): ReactElement {
   const styles = useStyles(buildStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const columnWidths = getColumnWidths(rows).map((width) => width * fontScale);
 
   function renderCell({ token, children }: MarkdownNode, index: number): ReactElement {

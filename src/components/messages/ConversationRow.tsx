@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useFontScale } from '../../hooks/useFontScale';
 import { cacheConversation } from '../../store/api/conversationsApi';
 import { selectHasDraft } from '../../store/draftsSlice';
 import { spacing } from '../../styles/scales';
@@ -48,6 +49,7 @@ export const ConversationRow = memo(function ConversationRow({
   isSelected,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation('messages');
+  const isStacked = isTextLarge(useFontScale());
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { formatAge } = useDateFormatters();
@@ -65,7 +67,7 @@ export const ConversationRow = memo(function ConversationRow({
       titleAccessory={<UnsentPill conversation={conversation} isSelected={isSelected} />}
       subtitle={getPreview(conversation, t)}
       trailing={
-        <View style={isTextLarge() ? styles.trailingLine : styles.trailing}>
+        <View style={isStacked ? styles.trailingLine : styles.trailing}>
           <Text variant="small" tone={unreadCount > 0 ? 'accent' : 'muted'}>
             {formatAge(conversation.lastMessageAt)}
           </Text>

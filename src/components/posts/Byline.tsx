@@ -1,8 +1,9 @@
 import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../styles/scales';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
@@ -19,8 +20,9 @@ interface BylineProps {
 export function Byline({ content, isCompact = false, status, menu }: BylineProps): ReactElement {
   const { t } = useTranslation(['posts', 'questions']);
   const { formatAge } = useDateFormatters();
+  const fontScale = useFontScale();
   const { author, createdAt, editedAt } = content;
-  const isAgeWide = Boolean(editedAt) || PixelRatio.getFontScale() > 1;
+  const isAgeWide = Boolean(editedAt) || fontScale > 1;
 
   return (
     <View style={styles.line}>

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Dimensions, ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { useBreakpoint } from '../../hooks/useBreakpoint';
@@ -30,6 +30,8 @@ export function ChipRow<Value extends string>({
   // A mouse cannot drag the row, so the pills wrap in a wider window.
   const isScrollable = useBreakpoint() === 'compact';
   const scrollRef = useRef<ScrollView>(null);
+  // A chip that the user chooses later is already visible.
+  const [initialValue] = useState(value);
 
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const x = layout.x + layout.width + sizes.gutter - Dimensions.get('window').width;
@@ -54,7 +56,7 @@ export function ChipRow<Value extends string>({
               role="radio"
               aria-checked={isChecked}
               hitSlop={CHIP_HIT_SLOP}
-              onLayout={isChecked && index > 0 ? revealChip : undefined}
+              onLayout={option.value === initialValue && index > 0 ? revealChip : undefined}
               onPress={() => onChange(option.value)}
               style={[
                 styles.chip,

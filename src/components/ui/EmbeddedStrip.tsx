@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildRoundedBorder } from '../../styles/borders';
 import type { Tone } from '../../styles/palettes';
@@ -40,13 +41,14 @@ export function EmbeddedStrip({
   children,
 }: EmbeddedStripProps): ReactElement {
   const styles = useStyles(buildStyles);
+  const fontScale = useFontScale();
   return (
     <View style={styles.strip}>
       <View style={styles.row}>
         <PressableArea onPress={onPress} label={label} style={[styles.row, styles.main]}>
           {leading ?? <Icon name={icon} size={20} tone="accent" />}
           <View style={styles.texts}>
-            <Text variant="label" numberOfLines={scaleLineCount(2)}>
+            <Text variant="label" numberOfLines={scaleLineCount(2, fontScale)}>
               {title}
             </Text>
             {subtitle ? (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildRoundedBorder } from '../../styles/borders';
 import { radius, spacing } from '../../styles/scales';
@@ -17,7 +18,7 @@ interface FactTileProps {
 
 export function FactTile({ label, value }: FactTileProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View
       accessible={typeof value === 'string'}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder } from '../../styles/borders';
 import { sizes, spacing } from '../../styles/scales';
@@ -40,7 +41,8 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const styles = useStyles(buildStyles);
-  const isStacked = isTextLarge();
+  const fontScale = useFontScale();
+  const isStacked = isTextLarge(fontScale);
   return (
     <View style={[styles.container, selected && styles.selected]}>
       {selected && <View style={styles.selectionBar} />}
@@ -59,13 +61,17 @@ export function ListRow({
           {leading}
           <View style={styles.texts}>
             <View style={[styles.row, styles.titleLine]}>
-              <Text variant="bodyBold" numberOfLines={scaleLineCount(2)} style={styles.title}>
+              <Text
+                variant="bodyBold"
+                numberOfLines={scaleLineCount(2, fontScale)}
+                style={styles.title}
+              >
                 {title}
               </Text>
               {titleAccessory}
             </View>
             {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={scaleLineCount(2)}>
+              <Text variant="caption" tone="muted" numberOfLines={scaleLineCount(2, fontScale)}>
                 {subtitle}
               </Text>
             ) : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { spacing } from '../../styles/scales';
 import { isTextLarge } from '../../styles/typography';
 import { ControlRow, type RowLabelProps } from './ControlRow';
@@ -19,7 +20,7 @@ export function SettingsRow({
   destructive = false,
   ...rowProps
 }: SettingsRowProps): ReactElement {
-  const isStacked = isTextLarge();
+  const isStacked = isTextLarge(useFontScale());
   return (
     <ControlRow
       {...rowProps}

@@ -25,7 +25,7 @@ function runHandlers<Name extends keyof RealtimeEvents>(
   };
 }
 
-/** Has every reader fetch what it may have missed. */
+/** Refetches the subscribed queries and runs the `useCatchUp` callbacks. */
 function requestCatchUp(): RealtimeThunk {
   return (dispatch, getState) => {
     const token = selectToken(getState());
@@ -41,7 +41,7 @@ function requestCatchUp(): RealtimeThunk {
 function handleConnection(): RealtimeThunk {
   return (dispatch, getState, { readGate }) => {
     dispatch(socketStatusChanged({ isConnected: true }));
-    // Offline, the catch-up follows the check. Reads that were held are the catch-up.
+    // If offline, the refetch follows the health check. Held reads are sent now and need none.
     if (selectIsOffline(getState())) void dispatch(checkConnection());
     else if (!readGate.isHoldingReads()) dispatch(requestCatchUp());
     readGate.releaseReads();

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SettingsRow } from '../../../src/components/ui/SettingsRow';
 import { renderPrimitive } from './renderPrimitive';
 
-test('large text moves a setting’s value under its description', () => {
-  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
-
+test('a change to large text moves a setting’s value under its description', () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, fontScale: 1 } });
   renderPrimitive(<SettingsRow label="Homework 1" description="Out of 100" value="Leave out" />);
+
+  act(() => Dimensions.set({ window: { ...window, fontScale: 2 } }));
 
   expect(screen.getByText('Out of 100\nLeave out')).toBeOnTheScreen();
 });
