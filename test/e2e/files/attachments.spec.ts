@@ -75,6 +75,7 @@ test('a slow upload that is cut off offers Retry, then resumes with every byte',
   await chooseFile(page, 'Add file', { fileName: 'data.txt', mimeType: 'text/plain', content });
   await expect(page.getByText(/Uploading · [1-9]\d?% of 2.9 MB/)).toBeVisible();
   await setUploadThroughput(UNLIMITED_THROUGHPUT);
+  await session.detach();
   await expect(page.getByText('Upload failed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry uploading data.txt' })).toBeVisible();
   unsubscribe(REQUEST_CHANNEL, cutOffLargeRequest);

@@ -101,8 +101,15 @@ test('two submissions by one student become two versions of one answer', async (
 });
 
 test('a submission against “End now” is stored before the end, or refused and not stored', async () => {
+  // An assignment is mailed to its whole class, so each student has a class of their own.
+  const classesByStudent = new Map();
+  for (const student of students) {
+    classesByStudent.set(student, await createClass(lecturer, { visibility: 'public' }));
+    await addMembers(lecturer, classesByStudent.get(student), student);
+  }
+
   await runRounds(async ({ student, passIndex }) => {
-    const post = await createAssignment(lecturer, forum);
+    const post = await createAssignment(lecturer, classesByStudent.get(student));
     const submit = () => student.put(`/posts/${post.id}/answer`, { text: 'Just in time.' });
     // The request that is sent first usually wins, so the order alternates.
     const earlySubmission = passIndex % 2 === 0 ? submit() : undefined;
