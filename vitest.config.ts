@@ -9,7 +9,7 @@ export default defineConfig({
     // A spare worker uses the time that the others spend waiting for PostgreSQL's disk. Each runs a
     // server, so the count is bounded by PostgreSQL's connection limit.
     maxWorkers: Math.min(availableParallelism() + 1, 4),
-    // Every test file has its own server and database, so files can share imported modules.
+    // The files of one worker share their imported modules and their server.
     isolate: false,
     // Tests cause server errors on purpose.
     silent: 'passed-only',

@@ -27,7 +27,7 @@ export async function startSmtpMailbox(port = 0): Promise<SmtpMailbox> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, callback): void {
-      simpleParser(stream).then((mail) => {
+      simpleParser(stream, { skipTextToHtml: true }).then((mail) => {
         mails.push({
           recipients: session.envelope.rcptTo.map(({ address }) => address),
           subject: mail.subject ?? '',

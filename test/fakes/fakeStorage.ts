@@ -5,8 +5,11 @@ export function createMemoryStorage() {
   const entries = new Map<string, string>();
   const limits = { maxEntryBytes: 2 * MEGABYTE, maxTotalBytes: 6 * MEGABYTE };
 
+  // Measuring every value at every write would dominate the tests that fill the storage.
+  const byteCountsByKey = new Map<string, number>();
+
   function getTotalBytes() {
-    return [...entries.values()].reduce((total, value) => total + Buffer.byteLength(value), 0);
+    return [...entries.keys()].reduce((total, key) => total + (byteCountsByKey.get(key) ?? 0), 0);
   }
 
   return {
@@ -17,11 +20,12 @@ export function createMemoryStorage() {
     getItem: async (key: string) => entries.get(key) ?? null,
     async setItem(key: string, value: string) {
       const entryBytes = Buffer.byteLength(value);
-      const totalBytes = getTotalBytes() - Buffer.byteLength(entries.get(key) ?? '') + entryBytes;
+      const totalBytes = getTotalBytes() - (byteCountsByKey.get(key) ?? 0) + entryBytes;
       if (entryBytes > limits.maxEntryBytes || totalBytes > limits.maxTotalBytes) {
         throw new Error(`Storage limit exceeded by key ${key}`);
       }
       entries.set(key, value);
+      byteCountsByKey.set(key, entryBytes);
     },
     removeItem: async (key: string) => void entries.delete(key),
   };

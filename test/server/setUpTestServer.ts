@@ -1,10 +1,26 @@
-import { afterAll, afterEach, inject } from 'vitest';
+import { afterAll, afterEach, inject, vi } from 'vitest';
 import { createS3Bucket } from '../support/s3Bucket';
-import { startTestServer } from '../support/testServer';
+import { startTestServer, type TestServer } from '../support/testServer';
+import { resetTestServer } from './resetTestServer';
 
-/** Starts one server for the calling test file: `const server = await setUpTestServer()`. */
-export async function setUpTestServer(options?: Parameters<typeof startTestServer>[0]) {
-  // Only `npm run test:storage` provides an S3 server.
+type TestServerOptions = Parameters<typeof startTestServer>[0];
+
+// It ends with the worker process, and the global teardown drops its database.
+let workerServer: TestServer | undefined;
+
+/** A new database and its connections cost more than most test files do. */
+async function setUpWorkerServer() {
+  const server = (workerServer ??= await startTestServer());
+  afterEach(() => server.clock.reset());
+  afterAll(async () => {
+    vi.restoreAllMocks();
+    await resetTestServer(server);
+  });
+  return server;
+}
+
+/** Starts a server that only the calling test file uses. */
+export async function setUpDedicatedServer(options?: TestServerOptions) {
   const s3Endpoint = inject('s3Endpoint');
   const s3Environment = s3Endpoint ? await createS3Bucket(s3Endpoint) : {};
   const environment = { ...s3Environment, ...options?.environment };
@@ -12,4 +28,10 @@ export async function setUpTestServer(options?: Parameters<typeof startTestServe
   afterEach(() => server.clock.reset());
   afterAll(() => server.stop());
   return server;
+}
+
+/** Provides an empty server for the calling test file: `const server = await setUpTestServer()`. */
+export function setUpTestServer(options?: TestServerOptions) {
+  // Only `npm run test:storage` provides an S3 server.
+  return options || inject('s3Endpoint') ? setUpDedicatedServer(options) : setUpWorkerServer();
 }

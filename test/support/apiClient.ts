@@ -1,21 +1,35 @@
+import { sendHttpRequest } from './httpRequest';
+
+async function encodeBody(body: unknown) {
+  if (body === undefined) return {};
+  if (!(body instanceof FormData)) {
+    return { contentType: 'application/json', content: JSON.stringify(body) };
+  }
+  const encodedForm = new Response(body);
+  return {
+    contentType: encodedForm.headers.get('content-type'),
+    content: Buffer.from(await encodedForm.arrayBuffer()),
+  };
+}
+
 /** An HTTP client whose calls resolve to `{ status, headers, body }` for every status. */
 export function createApiClient(baseUrl: string, token?: string) {
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(baseUrl + path, {
+    const { contentType, content } = await encodeBody(body);
+    const response = await sendHttpRequest(baseUrl + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
+        ...(contentType && { 'content-type': contentType }),
         ...headers,
       },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+      body: content,
     });
     const hasJsonBody = response.headers.get('content-type')?.startsWith('application/json');
     return {
       status: response.status,
       headers: response.headers,
-      body: hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer()),
+      body: hasJsonBody ? JSON.parse(response.content.toString()) : response.content,
     };
   }
   return {

@@ -1,5 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { createSourceServices } from '../../dev/createSourceServices';
 import { startSmtpMailbox } from '../../dev/mailbox/smtpMailbox';
@@ -38,7 +37,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const database = await cloneTemplateDatabase();
   await disableSynchronousCommit(database.name);
   const mailbox = await startSmtpMailbox();
-  const filesDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-test-'));
+  const filesDirectory = path.resolve('.cache/test-files', database.name);
+  await mkdir(filesDirectory, { recursive: true });
   const settings = parseSettings({
     DATABASE_URL: database.url,
     DATABASE_POOL_SIZE: '5',

@@ -10,9 +10,9 @@ import { NON_MEMBER_ROLES, ROLES, SIGNED_IN_ROLES, type Role } from './roles';
 import { accessRows } from './rows';
 import { createScene } from './scene';
 import { findSecrets, listSecrets } from './secrets';
-import { takeSnapshot } from './snapshot';
+import { SNAPSHOT_SERVER_OPTIONS, takeSnapshot } from './snapshot';
 
-const server = await setUpTestServer({ limits: { all: 1_000_000 } });
+const server = await setUpTestServer(SNAPSHOT_SERVER_OPTIONS);
 const scene = await createScene(server);
 const secrets = listSecrets(scene);
 const snapshot = await takeSnapshot(server);

@@ -5,7 +5,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { TestServer } from '../../support/testServer';
 import { addDependentTables, createRowReader, listTables, replaceRows } from './tables';
 
-function listFilePaths({ filesDirectory, services }: TestServer) {
+export const SNAPSHOT_SERVER_OPTIONS = {
+  limits: { all: 1_000_000 },
+  // Restoring rows invalidates the cached plans, and every connection then plans them again.
+  environment: { DATABASE_POOL_SIZE: '2' },
+};
+
+export function listFilePaths({ filesDirectory, services }: TestServer) {
   const entries = readdirSync(filesDirectory, { recursive: true, withFileTypes: true });
   return entries
     .filter(

@@ -19,7 +19,7 @@ const SELECT_TABLES = `
     ) AS "parentNames"
   FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
   WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND relpersistence <> 'u'
-    AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+    AND relname <> 'migrations' AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
   GROUP BY pg_class.oid, relname`;
 
 export function listTables(server: TestServer): Promise<Table[]> {

@@ -7,7 +7,7 @@ import { getEndpoint, type AccessRow } from '../access/requests';
 import { ROLES } from '../access/roles';
 import { accessRows } from '../access/rows';
 import { createScene } from '../access/scene';
-import { takeSnapshot } from '../access/snapshot';
+import { SNAPSHOT_SERVER_OPTIONS, takeSnapshot } from '../access/snapshot';
 import { setUpTestServer } from '../setUpTestServer';
 import { inputEndpoints, multipartEndpoints, pagedEndpoints } from './endpoints';
 import { applyMutation, createMutationsArbitrary, listFields } from './mutations';
@@ -23,7 +23,7 @@ const RUNS_PER_FIELD = 3;
 /** An accepted value must not break the lists that other people load. */
 const SHARED_LISTS = ['GET /forums', 'GET /forums/:id/posts', 'GET /forums/:id/members'];
 
-const server = await setUpTestServer({ limits: { all: 1_000_000 } });
+const server = await setUpTestServer(SNAPSHOT_SERVER_OPTIONS);
 const scene = await createScene(server);
 const snapshot = await takeSnapshot(server);
 const sceneIds = Object.values(scene).flatMap((resource) => resource.id ?? []);

@@ -1,3 +1,4 @@
+import { sendHttpRequest } from '../../support/httpRequest';
 import { connectSocket } from '../../support/sockets';
 import type { TestServer } from '../../support/testServer';
 import { serializeJson } from './values';
@@ -43,11 +44,10 @@ export function buildHttpRequest(server: TestServer, request: RawRequest) {
   };
 }
 
-async function sendHttpRequest(server: TestServer, request: RawRequest) {
+async function sendRouteRequest(server: TestServer, request: RawRequest) {
   const { url, ...options } = buildHttpRequest(server, request);
-  const response = await fetch(url, options);
-  const text = await response.text();
-  return { status: response.status, error: response.ok ? undefined : JSON.parse(text).error };
+  const { status, content } = await sendHttpRequest(url, options);
+  return { status, error: status < 300 ? undefined : JSON.parse(content.toString()).error };
 }
 
 /** Writes the packet itself, because the client's encoder overflows the stack on deep nesting. */
@@ -65,5 +65,5 @@ async function sendSocketPacket(server: TestServer, { endpointName, token, body 
 
 export function sendRawRequest(server: TestServer, request: RawRequest) {
   const isSocketEvent = request.endpointName.startsWith('SOCKET');
-  return isSocketEvent ? sendSocketPacket(server, request) : sendHttpRequest(server, request);
+  return isSocketEvent ? sendSocketPacket(server, request) : sendRouteRequest(server, request);
 }

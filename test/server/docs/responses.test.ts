@@ -6,7 +6,7 @@ import { sendSampleRequest } from '../access/requests';
 import { ROLES } from '../access/roles';
 import { accessRows } from '../access/rows';
 import { createScene } from '../access/scene';
-import { takeSnapshot } from '../access/snapshot';
+import { SNAPSHOT_SERVER_OPTIONS, takeSnapshot } from '../access/snapshot';
 import { setUpTestServer } from '../setUpTestServer';
 
 /** A JSON.parse reviver. The published schemas stay open, so that a release can add fields. */

@@ -6,9 +6,9 @@ import { createForum } from '../../support/forums';
 import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { setUpTestServer } from '../setUpTestServer';
+import { setUpDedicatedServer } from '../setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpDedicatedServer();
 
 const { cluster, events, settings } = server.services;
 const EVENT_NAME = 'assignment:answers';
