@@ -9,6 +9,8 @@ const UNIQUE_VIOLATION_CODE = '23505';
 export interface Statement<Row> {
   name: string;
   text: string;
+  /** If set, the result is one row whose `rows` column is a JSON array. */
+  isJson?: boolean;
   /** Never set; carries the row type. */
   row?: Row;
 }
@@ -18,9 +20,18 @@ export function defineStatement<Row extends object = never>(text: string): State
   return { name: hash('sha1', text), text };
 }
 
+/**
+ * For a SELECT of many columns, which JSON.parse reads faster than the driver does. A timestamp
+ * arrives as text, so select it with buildIsoTimestampSql.
+ */
+export function defineJsonStatement<Row extends object>(text: string): Statement<Row> {
+  const jsonSql = `SELECT to_json(ARRAY(SELECT json_row FROM (${text}) AS json_row)) AS rows`;
+  return { ...defineStatement<Row>(jsonSql), isJson: true };
+}
+
 export async function runStatement<Row extends object>(
   { connectionManager }: Sequelize,
-  { name, text }: Statement<Row>,
+  { name, text, isJson }: Statement<Row>,
   values: unknown[],
 ): Promise<Row[]> {
   const transaction = getCurrentTransaction() as { connection: Client } | undefined;
@@ -28,8 +39,8 @@ export async function runStatement<Row extends object>(
     transaction?.connection ??
     ((await connectionManager.getConnection({ type: 'write' })) as Client);
   try {
-    const { rows } = await connection.query<Row>({ name, text, values });
-    return rows;
+    const { rows } = await connection.query({ name, text, values });
+    return (isJson ? rows[0].rows : rows) as Row[];
   } finally {
     if (!transaction) connectionManager.releaseConnection(connection);
   }

@@ -12,10 +12,7 @@ import type { Context } from '../context';
 import { presentMentionsAsText } from './mentions';
 import { presentUserSummary, type UserSummaryRow } from './users';
 
-export interface ForumRow
-  extends Omit<Forum, 'createdAt' | 'archivedAt' | 'membership'>, MembershipRights {
-  createdAt: Date;
-  archivedAt: Date | null;
+export interface ForumRow extends Omit<Forum, 'membership'>, MembershipRights {
   lastReadSequence: number;
   muted: boolean;
 }
@@ -40,8 +37,8 @@ export function presentForum(context: Context, row: ForumRow): Forum {
     ...presentForumSummary(row),
     joinCode: row.joinCode,
     ownerId: row.ownerId,
-    createdAt: row.createdAt.toISOString(),
-    archivedAt: row.archivedAt?.toISOString() ?? null,
+    createdAt: row.createdAt,
+    archivedAt: row.archivedAt,
     allowsAnonymous: isAnonymityAllowed(row),
     membership,
     lastPostSequence: row.lastPostSequence,

@@ -8,9 +8,10 @@ import type {
 } from '@quadside/rules/forums/types';
 import { assertActiveMember, joinViewerMembership } from '../../access/forums';
 import type { UserContext } from '../../context';
-import { defineStatement } from '../../db/statements';
+import { defineJsonStatement, defineStatement } from '../../db/statements';
 import { presentForum, presentForumSummary, type ForumRow } from '../../presenters/forums';
 import { buildPage, KEY_BOUNDS, parsePageRequest } from '../pagination';
+import { buildIsoTimestampSql } from '../timestampSql';
 import { buildContainsWordsSql } from '../wordFilterSql';
 
 interface SortableRow {
@@ -35,9 +36,11 @@ const UNREAD_COUNT = `
 
 const FORUM_COLUMNS = `
   ${SUMMARY_COLUMNS},
-  forums.join_code AS "joinCode", forums.owner_id AS "ownerId", forums.created_at AS "createdAt",
+  forums.join_code AS "joinCode", forums.owner_id AS "ownerId",
+  ${buildIsoTimestampSql('forums.created_at')} AS "createdAt",
+  ${buildIsoTimestampSql('forums.archived_at')} AS "archivedAt",
   forums.request_count AS "requestCount", viewer_membership.role, viewer_membership.teaches,
-  forums.archived_at AS "archivedAt", viewer_membership.last_read_sequence AS "lastReadSequence",
+  viewer_membership.last_read_sequence AS "lastReadSequence",
   forums.allows_anonymous AS "allowsAnonymous",
   forums.last_post_sequence AS "lastPostSequence", ${UNREAD_COUNT} AS "unreadCount",
   viewer_membership.muted,
@@ -51,7 +54,7 @@ const FORUM_COLUMNS = `
    WHERE viewer_membership.teaches AND memberships.forum_id = forums.id
      AND memberships.is_new_lecturer) AS "newLecturerCount"`;
 
-const selectForumStatement = defineStatement<ForumRow & { status: MembershipStatus | null }>(`
+const selectForumStatement = defineJsonStatement<ForumRow & { status: MembershipStatus | null }>(`
   SELECT ${FORUM_COLUMNS}, viewer_membership.status
   FROM forums
   LEFT JOIN memberships AS viewer_membership
@@ -68,7 +71,9 @@ export async function getForum(context: UserContext, forumId: string): Promise<F
 const SECTION_RANK = `
   CASE WHEN forums.archived_at IS NOT NULL THEN 2 WHEN forums.type = 'class' THEN 0 ELSE 1 END`;
 
-const selectOwnForumsStatement = defineStatement<ForumRow & SortableRow & { sectionRank: number }>(`
+const selectOwnForumsStatement = defineJsonStatement<
+  ForumRow & SortableRow & { sectionRank: number }
+>(`
   SELECT ${FORUM_COLUMNS}, ${SECTION_RANK} AS "sectionRank"
   FROM forums ${joinViewerMembership('forums.id', '$1')}
   WHERE (${SECTION_RANK}, forums.search_text, forums.id) > ($3, $4, $5)

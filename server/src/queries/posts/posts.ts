@@ -4,7 +4,7 @@ import { FEED_FILTERS, POST_KINDS, type FeedFilter, type Post } from '@quadside/
 import { joinViewerMembership, loadActiveMembership } from '../../access/forums';
 import { throwPostRefusal } from '../../access/posts';
 import type { UserContext } from '../../context';
-import { defineStatement, type Statement } from '../../db/statements';
+import { defineJsonStatement, defineStatement, type Statement } from '../../db/statements';
 import { RequestError } from '../../errors';
 import { presentPost, type PostRow } from '../../presenters/posts';
 import { buildAttachmentsSql } from '../files/attachmentsSql';
@@ -49,7 +49,7 @@ function getFilterSql(filter: FeedFilter): string {
 }
 
 function defineFeedStatement(filter: FeedFilter): Statement<PostRow> {
-  return defineStatement(`${SELECT_POSTS_SQL}
+  return defineJsonStatement(`${SELECT_POSTS_SQL}
     WHERE posts.forum_id = $2 AND posts.sequence < $3 AND ${getFilterSql(filter)}
     ORDER BY posts.sequence DESC
     LIMIT $4`);
@@ -102,7 +102,7 @@ export async function listPosts(
   );
 }
 
-const selectPostsByIdsStatement = defineStatement<PostRow>(
+const selectPostsByIdsStatement = defineJsonStatement<PostRow>(
   `${SELECT_POSTS_SQL} WHERE posts.id = ANY($2)`,
 );
 
