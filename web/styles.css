@@ -54,7 +54,7 @@ body {
 }
 
 /* The tab bar is outside every .screen, and must not be focusable either while it is covered. */
-[aria-hidden='true'] [role='tablist'] {
+[aria-hidden='true'] #tab-bar {
   visibility: hidden;
 }
 

@@ -16,7 +16,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const selectTab = useCallback((name: string) => navigation.navigate(name), [navigation]);
   if (useBreakpoint() === 'wide') return null;
   return (
-    <View style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <View id="tab-bar" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabList}>
         {tabs.map((tab, index) => (
           <TabButton
