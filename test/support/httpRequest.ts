@@ -16,7 +16,7 @@ export async function sendHttpRequest(url: string, { method, headers, body }: Ht
       .end(body),
   );
   return {
-    status: response.statusCode,
+    status: Number(response.statusCode),
     headers: new Headers(response.headers as Record<string, string>),
     content: Buffer.concat(await response.toArray()),
   };

@@ -62,6 +62,8 @@ async function parseMultipart(
   limits: UploadLimits,
   directory: string,
 ): Promise<void> {
+  // multer would wait forever for the events of a request that has already been aborted.
+  if (request.destroyed) throw new RequestError(400, 'malformedRequest');
   const parser = multer({
     dest: directory,
     defParamCharset: 'utf8',

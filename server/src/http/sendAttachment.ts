@@ -35,7 +35,8 @@ function openContent({ fileStore }: Context, key: string, range?: ByteRange): Pr
 }
 
 async function sendContent(response: Response, content: Readable): Promise<void> {
-  if (response.req.method === 'HEAD') {
+  // Node 24's pipeline throws for a closed destination, and leaves the source open.
+  if (response.req.method === 'HEAD' || response.destroyed) {
     content.destroy();
     response.end();
     return;

@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+import { get as startDownload } from 'node:http';
+import { PassThrough } from 'node:stream';
 import { MINUTE_MS } from '@quadside/rules/common/durations';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { requireSuccess } from '../../support/apiClient';
 import { createSamplePhoto, SAMPLE_PDF, uploadFile } from '../../support/files';
 import { createStudent } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
@@ -23,6 +27,19 @@ describe('a download', () => {
     const { headers } = await uploadAndDownload({ fileName: 'Решение 作业 №2.pdf' });
     const [, encodedName] = headers.get('content-disposition')!.split("filename*=UTF-8''");
     expect(decodeURIComponent(encodedName!)).toBe('Решение 作业 №2.pdf');
+  });
+
+  test('closes the stored file if the client left before it was opened', async () => {
+    const { url } = await uploadAndCreateLink();
+    const content = new PassThrough();
+    const request = startDownload(server.url + url).on('error', () => undefined);
+    vi.spyOn(server.services.fileStore, 'readFile').mockImplementationOnce(async () => {
+      // The socket closes only after the server has closed its side.
+      await once(request.socket.end(), 'close');
+      return content;
+    });
+
+    expect(await waitUntil('the file is closed', () => content.destroyed)).toBe(true);
   });
 
   test.each([

@@ -171,6 +171,21 @@ describe('an incomplete upload', () => {
     expect(await server.db.models.Attachment.count()).toBe(initialState.rowCount);
   });
 
+  test('frees its concurrency slot when it is cut off before the parser starts', async () => {
+    const { limiter } = server.services;
+    const { runUpload } = limiter;
+    const request = startUpload(3_000_000).on('error', () => undefined);
+    const uploadSpy = vi.spyOn(limiter, 'runUpload').mockImplementation(async (userId, work) => {
+      // The socket closes only after the server has closed its side.
+      await once(request.socket.end(), 'close');
+      return runUpload(userId, work);
+    });
+
+    await expect
+      .poll(() => uploadSpy.mock.settledResults, { timeout: 30_000 })
+      .toMatchObject([{ type: 'rejected', value: { code: 'malformedRequest' } }]);
+  });
+
   test('is disconnected when it stops making progress', async () => {
     const setIdleTimeout = vi.spyOn(IncomingMessage.prototype, 'setTimeout');
     setIdleTimeout.mockImplementationOnce(function (this: IncomingMessage) {
