@@ -50,6 +50,8 @@ export const ActivityRow = memo(function ActivityRow({ activity }: ActivityRowPr
     <ListRow
       leading={<Avatar shape="square" icon={KIND_ICONS[kind]} />}
       title={title}
+      // The sentence starts with a name, which can fill four lines of a small phone.
+      titleLineCount={6}
       subtitle={body === forumName ? body : formatFacts(body, forumName)}
       trailing={
         <View style={styles.trailing}>

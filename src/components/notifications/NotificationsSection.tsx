@@ -41,6 +41,28 @@ export function NotificationsSection(): ReactElement {
     email: t('email.description'),
   };
 
+  function renderToggle(name: keyof NotificationToggles): ReactElement {
+    const labelProps = {
+      icon: TOGGLE_ICONS[name],
+      label: name === 'email' ? t('email.label') : t(`categories.${name}`),
+      description: descriptions[name],
+    };
+    if (!toggles) return <SettingsRow key={name} {...labelProps} />;
+    return (
+      <SwitchRow
+        key={name}
+        {...labelProps}
+        disabled={isOffline}
+        value={toggles[name]}
+        onValueChange={(isOn) =>
+          updateToggles({ [name]: isOn })
+            .unwrap()
+            .catch(showError)
+        }
+      />
+    );
+  }
+
   return (
     <SettingsGroup title={t('title')} hint={t(openSettings ? 'hints.phone' : 'hints.browser')}>
       {status === 'undetermined' && (
@@ -67,21 +89,7 @@ export function NotificationsSection(): ReactElement {
           onPress={refetch}
         />
       ) : (
-        NOTIFICATION_TOGGLES.map((name) => (
-          <SwitchRow
-            key={name}
-            icon={TOGGLE_ICONS[name]}
-            label={name === 'email' ? t('email.label') : t(`categories.${name}`)}
-            description={descriptions[name]}
-            disabled={!toggles || isOffline}
-            value={toggles?.[name] ?? true}
-            onValueChange={(isOn) =>
-              updateToggles({ [name]: isOn })
-                .unwrap()
-                .catch(showError)
-            }
-          />
-        ))
+        NOTIFICATION_TOGGLES.map(renderToggle)
       )}
     </SettingsGroup>
   );

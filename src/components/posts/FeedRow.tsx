@@ -14,6 +14,7 @@ import { ActionStrip } from './ActionStrip';
 import { CollapsibleText } from './CollapsibleText';
 import { postKinds } from './postKinds';
 import { PostLayout } from './PostLayout';
+import { useSharePost } from './useSharePost';
 
 interface FeedRowProps {
   post: Post;
@@ -21,9 +22,10 @@ interface FeedRowProps {
 }
 
 export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps): ReactElement {
-  const { t } = useTranslation('posts');
+  const { t } = useTranslation(['posts', 'common']);
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const sharePost = useSharePost(post.id);
   const { FeedEmbed, StripActions } = postKinds[post.kind] ?? {};
 
   function openPost(): void {
@@ -51,6 +53,14 @@ export const FeedRow = memo(function FeedRow({ post, isModerator }: FeedRowProps
             </Text>
           </Touchable>
           {StripActions && <StripActions post={post} />}
+          <Touchable
+            aria-label={t('common:links.sharePost')}
+            hitSlop={spacing.md}
+            onPress={sharePost}
+            style={[styles.action, styles.shareAction]}
+          >
+            <Icon name="share-variant-outline" size={16} tone="muted" />
+          </Touchable>
         </ActionStrip>
       )}
     </PostLayout>
@@ -65,4 +75,5 @@ const styles = StyleSheet.create({
     minHeight: spacing.xl,
     borderRadius: radius.sm,
   },
+  shareAction: { marginLeft: 'auto', minWidth: spacing.xl, justifyContent: 'flex-end' },
 });

@@ -1,14 +1,13 @@
 import type { Post } from '@quadside/rules/posts/types';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsArchived } from '../../hooks/useIsArchived';
-import { useShareLink } from '../../hooks/useShareLink';
 import { useRemovePostMutation } from '../../store/api/postsApi';
 import { usePostModerationItems } from '../moderation/usePostModerationItems';
 import { ActionMenu } from '../ui/ActionMenu';
 import type { OpenedMenuProps } from '../ui/Menu';
 import { useContentMenuItems } from './useContentMenuItems';
+import { useSharePost } from './useSharePost';
 
 interface PostMenuProps extends OpenedMenuProps {
   post: Post;
@@ -16,9 +15,8 @@ interface PostMenuProps extends OpenedMenuProps {
 }
 
 export function PostMenu({ post, isModerator, ...menuProps }: PostMenuProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const shareLink = useShareLink();
+  const sharePost = useSharePost(post.id);
   const isArchived = useIsArchived(post.forumId);
   const [removePost] = useRemovePostMutation();
   const moderatorItems = usePostModerationItems(post);
@@ -29,7 +27,7 @@ export function PostMenu({ post, isModerator, ...menuProps }: PostMenuProps): Re
     isModerator,
     isReadOnly: isArchived,
     moderatorItems,
-    onShare: () => shareLink(t('links.postTitle'), `posts/${post.id}`),
+    onShare: sharePost,
     onEdit: () => navigation.navigate('EditPost', { postId: post.id }),
     onDelete: () => removePost(post.id).unwrap(),
   });

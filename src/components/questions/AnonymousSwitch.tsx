@@ -17,7 +17,8 @@ export function AnonymousSwitch({
   ...switchProps
 }: AnonymousSwitchProps): ReactElement | null {
   const { t } = useTranslation('questions');
-  const isAllowed = useCachedForum(forumId)?.allowsAnonymous || isExempt;
+  const forum = useCachedForum(forumId);
+  const isAllowed = forum?.allowsAnonymous || isExempt;
   // An anonymous draft keeps its switch, so that only its author can put a name to it.
   if (!isAllowed && !switchProps.value) return null;
   return (
@@ -25,7 +26,7 @@ export function AnonymousSwitch({
       {...switchProps}
       icon="incognito"
       label={t('anonymous.label')}
-      description={t(isAllowed ? 'anonymous.description' : 'anonymous.turnedOff')}
+      description={t(forum && !isAllowed ? 'anonymous.turnedOff' : 'anonymous.description')}
     />
   );
 }

@@ -11,6 +11,7 @@ import { Text } from './Text';
 
 interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   /** Follows the title, such as a status pill. */
   titleAccessory?: ReactNode;
   /** A string, or text with nested `Text` elements. */
@@ -30,6 +31,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   titleAccessory,
   subtitle,
   leading,
@@ -63,7 +65,7 @@ export function ListRow({
             <View style={[styles.row, styles.titleLine]}>
               <Text
                 variant="bodyBold"
-                numberOfLines={scaleLineCount(2, fontScale)}
+                numberOfLines={scaleLineCount(titleLineCount, fontScale)}
                 style={styles.title}
               >
                 {title}

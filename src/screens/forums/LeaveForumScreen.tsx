@@ -16,7 +16,7 @@ export function LeaveForumScreen({ route }: ScreenProps<'LeaveForum'>): ReactEle
   return (
     <Screen
       scrollable
-      title={t(`leave.title.${forumQuery.data?.type ?? 'discussion'}`)}
+      title={t(`leave.title.${forumQuery.data?.type ?? 'unknown'}`)}
       parent={{ name: 'Forum', params: { forumId } }}
     >
       <QueryContent query={forumQuery}>

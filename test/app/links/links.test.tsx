@@ -64,6 +64,15 @@ test('a shared URL that reaches the running app survives signing in', async () =
   expect(screen.getByText(POST.body)).toBeOnTheScreen();
 });
 
+test('a feed row shares the link of its post', async () => {
+  const services = createForumServices();
+  await renderApp({ services, user: STUDENT, path: `forums/${POST.forumId}` });
+
+  await pressControl('Share post');
+
+  expect(services.sharing.shareLink.mock.calls).toMatchObject([[{ url: POST_URL }]]);
+});
+
 test('a reader can share the link of a post', async () => {
   const services = createForumServices();
   await renderApp({ services, user: STUDENT, path: `posts/${POST.id}` });
