@@ -4,7 +4,7 @@ import { getEndpoint, sendSampleRequest, type AccessRow } from './requests';
 import { MEMBER_ROLES, ROLES } from './roles';
 import { accessRows } from './rows';
 import { createScene } from './scene';
-import { takeSnapshot } from './snapshot';
+import { SNAPSHOT_SERVER_OPTIONS, takeSnapshot } from './snapshot';
 
 // Every write that is not named here must be refused, so a new endpoint is covered by default.
 const NON_CLASS_ENDPOINT_PATTERN =
@@ -24,7 +24,7 @@ const ALLOWED_ENDPOINTS = [
   'POST /posts/:id/answers.zip/link',
 ];
 
-const server = await setUpTestServer({ limits: { all: 1_000_000 } });
+const server = await setUpTestServer(SNAPSHOT_SERVER_OPTIONS);
 const scene = await createScene(server);
 await server.db.models.Forum.update({ archivedAt: new Date() }, { where: { type: 'class' } });
 const snapshot = await takeSnapshot(server);

@@ -19,7 +19,7 @@ const { paths, components } = JSON.parse(
   forbidUndeclaredFields,
 );
 const ajv = new Ajv2020({ allErrors: true, keywords: ['components'] });
-const server = await setUpTestServer();
+const server = await setUpTestServer(SNAPSHOT_SERVER_OPTIONS);
 const scene = await createScene(server);
 const snapshot = await takeSnapshot(server);
 
