@@ -34,7 +34,7 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
     successor: forum.successor && (chosenSuccessors[forum.id] ?? forum.successor),
   }));
 
-  function wipeDevice(message: string): Promise<void> {
+  function signOutWithMessage(message: string): Promise<void> {
     showSnackbar(message);
     return dispatch(signOut(user.id));
   }
@@ -48,13 +48,13 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
         successor ? [{ forumId: id, userId: successor.id }] : [],
       );
       await deleteAccount({ successors }).unwrap();
-      await wipeDevice(t('deletion.done'));
+      await signOutWithMessage(t('deletion.done'));
     },
     onError(error) {
       // The deletion revokes the token, so a 401 can overtake its response or answer its retry.
       const hasSessionEnded =
         error.kind === 'cancelled' || (error.kind === 'server' && error.status === 401);
-      if (hasSessionEnded) void wipeDevice(t('deletion.unconfirmed'));
+      if (hasSessionEnded) void signOutWithMessage(t('deletion.unconfirmed'));
       else onFailure();
       return hasSessionEnded;
     },
