@@ -5,7 +5,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const SWAPPED_BYTE_ORDER_MARK = '\uFFFE';
 
 // jschardet reads a leading "BM" or "MZ" as a binary signature. Two bytes keep UTF-16 aligned.
-const DETECTION_PADDING = Buffer.from('\n\n');
+const DETECTION_PADDING = Buffer.from('  ');
 
 const CANDIDATE_ENCODINGS = [
   // Without utf-8-sig and utf-16, such files are reported by the names that iconv-lite needs.

@@ -103,6 +103,7 @@ export function PostComposer({
   const isUnchangedEdit = editedPost !== undefined && !form.isDirty;
 
   function chooseKind(newKind: PostKind): void {
+    if (form.isSubmitting) return;
     setChosenKind(newKind);
     form.setValue('kind', newKind);
   }
