@@ -5,6 +5,7 @@ import { listTables } from './access/tables';
 
 /** Deletes every row, job, file and mail, and closes every socket. */
 export async function resetTestServer(server: TestServer) {
+  server.clock.reset();
   server.services.socketServer.local.disconnectSockets(true);
   await server.waitForJobs();
   await server.services.events.flush();

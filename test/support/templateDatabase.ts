@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import {
   createPostgresDatabase,
   dropDatabasesByPrefix,
@@ -11,6 +14,11 @@ function generateDatabaseName(prefix: string) {
   return `${prefix}_${randomBytes(6).toString('hex')}`;
 }
 
+/** Returns the parent of this run's file stores, which the global teardown deletes. */
+export function getRunDirectory() {
+  return path.join(tmpdir(), String(process.env.TEST_TEMPLATE_DATABASE));
+}
+
 /** Global setup: migrates one template database per test run, and returns its teardown. */
 export default async function createTemplateDatabase() {
   const name = generateDatabaseName('quadside_test');
@@ -18,7 +26,10 @@ export default async function createTemplateDatabase() {
   const db = createDatabase(url, 2);
   await migrateDatabase(db, url).finally(() => db.sequelize.close());
   process.env.TEST_TEMPLATE_DATABASE = name;
-  return () => dropDatabasesByPrefix(name);
+  return async () => {
+    await dropDatabasesByPrefix(name);
+    await rm(getRunDirectory(), { recursive: true, force: true });
+  };
 }
 
 export async function cloneTemplateDatabase() {

@@ -16,7 +16,7 @@ import { parseSettings, type Environment } from '../../server/src/settings';
 import { createAdjustableClock } from '../fakes/adjustableClock';
 import { createApiClient } from './apiClient';
 import { overrideLimits, type LimitOverrides } from './limits';
-import { cloneTemplateDatabase } from './templateDatabase';
+import { cloneTemplateDatabase, getRunDirectory } from './templateDatabase';
 import { waitUntil } from './waitUntil';
 
 export const TEST_WEB_DIRECTORY = path.resolve('.cache/test-web');
@@ -37,7 +37,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const database = await cloneTemplateDatabase();
   await disableSynchronousCommit(database.name);
   const mailbox = await startSmtpMailbox();
-  const filesDirectory = path.resolve('.cache/test-files', database.name);
+  const filesDirectory = path.join(getRunDirectory(), database.name);
   await mkdir(filesDirectory, { recursive: true });
   const settings = parseSettings({
     DATABASE_URL: database.url,

@@ -9,9 +9,9 @@ import { addMembers, createForum, removeMember } from '../../support/forums';
 import { connectSocket } from '../../support/sockets';
 import { createStudent } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { setUpTestServer } from '../setUpTestServer';
+import { setUpDedicatedServer } from '../setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpDedicatedServer();
 const { events, socketServer } = server.services;
 const EVENT_NAME = 'assignment:answers';
 const PAYLOAD = { postId: 'post-1' };

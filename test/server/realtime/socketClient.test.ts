@@ -2,9 +2,9 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSocketClient } from '../../../src/services/socketClient';
 import { createStudent } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
-import { setUpTestServer } from '../setUpTestServer';
+import { setUpDedicatedServer } from '../setUpTestServer';
 
-const server = await setUpTestServer();
+const server = await setUpDedicatedServer();
 const handshakeErrors: Error[] = [];
 server.services.socketServer.use((_socket, next) => next(handshakeErrors.shift()));
 
