@@ -31,17 +31,6 @@ export async function storeBrowserSession(
   { token, user }: BrowserSession,
 ): Promise<void> {
   // Any document of the server's origin can write the app's storage.
-  await page.goto(`${serverUrl}/app/favicon.svg`);
+  if (!page.url().startsWith(serverUrl)) await page.goto(`${serverUrl}/app/favicon.svg`);
   await page.evaluate(writeSession, { token, user });
-}
-
-/** Signs in and loads `url` in one navigation. IndexedDB queues the app's read behind the write. */
-export async function loadWithSession(
-  page: Page,
-  url: string,
-  { token, user }: BrowserSession,
-): Promise<void> {
-  const initScript = await page.addInitScript(writeSession, { token, user });
-  await page.goto(url);
-  await initScript.dispose();
 }

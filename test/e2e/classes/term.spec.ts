@@ -97,6 +97,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     await pressButton(lecturerPage, /^Extensions/);
     await pressButton(lecturerPage, new RegExp(student.name));
     await pressButton(lecturerPage, 'Give more time');
+    await expect(lecturerPage).toHaveURL(`/app/posts/${post.id}/extensions`);
     await expectText(studentPage, 'You have an extension');
   });
 

@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { loadWithSession } from '../../../dev/browserSession';
+import { storeBrowserSession } from '../../../dev/browserSession';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import type { TestUser } from '../../support/users';
 import { createPagePool, type PagePool } from './pagePool';
@@ -59,8 +59,8 @@ export const test = baseTest.extend<{ openApp: OpenApp }, WorkerFixtures>({
 
         await page.setViewportSize(viewport);
         await preparePage?.(page);
-        const url = `/app${path}`;
-        await (user ? loadWithSession(page, url, user) : page.goto(url));
+        if (user) await storeBrowserSession(page, server.url, user);
+        await page.goto(`/app${path}`);
         return page;
       },
     );

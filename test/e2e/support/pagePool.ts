@@ -32,8 +32,13 @@ export function createPagePool(browser: Browser, origin: string) {
     createPage,
     acquirePage: async () => idlePages.pop() ?? createPage(),
     async releasePage(page: Page) {
-      await resetPage(page, origin);
-      idlePages.push(page);
+      try {
+        await resetPage(page, origin);
+        idlePages.push(page);
+      } catch {
+        // A history traversal that the test left pending aborts the navigation in `resetPage`.
+        await page.context().close();
+      }
     },
   };
 }
