@@ -9,7 +9,7 @@ import { toApiError, type ApiError } from '../services/apiError';
 import type { Draft } from '../store/draftsSlice';
 import { useDraft } from './useDraft';
 import { useErrorSnackbar } from './useErrorSnackbar';
-import { useInvalidFieldFocus, type FieldValidationProps } from './useInvalidFieldFocus';
+import { useInvalidFieldFocus, type FieldStateProps } from './useInvalidFieldFocus';
 
 /** Pairs of a form field's name and its translated error message. */
 type FieldMessages = [fieldName: string, message: string][];
@@ -25,8 +25,6 @@ interface FormOptions<Values, Request> {
   fieldNames?: Record<string, string>;
   /** Persists the values under this key as they change, until they are submitted or reset. */
   draftKey?: string;
-  /** For a form that closes on success, where a late edit would stay as a draft of what was sent. */
-  ignoresEditsWhileSending?: boolean;
   /** Returns a message to show instead of submitting. Unlike a disabled button, it stops a retry. */
   getBlockingMessage?: () => string | null;
   /** `clientId` is an idempotency key that stays the same until a submission succeeds. */
@@ -40,12 +38,14 @@ export interface Form<Values> {
   /** True if the values differ from `initialValues`, as those of a restored draft do. */
   isDirty: boolean;
   isSubmitting: boolean;
+  /** True during the request, which would not include an edit. Controls must not accept one. */
+  isReadOnly: boolean;
   /** `fieldName` may be a path, such as `options[2]`. */
   setValue: (fieldName: string, value: unknown) => void;
   /** Errors appear after the first submission, and then follow the edits. */
   getError: (fieldName: string) => string | undefined;
-  /** Adds a ref for the field's control, so that a failed submission can focus it. */
-  getErrorProps: (fieldName: string) => FieldValidationProps;
+  /** Adds `readOnly` to the error, and a ref with which a failed submission focuses the field. */
+  getFieldProps: (fieldName: string) => FieldStateProps;
   submit: () => void;
   /** Restores `initialValues` and deletes the draft. */
   reset: () => void;
@@ -74,7 +74,6 @@ export function useForm<Values extends FormikValues, Request>(
   // Formik's isSubmitting is state, so two presses before a render would both pass it.
   const isRequestPending = useRef(false);
   const hasLastRequestFailed = useRef(false);
-  const isLocked = useRef(false);
 
   const formik = useFormik<Values>({
     initialValues: { ...initialValues, ...restoredDraft?.values },
@@ -125,15 +124,6 @@ export function useForm<Values extends FormikValues, Request>(
     reportUnmatchedMessage(messages);
   }
 
-  async function sendRequest(request: Request): Promise<void> {
-    isLocked.current = options.ignoresEditsWhileSending ?? false;
-    try {
-      await options.onSubmit(request, { values, clientId });
-    } finally {
-      isLocked.current = false;
-    }
-  }
-
   async function submitValues(): Promise<void> {
     const blockingMessage = options.getBlockingMessage?.();
     if (blockingMessage) return showSnackbar(blockingMessage);
@@ -143,7 +133,7 @@ export function useForm<Values extends FormikValues, Request>(
       return reportUnmatchedMessage(translateFieldErrors(validation.fieldErrors));
     }
     try {
-      await sendRequest(validation.value);
+      await options.onSubmit(validation.value, { values, clientId });
     } catch (error) {
       hasLastRequestFailed.current = true;
       return reportFailure(toApiError(error));
@@ -187,16 +177,19 @@ export function useForm<Values extends FormikValues, Request>(
   }
 
   const visibleErrors = collectVisibleErrors();
+  // An invalid form sends nothing, and a phone closes the keyboard of a read-only field.
+  const isReadOnly = formik.isSubmitting && visibleErrors.size === 0;
   return {
     values,
     isDirty,
     isSubmitting: formik.isSubmitting,
-    setValue(fieldName, value) {
-      if (!isLocked.current) void formik.setFieldValue(fieldName, value);
-    },
+    isReadOnly,
+    setValue: (fieldName, value) => void formik.setFieldValue(fieldName, value),
     getError: (fieldName) => visibleErrors.get(fieldName),
-    getErrorProps: (fieldName) =>
-      visibleErrors.has(fieldName) ? { error: visibleErrors.get(fieldName), focusRef } : {},
+    getFieldProps: (fieldName) => ({
+      readOnly: isReadOnly,
+      ...(visibleErrors.has(fieldName) && { error: visibleErrors.get(fieldName), focusRef }),
+    }),
     submit,
     reset,
   };

@@ -6,7 +6,8 @@ interface Focusable {
 
 type FocusRef = (control: Focusable | null) => void;
 
-export interface FieldValidationProps {
+export interface FieldStateProps {
+  readOnly?: boolean;
   error?: string;
   /** Attached to the control that a failed submission focuses. */
   focusRef?: FocusRef;

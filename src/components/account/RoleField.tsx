@@ -2,7 +2,7 @@ import { USER_ROLES, type UserRole } from '@quadside/rules/accounts/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldStateProps } from '../../hooks/useInvalidFieldFocus';
 import { fonts } from '../../styles/typography';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { FieldError } from '../ui/FieldError';
@@ -15,12 +15,18 @@ const ROLE_ICONS: Record<UserRole, GlyphName> = {
   lecturer: 'human-male-board',
 };
 
-interface RoleFieldProps extends FieldValidationProps {
+interface RoleFieldProps extends FieldStateProps {
   value: UserRole | null;
   onChange: (role: UserRole) => void;
 }
 
-export function RoleField({ value, error, focusRef, onChange }: RoleFieldProps): ReactElement {
+export function RoleField({
+  value,
+  readOnly,
+  error,
+  focusRef,
+  onChange,
+}: RoleFieldProps): ReactElement {
   const { t } = useTranslation('accounts');
   return (
     <View role="radiogroup" aria-label={t('fields.role')} style={styles.field}>
@@ -37,6 +43,7 @@ export function RoleField({ value, error, focusRef, onChange }: RoleFieldProps):
             label={t(`roles.${role}.label`)}
             description={t(`roles.${role}.description`)}
             checked={role === value}
+            disabled={readOnly}
             onPress={() => onChange(role)}
           />
         ))}

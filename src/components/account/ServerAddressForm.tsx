@@ -50,6 +50,7 @@ export function ServerAddressForm({ onConnected }: ServerAddressFormProps): Reac
         hint={t('server.addressHint')}
         value={form.values.address}
         error={failure ? t(`server.failures.${failure}`) : form.getError('address')}
+        readOnly={form.isReadOnly}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -135,12 +135,11 @@ export function AnswerEditor({
         hint={t('editor.sharingHint')}
         multiline
         minLines={8}
-        readOnly={form.isSubmitting}
         maxCharacters={MAX_LENGTH.answerText}
       />
       <MarkupPreview text={form.values.text} />
-      <AttachmentEditor uploads={uploads} readOnly={form.isSubmitting} />
-      {hasChanges && <DiscardDraftButton disabled={form.isSubmitting} onDiscard={discardDraft} />}
+      <AttachmentEditor uploads={uploads} readOnly={form.isReadOnly} />
+      {hasChanges && <DiscardDraftButton disabled={form.isReadOnly} onDiscard={discardDraft} />}
       {answer && <EarlierVersions answer={answer} maxScore={assignment.maxScore} />}
     </Screen>
   );

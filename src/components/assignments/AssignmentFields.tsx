@@ -29,7 +29,7 @@ export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsPro
         label={t('fields.dueAt')}
         value={dueAt}
         hint={editedPost?.assignment?.state === 'ended' ? t('fields.reopenHint') : undefined}
-        {...form.getErrorProps('assignment.dueAt')}
+        {...form.getFieldProps('assignment.dueAt')}
         onChange={(value) => form.setValue('assignment.dueAt', value)}
       />
       <FormTextField
@@ -42,6 +42,7 @@ export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsPro
         label={t('fields.allowLate')}
         description={t('fields.allowLateHint')}
         value={allowLate}
+        disabled={form.isReadOnly}
         onValueChange={(isAllowed) => form.setValue('assignment.allowLate', isAllowed)}
       />
       {!editedPost && (
@@ -49,6 +50,7 @@ export function AssignmentSettingsFields({ form, editedPost }: ComposerFieldsPro
           label={t('grading:hold.field')}
           description={t('grading:hold.fieldHint')}
           value={holdScores}
+          disabled={form.isReadOnly}
           onValueChange={(isHeld) => form.setValue('assignment.holdScores', isHeld)}
         />
       )}

@@ -1,11 +1,11 @@
 import { addDuration, MINUTE_MS } from '@quadside/rules/common/durations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldStateProps } from '../../hooks/useInvalidFieldFocus';
 import { useServerNow } from '../../hooks/useServerNow';
 import { DateTimeField } from '../common/DateTimeField';
 
-interface DueTimeFieldProps extends FieldValidationProps {
+interface DueTimeFieldProps extends FieldStateProps {
   label: string;
   value: string | null;
   hint?: string;

@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import { usePalette } from '../../contexts/AppearanceContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
-import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldStateProps } from '../../hooks/useInvalidFieldFocus';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { DateTimeInputProps } from '../../services/dateTimeInput';
 import { radius, sizes, spacing } from '../../styles/scales';
 import { fonts, textVariants } from '../../styles/typography';
 import { FieldMessages } from '../ui/FieldMessages';
 import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
 
 interface DateTimeFieldProps
   extends
-    FieldValidationProps,
+    FieldStateProps,
     Pick<DateTimeInputProps, 'label' | 'value' | 'onChange' | 'minimumDate'> {
   placeholder: string;
   hint?: string;
@@ -24,6 +25,7 @@ export function DateTimeField({
   placeholder,
   hint,
   error,
+  readOnly,
   ...inputProps
 }: DateTimeFieldProps): ReactElement {
   const { DateTimeInput } = useServices();
@@ -35,6 +37,7 @@ export function DateTimeField({
   const displayText = value ? formatDayAndTime(value) : placeholder;
   const isInvalid = Boolean(error);
 
+  if (readOnly) return <TextField readOnly label={label} value={displayText} hint={hint} />;
   return (
     <View style={styles.field}>
       <Text variant="label" style={fonts.bold}>

@@ -16,13 +16,15 @@ interface FormTextFieldProps<Values> extends Omit<
 export function FormTextField<Values>({
   form,
   name,
+  readOnly,
   ...textFieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   return (
     <TextField
       {...textFieldProps}
       value={getIn(form.values, name)}
-      {...form.getErrorProps(name)}
+      {...form.getFieldProps(name)}
+      readOnly={readOnly || form.isReadOnly}
       onChangeText={(text) => form.setValue(name, text)}
     />
   );

@@ -45,7 +45,7 @@ export function EventFields({ form }: ComposerFieldsProps): ReactElement {
         placeholder={t('fields.chooseStartsAt')}
         value={start}
         minimumDate={now}
-        {...form.getErrorProps('event.startsAt')}
+        {...form.getFieldProps('event.startsAt')}
         onChange={moveEvent}
       />
       <DateTimeField
@@ -53,7 +53,7 @@ export function EventFields({ form }: ComposerFieldsProps): ReactElement {
         placeholder={t('fields.chooseEndsAt')}
         value={end}
         minimumDate={start ?? now}
-        {...form.getErrorProps('event.endsAt')}
+        {...form.getFieldProps('event.endsAt')}
         onChange={setEnd}
       />
       <FormTextField

@@ -99,7 +99,7 @@ export function ExtensionForm({
         hint={t('grant.classDueAt', {
           time: formatDayAndTime(assignment.closedAt ?? assignment.dueAt),
         })}
-        {...form.getErrorProps('dueAt')}
+        {...form.getFieldProps('dueAt')}
         onChange={(dueAt) => form.setValue('dueAt', dueAt)}
       />
       <Button

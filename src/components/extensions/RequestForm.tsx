@@ -41,7 +41,6 @@ export function RequestForm({
     initialValues,
     schema: newExtensionRequestSchema,
     draftKey: `extension-request:${postId}`,
-    ignoresEditsWhileSending: true,
     async onSubmit(request, { clientId }) {
       const { request: stored } = await requestExtension({ ...request, postId, clientId }).unwrap();
       if (stored && (stored.reason !== request.reason || stored.dueAt !== request.dueAt)) {
@@ -59,7 +58,7 @@ export function RequestForm({
         label={t('dueAt')}
         value={form.values.dueAt}
         hint={deadline && t('request.currentDueAt', { time: formatDayAndTime(deadline) })}
-        {...form.getErrorProps('dueAt')}
+        {...form.getFieldProps('dueAt')}
         onChange={(dueAt) => form.setValue('dueAt', dueAt)}
       />
       <FormTextField

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AttachmentUploads } from '../../hooks/useAttachmentUploads';
-import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldStateProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { fonts } from '../../styles/typography';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ import { PICKER_BUTTONS } from './pickerButtons';
 import { PickerProblems } from './PickerProblems';
 import { SavedAttachmentRow } from './SavedAttachmentRow';
 
-interface AttachmentEditorProps extends FieldValidationProps {
+interface AttachmentEditorProps extends FieldStateProps {
   uploads: AttachmentUploads;
   readOnly?: boolean;
 }

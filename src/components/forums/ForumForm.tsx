@@ -121,7 +121,7 @@ export function ForumForm({
             label={t(`visibility.${visibility}`)}
             description={t(`form.visibilityHint.${visibility}`)}
             checked={form.values.visibility === visibility}
-            disabled={isVisibilityLocked && visibility === 'public'}
+            disabled={form.isReadOnly || (isVisibilityLocked && visibility === 'public')}
             onPress={() => form.setValue('visibility', visibility)}
           />
         ))}

@@ -96,7 +96,6 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
             selectTextOnFocus={!hardwareKeyboard}
             label={t('grade.score')}
             suffix={t('outOf', { maxScore })}
-            readOnly={form.isSubmitting}
             // Unlike onSubmitEditing, this keeps the focus for correcting a refused score.
             onKeyPress={(event) => hardwareKeyboard?.isSendShortcut(event) && handleShortcut(event)}
             onSubmitEditing={saveAndAdvance}
@@ -109,7 +108,6 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
             label={t('grade.feedback')}
             multiline
             minLines={isBar ? BAR_FEEDBACK_LINE_COUNT : undefined}
-            readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.feedback}
             onKeyPress={(event) =>
               hardwareKeyboard?.isSubmitShortcut(event) && handleShortcut(event)

@@ -10,7 +10,7 @@ import { EntryBar } from '../ui/EntryBar';
 
 interface CommentEntryBarProps extends Pick<
   ComponentProps<typeof EntryBar>,
-  'label' | 'placeholder' | 'sendLabel' | 'leadingAction' | 'disabled' | 'children'
+  'label' | 'placeholder' | 'sendLabel' | 'leadingAction' | 'disabled' | 'readOnly' | 'children'
 > {
   form: Form<{ body: string }>;
   forumId: string;

@@ -40,6 +40,7 @@ export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProp
       autoFocus
       forumId={forumId}
       form={form}
+      readOnly={form.isReadOnly}
       label={t('comment.edit')}
       sendLabel={t('common:actions.save')}
       leadingAction={{ icon: 'close', label: t('comment.cancelEditing'), onPress: cancelEditing }}

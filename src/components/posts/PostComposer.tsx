@@ -66,7 +66,6 @@ export function PostComposer({
     toRequest: buildPostRequest,
     fieldNames: { attachmentIds: 'attachments' },
     draftKey: editedPost ? undefined : `compose:${forumId}`,
-    ignoresEditsWhileSending: true,
     getBlockingMessage: (): string | null => (uploads.isComplete ? null : t('files:notReady')),
     async onSubmit(request, { clientId }): Promise<void> {
       if (editedPost) {
@@ -101,9 +100,11 @@ export function PostComposer({
   const isAuthor = !editedPost || canEditContent(viewer.id, editedPost.author.id);
   const hasDraft = !editedPost && form.isDirty;
   const isUnchangedEdit = editedPost !== undefined && !form.isDirty;
+  const mentionPicker = pickerProps && !form.isReadOnly && (
+    <MentionPicker {...pickerProps} forumId={forumId} style={!isWide && styles.picker} />
+  );
 
   function chooseKind(newKind: PostKind): void {
-    if (form.isSubmitting) return;
     setChosenKind(newKind);
     form.setValue('kind', newKind);
   }
@@ -127,10 +128,7 @@ export function PostComposer({
       parent={parent}
       hasDraft={hasDraft}
       // An on-screen keyboard may cover what is below the field, but never the footer.
-      footer={
-        !isWide &&
-        pickerProps && <MentionPicker {...pickerProps} forumId={forumId} style={styles.picker} />
-      }
+      footer={!isWide && mentionPicker}
       actions={
         <Button
           size="small"
@@ -148,6 +146,7 @@ export function PostComposer({
           label={t('composer.kindsLabel')}
           options={kinds.map((value) => ({ value, label: t(`filters.${value}.label`) }))}
           value={kind}
+          disabled={form.isReadOnly}
           onChange={chooseKind}
         />
       )}
@@ -158,32 +157,25 @@ export function PostComposer({
         {isAuthor && (
           <TextField
             {...inputProps}
-            {...form.getErrorProps('body')}
+            {...form.getFieldProps('body')}
             label={t(`kinds.${kind}.bodyLabel`)}
             placeholder={t('moderation:mentionHint')}
             multiline
             autoFocus={kind === 'info' || kind === 'question'}
-            readOnly={form.isSubmitting}
             maxCharacters={MAX_LENGTH.postBody}
           />
         )}
-        {isWide && pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
+        {isWide && mentionPicker}
         {isAuthor && <MarkupPreview text={form.values.body} />}
         {FieldsBelowBody && (
           <FieldsBelowBody form={form} forumId={forumId} editedPost={editedPost} />
         )}
-        {isAuthor && (
-          <AttachmentEditor
-            uploads={uploads}
-            readOnly={form.isSubmitting}
-            {...form.getErrorProps('attachments')}
-          />
-        )}
+        {isAuthor && <AttachmentEditor uploads={uploads} {...form.getFieldProps('attachments')} />}
         {hasDraft && (
           <Button
             variant="dangerText"
             label={t('composer.discardDraft')}
-            disabled={form.isSubmitting}
+            disabled={form.isReadOnly}
             onPress={discardDraft}
           />
         )}

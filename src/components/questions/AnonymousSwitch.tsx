@@ -8,6 +8,7 @@ interface AnonymousSwitchProps {
   /** Whether the viewer may stay anonymous whatever the class's setting. */
   isExempt?: boolean;
   value: boolean;
+  disabled?: boolean;
   onValueChange: (value: boolean) => void;
 }
 

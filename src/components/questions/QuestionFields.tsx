@@ -14,6 +14,7 @@ export function QuestionFields({ form, forumId, editedPost }: ComposerFieldsProp
         <AnonymousSwitch
           forumId={forumId}
           value={anonymous}
+          disabled={form.isReadOnly}
           onValueChange={(value) => form.setValue('anonymous', value)}
         />
       )}

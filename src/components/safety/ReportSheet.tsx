@@ -57,10 +57,11 @@ export function ReportSheet({ target, visible, onClose }: ReportSheetProps): Rea
           {REPORT_REASONS.map((reason, index) => (
             <ChoiceRow
               key={reason}
-              ref={index === 0 ? form.getErrorProps('reason').focusRef : undefined}
+              ref={index === 0 ? form.getFieldProps('reason').focusRef : undefined}
               role="radio"
               label={t(`reasons.${reason}`)}
               checked={reason === selectedReason}
+              disabled={form.isReadOnly}
               onPress={() => form.setValue('reason', reason)}
             />
           ))}

@@ -73,6 +73,7 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
                 iconSize={18}
                 tone="muted"
                 label={t('fields.removeOption', { number: index + 1 })}
+                disabled={form.isReadOnly}
                 onPress={() => removeOption(index)}
               />
             )
@@ -84,6 +85,7 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
           variant="text"
           icon="plus"
           label={t('fields.addOption')}
+          disabled={form.isReadOnly}
           onPress={addOption}
           style={styles.addButton}
         />

@@ -33,12 +33,13 @@ export function SurveyFields({ form, editedPost }: ComposerFieldsProps): ReactEl
         <SwitchRow
           label={t('fields.multiple')}
           value={multiple}
-          disabled={isFrozen}
+          disabled={isFrozen || form.isReadOnly}
           onValueChange={(isMultiple) => form.setValue('survey.multiple', isMultiple)}
         />
         <SwitchRow
           label={t('fields.hasCloseTime')}
           value={closesAt !== null}
+          disabled={form.isReadOnly}
           onValueChange={(hasCloseTime) =>
             form.setValue('survey.closesAt', hasCloseTime ? '' : null)
           }
@@ -50,7 +51,7 @@ export function SurveyFields({ form, editedPost }: ComposerFieldsProps): ReactEl
             value={closesAt === '' ? null : new Date(closesAt)}
             minimumDate={now}
             hint={savedSurvey?.closed ? t('fields.reopenHint') : undefined}
-            {...form.getErrorProps('survey.closesAt')}
+            {...form.getFieldProps('survey.closesAt')}
             onChange={(time) => form.setValue('survey.closesAt', time?.toISOString() ?? '')}
           />
         )}

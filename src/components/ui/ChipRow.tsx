@@ -4,7 +4,7 @@ import { Dimensions, ScrollView, View, type LayoutChangeEvent } from 'react-nati
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import { buildBottomBorder, buildRoundedBorder } from '../../styles/borders';
-import { radius, sizes, spacing } from '../../styles/scales';
+import { DISABLED_OPACITY, radius, sizes, spacing } from '../../styles/scales';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,7 @@ interface ChipRowProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  disabled?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -24,6 +25,7 @@ export function ChipRow<Value extends string>({
   label,
   options,
   value,
+  disabled,
   onChange,
 }: ChipRowProps<Value>): ReactElement {
   const styles = useStyles(buildStyles);
@@ -55,6 +57,7 @@ export function ChipRow<Value extends string>({
               key={option.value}
               role="radio"
               aria-checked={isChecked}
+              disabled={disabled}
               hitSlop={CHIP_HIT_SLOP}
               onLayout={option.value === initialValue && index > 0 ? revealChip : undefined}
               onPress={() => onChange(option.value)}
@@ -62,6 +65,7 @@ export function ChipRow<Value extends string>({
                 styles.chip,
                 !isScrollable && styles.narrowChip,
                 isChecked && styles.checkedChip,
+                disabled && styles.disabledChip,
               ]}
             >
               <Text variant="captionBold" tone={isChecked ? 'accent' : 'muted'}>
@@ -88,4 +92,5 @@ const buildStyles = defineStyles((palette) => ({
   // Fits the eight English filters of a class on one line of the column.
   narrowChip: { paddingHorizontal: 9 },
   checkedChip: { borderColor: palette.accent, backgroundColor: palette.accentTint },
+  disabledChip: { opacity: DISABLED_OPACITY },
 }));

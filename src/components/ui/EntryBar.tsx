@@ -40,6 +40,7 @@ interface EntryBarProps extends Pick<TextInputProps, 'selection' | 'onSelectionC
   sending?: boolean;
   /** Disables sending. The text stays editable. */
   disabled?: boolean;
+  readOnly?: boolean;
   /** Allows sending without text, as when files are attached. */
   allowEmpty?: boolean;
   maxCharacters?: number;
@@ -64,6 +65,7 @@ export function EntryBar({
   sendLabel,
   sending = false,
   disabled = false,
+  readOnly,
   allowEmpty = false,
   maxCharacters = Infinity,
   error,
@@ -105,6 +107,7 @@ export function EntryBar({
           aria-controls={suggestionsId}
           placeholder={placeholder}
           value={value}
+          readOnly={readOnly}
           onChangeText={onChangeText}
           selection={selection}
           onSelectionChange={onSelectionChange}

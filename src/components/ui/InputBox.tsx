@@ -25,6 +25,7 @@ export function InputBox({
   trailing,
   boxStyle,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,6 +33,7 @@ export function InputBox({
   const palette = usePalette();
   const styles = useStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const { multiline, readOnly } = inputProps;
 
   return (
     <View style={[styles.box, boxStyle]}>
@@ -51,6 +53,8 @@ export function InputBox({
         cursorColor={palette.accent}
         {...inputProps}
         aria-invalid={invalid}
+        // A keyboard can commit an autocorrection as it closes, after the input became read-only.
+        onChangeText={(text) => !readOnly && onChangeText?.(text)}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -59,7 +63,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[styles.input, multiline && styles.multiline, readOnly && styles.readOnly, style]}
       />
       {trailing}
     </View>
@@ -91,6 +95,7 @@ const buildStyles = defineStyles((palette) => ({
     fontSize: textVariants.body.fontSize,
     color: palette.text,
   },
+  readOnly: { color: palette.textMuted },
   multiline: {
     paddingVertical: spacing.md,
     lineHeight: textVariants.body.lineHeight,

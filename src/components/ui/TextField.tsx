@@ -2,7 +2,7 @@ import { useId, useImperativeHandle, useRef, useState, type ReactElement } from 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
-import type { FieldValidationProps } from '../../hooks/useInvalidFieldFocus';
+import type { FieldStateProps } from '../../hooks/useInvalidFieldFocus';
 import { spacing } from '../../styles/scales';
 import { fonts, textVariants } from '../../styles/typography';
 import { FieldMessages } from './FieldMessages';
@@ -13,7 +13,7 @@ import { Text } from './Text';
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 interface TextFieldProps
-  extends FieldValidationProps, Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
+  extends FieldStateProps, Omit<InputBoxProps, 'invalid' | 'borderRadius' | 'boxStyle'> {
   label: string;
   /** Keeps the label for screen readers only. */
   labelHidden?: boolean;

@@ -37,7 +37,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     <Screen title={t('signUp.title')} scrollable>
       <RoleField
         value={form.values.role}
-        {...form.getErrorProps('role')}
+        {...form.getFieldProps('role')}
         onChange={(role) => form.setValue('role', role)}
       />
       <FormTextField

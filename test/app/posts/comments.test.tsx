@@ -72,6 +72,19 @@ test('text typed while a comment is being sent stays in the bar', async () => {
   expect(await screen.findByDisplayValue('And also')).toBeOnTheScreen();
 });
 
+test('text typed while a comment is being sent stays a draft if the post is closed', async () => {
+  const services = await openPost();
+  const respond = services.server.deferResponse(CREATE_ROUTE);
+  await sendComment(COMMENT.body);
+  await typeText('Add a comment', 'And also');
+  await pressControl('Back');
+  respond({ body: COMMENT });
+  await advanceTime();
+  screen.unmount();
+  await openPost(services);
+  expect(await screen.findByDisplayValue('And also')).toBeOnTheScreen();
+});
+
 test('a different comment sent after a lost response is stored too', async () => {
   const { server } = await openPost();
   server.setResponse(CREATE_ROUTE, 'timeout');
@@ -106,6 +119,16 @@ test('editing a comment keeps the draft of a new one', async () => {
   await pressControl('Save');
   expect(screen.getByText('Corrected')).toBeOnTheScreen();
   expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
+});
+
+test('an edited comment is read-only while it is being saved', async () => {
+  const { server } = await openPost(createForumServices(POST, [COMMENT]));
+  server.deferResponse(`PATCH /comments/${COMMENT.id}`);
+  await pressControl('Comment options');
+  await pressControl('Edit comment', 'menuitem');
+  await typeText('Edit comment', 'Corrected');
+  await pressControl('Save');
+  expect(screen.getByLabelText('Edit comment')).toHaveProp('readOnly', true);
 });
 
 test('a second comment cannot be opened for editing over the first', async () => {

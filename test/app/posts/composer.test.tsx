@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../fakes/scriptedServer';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { buildAssignmentPost } from '../assignments/fixtures';
+import { buildMember } from '../forums/fixtures';
 import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
@@ -88,6 +89,26 @@ test('"Retry" does not post without a file that is still uploading', async () =>
   await pressControl('Retry');
   expect(screen.getByText('Wait until your files are attached')).toBeOnTheScreen();
   expect(server.getRequests(CREATE_ROUTE)).toHaveLength(1);
+});
+
+test('the kind cannot be changed while a post is being sent', async () => {
+  const { server } = await openComposer();
+  server.deferResponse(CREATE_ROUTE);
+  await typeText('Text', OWN_POST.body);
+  await pressControl('Post');
+  expect(screen.getByRole('radio', { name: 'Event' })).toBeDisabled();
+});
+
+test('no mention is offered while a post is being sent', async () => {
+  const { server } = await openComposer();
+  server.setResponse(`GET /forums/${FORUM.id}/members`, createPageResponse([buildMember()]));
+  server.deferResponse(CREATE_ROUTE);
+  await typeText('Text', '@No');
+  const selection = { start: 3, end: 3 };
+  fireEvent(screen.getByLabelText('Text'), 'selectionChange', { nativeEvent: { selection } });
+  await screen.findByText('Noor Patel');
+  await pressControl('Post');
+  expect(screen.queryByText('Noor Patel')).toBeNull();
 });
 
 test('a change made while a post is being sent does not leave it as a draft', async () => {

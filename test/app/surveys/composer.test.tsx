@@ -30,6 +30,19 @@ test('the composer sends the options that remain, with the settings', async () =
   });
 });
 
+test('no part of a survey can be edited while it is being sent', async () => {
+  const { server } = await startSurvey();
+  server.deferResponse(`POST ${FEED_URL}`);
+  await pressControl('Close at a set time', 'switch');
+  await typeText('Closes', '2099-03-01T12:00:00.000Z');
+  await pressControl('Post');
+  for (const label of ['Question', 'Option 1', 'Closes']) {
+    expect(screen.getByLabelText(label)).toHaveProp('readOnly', true);
+  }
+  expect(screen.queryAllByRole('switch', { disabled: false })).toHaveLength(0);
+  expect(screen.getByRole('button', { name: 'Add option' })).toBeDisabled();
+});
+
 test('a repeated option is refused', async () => {
   await startSurvey();
   await typeText('Option 2', 'monday ');
