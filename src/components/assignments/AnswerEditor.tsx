@@ -8,6 +8,7 @@ import { useAttachmentUploads } from '../../hooks/useAttachmentUploads';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useResetOnSavedChange } from '../../hooks/useResetOnSavedChange';
 import { isRefused } from '../../hooks/useUploadQueue';
 import type { ScreenTarget } from '../../navigation/types';
 import { getAnswerDraftKey } from '../../store/handIns/pendingHandIns';
@@ -29,7 +30,6 @@ import { DiscardDraftButton } from './DiscardDraftButton';
 import { EarlierVersions } from './EarlierVersions';
 import { GradeCard } from './GradeCard';
 import { useHandIn } from './useHandIn';
-import { useResetOnSavedChange } from './useResetOnSavedChange';
 
 interface AnswerEditorProps {
   post: Post;

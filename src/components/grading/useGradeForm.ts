@@ -2,9 +2,9 @@ import { createGradeSchema } from '@quadside/rules/assignments/schemas';
 import type { Answer, Grade, StaleRevisionDetails } from '@quadside/rules/assignments/types';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useForm, type Form } from '../../hooks/useForm';
+import { useResetOnSavedChange } from '../../hooks/useResetOnSavedChange';
 import { cacheAnswer, useGradeAnswerMutation } from '../../store/api/answersApi';
 import { parseIntegerText } from '../../utils/parseIntegerText';
-import { useResetOnSavedChange } from '../assignments/useResetOnSavedChange';
 
 interface GradeValues {
   score: string;

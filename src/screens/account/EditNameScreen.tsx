@@ -9,7 +9,8 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useUpdateAccountMutation } from '../../store/api/accountsApi';
+import { useResetOnSavedChange } from '../../hooks/useResetOnSavedChange';
+import { useGetAccountQuery, useUpdateAccountMutation } from '../../store/api/accountsApi';
 import { ACCOUNT_TAB } from './accountTab';
 
 export function EditNameScreen(): ReactElement {
@@ -27,6 +28,9 @@ export function EditNameScreen(): ReactElement {
     },
   });
   const allowLeaving = useDiscardGuard(form.isDirty);
+  // After a link, `name` is the stored one until this request updates it.
+  useGetAccountQuery(undefined, { refetchOnMountOrArgChange: false });
+  useResetOnSavedChange(name, (savedName) => form.values.name === savedName, form.reset);
 
   return (
     <Screen

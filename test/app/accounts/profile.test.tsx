@@ -19,6 +19,17 @@ async function openProfileWithDraft() {
   return openProfile(services);
 }
 
+/** Returns a function that answers the pending request for the account. */
+async function openEditNameLink() {
+  const services = createFakeServices();
+  const respond = services.server.deferResponse('GET /me');
+  await renderApp({ services, user: STUDENT, path: 'profile/name' });
+  return async (name: string) => {
+    respond({ body: { ...STUDENT, name } });
+    await advanceTime();
+  };
+}
+
 test('the profile shows a name that was changed on another device', async () => {
   const services = createFakeServices();
   services.server.setResponse('GET /me', { body: { ...STUDENT, name: 'Jun Berg' } });
@@ -26,6 +37,23 @@ test('the profile shows a name that was changed on another device', async () => 
   await openProfile(services);
 
   expect(screen.getByText('Jun Berg')).toBeOnTheScreen();
+});
+
+test('a link to Edit name shows a name that was changed on another device', async () => {
+  const respondWithName = await openEditNameLink();
+
+  await respondWithName('Jun Berg');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jun Berg');
+});
+
+test('a name that loads late does not replace typed text', async () => {
+  const respondWithName = await openEditNameLink();
+  await typeText('Name', 'Jun Holm');
+
+  await respondWithName('Jun Berg');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jun Holm');
 });
 
 test('a saved name appears on the profile', async () => {
