@@ -1,13 +1,13 @@
 import type { Conversation } from '@quadside/rules/messages/types';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
 import type { Thread } from '../../store/messages/thread';
-import { radius, spacing } from '../../styles/scales';
+import { spacing } from '../../styles/scales';
 import { ListCell } from '../common/ListCell';
 import { getVisibleData, QueryContent, type QueryResult } from '../common/QueryContent';
-import { Button } from '../ui/Button';
+import { NewItemsPill } from '../ui/NewItemsPill';
 import { StatusBlock } from '../ui/StatusBlock';
 import { buildChatItems, getChatItemKey, type ChatItem } from './chatItems';
 import { MessageRow } from './MessageRow';
@@ -73,7 +73,14 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
 
   const { unreadCount } = conversation;
   return (
-    <>
+    <NewItemsPill
+      edge="bottom"
+      icon="arrow-down"
+      aria-live="off"
+      isVisible={!isAtBottom}
+      label={unreadCount > 0 ? t('chat.newCount', { count: unreadCount }) : t('chat.latest')}
+      onPress={scrollToBottom}
+    >
       <FlatList
         ref={listRef}
         inverted
@@ -109,17 +116,7 @@ export function MessageList({ conversation, threadQuery }: MessageListProps): Re
           </QueryContent>
         }
       />
-      {!isAtBottom && (
-        <View style={styles.scrollButton}>
-          <Button
-            size="small"
-            icon="arrow-down"
-            label={unreadCount > 0 ? t('chat.newCount', { count: unreadCount }) : t('chat.latest')}
-            onPress={scrollToBottom}
-          />
-        </View>
-      )}
-    </>
+    </NewItemsPill>
   );
 }
 
@@ -127,14 +124,4 @@ const buildStyles = defineStyles((palette) => ({
   // An opaque list is scrolled as one layer, without compositing its rows again in each frame.
   list: { backgroundColor: palette.page },
   content: { paddingVertical: spacing.sm },
-  scrollButton: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignSelf: 'center',
-    // Separates the button from a bubble of the same colour.
-    borderWidth: 2,
-    borderColor: palette.page,
-    borderRadius: radius.pill,
-    boxShadow: palette.shadow,
-  },
 }));

@@ -10,6 +10,8 @@ interface NewItemsPillProps extends ButtonAction {
   icon: GlyphName;
   isVisible: boolean;
   edge?: 'top' | 'bottom';
+  /** `off` where the items themselves are announced. */
+  'aria-live'?: 'polite' | 'off';
   /** The list that the pill floats over. */
   children: ReactNode;
 }
@@ -18,13 +20,14 @@ interface NewItemsPillProps extends ButtonAction {
 export function NewItemsPill({
   isVisible,
   edge = 'top',
+  'aria-live': liveMode = 'polite',
   children,
   ...buttonProps
 }: NewItemsPillProps): ReactElement {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.container}>
-      <View aria-live="polite" style={[styles.overlay, styles[edge]]}>
+      <View aria-live={liveMode} style={[styles.overlay, styles[edge]]}>
         {isVisible && (
           <View style={styles.pill}>
             <Button {...buttonProps} size="small" />
@@ -41,5 +44,12 @@ const buildStyles = defineStyles((palette) => ({
   overlay: { position: 'absolute', zIndex: 1, alignSelf: 'center' },
   top: { top: 0 },
   bottom: { bottom: spacing.sm },
-  pill: { margin: spacing.sm, borderRadius: radius.pill, boxShadow: palette.shadow },
+  pill: {
+    margin: spacing.sm,
+    // Separates the button from content of the same colour.
+    borderWidth: 2,
+    borderColor: palette.page,
+    borderRadius: radius.pill,
+    boxShadow: palette.shadow,
+  },
 }));

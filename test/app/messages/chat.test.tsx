@@ -171,6 +171,21 @@ test('an open chat reports each new message as read', async () => {
   ]);
 });
 
+test('a chat offers "Latest" only once it is scrolled up', async () => {
+  await renderChat(createFakeChat());
+  await sendMessage('Hello');
+  expect(screen.queryByRole('button', { name: 'Latest' })).toBeNull();
+
+  const nativeEvent = {
+    contentOffset: { y: 500 },
+    contentSize: { width: 390, height: 2000 },
+    layoutMeasurement: { width: 390, height: 600 },
+  };
+  fireEvent.scroll(screen.getByText('Hello'), { nativeEvent });
+
+  expect(screen.getByRole('button', { name: 'Latest' })).toBeOnTheScreen();
+});
+
 test('the last own message says when it has been read', async () => {
   const { socketClient } = await renderChat(createFakeChat());
   await sendMessage('Hello');
