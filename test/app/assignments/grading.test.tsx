@@ -81,6 +81,14 @@ test('unsaved feedback is kept while another answer is open', async () => {
   expect(screen.getByText('Not saved yet')).toBeVisible();
 });
 
+test('stepping to another answer keeps the pressed button mounted', async () => {
+  await openAnswer();
+  const nextButton = screen.getByRole('button', { name: 'Next answer' });
+  await pressControl('Next answer');
+  expect(screen.getByRole('heading', { name: 'Noor Patel' })).toBeVisible();
+  expect(nextButton).toBeOnTheScreen();
+});
+
 test('an untouched form follows a grade given since the list was loaded', async () => {
   await openAnswer(gradedByOther);
   expect(screen.getByLabelText('Score')).toHaveDisplayValue('70');

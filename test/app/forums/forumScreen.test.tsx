@@ -92,3 +92,12 @@ test('the last member is told how many answers leaving deletes', async () => {
   expect(await screen.findByText(/12 answers and their scores/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Leave and delete' })).toBeOnTheScreen();
 });
+
+test('the title of the Leave screen names the forum’s type only once it has loaded', async () => {
+  const services = createServicesWithForums();
+  const respond = services.server.deferResponse(`GET /${FORUM_PATH}`);
+  await renderApp({ services, user: STUDENT, path: `${FORUM_PATH}/leave` });
+  expect(screen.getByRole('heading', { name: 'Leave' })).toBeOnTheScreen();
+  respond({ body: buildForum() });
+  expect(await screen.findByRole('heading', { name: 'Leave class' })).toBeOnTheScreen();
+});

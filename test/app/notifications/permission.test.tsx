@@ -64,3 +64,11 @@ test('a toggle switches at once, and back when the save fails', async () => {
   respond('timeout');
   expect(await screen.findByRole('switch', { name: 'Grades', checked: true })).toBeOnTheScreen();
 });
+
+test('a toggle shows no state until it has loaded', async () => {
+  const services = createNotifyingServices();
+  services.server.deferResponse(`GET ${TOGGLES_PATH}`);
+  await renderApp({ services, user: STUDENT, path: 'profile' });
+  expect(screen.getByText('Grades')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: 'Grades' })).toBeNull();
+});
