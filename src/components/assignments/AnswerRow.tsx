@@ -36,7 +36,8 @@ export const AnswerRow = memo(function AnswerRow({
   // A student receives only their own answer in full.
   const isOwnAnswer = !isGrader && isFullAnswer(answer);
   const rowProps = {
-    title: isOwnAnswer ? t('forums:members.ownName', { name }) : name,
+    title: name,
+    titleSuffix: isOwnAnswer ? t('forums:members.viewer') : undefined,
     leading: <UserAvatar user={answer.student} />,
     selected: isSelected,
     onPress: (): void => onSelect(answer),

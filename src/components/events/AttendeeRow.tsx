@@ -18,7 +18,8 @@ export const AttendeeRow = memo(function AttendeeRow({ attendee }: AttendeeRowPr
   return (
     <ListRow
       leading={<UserAvatar user={attendee} />}
-      title={isViewer ? t('forums:members.ownName', { name }) : name}
+      title={name}
+      titleSuffix={isViewer ? t('forums:members.viewer') : undefined}
       subtitle={t('attendees.responded', { time: formatDayAndTime(respondedAt) })}
     />
   );

@@ -30,7 +30,8 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement
     <ListRow
       {...rowProps}
       leading={<UserAvatar user={member.user} />}
-      title={isViewer ? t('members.ownName', { name }) : name}
+      title={name}
+      titleSuffix={isViewer ? t('members.viewer') : undefined}
       titleAccessory={
         <>
           {member.teaches && <StatusPill label={t('members.lecturer')} />}

@@ -16,6 +16,7 @@ import type { ScreenTarget } from '../../navigation/types';
 import { sizes, spacing } from '../../styles/scales';
 import { Screen } from '../common/Screen';
 import { AttachmentEditor } from '../files/AttachmentEditor';
+import { ForumLoadFailure } from '../forums/ForumLoadFailure';
 import { MarkupPreview } from '../markup/MarkupPreview';
 import { MentionPicker } from '../mentions/MentionPicker';
 import { useMentionInput } from '../mentions/useMentionInput';
@@ -141,6 +142,7 @@ export function PostComposer({
     >
       {/* The form stays, so that a draft can still be copied or discarded. */}
       {refusal && <Banner icon="lock-outline" message={refusal} />}
+      {!editedPost && <ForumLoadFailure forumId={forumId} />}
       {kinds.some((otherKind) => otherKind !== kind) && (
         <ChipRow
           label={t('composer.kindsLabel')}

@@ -12,6 +12,8 @@ import { Text } from './Text';
 interface ListRowProps {
   title: string;
   titleLineCount?: number;
+  /** Stays visible beside a truncated title. */
+  titleSuffix?: string;
   /** Follows the title, such as a status pill. */
   titleAccessory?: ReactNode;
   /** A string, or text with nested `Text` elements. */
@@ -32,6 +34,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleLineCount = 2,
+  titleSuffix,
   titleAccessory,
   subtitle,
   leading,
@@ -45,6 +48,15 @@ export function ListRow({
   const styles = useStyles(buildStyles);
   const fontScale = useFontScale();
   const isStacked = isTextLarge(fontScale);
+  const titleText = (
+    <Text
+      variant="bodyBold"
+      numberOfLines={scaleLineCount(titleLineCount, fontScale)}
+      style={styles.title}
+    >
+      {title}
+    </Text>
+  );
   return (
     <View style={[styles.container, selected && styles.selected]}>
       {selected && <View style={styles.selectionBar} />}
@@ -63,13 +75,14 @@ export function ListRow({
           {leading}
           <View style={styles.texts}>
             <View style={[styles.row, styles.titleLine]}>
-              <Text
-                variant="bodyBold"
-                numberOfLines={scaleLineCount(titleLineCount, fontScale)}
-                style={styles.title}
-              >
-                {title}
-              </Text>
+              {titleSuffix ? (
+                <View style={[styles.row, styles.suffixedTitle]}>
+                  {titleText}
+                  <Text variant="bodyBold">{titleSuffix}</Text>
+                </View>
+              ) : (
+                titleText
+              )}
               {titleAccessory}
             </View>
             {subtitle ? (
@@ -114,6 +127,7 @@ const buildStyles = defineStyles((palette) => ({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexWrap: 'wrap', columnGap: 6 },
   title: { flexShrink: 1 },
+  suffixedTitle: { flexShrink: 1, alignItems: 'flex-end', gap: spacing.xs },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-start' },
   actions: { gap: spacing.xs, paddingVertical: spacing.sm, paddingRight: spacing.md },

@@ -8,6 +8,7 @@ import {
   selectQueryContent,
 } from '../../components/common/QueryContent';
 import { Screen } from '../../components/common/Screen';
+import { ForumLoadFailure } from '../../components/forums/ForumLoadFailure';
 import { PostThread } from '../../components/posts/PostThread';
 import { useCachedForum } from '../../hooks/useCachedForum';
 import { MANUAL_CATCH_UP } from '../../hooks/useCatchUp';
@@ -35,6 +36,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>): ReactElement {
       parent={forumId ? { name: 'Forum', params: { forumId } } : undefined}
     >
       {forum?.archivedAt && <ArchiveBanner />}
+      {forumId && !forum && <ForumLoadFailure forumId={forumId} />}
       <QueryContent query={query}>
         {(post) => (
           <PostThread

@@ -97,3 +97,11 @@ test('the address of an online event is a link', async () => {
   await openEvent(buildEventPost({ location: 'https://meet.uni.example/graphs' }));
   expect(await screen.findByRole('link', { name: /meet.uni.example/ })).toBeOnTheScreen();
 });
+
+test('"(you)" is not part of an attendee’s name, which may be truncated', async () => {
+  const services = createForumServices(GOING_POST);
+  const attendee = { ...STUDENT, respondedAt: POST.createdAt };
+  services.server.setResponse(`GET /posts/${POST.id}/attendees`, createPageResponse([attendee]));
+  await renderApp({ services, user: STUDENT, path: `posts/${POST.id}/attendees` });
+  expect(await screen.findByText('(you)')).not.toHaveProp('numberOfLines');
+});

@@ -8,8 +8,10 @@ import { LECTURER, STUDENT } from '../support/users';
 import { buildAuthor } from './fixtures';
 import { createForumServices, FEED_URL, FORUM, POST } from './support';
 
+const FORUM_ROUTE = `GET /forums/${FORUM.id}`;
 const CREATE_ROUTE = `POST ${FEED_URL}`;
 const UPDATE_ROUTE = `PATCH /posts/${POST.id}`;
+const SERVER_FAILURE = { status: 500 };
 const OWN_POST = { ...POST, author: buildAuthor(), body: 'Room 2' };
 
 function openComposer(services = createForumServices(), user = STUDENT) {
@@ -60,7 +62,7 @@ test.each([
   ['Archived · Read-only', { body: { ...FORUM, archivedAt: FORUM.createdAt } }],
 ])('a link to the composer shows "%s" and disables "Post"', async (message, forumResponse) => {
   const services = createForumServices();
-  services.server.setResponse(`GET /forums/${FORUM.id}`, forumResponse);
+  services.server.setResponse(FORUM_ROUTE, forumResponse);
   await openComposer(services);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
@@ -184,4 +186,28 @@ test('a link to a new assignment opens that kind before the class has loaded', a
   const path = `forums/${FORUM.id}/compose?kind=assignment`;
   await renderApp({ services: createForumServices(), user: LECTURER, path });
   expect(screen.getByRole('radio', { name: 'Assignment' })).toBeChecked();
+});
+
+test('a draft opens beside the failure to load its forum', async () => {
+  const services = await openComposer();
+  await typeText('Text', 'Room 2');
+  screen.unmount();
+  for (const key of services.storage.entries.keys()) {
+    if (key.includes('cache')) services.storage.entries.delete(key);
+  }
+  services.server.setResponse(FORUM_ROUTE, SERVER_FAILURE);
+  await openComposer(services);
+  expect(screen.getByText(/Couldn’t load the forum/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('Room 2');
+});
+
+test('retrying a forum that failed to load adds the Assignment kind and keeps the text', async () => {
+  const services = createForumServices();
+  services.server.setResponse(FORUM_ROUTE, SERVER_FAILURE);
+  await openComposer(services, LECTURER);
+  await typeText('Text', 'Room 2');
+  services.server.setResponse(FORUM_ROUTE, { body: FORUM });
+  await pressControl('Retry');
+  expect(screen.getByRole('radio', { name: 'Assignment' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('Room 2');
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { AnonymousSwitch } from '../../../src/components/questions/AnonymousSwitch';
 import { createErrorResponse } from '../../fakes/scriptedServer';
 import { buildAuthor, buildComment, buildPost } from '../posts/fixtures';
 import { createForumServices, FEED_URL, FORUM } from '../posts/support';
 import { emitEvent } from '../support/emitEvent';
 import { pressControl, typeText } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { renderApp, renderComponent } from '../support/renderApp';
 import { STUDENT } from '../support/users';
 
 const CLASS = { ...FORUM, allowsAnonymous: true };
@@ -41,6 +42,13 @@ test('the asker can reply under their name', async () => {
   expect(server.getRequests(REPLY_ROUTE)[0].body).toMatchObject({ anonymous: false });
 });
 
+test('a post whose forum failed to load says so', async () => {
+  const services = createForumServices(QUESTION);
+  services.server.setResponse(`GET /forums/${FORUM.id}`, { status: 500 });
+  await renderApp({ services, user: STUDENT, path: `posts/${QUESTION.id}` });
+  expect(await screen.findByText(/Couldn’t load the forum/)).toBeOnTheScreen();
+});
+
 test('a refused mark is rolled back', async () => {
   const { server } = await openScreen();
   server.setResponse(
@@ -73,4 +81,12 @@ test('a draft stays anonymous when the class turns anonymity off', async () => {
   expect(services.server.getRequests(`POST ${FEED_URL}`)[0].body).toMatchObject({
     anonymous: true,
   });
+});
+
+test('anonymity is not reported as turned off before the class has loaded', async () => {
+  const services = createForumServices();
+  services.server.deferResponse(`GET /forums/${FORUM.id}`);
+  const element = <AnonymousSwitch forumId={FORUM.id} value onValueChange={jest.fn()} />;
+  await renderComponent(element, { services, user: STUDENT });
+  expect(screen.getByRole('switch', { checked: true })).not.toHaveTextContent(/turned off/);
 });
