@@ -1,3 +1,4 @@
+import type { Worker, WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 
 const EXPIRY_TIME_SQL = `now() - interval '20 seconds'`;
@@ -14,6 +15,16 @@ const RELEASE_JOBS_SQL = `
   WHERE locked_at < ${EXPIRY_TIME_SQL}
     AND locked_by NOT IN (SELECT id FROM job_workers WHERE heartbeat_at >= ${EXPIRY_TIME_SQL})
   HAVING count(*) > 0`;
+
+/** Returns a function that lists the ids under which this process can still be running a job. */
+export function trackLiveWorkerIds(events: WorkerEvents): () => string[] {
+  // A pool's own promise may never settle once it has failed to record the results of several jobs.
+  const liveWorkers = new Set<Worker>();
+  events.on('worker:create', ({ worker }) => liveWorkers.add(worker));
+  events.on('worker:stop', ({ worker }) => liveWorkers.delete(worker));
+  // The queue locks a job under the id of the worker's pool.
+  return () => [...new Set([...liveWorkers].map(({ workerPool }) => workerPool.id))];
+}
 
 export async function recordWorkerHeartbeats(pool: Pool, workerIds: string[]): Promise<void> {
   await pool.query(HEARTBEAT_SQL, [workerIds]);

@@ -13,7 +13,7 @@ import type { Pool } from 'pg';
 import { createContext, type ServerServices } from '../context';
 import { createAuxiliaryPool } from '../db/auxiliaryPool';
 import { startRepeatingTask } from '../services/repeatingTask';
-import { recordWorkerHeartbeats, releaseAbandonedJobs } from './abandonedJobs';
+import { recordWorkerHeartbeats, releaseAbandonedJobs, trackLiveWorkerIds } from './abandonedJobs';
 import { jobHandlers, type JobHandler, type JobSchedules } from './handlers';
 
 const JOB_CONCURRENCY = 4;
@@ -67,23 +67,18 @@ export async function startJobWorker(
 ): Promise<JobWorker> {
   const { settings, logger } = services;
   const pool = createAuxiliaryPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, logger);
-  const liveWorkerIds = new Set<string>();
   let isRunning = true;
   let hasFetchFailed = false;
 
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => {
-    const removeWorkerId = (): void => void liveWorkerIds.delete(workerPool.id);
-    liveWorkerIds.add(workerPool.id);
-    workerPool.promise.then(removeWorkerId, removeWorkerId);
-  });
+  const listLiveWorkerIds = trackLiveWorkerIds(events);
   events.on('worker:getJob:error', () => (hasFetchFailed = true));
   // A runner stops by itself when it cannot record a job's result.
   events.on('stop', () => (isRunning = false));
   let runner = await startRunner(services, schedules, pool, events);
 
   async function superviseRunner(): Promise<void> {
-    await recordWorkerHeartbeats(pool, [...liveWorkerIds]);
+    await recordWorkerHeartbeats(pool, listLiveWorkerIds());
     await releaseAbandonedJobs(pool);
     // Not awaited, because the jobs in progress need heartbeats until they finish.
     if (isRunning && hasFetchFailed) void runner.stop();

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { Logger, run } from 'graphile-worker';
 import pg from 'pg';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
   recordWorkerHeartbeats,
   releaseAbandonedJobs,
+  trackLiveWorkerIds,
 } from '../../../server/src/jobs/abandonedJobs';
 import { cloneTemplateDatabase } from '../../support/templateDatabase';
+import { waitUntil } from '../../support/waitUntil';
 
 const database = await cloneTemplateDatabase();
 const client = new pg.Client(database.url);
@@ -55,4 +60,40 @@ test('a new worker keeps its job before its first heartbeat', async () => {
   await releaseAbandonedJobs(client);
 
   expect(await hasLockedJob(workerId)).toBe(true);
+});
+
+test('a worker that cannot record results is live only until its last job ends', async () => {
+  // The queue records a success by deleting the job.
+  await client.query(`
+    CREATE FUNCTION raise_error() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE data_exception; END';
+    CREATE TRIGGER refuse_deletion BEFORE DELETE ON graphile_worker._private_jobs
+      FOR EACH ROW EXECUTE FUNCTION raise_error()`);
+  const pgPool = new pg.Pool({ connectionString: database.url, max: 3 });
+  onTestFinished(() => pgPool.end());
+  const events = new EventEmitter();
+  const listLiveWorkerIds = trackLiveWorkerIds(events);
+  const jobResolvers: (() => void)[] = [];
+  const runner = await run({
+    pgPool,
+    events,
+    concurrency: 4,
+    noHandleSignals: true,
+    logger: new Logger(() => () => {}),
+    preset: { worker: { completeJobBatchDelay: 0 } },
+    taskList: { waitForTest: () => new Promise<void>((resolve) => jobResolvers.push(resolve)) },
+  });
+  for (let jobCount = 1; jobCount <= 4; jobCount += 1) {
+    await runner.addJob('waitForTest');
+    await waitUntil(`${jobCount} jobs are running`, () => jobResolvers.length === jobCount);
+  }
+
+  for (const finishJob of jobResolvers) {
+    expect(listLiveWorkerIds()).toHaveLength(1);
+    finishJob();
+    await once(events, 'pool:fatalError');
+    // The queue updates its count of pending results on the next tick.
+    await setImmediate();
+  }
+
+  await expect.poll(listLiveWorkerIds, { timeout: 30_000 }).toEqual([]);
 });
