@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import type { TestServer } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
 import { listFilePaths } from './access/snapshot';
 import { listTables } from './access/tables';
 
@@ -22,4 +23,6 @@ export async function resetTestServer(server: TestServer) {
 
   await Promise.all(listFilePaths(server).map((filePath) => rm(filePath)));
   server.mailbox.mails.length = 0;
+  // After an admin command, events pass through PostgreSQL until the next cluster heartbeat.
+  await waitUntil('the server has no peer', () => !server.services.events.mayBeConnected('nobody'));
 }

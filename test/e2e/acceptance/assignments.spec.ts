@@ -49,6 +49,7 @@ test('acceptance 5: answer visibility after end', async ({ server, openApp }) =>
   await expect(page.getByText('87')).toHaveCount(0);
 
   const storage = await readBrowserStorage(page);
+  page.removeAllListeners('response');
   const receivedText = [storage, ...(await Promise.all(responseBodies))].join('\n');
   expect(receivedText).toContain('Use Bellman–Ford.');
   expect(receivedText).not.toMatch(/Elegant proof|score\W+87/);

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { createClassWithAssignment, getOwnAnswer } from '../../support/assignments';
 import { createForum } from '../../support/forums';
 import { sendMessages, setUpConversation } from '../../support/messages';
-import { createForumWithSurvey } from '../../support/surveys';
+import { createForumWithSurvey, getSurvey, getVoteCounts } from '../../support/surveys';
 import { createStudent, TEST_PASSWORD } from '../../support/users';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -61,7 +61,7 @@ test.describe('by keyboard alone', () => {
   });
 
   test('a member votes', async ({ server, openApp }) => {
-    const { voter, forum } = await createForumWithSurvey(server);
+    const { voter, forum, post } = await createForumWithSurvey(server);
     const page = await openApp(voter, `/forums/${forum.id}`);
 
     await tabToControl(page.getByRole('radio', { name: 'Yes' }));
@@ -69,6 +69,7 @@ test.describe('by keyboard alone', () => {
     await page.keyboard.press('Space');
 
     await expect(page.getByRole('radio', { name: 'No, 1 vote' })).toBeChecked();
+    await expect.poll(async () => getVoteCounts(await getSurvey(voter, post)).No).toBe(1);
   });
 
   test('a member chooses a mention with the arrow keys', async ({ server, openApp }) => {
@@ -135,6 +136,7 @@ test.describe('the focus', () => {
   test('skips the tab bar while a screen covers it', async ({ server, openApp }) => {
     const page = await openApp(await createStudent(server));
     await activateControl(getButton(page, 'Join by code'));
+    await expect(getField(page, 'Join code')).toBeFocused();
 
     await getButton(page, /^(Back|Close)$/).press('Shift+Tab');
 

@@ -7,7 +7,7 @@ test('the bell lists a moved due time in the reader’s zone, and opens its assi
   openApp,
 }) => {
   const { lecturer, student, post } = await createClassWithAssignment(server);
-  const page = await openApp(student, '/', { timezoneId: 'Europe/Berlin' });
+  const page = await openApp(student);
   await expect(page.getByRole('button', { name: 'Activity, 2 new items' })).toBeVisible();
 
   await updateAssignment(lecturer, post, { dueAt: '2099-07-01T16:00:59.999Z' });

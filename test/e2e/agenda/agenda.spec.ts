@@ -8,7 +8,7 @@ test('the agenda follows an extension and a hand-in without a refresh', async ({
   openApp,
 }) => {
   const { lecturer, student, post } = await createClassWithAssignment(server);
-  const page = await openApp(student, '/home', { timezoneId: 'Europe/Berlin' });
+  const page = await openApp(student, '/home');
   await expect(page.getByText('Next: Problem set 4')).toBeVisible();
   await page.getByRole('tab', { name: 'Agenda' }).click();
   await expect(page.getByText('To do', { exact: true })).toBeVisible();

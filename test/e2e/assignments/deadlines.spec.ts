@@ -16,7 +16,6 @@ test('a due time picked before the clocks change is right in every time zone', a
   await addMembers(lecturer, forum, student);
 
   const berlinPage = await openApp(lecturer, `/forums/${forum.id}/compose`, {
-    timezoneId: 'Europe/Berlin',
     preparePage: ({ clock }) => clock.setSystemTime('2027-03-01T09:00:00Z'),
   });
   await berlinPage.getByRole('radio', { name: 'Assignment' }).click();
@@ -56,7 +55,11 @@ test('a phone whose clock says yesterday is refused, and keeps its draft', async
   });
   await page.getByLabel('Your answer').fill('Two minutes late');
 
-  server.clock.freezeAt('2027-03-29T12:02:00Z');
+  // If the due time passed earlier, a refetch could close the editor before Submit is pressed.
+  await page.route(`${server.url}/posts/${post.id}/answer`, (route) => {
+    server.clock.freezeAt('2027-03-29T12:02:00Z');
+    return route.continue();
+  });
   await page.getByRole('button', { name: 'Submit' }).click();
   await expect(page.getByText('you can no longer hand in')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);

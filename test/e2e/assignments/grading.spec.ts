@@ -64,6 +64,7 @@ test('a teacher grades by keyboard alone, and reads a source file on the way', a
   );
   const scoreField = page.getByRole('textbox', { name: 'Score' });
 
+  await expect(page.getByRole('button', { name: 'Save and next' })).toBeVisible();
   await expect(scoreField).toBeFocused();
   await page.keyboard.type('120\n');
   await expect(page.getByText('Score must be 0–100')).toBeVisible();

@@ -16,9 +16,7 @@ test('an event scheduled in one time zone is shown in the reader’s', async ({
   openApp,
 }) => {
   const { author, member, forum } = await setUpForum(server);
-  const berlinPage = await openApp(author, `/forums/${forum.id}/compose`, {
-    timezoneId: 'Europe/Berlin',
-  });
+  const berlinPage = await openApp(author, `/forums/${forum.id}/compose`);
   await berlinPage.getByRole('radio', { name: 'Event' }).click();
   await berlinPage.getByLabel('Title').fill('Hack night');
   await berlinPage.getByLabel('Starts').fill('2099-01-13T17:00');

@@ -79,6 +79,8 @@ test('a slow upload that is cut off offers Retry, then resumes with every byte',
   await expect(page.getByText('Upload failed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Retry uploading data.txt' })).toBeVisible();
   unsubscribe(REQUEST_CHANNEL, cutOffLargeRequest);
+  // Otherwise the app stays offline until its next health check.
+  await page.evaluate(() => dispatchEvent(new Event('online')));
 
   expect((await publishFile(page)).equals(content)).toBe(true);
 });

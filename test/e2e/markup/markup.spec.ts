@@ -16,6 +16,7 @@ test('a formula is previewed, posted and still drawn offline', async ({ server, 
   await expect(page.getByRole('img', { name: 'n^2' })).toBeVisible();
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page).toHaveURL(`/app/forums/${forum.id}`);
   await expect(postedFormula).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await waitForStoredText(page, /listPosts.*commentCount/);

@@ -77,8 +77,8 @@ test('scrolling up loads older messages, which a new one does not move', async (
   await expect(async () => {
     await page.mouse.wheel(0, -1_000);
     await expect(dayHeading).toBeInViewport({ ratio: 1, timeout: 100 });
+    await expect(getVisibleText(page, 'Message 1')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
-  await expect(getVisibleText(page, 'Message 1')).toBeInViewport();
   await sendMessage(sender, conversation, 'Just arrived');
   const scrollButton = page.getByRole('button', { name: '1 new message' });
   await expect(scrollButton).toBeVisible();

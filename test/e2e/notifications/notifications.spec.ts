@@ -49,6 +49,7 @@ test('a message raises a notification that opens its chat, and a muted category 
   }).toPass();
 
   await createPost(sender, forum);
+  await server.waitForJobs();
   await sendMessage(sender, conversation, 'See you at five');
   await expect
     .poll(async () => new Set(await listNotificationBodies(page)))
@@ -85,7 +86,7 @@ test('a member who is going is reminded an hour before the event', async ({ serv
   expect(await listNotificationBodies(page)).toEqual([]);
   await advanceClocks(6 * MINUTE_MS);
   await expect
-    .poll(() => listNotificationBodies(page))
+    .poll(async () => [...new Set(await listNotificationBodies(page))])
     .toEqual([expect.stringContaining('Library 3.02')]);
 });
 

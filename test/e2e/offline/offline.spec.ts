@@ -39,8 +39,15 @@ test('an answer refused with a 401 is back after signing in', async ({ server, o
   const page = await openApp(student, `/posts/${post.id}/answer`);
   const text = 'Relax it. '.repeat(300);
   await page.getByLabel('Your answer').fill(text);
-  // A sign-out through the API would reach the app over its socket, before Submit.
-  await server.db.models.Session.destroy({ where: { userId: student.id } });
+  // If the session ended earlier, the socket or a refetch could get the 401 before Submit does.
+  await page.route(
+    `${server.url}/posts/${post.id}/answer`,
+    async (route) => {
+      await server.db.models.Session.destroy({ where: { userId: student.id } });
+      await route.continue();
+    },
+    { times: 1 },
+  );
 
   await page.getByRole('button', { name: 'Submit' }).click();
   await submitSignIn(page, student);

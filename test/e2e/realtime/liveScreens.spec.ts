@@ -12,6 +12,8 @@ test('a new post waits behind a pill and moves no row', async ({ server, openApp
   const page = await openApp(student, `/forums/${forum.id}`);
   const firstRow = page.getByText('Solve exercises');
   const expectedBox = await firstRow.boundingBox();
+  // A slow socket handshake is followed by a refetch, which would include the new post.
+  await page.waitForLoadState('networkidle');
 
   await createPost(lecturer, forum, { body: 'We meet in room 4 today.' });
   const pill = page.getByRole('button', { name: '1 new post' });

@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { allSocketEvents } from '../../../server/src/realtime/socketEvents';
 import { allRoutes } from '../../../server/src/routes';
 import { removeMember } from '../../support/forums';
@@ -18,6 +18,10 @@ const secrets = listSecrets(scene);
 const snapshot = await takeSnapshot(server);
 const listeners = createListeners(server, scene);
 await listeners.connectSockets();
+
+// The scene's signed link expires after five minutes.
+const sceneTime = new Date();
+beforeEach(() => server.clock.freezeAt(sceneTime));
 
 function sendAs(role: Role, [title, , buildRequest]: AccessRow) {
   return sendSampleRequest(server, scene[role], title, buildRequest(scene, scene[role]));

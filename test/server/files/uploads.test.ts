@@ -187,6 +187,7 @@ describe('an incomplete upload', () => {
   });
 
   test('is disconnected when it stops making progress', async () => {
+    const { fileCount } = await getStoredState();
     const setIdleTimeout = vi.spyOn(IncomingMessage.prototype, 'setTimeout');
     setIdleTimeout.mockImplementationOnce(function (this: IncomingMessage) {
       return this.setTimeout(20);
@@ -194,6 +195,7 @@ describe('an incomplete upload', () => {
     const [error] = await once(startUpload(3_000_000), 'error');
     expect(error.code).toBe('ECONNRESET');
     expect(setIdleTimeout).toHaveBeenNthCalledWith(1, 15_000);
+    await waitForFileCount(fileCount);
   });
 });
 
