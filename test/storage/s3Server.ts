@@ -28,17 +28,12 @@ function findSeaweedFs() {
   return path.resolve(executablePath);
 }
 
-async function findDistinctPorts(portCount: number) {
-  const ports = new Set<number>();
-  while (ports.size < portCount) ports.add(await findFreePort());
-  return [...ports];
-}
-
 /** Global setup: runs SeaweedFS on loopback, provides `s3Endpoint`, and returns its teardown. */
 export default async function startS3Server(project: TestProject) {
   const executablePath = findSeaweedFs();
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'quadside-s3-'));
-  const [s3Port, ...internalPorts] = await findDistinctPorts(1 + INTERNAL_PORT_FLAGS.length);
+  const s3Port = await findFreePort();
+  const internalPorts = await Promise.all(INTERNAL_PORT_FLAGS.map(findFreePort));
   const flags = [
     // By default SeaweedFS listens on the machine's network address.
     '-ip=127.0.0.1',
