@@ -6,6 +6,7 @@ import { SAMPLE_PDF } from '../../support/files';
 import { createClass, joinByCode } from '../../support/forums';
 import { acceptInvitation } from '../../support/roster';
 import { describeFile } from '../../support/seals';
+import { selectCount } from '../../support/testSize';
 import { createLecturer } from '../../support/users';
 import {
   chooseMenuItem,
@@ -18,6 +19,8 @@ import { captureDownload, chooseFile } from '../support/files';
 import { expect, test, WIDE_WINDOW } from '../support/fixtures';
 import { buildCanvasGradebook, buildCanvasRoster, createCohort, mapInBatches } from './cohort';
 
+const STUDENT_COUNT = selectCount({ reduced: 40, full: 400 });
+const ANSWER_COUNT = STUDENT_COUNT - 9;
 const TITLE = 'Problem set 4';
 const ARCHIVE_BANNER = 'Archived · Read-only';
 
@@ -25,16 +28,16 @@ function expectText(page: Page, text: string) {
   return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
-test('a lecturer runs a class of 400 from roster to archive', async ({ server, openApp }) => {
+test(`a class of ${STUDENT_COUNT} goes from roster to archive`, async ({ server, openApp }) => {
   test.slow();
   const lecturer = await createLecturer(server);
   const forum = await createClass(lecturer);
-  const students = await createCohort(server, 400);
+  const students = await createCohort(server, STUDENT_COUNT);
   // `student` uses the app, and the other students use the API.
-  const [student, ...answeringClassmates] = students.slice(0, -9);
+  const [student, ...answeringClassmates] = students.slice(0, ANSWER_COUNT);
   const listedStudents = students.slice(0, -20);
   const unlistedStudents = students.slice(-20);
-  const missingStudents = students.slice(-9);
+  const missingStudents = students.slice(ANSWER_COUNT);
   const scoresByUserId = new Map<string, number>();
 
   function expectOneMailEach(subjectPattern: RegExp, users: { email: string }[]) {
@@ -52,8 +55,8 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     await pressButton(lecturerPage, /^Roster/);
     await pressButton(lecturerPage, 'Import roster');
     await chooseFile(lecturerPage, 'Choose file', buildCanvasRoster(listedStudents));
-    await pressButton(lecturerPage, 'Import 380 people');
-    await expectText(lecturerPage, '380 people added');
+    await pressButton(lecturerPage, `Import ${listedStudents.length} people`);
+    await expectText(lecturerPage, `${listedStudents.length} people added`);
     // The job skips students who have already accepted, so it must finish first.
     await server.runJob('mailInvitations', { inviterId: lecturer.id });
   });
@@ -70,7 +73,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     await expect(lecturerPage.getByLabel('QR code for joining Algorithms')).toBeVisible();
     await lecturerPage.goBack();
     await pressAndConfirm(lecturerPage, 'Approve all');
-    await expectText(lecturerPage, '401 members');
+    await expectText(lecturerPage, `${STUDENT_COUNT + 1} members`);
   });
 
   const post = await test.step('post an assignment that holds its scores', async () => {
@@ -84,7 +87,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     await pressButton(lecturerPage, /^Problem set 4/);
     return (await requireSuccess(lecturer.get(`/forums/${forum.id}/posts`))).items[0];
   });
-  const answers = await test.step('hand in 390 answers', () =>
+  const answers = await test.step('hand in the classmates’ answers', () =>
     mapInBatches(answeringClassmates, (user) => handInAnswer(user, post)));
 
   await test.step('grant a request for more time', async () => {
@@ -132,7 +135,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
       scoresByUserId.set(answer.student.id, score);
       return gradeAnswer(lecturer, answer, { score });
     });
-    await pressButton(lecturerPage, /^Answers \(391\)/);
+    await pressButton(lecturerPage, new RegExp(`^Answers \\(${ANSWER_COUNT}\\)`));
     await lecturerPage.getByRole('radio', { name: 'To grade' }).click();
     await pressButton(lecturerPage, new RegExp(student.name));
     const scoreField = lecturerPage.getByRole('textbox', { name: 'Score' });
@@ -161,7 +164,7 @@ test('a lecturer runs a class of 400 from roster to archive', async ({ server, o
     const zip = await captureDownload(lecturerPage, () =>
       pressButton(lecturerPage, 'Download all answers'),
     );
-    expect(Object.keys(unzipSync(zip.content))).toHaveLength(391);
+    expect(Object.keys(unzipSync(zip.content))).toHaveLength(ANSWER_COUNT);
   });
 
   await test.step('archive the class', async () => {

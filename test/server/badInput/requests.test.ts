@@ -2,6 +2,7 @@ import { deepStrictEqual } from 'node:assert';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test } from 'vitest';
 import { SAMPLE_PDF } from '../../support/files';
+import { selectCount } from '../../support/testSize';
 import { waitUntil } from '../../support/waitUntil';
 import { getEndpoint, type AccessRow } from '../access/requests';
 import { ROLES } from '../access/roles';
@@ -18,7 +19,7 @@ import { FORGED_CURSORS } from './values';
 // For a deeper search, set these variables and run vitest with --testTimeout=0.
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUN_MULTIPLIER = Number(process.env.FUZZ_RUN_MULTIPLIER ?? 1);
-const RUNS_PER_FIELD = 3;
+const RUNS_PER_FIELD = selectCount({ reduced: 1, full: 3 });
 
 /** An accepted value must not break the lists that other people load. */
 const SHARED_LISTS = ['GET /forums', 'GET /forums/:id/posts', 'GET /forums/:id/members'];

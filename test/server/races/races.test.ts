@@ -10,13 +10,14 @@ import { uploadFile } from '../../support/files';
 import { addMembers, createClass, createForum, leaveForum } from '../../support/forums';
 import { openConversation, sendMessage } from '../../support/messages';
 import { castVote, createSurvey, getSurvey, getVoteCounts } from '../../support/surveys';
+import { selectCount } from '../../support/testSize';
 import { createLecturer, createStudents, type TestUser } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 import { findCounterMismatches, RECOUNTS } from './counters';
 
-const ROUND_COUNT = 200;
+const ROUND_COUNT = selectCount({ reduced: 24, full: 200 });
 const CONCURRENT_ROUND_COUNT = 4;
-const STUDENT_COUNT = 25;
+const STUDENT_COUNT = selectCount({ reduced: 12, full: 25 });
 
 const server = await setUpTestServer({
   // Both requests of every round get a connection, so only row locks can order them.
