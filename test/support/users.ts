@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
 import { createSession } from '../../server/src/actions/accounts/sessions';
 import { presentOwnUser } from '../../server/src/presenters/users';
-import { hashPassword } from '../../server/src/services/passwords';
 import { createApiClient } from './apiClient';
 import type { TestServer } from './testServer';
 
 export const TEST_PASSWORD = 'correct horse battery';
-const passwordHash = await hashPassword(TEST_PASSWORD);
+// Verification costs what the stored hash specifies, and tests make hundreds of sign-in attempts.
+const passwordHash = await hash(TEST_PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export function generateEmail() {
   return `${randomUUID().slice(0, 13)}@uni.example`;

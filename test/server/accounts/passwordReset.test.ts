@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { hashPassword } from '../../../server/src/services/passwords';
 import {
   createIncorrectCode,
   requestPasswordReset,
@@ -6,7 +7,7 @@ import {
   takeMail,
 } from '../../support/accounts';
 import { createApiClient } from '../../support/apiClient';
-import { createStudent, generateEmail } from '../../support/users';
+import { createStudent, createUser, generateEmail, TEST_PASSWORD } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
 const NEW_PASSWORD = 'a brand new password';
@@ -56,7 +57,9 @@ test('concurrent resets leave one session', async () => {
 });
 
 test('sign-ins with the old password during a reset leave no session', async () => {
-  const { id, email } = await createStudent(server);
+  // Only a hash of the real cost takes long enough to verify for the reset to overlap it.
+  const passwordHash = await hashPassword(TEST_PASSWORD);
+  const { id, email } = await createUser(server, { passwordHash });
   const reset = await requestPasswordReset(server, email);
 
   await Promise.all([

@@ -14,18 +14,18 @@ function forbidUndeclaredFields(_key: string, value) {
   return value?.type === 'object' ? { additionalProperties: false, ...value } : value;
 }
 
-const { paths, components } = JSON.parse(
-  readFileSync('docs/openapi.json', 'utf8'),
-  forbidUndeclaredFields,
-);
+// With absolute references, Ajv compiles each component once and not for every response.
+const documentText = readFileSync('docs/openapi.json', 'utf8').replaceAll('"#/', '"openapi#/');
+const { paths, components } = JSON.parse(documentText, forbidUndeclaredFields);
 const ajv = new Ajv2020({ allErrors: true, keywords: ['components'] });
+ajv.addSchema({ components }, 'openapi');
 const server = await setUpTestServer(SNAPSHOT_SERVER_OPTIONS);
 const scene = await createScene(server);
 const snapshot = await takeSnapshot(server);
 
 function findSchemaErrors(responseDescription, body: unknown) {
   const schema = responseDescription.content?.['application/json']?.schema;
-  return ajv.validate({ ...schema, components }, body) ? [] : ajv.errors;
+  return ajv.validate(schema ?? {}, body) ? [] : ajv.errors;
 }
 
 for (const [title, outcomes, buildRequest] of accessRows) {
