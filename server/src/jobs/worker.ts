@@ -68,12 +68,13 @@ export async function startJobWorker(
   const { settings, logger } = services;
   const pool = createAuxiliaryPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, logger);
   let isRunning = true;
-  let hasFetchFailed = false;
+  let hasQueryFailed = false;
 
   const events: WorkerEvents = new EventEmitter();
   const listLiveWorkerIds = trackLiveWorkerIds(events);
-  events.on('worker:getJob:error', () => (hasFetchFailed = true));
-  // A runner stops by itself when it cannot record a job's result.
+  events.on('worker:getJob:error', () => (hasQueryFailed = true));
+  // After failing to record a job's result, a runner does not always stop by itself.
+  events.on('pool:fatalError', () => (hasQueryFailed = true));
   events.on('stop', () => (isRunning = false));
   let runner = await startRunner(services, schedules, pool, events);
 
@@ -81,11 +82,11 @@ export async function startJobWorker(
     await recordWorkerHeartbeats(pool, listLiveWorkerIds());
     await releaseAbandonedJobs(pool);
     // Not awaited, because the jobs in progress need heartbeats until they finish.
-    if (isRunning && hasFetchFailed) void runner.stop();
+    if (isRunning && hasQueryFailed) void runner.stop();
     if (isRunning) return;
     runner = await startRunner(services, schedules, pool, events);
     isRunning = true;
-    hasFetchFailed = false;
+    hasQueryFailed = false;
   }
 
   const supervisor = startRepeatingTask(HEARTBEAT_INTERVAL_MS, superviseRunner, (error) =>

@@ -11,6 +11,7 @@ import {
 } from '../../../server/src/jobs/abandonedJobs';
 import { cloneTemplateDatabase } from '../../support/templateDatabase';
 import { waitUntil } from '../../support/waitUntil';
+import { REFUSE_JOB_RESULTS_SQL } from './jobResults';
 
 const database = await cloneTemplateDatabase();
 const client = new pg.Client(database.url);
@@ -63,11 +64,7 @@ test('a new worker keeps its job before its first heartbeat', async () => {
 });
 
 test('a worker that cannot record results is live only until its last job ends', async () => {
-  // The queue records a success by deleting the job.
-  await client.query(`
-    CREATE FUNCTION raise_error() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE data_exception; END';
-    CREATE TRIGGER refuse_deletion BEFORE DELETE ON graphile_worker._private_jobs
-      FOR EACH ROW EXECUTE FUNCTION raise_error()`);
+  await client.query(REFUSE_JOB_RESULTS_SQL);
   const pgPool = new pg.Pool({ connectionString: database.url, max: 3 });
   onTestFinished(() => pgPool.end());
   const events = new EventEmitter();
