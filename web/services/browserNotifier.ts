@@ -42,7 +42,11 @@ export function createBrowserNotifier(): Notifier {
   async function replaceReminders(reminders: Reminder[]): Promise<void> {
     const nowMs = Date.now();
     const pendingIds = pendingReminders.map(({ id }) => id);
-    pendingReminders = reminders.filter(({ triggerAtMs }) => triggerAtMs > nowMs);
+    // A correction of the clock offset can move a reminder that was shown back into the future.
+    pendingReminders = reminders.filter(
+      ({ id, body, triggerAtMs }) =>
+        triggerAtMs > nowMs && shownNotifications.get(id)?.body !== body,
+    );
     const dueReminders = reminders.filter(
       ({ id, triggerAtMs }) => triggerAtMs <= nowMs && pendingIds.includes(id),
     );

@@ -86,7 +86,7 @@ test('a member who is going is reminded an hour before the event', async ({ serv
   expect(await listNotificationBodies(page)).toEqual([]);
   await advanceClocks(6 * MINUTE_MS);
   await expect
-    .poll(async () => [...new Set(await listNotificationBodies(page))])
+    .poll(() => listNotificationBodies(page))
     .toEqual([expect.stringContaining('Library 3.02')]);
 });
 
