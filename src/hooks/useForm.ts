@@ -38,7 +38,7 @@ export interface Form<Values> {
   /** True if the values differ from `initialValues`, as those of a restored draft do. */
   isDirty: boolean;
   isSubmitting: boolean;
-  /** True during the request, which would not include an edit. Controls must not accept one. */
+  /** True during the request. Controls refuse edits, unless the form keeps them for its next send. */
   isReadOnly: boolean;
   /** `fieldName` may be a path, such as `options[2]`. */
   setValue: (fieldName: string, value: unknown) => void;
@@ -177,7 +177,7 @@ export function useForm<Values extends FormikValues, Request>(
   }
 
   const visibleErrors = collectVisibleErrors();
-  // An invalid form sends nothing, and a phone closes the keyboard of a read-only field.
+  // An invalid form sends nothing.
   const isReadOnly = formik.isSubmitting && visibleErrors.size === 0;
   return {
     values,

@@ -37,7 +37,9 @@ export function DateTimeField({
   const displayText = value ? formatDayAndTime(value) : placeholder;
   const isInvalid = Boolean(error);
 
-  if (readOnly) return <TextField readOnly label={label} value={displayText} hint={hint} />;
+  if (readOnly) {
+    return <TextField editable={false} label={label} value={displayText} hint={hint} />;
+  }
   return (
     <View style={styles.field}>
       <Text variant="label" style={fonts.bold}>

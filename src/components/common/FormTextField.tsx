@@ -16,7 +16,6 @@ interface FormTextFieldProps<Values> extends Omit<
 export function FormTextField<Values>({
   form,
   name,
-  readOnly,
   ...textFieldProps
 }: FormTextFieldProps<Values>): ReactElement {
   return (
@@ -24,7 +23,6 @@ export function FormTextField<Values>({
       {...textFieldProps}
       value={getIn(form.values, name)}
       {...form.getFieldProps(name)}
-      readOnly={readOnly || form.isReadOnly}
       onChangeText={(text) => form.setValue(name, text)}
     />
   );

@@ -75,6 +75,7 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
           forumId={post.forumId}
           isExempt={hasAskedAnonymously}
           value={form.values.anonymous}
+          disabled={form.isReadOnly}
           onValueChange={chooseAnonymity}
         />
       )}

@@ -56,7 +56,7 @@ export function OptionFields({ form, isFrozen }: OptionFieldsProps): ReactElemen
           label={t('fields.option', { number: index + 1 })}
           labelHidden
           autoFocus={index === addedIndex}
-          readOnly={isFrozen}
+          editable={!isFrozen}
           maxCharacters={isFrozen ? undefined : MAX_LENGTH.surveyOption}
           enterKeyHint={index < options.length - 1 ? 'next' : 'done'}
           submitBehavior={index < options.length - 1 ? 'submit' : 'blurAndSubmit'}

@@ -1,5 +1,12 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { usePalette } from '../../contexts/AppearanceContext';
 import { defineStyles, useStyles } from '../../hooks/useStyles';
@@ -9,6 +16,8 @@ import { fonts, textVariants } from '../../styles/typography';
 export interface InputBoxProps extends TextInputProps {
   value: string;
   invalid?: boolean;
+  /** Suspends editing, as during a request. Use `editable` for a text that cannot be changed. */
+  readOnly?: boolean;
   borderRadius?: number;
   /** Content inside the outline, before and after the text. */
   leading?: ReactNode;
@@ -33,7 +42,7 @@ export function InputBox({
   const palette = usePalette();
   const styles = useStyles(buildStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const { multiline, readOnly } = inputProps;
+  const { multiline, readOnly, editable = true } = inputProps;
 
   return (
     <View style={[styles.box, boxStyle]}>
@@ -53,7 +62,8 @@ export function InputBox({
         cursorColor={palette.accent}
         {...inputProps}
         aria-invalid={invalid}
-        // A keyboard can commit an autocorrection as it closes, after the input became read-only.
+        // A phone's read-only input loses the focus and the keyboard, so its edits are ignored instead.
+        readOnly={Platform.OS === 'web' ? readOnly : undefined}
         onChangeText={(text) => !readOnly && onChangeText?.(text)}
         onFocus={(event) => {
           setIsFocused(true);
@@ -63,7 +73,12 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, multiline && styles.multiline, readOnly && styles.readOnly, style]}
+        style={[
+          styles.input,
+          multiline && styles.multiline,
+          (readOnly || !editable) && styles.readOnly,
+          style,
+        ]}
       />
       {trailing}
     </View>

@@ -128,7 +128,8 @@ test('an edited comment is read-only while it is being saved', async () => {
   await pressControl('Edit comment', 'menuitem');
   await typeText('Edit comment', 'Corrected');
   await pressControl('Save');
-  expect(screen.getByLabelText('Edit comment')).toHaveProp('readOnly', true);
+  await typeText('Edit comment', 'Corrected again');
+  expect(screen.getByLabelText('Edit comment')).toHaveDisplayValue('Corrected');
 });
 
 test('a second comment cannot be opened for editing over the first', async () => {

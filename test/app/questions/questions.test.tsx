@@ -34,6 +34,14 @@ test('the asker’s reply is anonymous by default', async () => {
   expect(server.getRequests(REPLY_ROUTE)[0].body).toMatchObject({ anonymous: true });
 });
 
+test('anonymity cannot be changed while a reply is being sent', async () => {
+  const { server } = await openScreen();
+  server.deferResponse(REPLY_ROUTE);
+  await typeText('Add a comment', 'Thank you');
+  await pressControl('Send');
+  expect(screen.getByRole('switch', { name: /Anonymous to classmates/ })).toBeDisabled();
+});
+
 test('the asker can reply under their name', async () => {
   const { server } = await openScreen();
   await pressControl(/Anonymous to classmates/, 'switch');
