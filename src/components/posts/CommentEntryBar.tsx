@@ -47,7 +47,7 @@ export function CommentEntryBar({
     >
       {children}
       {hasMarkup(form.values.body) && <MarkupPreview text={form.values.body} />}
-      {pickerProps && <MentionPicker {...pickerProps} forumId={forumId} />}
+      {pickerProps && !barProps.readOnly && <MentionPicker {...pickerProps} forumId={forumId} />}
     </EntryBar>
   );
 }

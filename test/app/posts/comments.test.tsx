@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createErrorResponse } from '../../fakes/scriptedServer';
+import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { buildMember } from '../forums/fixtures';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { STUDENT } from '../support/users';
@@ -130,6 +131,20 @@ test('an edited comment is read-only while it is being saved', async () => {
   await pressControl('Save');
   await typeText('Edit comment', 'Corrected again');
   expect(screen.getByLabelText('Edit comment')).toHaveDisplayValue('Corrected');
+});
+
+test('no mention is offered while an edited comment is being saved', async () => {
+  const { server } = await openPost(createForumServices(POST, [COMMENT]));
+  server.setResponse(`GET /forums/${POST.forumId}/members`, createPageResponse([buildMember()]));
+  server.deferResponse(`PATCH /comments/${COMMENT.id}`);
+  await pressControl('Comment options');
+  await pressControl('Edit comment', 'menuitem');
+  await typeText('Edit comment', '@No');
+  const nativeEvent = { selection: { start: 3, end: 3 } };
+  fireEvent(screen.getByLabelText('Edit comment'), 'selectionChange', { nativeEvent });
+  await screen.findByText('Noor Patel');
+  await pressControl('Save');
+  expect(screen.queryByText('Noor Patel')).toBeNull();
 });
 
 test('a second comment cannot be opened for editing over the first', async () => {
