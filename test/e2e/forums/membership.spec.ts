@@ -58,10 +58,11 @@ test('an owner finds a member and removes them', async ({ server, openApp }) => 
   const forum = await createClass(lecturer);
   await addMembers(lecturer, forum, await createStudent(server, 'José Núñez'));
   const page = await openApp(lecturer, `/forums/${forum.id}?tab=members`);
-  await expect(page.getByText('(you)')).toBeVisible();
+  const ownName = page.getByText(/^Mara Okafor\s*\(you\)$/);
+  await expect(ownName).toBeVisible();
 
   await page.getByRole('searchbox').fill('nunez');
-  await expect(page.getByText('(you)')).toHaveCount(0);
+  await expect(ownName).toHaveCount(0);
   await page.getByRole('button', { name: 'Options for José Núñez' }).click();
   await page.getByRole('menuitem', { name: 'Remove from class' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
