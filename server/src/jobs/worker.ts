@@ -16,7 +16,7 @@ import { startRepeatingTask } from '../services/repeatingTask';
 import { recordWorkerHeartbeats, releaseAbandonedJobs, trackLiveWorkerIds } from './abandonedJobs';
 import { jobHandlers, type JobHandler, type JobSchedules } from './handlers';
 
-const JOB_CONCURRENCY = 4;
+export const JOB_CONCURRENCY = 4;
 const QUEUE_POOL_SIZE = 4;
 const HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
 

@@ -17,7 +17,6 @@ import { SavedAttachmentRow } from './SavedAttachmentRow';
 
 interface AttachmentEditorProps extends FieldStateProps {
   uploads: AttachmentUploads;
-  readOnly?: boolean;
 }
 
 export function AttachmentEditor({

@@ -1,10 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { enqueueMail } from '../../../server/src/actions/mail/mailQueue';
+import { JOB_CONCURRENCY } from '../../../server/src/jobs/worker';
 import { waitUntil } from '../../support/waitUntil';
 import { setUpTestServer } from '../setUpTestServer';
 import { ACCEPT_JOB_RESULTS_SQL, REFUSE_JOB_RESULTS_SQL } from './jobResults';
 
-const JOB_CONCURRENCY = 4;
 const MAIL = { to: 'jun@uni.example', subject: 'Receipt', text: 'Your answer was received.' };
 
 const sendMail = vi.fn(async () => {});
