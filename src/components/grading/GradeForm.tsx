@@ -42,6 +42,8 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
   useEffect(() => hardwareKeyboard?.focusAndSelect(scoreInput.current), [hardwareKeyboard]);
 
   const afterSave = useRef<() => void>(undefined);
+  // A late response must not move the grader away from another answer that they have opened since.
+  useEffect(() => () => void (afterSave.current = undefined), []);
   const { form, hasChanges, hasConflict } = useGradeForm(answer, maxScore, () => {
     showSnackbar(t('grade.saved', { name: answer.student.name }));
     afterSave.current?.();

@@ -88,6 +88,20 @@ test('"Save and next" stays within the chosen filter', async () => {
   expect(screen.getByRole('heading', { name: 'Olena Koval' })).toBeOnTheScreen();
 });
 
+test('a late response to "Save and next" does not leave an answer that was opened since', async () => {
+  const { server } = await openDesk();
+  const respond = server.deferResponse(GRADE_ROUTE);
+  await typeScore('55');
+  await pressControl('Save and next');
+  await pressControl('Next answer');
+  await pressControl('Next answer');
+
+  respond({ body: { ...answer, revision: 2, score: 55 } });
+  await advanceTime();
+
+  expect(screen.getByRole('heading', { name: 'Olena Koval' })).toBeOnTheScreen();
+});
+
 test('retrying a failed save does not adopt a revision that arrived meanwhile', async () => {
   const services = await openDesk();
   const { server } = services;
