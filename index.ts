@@ -17,6 +17,7 @@ const services: AppServices = {
   // Metro inlines this from .env.development or .env.production.
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') || null,
   canChangeServer: true,
+  allowsPlainHttp: __DEV__,
   appVersion: version,
 };
 

@@ -54,6 +54,8 @@ export interface AppServices extends PlatformServices {
   /** The server's URL without a trailing slash, or null if the user has to enter one. */
   defaultServerUrl: string | null;
   canChangeServer: boolean;
+  /** Whether the user may enter an `http:` server address. */
+  allowsPlainHttp?: boolean;
   appVersion: string;
   /** Extra content for the foot of the sign-in screen. */
   SignInFooter?: ComponentType<SignInFooterProps>;

@@ -51,7 +51,7 @@ test('a phone without a server asks for one and then signs in there', async () =
 
 test.each([
   ['other.example', 'offline', /Can’t reach that address/],
-  ['http://other.example', 'offline', /Try it without “http:\/\/”/],
+  ['http://192.0.2.1', { body: { status: 'ready' } }, /Try it without “http:\/\/”/],
   ['other.example', { body: { status: 'UP' } }, /isn’t a Quadside server/],
 ])('%s is not saved when its health check gives %j', async (address, response, expectedMessage) => {
   const services = await renderApp();
@@ -63,6 +63,17 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   await pressControl('Back');
   expect(await getSignInServerUrl(services)).toBe(services.defaultServerUrl);
+});
+
+test('a debug build accepts a plain HTTP address', async () => {
+  const services = await renderApp({
+    services: { ...createFakeServices(), defaultServerUrl: null, allowsPlainHttp: true },
+  });
+  services.server.setResponse('GET /health', { body: { status: 'ready' } });
+
+  await submitAddress('http://127.0.0.1:3000');
+
+  expect(await getSignInServerUrl(services)).toBe('http://127.0.0.1:3000');
 });
 
 test('a health check that finishes after the user has left saves nothing', async () => {
