@@ -55,7 +55,15 @@ function scheduleReminder(reminder: Reminder): Promise<string> {
   });
 }
 
-async function replaceReminders(reminders: Reminder[]): Promise<void> {
+/** A correction of the clock offset can move a reminder that was shown back into the future. */
+async function omitDisplayedReminders(reminders: Reminder[]): Promise<Reminder[]> {
+  const displayed = await notifee.getDisplayedNotifications();
+  const bodiesById = new Map(displayed.map(({ id, notification }) => [id, notification.body]));
+  return reminders.filter(({ id, body }) => bodiesById.get(id) !== escapeText(body));
+}
+
+async function replaceReminders(allReminders: Reminder[]): Promise<void> {
+  const reminders = await omitDisplayedReminders(allReminders);
   const pendingIds = await notifee.getTriggerNotificationIds();
   const earliestTriggerMs = Date.now() + MIN_TRIGGER_DELAY_MS;
   const overdueReminders = reminders.filter(

@@ -18,6 +18,7 @@ const nativeModule = {
   requestPermission: jest.fn(),
   getInitialNotification: jest.fn(async (): Promise<unknown> => null),
   displayNotification: jest.fn(async (_notification) => {}),
+  getDisplayedNotifications: jest.fn(async (): Promise<unknown[]> => []),
   getTriggerNotificationIds: async () => [...pendingTriggers.keys()],
   createTriggerNotification: jest.fn(async ({ id }, trigger) =>
     pendingTriggers.set(id, trigger.timestamp),
@@ -96,6 +97,17 @@ describe('reminders', () => {
       await notifier.replaceReminders([buildReminder('1', hourCount)]);
     expect(nativeModule.displayNotification).toHaveBeenCalledTimes(1);
     expect(pendingTriggers.size).toBe(0);
+  });
+
+  test.each([
+    ['are not set again once displayed', 'Soon', 0],
+    ['are set again if the displayed one names another time', 'Yesterday', 1],
+  ])('%s', async (_name, body, expectedCount) => {
+    nativeModule.getDisplayedNotifications.mockResolvedValueOnce([
+      { id: '1', notification: { body } },
+    ]);
+    await createDeviceNotifier().replaceReminders([buildReminder('1', 0.01)]);
+    expect(pendingTriggers.size).toBe(expectedCount);
   });
 
   test('match the later of two overlapping calls', async () => {
