@@ -65,6 +65,7 @@ export function DeleteAccountForm({ forums, onFailure }: DeleteAccountFormProps)
       <DeletionConsequences />
       <ForumDepartureList
         forums={departures}
+        disabled={form.isReadOnly}
         onSuccessorChange={(forumId, successor) =>
           setChosenSuccessors({ ...chosenSuccessors, [forumId]: successor })
         }

@@ -11,11 +11,13 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 interface ForumDepartureListProps {
   forums: ForumDeparture[];
+  disabled: boolean;
   onSuccessorChange: (forumId: string, successor: UserSummary) => void;
 }
 
 export function ForumDepartureList({
   forums,
+  disabled,
   onSuccessorChange,
 }: ForumDepartureListProps): ReactElement | null {
   const { t } = useTranslation('accounts');
@@ -30,6 +32,7 @@ export function ForumDepartureList({
             <SuccessorField
               forum={forum}
               value={forum.successor}
+              disabled={disabled}
               onChange={(successor) => onSuccessorChange(forum.id, successor)}
             />
           )}

@@ -69,7 +69,12 @@ export function LeaveForumForm({ forum, preview, onFailure }: LeaveForumFormProp
       </Text>
       <LeaveConsequences forum={forum} preview={preview} />
       {successor && (
-        <SuccessorField forum={forum} value={successor} onChange={setChosenSuccessor} />
+        <SuccessorField
+          forum={forum}
+          value={successor}
+          disabled={isLoading}
+          onChange={setChosenSuccessor}
+        />
       )}
       <Button
         size="large"

@@ -14,11 +14,17 @@ import { MemberRow } from './MemberRow';
 interface SuccessorFieldProps {
   forum: Pick<Forum, 'id' | 'type'>;
   value: UserSummary;
+  disabled: boolean;
   onChange: (successor: UserSummary) => void;
 }
 
 /** Names the next owner, and opens the member list to choose another. */
-export function SuccessorField({ forum, value, onChange }: SuccessorFieldProps): ReactElement {
+export function SuccessorField({
+  forum,
+  value,
+  disabled,
+  onChange,
+}: SuccessorFieldProps): ReactElement {
   const { t } = useTranslation('forums');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const pickerTitle = t('leave.chooseSuccessor');
@@ -43,6 +49,7 @@ export function SuccessorField({ forum, value, onChange }: SuccessorFieldProps):
           icon="account-star-outline"
           label={value.name}
           value={t('leave.changeSuccessor')}
+          disabled={disabled}
           onPress={() => setIsPickerVisible(true)}
         />
       </SettingsGroup>

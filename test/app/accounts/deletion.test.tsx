@@ -83,6 +83,15 @@ test('the chosen successor is sent in place of the default one', async () => {
   });
 });
 
+test('the successor cannot be changed while the deletion is being sent', async () => {
+  const { server } = await openDeletion([OWNED_CLASS]);
+  server.deferResponse('DELETE /me');
+
+  await submitDeletion();
+
+  expect(screen.getByRole('button', { name: new RegExp(STUDENT.name) })).toBeDisabled();
+});
+
 test('when the successor has left, the screen shows that the class and its answers would go', async () => {
   const { server } = await openDeletion([OWNED_CLASS]);
   server.setResponse('DELETE /me', createFieldErrorResponse('successorId', 'Choose another owner'));

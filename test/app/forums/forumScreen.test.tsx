@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { emitEvent } from '../support/emitEvent';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
 import {
@@ -91,6 +92,18 @@ test('the last member is told how many answers leaving deletes', async () => {
   await renderApp({ services, user: LECTURER, path: `${FORUM_PATH}/leave` });
   expect(await screen.findByText(/12 answers and their scores/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Leave and delete' })).toBeOnTheScreen();
+});
+
+test('the successor cannot be changed while the owner is leaving', async () => {
+  const services = createServicesWithForums(buildForum({ membership: TEACHING_OWNER }));
+  services.server.setResponse(`GET /${FORUM_PATH}/leave-preview`, {
+    body: { successor: STUDENT, isLastMember: false, isLastTeacher: false, deletedAnswerCount: 0 },
+  });
+  services.server.deferResponse(`DELETE /${FORUM_PATH}/members/${LECTURER.id}`);
+  await renderApp({ services, user: LECTURER, path: `${FORUM_PATH}/leave` });
+  await screen.findByText(STUDENT.name);
+  await pressControl('Leave class');
+  expect(screen.getByRole('button', { name: new RegExp(STUDENT.name) })).toBeDisabled();
 });
 
 test('the title of the Leave screen names the forum’s type only once it has loaded', async () => {
