@@ -1,8 +1,12 @@
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
 import { canMakePublic } from '@quadside/rules/forums/permissions';
-import { createForumSchema, type CreateForumInput } from '@quadside/rules/forums/schemas';
+import {
+  createForumSchema,
+  type CreateForumInput,
+  type UpdateForumInput,
+} from '@quadside/rules/forums/schemas';
 import { FORUM_VISIBILITIES, type Forum, type ForumType } from '@quadside/rules/forums/types';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -17,6 +21,8 @@ import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { SettingsGroup } from '../ui/SettingsGroup';
 
+export const EDITABLE_FORUM_FIELDS = ['name', 'courseCode', 'description', 'visibility'] as const;
+
 const VISIBILITY_ICONS = { private: 'lock-outline', public: 'earth' } as const;
 
 interface ForumFormProps {
@@ -26,8 +32,8 @@ interface ForumFormProps {
   title: string;
   submitLabel: string;
   parent?: ScreenTarget;
-  /** The form closes when this resolves. */
-  onSave: (input: CreateForumInput) => Promise<void>;
+  /** `changes` holds only the fields that the user edited. The form closes when this resolves. */
+  onSave: (input: CreateForumInput, changes: UpdateForumInput) => Promise<void>;
 }
 
 export function ForumForm({
@@ -43,17 +49,24 @@ export function ForumForm({
   const isOffline = useIsOffline();
   const courseCodeRef = useRef<TextInput>(null);
   const descriptionRef = useRef<TextInput>(null);
+  const [initialValues] = useState({
+    name: forum?.name ?? '',
+    courseCode: forum?.courseCode ?? '',
+    description: forum?.description ?? '',
+    visibility: forum?.visibility ?? (type === 'class' ? 'private' : 'public'),
+  });
+  // A failed attempt may have been stored, so its fields are sent again even if they were reverted.
+  const [editedFields] = useState(() => new Set<keyof typeof initialValues>());
   const form = useForm({
-    initialValues: {
-      name: forum?.name ?? '',
-      courseCode: forum?.courseCode ?? '',
-      description: forum?.description ?? '',
-      visibility: forum?.visibility ?? (type === 'class' ? 'private' : 'public'),
-    },
+    initialValues,
     schema: createForumSchema,
     toRequest: (values) => ({ ...values, type }),
-    onSubmit: async (input, { clientId }): Promise<void> => {
-      await onSave({ ...input, clientId });
+    onSubmit: async (input, { values, clientId }): Promise<void> => {
+      for (const field of EDITABLE_FORUM_FIELDS) {
+        if (values[field] !== initialValues[field]) editedFields.add(field);
+      }
+      const changes = Object.fromEntries([...editedFields].map((field) => [field, input[field]]));
+      await onSave({ ...input, clientId }, changes);
       allowLeaving();
       goBack();
     },

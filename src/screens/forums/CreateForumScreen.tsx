@@ -3,14 +3,12 @@ import type { CreateForumInput } from '@quadside/rules/forums/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
-import { ForumForm } from '../../components/forums/ForumForm';
+import { EDITABLE_FORUM_FIELDS, ForumForm } from '../../components/forums/ForumForm';
 import { useSnackbar } from '../../components/ui/Snackbar';
 import { StatusBlock } from '../../components/ui/StatusBlock';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateForumMutation, useUpdateForumMutation } from '../../store/api/forumsApi';
-
-const EDITABLE_FIELDS = ['name', 'courseCode', 'description', 'visibility'] as const;
 
 export function CreateForumScreen({ navigation, route }: ScreenProps<'CreateForum'>): ReactElement {
   const { t } = useTranslation('forums');
@@ -23,7 +21,7 @@ export function CreateForumScreen({ navigation, route }: ScreenProps<'CreateForu
 
   async function saveForum(input: CreateForumInput): Promise<void> {
     const forum = await createForum(input).unwrap();
-    if (EDITABLE_FIELDS.some((field) => (input[field] ?? '') !== (forum[field] ?? ''))) {
+    if (EDITABLE_FORUM_FIELDS.some((field) => (input[field] ?? '') !== (forum[field] ?? ''))) {
       // An earlier attempt was stored but its response was lost, and the form has changed since.
       const { type, clientId, ...changes } = input;
       await updateForum({ forumId: forum.id, ...changes }).unwrap();

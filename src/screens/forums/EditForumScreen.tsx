@@ -1,5 +1,5 @@
 import { canEditForum } from '@quadside/rules/forums/permissions';
-import type { CreateForumInput } from '@quadside/rules/forums/schemas';
+import type { UpdateForumInput } from '@quadside/rules/forums/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideRestoredData } from '../../components/common/hideRestoredData';
@@ -20,7 +20,8 @@ export function EditForumScreen({ route }: ScreenProps<'EditForum'>): ReactEleme
   const forum = getVisibleData(query);
   const parent: ScreenTarget = { name: 'Forum', params: { forumId, tab: 'settings' } };
 
-  async function saveForum({ type, clientId, ...changes }: CreateForumInput): Promise<void> {
+  /** Sending an unedited field would revert a change that was made on another device. */
+  async function saveChanges(changes: UpdateForumInput): Promise<void> {
     await updateForum({ forumId, ...changes }).unwrap();
     showSnackbar(t('edit.done'));
   }
@@ -33,7 +34,7 @@ export function EditForumScreen({ route }: ScreenProps<'EditForum'>): ReactEleme
         title={t(`edit.title.${forum.type}`)}
         submitLabel={t('common:actions.save')}
         parent={parent}
-        onSave={saveForum}
+        onSave={(_input, changes) => saveChanges(changes)}
       />
     );
   }
