@@ -133,7 +133,7 @@ Not included:
       extensionEnded: { title: 'Your extension for “{{title}}” has ended', body: 'Due {{time}}' },
       newAssignment: { title: 'New assignment: {{title}}', body: 'Due {{time}}' },
       dueTimeMoved: { title: 'The due time of “{{title}}” has moved', body: 'Due {{time}}' },
-      eventMoved: { title: 'The time of “{{title}}” has changed', body: '{{time}}' },
+      eventMoved: { title: 'The time or place of “{{title}}” has changed', body: '{{time}}' },
       grade: { title: 'Your answer has been graded', body: '{{title}}' },
       reply: { title: '{{name}} replied to “{{title}}”', body: '{{text}}' },
       mention: { title: '{{name}} mentioned you', body: '{{text}}' },

@@ -141,7 +141,7 @@ No se incluye:
         title: 'Ha cambiado la fecha límite de «{{title}}»',
         body: 'Vence el {{time}}',
       },
-      eventMoved: { title: 'Ha cambiado el horario de «{{title}}»', body: '{{time}}' },
+      eventMoved: { title: 'Ha cambiado el horario o el lugar de «{{title}}»', body: '{{time}}' },
       grade: { title: 'Han calificado tu entrega', body: '{{title}}' },
       reply: { title: '{{name}} ha respondido a «{{title}}»', body: '{{text}}' },
       mention: { title: '{{name}} te ha mencionado', body: '{{text}}' },

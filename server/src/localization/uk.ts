@@ -135,7 +135,7 @@ export const ukrainianTexts = {
       },
       newAssignment: { title: 'Нове завдання: {{title}}', body: 'Термін: {{time}}' },
       dueTimeMoved: { title: 'Термін завдання «{{title}}» змінено', body: 'Термін: {{time}}' },
-      eventMoved: { title: 'Час події «{{title}}» змінено', body: '{{time}}' },
+      eventMoved: { title: 'Час або місце події «{{title}}» змінено', body: '{{time}}' },
       grade: { title: 'Вашу роботу оцінено', body: '{{title}}' },
       reply: { title: '{{name}} відповідає на «{{title}}»', body: '{{text}}' },
       mention: { title: '{{name}} згадує вас', body: '{{text}}' },

@@ -22,7 +22,7 @@ export const eventKindActions: PostKindActions = {
       throw new InvalidInputError({ 'event.endsAt': { code: 'endNotAfterStart' } });
     }
     event.set({ ...changes, startsAt, endsAt });
-    if (event.changed('startsAt') || event.changed('endsAt')) {
+    if (event.changed('startsAt') || event.changed('endsAt') || event.changed('location')) {
       await recordActivity(context, { kind: 'eventMoved', forumId: post.forumId, postId: post.id });
     }
     await event.save();
