@@ -9,10 +9,12 @@ export interface AssignmentEvents {
     maxScore: number;
     answer: Pick<Answer, 'id' | 'score'>;
   };
-  /** To the student, whose other devices must cancel their deadline reminder. */
-  'answer:received': { postId: string };
+  /** To the student, after a hand-in on any device, or when their answer stops being late. */
+  'ownAnswer:changed': { postId: string };
   /** To the graders, after a resubmission or a grade. */
   'answer:updated': { postId: string; answerId: string; revision: number };
-  /** To the graders, after one or more hand-ins or grades. */
+  /** To the graders, after one or more answers or grades change. */
   'assignment:answers': { postId: string };
+  /** To the graders, after a later due time has put these answers on time. */
+  'lateMarks:cleared': { postId: string; answerIds: string[] };
 }

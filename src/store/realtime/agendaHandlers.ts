@@ -19,7 +19,7 @@ export const agendaHandlers: RealtimeHandlers = {
   'post:created': receivePostChange,
   'post:updated': receivePostChange,
   'post:removed': receivePostChange,
-  'answer:received': invalidateAgenda,
+  'ownAnswer:changed': invalidateAgenda,
   'extension:decided': invalidateAgenda,
   'rsvp:changed': invalidateAgenda,
   'survey:voted': invalidateAgenda,

@@ -1,4 +1,4 @@
-import { isFullAnswer } from '@quadside/rules/assignments/types';
+import { isFullAnswer, type VisibleAnswer } from '@quadside/rules/assignments/types';
 import type { ServerEvents } from '@quadside/rules/realtime/events';
 import { answersApi, selectAnswerListKeys } from '../api/answersApi';
 import { REFETCH_OPTIONS } from '../api/baseApi';
@@ -45,9 +45,30 @@ function refreshAnswer({
   };
 }
 
+function clearLateMarks({ postId, answerIds }: ServerEvents['lateMarks:cleared']): RealtimeThunk {
+  const { updateQueryData } = answersApi.util;
+  function clearMark(answer: VisibleAnswer): void {
+    if (isFullAnswer(answer) && answerIds.includes(answer.id)) answer.late = false;
+  }
+  return (dispatch, getState) => {
+    for (const key of selectAnswerListKeys(getState(), postId)) {
+      dispatch(
+        updateQueryData('listAnswers', key, (list) => flattenPages(list).forEach(clearMark)),
+      );
+    }
+    for (const answerId of answerIds) dispatch(updateQueryData('getAnswer', answerId, clearMark));
+  };
+}
+
 export const assignmentHandlers: RealtimeHandlers = {
   'answer:graded': receiveGrade,
   'answer:updated': refreshAnswer,
+  'lateMarks:cleared': clearLateMarks,
+  'ownAnswer:changed': ({ postId }) =>
+    answersApi.util.invalidateTags([
+      { type: 'OwnAnswer', id: postId },
+      { type: 'Post', id: postId },
+    ]),
   'assignment:answers': ({ postId }) =>
     answersApi.util.invalidateTags([{ type: 'AnswerStatistics', id: postId }]),
 };

@@ -70,6 +70,6 @@ test('a hand-in on another device cancels the reminder', async () => {
   const deadline = buildDeadline(50);
   const services = await launchWithAgenda([deadline]);
   setAgenda(services, [{ ...deadline, state: 'handedIn' }]);
-  await emitEvent(services, 'answer:received', { postId: deadline.postId });
+  await emitEvent(services, 'ownAnswer:changed', { postId: deadline.postId });
   expect(services.notifier.device.reminders).toEqual([]);
 });

@@ -29,6 +29,18 @@ test('an open list shows the new revision of an answer', async () => {
   expect(screen.getByRole('button', { name: /Jun Lindqvist/ })).toHaveTextContent(/70 \/ 100/);
 });
 
+test('an open list drops a late mark that an extension has cleared', async () => {
+  const services = createServicesWithAssignment(AS_GRADER);
+  const lateAnswer = { ...answer, late: true };
+  services.server.setResponse(`GET /${POST_PATH}/answers`, createPageResponse([lateAnswer]));
+  await renderApp({ services, user: LECTURER, path: `${POST_PATH}/answers` });
+  expect(await screen.findByRole('button', { name: /Jun Lindqvist/ })).toHaveTextContent(/Late/);
+
+  await emitEvent(services, 'lateMarks:cleared', { postId: answer.postId, answerIds: [answer.id] });
+
+  expect(screen.getByRole('button', { name: /Jun Lindqvist/ })).not.toHaveTextContent(/Late/);
+});
+
 test('a revision that the list already has is not requested', async () => {
   const server = await announceRevisionToOpenList(1);
   expect(server.getRequests(ANSWER_ROUTE)).toHaveLength(0);

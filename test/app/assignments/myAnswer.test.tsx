@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
 import { createForumServices, FORUM, setPostResponses } from '../posts/support';
+import { emitEvent } from '../support/emitEvent';
 import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
@@ -58,6 +59,22 @@ test('an unchanged answer cannot be resubmitted', async () => {
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeDisabled();
   await typeText('Your answer', 'Use Dijkstra.');
   expect(screen.getByRole('button', { name: 'Resubmit' })).toBeEnabled();
+});
+
+test.each([
+  ['an unedited editor shows the new version', 'First', 'Second'],
+  ['an edited editor keeps its text', 'First, edited', 'First, edited'],
+])('after a hand-in on another device, %s', async (_name, typedText, expectedText) => {
+  const answer = buildAnswer({ text: 'First' });
+  const services = await openMyAnswer({}, answer);
+  await typeText('Your answer', typedText);
+
+  services.server.setResponse(`GET /${ANSWER_PATH}`, {
+    body: { ...answer, text: 'Second', versionNumber: 2 },
+  });
+  await emitEvent(services, 'ownAnswer:changed', { postId: answer.postId });
+
+  expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(expectedText);
 });
 
 test('"Submit" is disabled while a picked file is being copied', async () => {

@@ -80,8 +80,18 @@ describe('moved times', () => {
     expect(await listTitles(student, 'dueTimeMoved')).toEqual([]);
   });
 
+  test('a student whose deadline falls back to their extension is told', async () => {
+    const { lecturer, student, post } = await createClassWithAssignment(server);
+    await grantExtension(lecturer, post, student, { dueAt: getTimeInDays(4) });
+    await updateAssignment(lecturer, post, { dueAt: getTimeInDays(6) });
+    const socket = await connectSocket(server, student);
+    await updateAssignment(lecturer, post, { dueAt: getTimeInDays(3) });
+    expect(await socket.collectEvents('notification:new')).toHaveLength(1);
+  });
+
   test.each([
     ['a new time', buildEventTimes(96), 1],
+    ['a new location', { location: 'Lecture hall 7' }, 1],
     ['a new title', { title: 'Trees' }, 0],
   ])(
     'an event with %s notifies a member who is going accordingly',

@@ -8,6 +8,7 @@ import {
 } from '../../support/assignments';
 import { getStudentExtension, grantExtension, requestExtension } from '../../support/extensions';
 import { addMembers, leaveForum } from '../../support/forums';
+import { connectSocket } from '../../support/sockets';
 import { createLecturer, createStudent } from '../../support/users';
 import { setUpTestServer } from '../setUpTestServer';
 
@@ -38,6 +39,15 @@ test('an author who does not teach the class sees a request without its reason',
   await requestExtension(student, post);
   const { request } = await getStudentExtension(author, post, student);
   expect(Object.keys(request)).toEqual(['dueAt', 'status', 'requestedAt']);
+});
+
+test('a request is announced to the student’s other devices and to no classmate', async () => {
+  const { student, classmate, post } = await createClassWithAssignment(server);
+  const studentSocket = await connectSocket(server, student);
+  const classmateSocket = await connectSocket(server, classmate);
+  await requestExtension(student, post);
+  expect(await studentSocket.collectEvents('assignment:extensions')).toEqual([{ postId: post.id }]);
+  expect(await classmateSocket.collectEvents('assignment:extensions')).toEqual([]);
 });
 
 test('a request alone gives no time', async () => {

@@ -1,5 +1,6 @@
 import { hasDeadlinePassed } from '@quadside/rules/assignments/permissions';
 import type { AssignmentChanges, NewAssignment } from '@quadside/rules/assignments/schemas';
+import { Op } from 'sequelize';
 import { lockAssignmentAsGrader } from '../../access/assignments';
 import type { Context, UserContext } from '../../context';
 import { InvalidInputError } from '../../errors';
@@ -8,6 +9,7 @@ import { endExtensions } from '../extensions/extensions';
 import { publishPostChange } from '../posts/postEvents';
 import type { PostKindActions } from '../posts/postKindActions';
 import { recordActivity } from '../activity/recordActivity';
+import { clearLateMarks } from './lateMarks';
 import { guardReopening } from './reopening';
 
 function assertDueInFuture({ now }: Context, dueAt: Date): void {
@@ -43,6 +45,20 @@ async function insertAssignment(
   });
 }
 
+/** Returns the students whose extension outlasts both deadlines, so that their own does not move. */
+async function listUnaffectedStudentIds(
+  { db }: Context,
+  postId: string,
+  oldDeadline: Date,
+  newDeadline: Date,
+): Promise<string[]> {
+  const laterDeadline = oldDeadline > newDeadline ? oldDeadline : newDeadline;
+  const extensions = await db.models.Extension.findAll({
+    where: { postId, closedAt: null, dueAt: { [Op.gte]: laterDeadline } },
+  });
+  return extensions.map(({ userId }) => userId);
+}
+
 /** A new due time also undoes "End now". */
 async function updateAssignment(
   context: UserContext,
@@ -58,8 +74,11 @@ async function updateAssignment(
   const dueAt = new Date(dueAtText ?? assignment.dueAt);
   if (dueAt.getTime() !== assignment.dueAt.getTime()) {
     assertDueInFuture(context, dueAt);
+    const oldDeadline = assignment.closedAt ?? assignment.dueAt;
+    const excludedIds = await listUnaffectedStudentIds(context, postId, oldDeadline, dueAt);
     assignment.set({ dueAt, closedAt: null });
-    await recordActivity(context, { kind: 'dueTimeMoved', forumId, postId });
+    await clearLateMarks(context, postId, null);
+    await recordActivity(context, { kind: 'dueTimeMoved', forumId, postId, excludedIds });
   }
 
   await guardReopening(context, { postId, confirmReopening }, () => assignment.save());

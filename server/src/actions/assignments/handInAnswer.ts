@@ -64,7 +64,7 @@ async function addVersion(
     writtenAfterSeeingOthers: hasSeenOthers,
   });
   if (versionNumber > 1) publishAnswerRevision(context, { postId, answerId, revision });
-  context.events.emitToUsers([context.viewer.id], 'answer:received', { postId });
+  context.events.emitToUsers([context.viewer.id], 'ownAnswer:changed', { postId });
   publishAnswersChange(context, postId);
   await enqueueReceipt(context, version.id);
   if (attachmentIds.length === 0) return;

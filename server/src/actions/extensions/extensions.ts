@@ -10,6 +10,7 @@ import {
   getStudentExtensionRow,
   listStudentExtensionRows,
 } from '../../queries/extensions/extensions';
+import { clearLateMarks } from '../assignments/lateMarks';
 import { guardReopening } from '../assignments/reopening';
 import { publishDecision } from './extensionEvents';
 
@@ -43,12 +44,13 @@ export function grantExtension(
     const isUnchanged = (await Extension.count({ where: extension })) > 0;
     if (isUnchanged && student.request?.status !== 'pending') return;
     await guardReopening(context, { postId, confirmReopening }, () => Extension.upsert(extension));
+    await clearLateMarks(context, postId, userId);
     await ExtensionRequest.update({ status: 'granted' }, { where: { postId, userId } });
     await publishDecision(context, postId, [student], 'granted');
   });
 }
 
-/** An answer that was handed in during the extension stays on time. */
+/** An answer that was handed in before or during the extension stays on time. */
 export function withdrawExtension(
   context: UserContext,
   postId: string,

@@ -47,6 +47,7 @@ export function requestExtension(
       requestedAt: now,
     });
     await publishExtensionsChange(context, postId);
+    context.events.emitToUsers([viewer.id], 'assignment:extensions', { postId });
     if (earlierRequest?.status !== 'pending') await recordExtensionRequest(context, postId);
   });
 }

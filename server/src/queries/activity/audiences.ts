@@ -11,12 +11,6 @@ export const selectModeratorsStatement = defineStatement<AudienceRow>(`
   SELECT owner_id AS "userId" FROM forums WHERE id = $1
   UNION SELECT user_id FROM memberships WHERE forum_id = $1 AND teaches`);
 
-const selectMembersDueWithClassStatement = defineStatement<AudienceRow>(`
-  ${selectMembersStatement.text}
-  EXCEPT
-  SELECT user_id FROM extensions JOIN assignments USING (post_id)
-  WHERE post_id = $2 AND extensions.closed_at IS NULL AND extensions.due_at > assignments.due_at`);
-
 const selectAttendeesStatement = defineStatement<AudienceRow>(`
   SELECT user_id AS "userId" FROM rsvps WHERE post_id = $1 AND going`);
 
@@ -30,9 +24,8 @@ function selectAudience(
     case 'report':
       return db.runStatement(selectModeratorsStatement, [forumId]);
     case 'newAssignment':
-      return db.runStatement(selectMembersStatement, [forumId]);
     case 'dueTimeMoved':
-      return db.runStatement(selectMembersDueWithClassStatement, [forumId, postId]);
+      return db.runStatement(selectMembersStatement, [forumId]);
     case 'eventMoved':
       return db.runStatement(selectAttendeesStatement, [postId]);
     default:
