@@ -13,6 +13,7 @@ import {
   type DraftAttachment,
 } from '../utils/draftAttachments';
 import { useAttachmentPicker, type AttachmentPicker } from './useAttachmentPicker';
+import { useIsMounted } from './useIsMounted';
 import { useUploadQueue, type UploadState } from './useUploadQueue';
 
 export interface AttachmentUploads {
@@ -50,13 +51,7 @@ export function useAttachmentUploads(
     latest.current = { attachments, onChange };
   });
 
-  const isMounted = useRef(true);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   /** Replaces each attachment with the zero or one that `getReplacement` returns. */
   function replaceAttachments(
@@ -91,7 +86,7 @@ export function useAttachmentUploads(
   function addFiles(files: LocalFile[]): void {
     const addedAttachments = files.map((file) => createLocalAttachment(file, createUuid()));
     // A closed form would store its outdated text over a later draft, or in the next account.
-    if (isMounted.current) setAttachments([...latest.current.attachments, ...addedAttachments]);
+    if (isMounted()) setAttachments([...latest.current.attachments, ...addedAttachments]);
     else void deleteLocalCopies(localFiles, addedAttachments);
   }
 

@@ -1,9 +1,9 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/Snackbar';
-import { draftReloaded, selectDraft, type Draft } from '../store/draftsSlice';
+import { selectDraft, type Draft } from '../store/draftsSlice';
 import { discardDraft, saveDraft } from '../store/draftThunks';
-import { useActionListener } from './useActionListener';
+import { subscribeToSelector } from '../store/subscribeToSelector';
 import { useAppStore } from './useAppStore';
 
 interface DraftHandle<Values> {
@@ -17,7 +17,8 @@ interface DraftHandle<Values> {
 
 /**
  * `draftKey` must not change while the component is mounted. Without a key nothing is stored.
- * `onReloaded` receives the draft after another browser tab has changed it, or null if it is gone.
+ * `onReloaded` receives the draft, or null if it is gone, after another screen or browser tab has
+ * changed it.
  */
 export function useDraft<Values>(
   draftKey: string | undefined,
@@ -28,20 +29,33 @@ export function useDraft<Values>(
   const showSnackbar = useSnackbar();
   const hasReportedFailure = useRef(false);
   const [restoredDraft] = useState(readDraft);
+  const isStoring = useRef(false);
 
   function readDraft(): Draft<Values> | undefined {
     if (draftKey === undefined) return undefined;
     return selectDraft(store.getState(), draftKey) as Draft<Values> | undefined;
   }
 
-  useActionListener(draftReloaded, ({ payload }) => {
-    if (payload.draftKey === draftKey) onReloaded?.(payload.draft as Draft<Values> | null);
+  const reportChange = useEffectEvent(() => {
+    if (!isStoring.current) onReloaded?.(readDraft() ?? null);
   });
+  useEffect(() => {
+    if (draftKey === undefined) return undefined;
+    return subscribeToSelector(
+      store,
+      (state) => selectDraft(state, draftKey),
+      () => reportChange(),
+    );
+  }, [draftKey, store]);
 
   const storeDraft = useCallback(
     (draft: Draft<Values> | null) => {
       if (draftKey === undefined) return;
-      store.dispatch(draft ? saveDraft(draftKey, draft) : discardDraft(draftKey)).catch(() => {
+      // Both thunks update the store synchronously, before they write to the device.
+      isStoring.current = true;
+      const write = store.dispatch(draft ? saveDraft(draftKey, draft) : discardDraft(draftKey));
+      isStoring.current = false;
+      write.catch(() => {
         if (!hasReportedFailure.current) showSnackbar(t('draftNotSaved'));
         hasReportedFailure.current = true;
       });

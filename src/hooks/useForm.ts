@@ -10,9 +10,18 @@ import type { Draft } from '../store/draftsSlice';
 import { useDraft } from './useDraft';
 import { useErrorSnackbar } from './useErrorSnackbar';
 import { useInvalidFieldFocus, type FieldStateProps } from './useInvalidFieldFocus';
+import { useIsMounted } from './useIsMounted';
 
 /** Pairs of a form field's name and its translated error message. */
 type FieldMessages = [fieldName: string, message: string][];
+
+export interface Submission<Values = unknown> {
+  values: Values;
+  /** An idempotency key that stays the same until a submission succeeds. */
+  clientId: string;
+  /** Replaces a `clientId` that the server holds for other content. A retry uses the new one. */
+  renewClientId: () => string;
+}
 
 interface FormOptions<Values, Request> {
   /** No value may be undefined: use '' or null for an empty field. */
@@ -27,8 +36,7 @@ interface FormOptions<Values, Request> {
   draftKey?: string;
   /** Returns a message to show instead of submitting. Unlike a disabled button, it stops a retry. */
   getBlockingMessage?: () => string | null;
-  /** `clientId` is an idempotency key that stays the same until a submission succeeds. */
-  onSubmit: (request: Request, context: { values: Values; clientId: string }) => Promise<unknown>;
+  onSubmit: (request: Request, submission: Submission<Values>) => Promise<unknown>;
   /** Returns true if it handled the rejection of `onSubmit`, which is then not shown. */
   onError?: (error: ApiError) => boolean;
 }
@@ -59,10 +67,11 @@ export function useForm<Values extends FormikValues, Request>(
   options: FormOptions<Values, Request>,
 ): Form<Values> {
   const { initialValues, schema, toRequest = (values) => values, fieldNames = {} } = options;
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'common']);
   const { createUuid } = useServices();
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
+  const isMounted = useIsMounted();
   const { restoredDraft, readDraft, storeDraft } = useDraft<Values>(
     options.draftKey,
     showReloadedDraft,
@@ -115,13 +124,23 @@ export function useForm<Values extends FormikValues, Request>(
 
   function reportFailure(error: ApiError): void {
     if (options.onError?.(error)) return;
-    if (error.kind !== 'server' || !error.fields) return showError(error, retrySubmission);
+    if (error.kind !== 'server' || !error.fields) {
+      return showError(error, isMounted() ? retrySubmission : undefined);
+    }
     const messages: FieldMessages = Object.entries(error.fields).map(([path, message]) => [
       getFieldName(path),
       message,
     ]);
     setRefusal({ values, messages });
     reportUnmatchedMessage(messages);
+  }
+
+  function renewClientId(): string {
+    const newClientId = createUuid();
+    setClientId(newClientId);
+    const draft = readDraft();
+    if (draft?.clientId === clientId) storeDraft({ ...draft, clientId: newClientId });
+    return newClientId;
   }
 
   async function submitValues(): Promise<void> {
@@ -133,7 +152,7 @@ export function useForm<Values extends FormikValues, Request>(
       return reportUnmatchedMessage(translateFieldErrors(validation.fieldErrors));
     }
     try {
-      await options.onSubmit(validation.value, { values, clientId });
+      await options.onSubmit(validation.value, { values, clientId, renewClientId });
     } catch (error) {
       hasLastRequestFailed.current = true;
       return reportFailure(toApiError(error));
@@ -152,9 +171,11 @@ export function useForm<Values extends FormikValues, Request>(
     });
   }
 
-  /** The snackbar can outlast a later success, after which its retry would create a duplicate. */
+  /** The snackbar can outlast a later success, or the form itself, whose values are then outdated. */
   function retrySubmission(): void {
-    if (hasLastRequestFailed.current) submit();
+    if (!hasLastRequestFailed.current) return;
+    if (isMounted()) submit();
+    else showSnackbar(t('common:formClosed'));
   }
 
   function reset(): void {

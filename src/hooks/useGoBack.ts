@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useRoute } from '@react-navigation/native';
 import type { ScreenTarget } from '../navigation/types';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { useAppNavigation } from './useAppNavigation';
@@ -10,13 +10,17 @@ import { useAppSelector } from './useAppStore';
  */
 export function useGoBack(parent?: ScreenTarget): () => void {
   const navigation = useAppNavigation();
+  const route = useRoute();
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const { name, params } = parent ?? { name: isSignedIn ? 'Tabs' : 'SignIn', params: undefined };
 
   return () => {
-    // A slow save can finish after the user has left, and must not close the next screen.
-    if (!navigation.isFocused()) return;
-    if (navigation.canGoBack()) navigation.goBack();
-    else if (parent) navigation.dispatch(StackActions.replace(parent.name, parent.params));
-    else navigation.replace(isSignedIn ? 'Tabs' : 'SignIn');
+    const stack = navigation.getState();
+    const routeIndex = stack.routes.findIndex(({ key }) => key === route.key);
+    // A slow save can finish after its screen has been closed, or covered by another.
+    if (routeIndex === -1) return;
+    const action = routeIndex > 0 ? StackActions.pop() : StackActions.replace(name, params);
+    // Without `target`, the action would apply to the top screen instead of this one.
+    navigation.dispatch({ ...action, target: stack.key });
   };
 }

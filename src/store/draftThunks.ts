@@ -4,7 +4,6 @@ import type { AppThunk } from './appThunk';
 import {
   draftChanged,
   draftDiscarded,
-  draftReloaded,
   draftsLoaded,
   selectDraft,
   selectHasDraft,
@@ -38,7 +37,7 @@ export function reloadDraft(storageKey: string): AppThunk {
     if (selectUser(getState())?.id !== owner.userId) return;
     const knownDraft = selectDraft(getState(), draftKey) ?? null;
     if (JSON.stringify(draft) !== JSON.stringify(knownDraft)) {
-      dispatch(draftReloaded({ draftKey, draft }));
+      dispatch(draft ? draftChanged({ draftKey, draft }) : draftDiscarded(draftKey));
     }
   };
 }

@@ -21,14 +21,6 @@ export const draftsSlice = createSlice({
     draftChanged: (state, { payload }: PayloadAction<{ draftKey: string; draft: Draft }>) => {
       state[payload.draftKey] = payload.draft;
     },
-    /** Another browser tab changed the draft or, if `draft` is null, sent or discarded it. */
-    draftReloaded: (
-      state,
-      { payload }: PayloadAction<{ draftKey: string; draft: Draft | null }>,
-    ) => {
-      if (payload.draft) state[payload.draftKey] = payload.draft;
-      else delete state[payload.draftKey];
-    },
     draftDiscarded: (state, { payload: draftKey }: PayloadAction<string>) => {
       delete state[draftKey];
     },
@@ -43,7 +35,7 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftsLoaded, draftChanged, draftReloaded, draftDiscarded } = draftsSlice.actions;
+export const { draftsLoaded, draftChanged, draftDiscarded } = draftsSlice.actions;
 export const { selectDraft, selectHasDraft, selectDraftCount } = draftsSlice.selectors;
 
 export function listDraftValues<Values>(drafts: DraftsState, keyPrefix: string): Values[] {

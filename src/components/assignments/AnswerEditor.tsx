@@ -63,9 +63,10 @@ export function AnswerEditor({
     }),
     draftKey: getAnswerDraftKey(post.id),
     getBlockingMessage: (): string | null => (uploads.isPicking ? t('files:notReady') : null),
-    async onSubmit(request, draft): Promise<void> {
-      if (draft.values.attachments.some(needsUpload)) return startPendingHandIn(draft.values);
-      await sendAnswer(request, draft);
+    async onSubmit(request, submission): Promise<void> {
+      const { values } = submission;
+      if (values.attachments.some(needsUpload)) return startPendingHandIn(values);
+      await sendAnswer(request, submission);
       uploads.deleteLocalCopies();
       showSnackbar(t('editor.submitted'));
       goBack();

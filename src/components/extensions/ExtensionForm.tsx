@@ -8,6 +8,7 @@ import { useErrorSnackbar } from '../../hooks/useErrorSnackbar';
 import { useForm } from '../../hooks/useForm';
 import { useIsArchived } from '../../hooks/useIsArchived';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useResetOnSavedChange } from '../../hooks/useResetOnSavedChange';
 import { toApiError } from '../../services/apiError';
 import {
   useDeclineExtensionRequestMutation,
@@ -45,12 +46,15 @@ export function ExtensionForm({
   const { name } = student;
   const pendingRequest = request?.status === 'pending' ? request : null;
   const activeExtension = isActive ? extension : null;
+  const savedDueAt = (pendingRequest ?? activeExtension)?.dueAt ?? null;
 
   const form = useForm({
-    initialValues: { dueAt: (pendingRequest ?? activeExtension)?.dueAt ?? null },
+    initialValues: { dueAt: savedDueAt },
     schema: extensionGrantSchema,
     onSubmit: submitGrant,
   });
+  useResetOnSavedChange(savedDueAt, (dueAt) => form.values.dueAt === dueAt, form.reset);
+  const isSending = form.isReadOnly || isDeclining || isWithdrawing;
 
   function reportSuccess(message: string): void {
     showSnackbar(message);
@@ -96,16 +100,17 @@ export function ExtensionForm({
       <DueTimeField
         label={t('dueAt')}
         value={form.values.dueAt}
-        hint={t('grant.classDueAt', {
+        hint={t(assignment.state === 'ended' ? 'grant.classEndedAt' : 'grant.classDueAt', {
           time: formatDayAndTime(assignment.closedAt ?? assignment.dueAt),
         })}
         {...form.getFieldProps('dueAt')}
+        readOnly={isSending}
         onChange={(dueAt) => form.setValue('dueAt', dueAt)}
       />
       <Button
         label={t(isActive && !pendingRequest ? 'grant.change' : 'grant.action')}
         loading={form.isSubmitting}
-        disabled={isOffline}
+        disabled={isOffline || isSending}
         onPress={form.submit}
       />
       {pendingRequest && (
@@ -113,7 +118,7 @@ export function ExtensionForm({
           variant="outline"
           label={t('decline.action')}
           loading={isDeclining}
-          disabled={isOffline}
+          disabled={isOffline || isSending}
           onPress={submitDecline}
         />
       )}
@@ -122,7 +127,7 @@ export function ExtensionForm({
           variant="dangerOutline"
           label={t('withdraw.action')}
           loading={isWithdrawing}
-          disabled={isOffline}
+          disabled={isOffline || isSending}
           onPress={confirmWithdrawal}
         />
       )}

@@ -1,12 +1,12 @@
 import { MAX_LENGTH } from '@quadside/rules/common/limits';
 import { newExtensionRequestSchema } from '@quadside/rules/extensions/schemas';
 import type { ExtensionRequest } from '@quadside/rules/extensions/types';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { useForm } from '../../hooks/useForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useResetOnSavedChange } from '../../hooks/useResetOnSavedChange';
 import { useRequestExtensionMutation } from '../../store/api/extensionsApi';
 import { DueTimeField } from '../assignments/DueTimeField';
 import { FormTextField } from '../common/FormTextField';
@@ -21,6 +21,20 @@ interface RequestFormProps {
   onSent: () => void;
 }
 
+interface RequestValues {
+  dueAt: string | null;
+  reason: string;
+}
+
+function createRequestValues(request: ExtensionRequest | null): RequestValues {
+  return { dueAt: request?.dueAt ?? null, reason: request?.reason ?? '' };
+}
+
+function matchesRequest(values: RequestValues, request: ExtensionRequest | null): boolean {
+  const { dueAt, reason } = createRequestValues(request);
+  return values.dueAt === dueAt && values.reason.trim() === reason;
+}
+
 export function RequestForm({
   postId,
   deadline,
@@ -30,27 +44,23 @@ export function RequestForm({
   const { t } = useTranslation('extensions');
   const { formatDayAndTime } = useDateFormatters();
   const showSnackbar = useSnackbar();
-  const { createUuid } = useServices();
   const isOffline = useIsOffline();
   const [requestExtension] = useRequestExtensionMutation();
-  const [initialValues] = useState({
-    dueAt: pendingRequest?.dueAt ?? null,
-    reason: pendingRequest?.reason ?? '',
-  });
   const form = useForm({
-    initialValues,
+    initialValues: createRequestValues(pendingRequest),
     schema: newExtensionRequestSchema,
     draftKey: `extension-request:${postId}`,
-    async onSubmit(request, { clientId }) {
+    async onSubmit(request, { clientId, renewClientId }) {
       const { request: stored } = await requestExtension({ ...request, postId, clientId }).unwrap();
       if (stored && (stored.reason !== request.reason || stored.dueAt !== request.dueAt)) {
         // An earlier attempt was stored but its response was lost, and the form has changed since.
-        await requestExtension({ ...request, postId, clientId: createUuid() }).unwrap();
+        await requestExtension({ ...request, postId, clientId: renewClientId() }).unwrap();
       }
       showSnackbar(t('request.sent'));
       onSent();
     },
   });
+  useResetOnSavedChange(pendingRequest, (saved) => matchesRequest(form.values, saved), form.reset);
 
   return (
     <>

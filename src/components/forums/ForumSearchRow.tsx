@@ -36,7 +36,7 @@ export const ForumSearchRow = memo(function ForumSearchRow({
   async function joinAndOpenForum(): Promise<void> {
     const { data: membership, error } = await joinForum({ forumId: forum.id });
     if (error) showError(error);
-    else if (membership.status === 'active') openForum();
+    else if (membership.status === 'active' && navigation.isFocused()) openForum();
   }
 
   const joinButton = (

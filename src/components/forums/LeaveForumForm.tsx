@@ -45,7 +45,7 @@ export function LeaveForumForm({ forum, preview, onFailure }: LeaveForumFormProp
       }).unwrap();
       showSnackbar(t(isLastMember ? 'leave.deleted' : 'leave.left', { forumName }));
       // After a deep link the forum is the stack's root, so popping would leave it behind Home.
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      if (navigation.isFocused()) navigation.reset({ routes: [{ name: 'Tabs' }] });
     } catch (error) {
       showError(error);
       onFailure();

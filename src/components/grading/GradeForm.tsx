@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { spacing } from '../../styles/scales';
 import { SCORE_FIELD_PROPS } from '../assignments/scoreFieldProps';
@@ -42,11 +43,11 @@ export function GradeForm({ answer, maxScore, variant, onNext }: GradeFormProps)
   useEffect(() => hardwareKeyboard?.focusAndSelect(scoreInput.current), [hardwareKeyboard]);
 
   const afterSave = useRef<() => void>(undefined);
-  // A late response must not move the grader away from another answer that they have opened since.
-  useEffect(() => () => void (afterSave.current = undefined), []);
+  const isMounted = useIsMounted();
   const { form, hasChanges, hasConflict } = useGradeForm(answer, maxScore, () => {
     showSnackbar(t('grade.saved', { name: answer.student.name }));
-    afterSave.current?.();
+    // A late response must not move the grader away from an answer that they have opened since.
+    if (isMounted()) afterSave.current?.();
   });
   const canSave = !isOffline && !form.isSubmitting;
 

@@ -6,6 +6,7 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { useUpdateCommentMutation } from '../../store/api/commentsApi';
 import { CommentEntryBar } from './CommentEntryBar';
 
@@ -19,13 +20,15 @@ export function EditCommentBar({ comment, forumId, onClose }: EditCommentBarProp
   const { t } = useTranslation(['posts', 'common']);
   const [updateComment] = useUpdateCommentMutation();
   const confirmDiscard = useDiscardConfirmation();
+  const isMounted = useIsMounted();
 
   const form = useForm({
     initialValues: { body: comment.body },
     schema: commentChangesSchema,
     async onSubmit({ body }) {
       if (body !== comment.body) await updateComment({ id: comment.id, body }).unwrap();
-      onClose();
+      // A late response must not close an editor that was opened since.
+      if (isMounted()) onClose();
     },
   });
   useDiscardGuard(form.isDirty);

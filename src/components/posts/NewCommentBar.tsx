@@ -1,28 +1,36 @@
-import { removeMentionNames } from '@quadside/rules/mentions/format';
-import { newCommentSchema, type NewComment } from '@quadside/rules/posts/schemas';
+import { newCommentSchema } from '@quadside/rules/posts/schemas';
 import type { Comment, Post } from '@quadside/rules/posts/types';
 import { isAnonymousAsker } from '@quadside/rules/questions/permissions';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../contexts/ServicesContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { useIsArchived } from '../../hooks/useIsArchived';
-import { useCreateCommentMutation } from '../../store/api/commentsApi';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { AnonymousSwitch } from '../questions/AnonymousSwitch';
 import { CommentEntryBar } from './CommentEntryBar';
+import { useSendComment } from './useSendComment';
 
 interface NewCommentBarProps {
   post: Post;
   onSent: (comment: Comment) => void;
 }
 
+/** Returns `text` whole unless it continues `sentText` after a word boundary. */
+function removeSentPrefix(text: string, sentText: string): string {
+  const prefix = sentText.trimEnd();
+  const remainder = text.slice(prefix.length);
+  return text.startsWith(prefix) && !/^\S/.test(remainder) ? remainder.trimStart() : text;
+}
+
 export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElement | null {
   const { t } = useTranslation('posts');
-  const { createUuid } = useServices();
-  const [createComment] = useCreateCommentMutation();
+  const sendComment = useSendComment(post.id);
+  const isMounted = useIsMounted();
+  const draftKey = `comment:${post.id}`;
+  const { readDraft, storeDraft } = useDraft<{ body: string }>(draftKey);
   const isClosed = useIsArchived(post.forumId) || post.deleted || post.locked;
-  const currentText = useRef('');
   const viewer = useCurrentUser();
   const isQuestion = post.kind === 'question';
   const hasAskedAnonymously = isAnonymousAsker(viewer.id, {
@@ -32,28 +40,26 @@ export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElemen
   // The initial value follows the last choice, so that a choice alone is not stored as a draft.
   const [chosenAnonymity, setChosenAnonymity] = useState(hasAskedAnonymously);
 
-  async function sendComment(request: NewComment, clientId: string): Promise<Comment> {
-    const comment = await createComment({ postId: post.id, ...request, clientId }).unwrap();
-    if (removeMentionNames(comment.body) === removeMentionNames(request.body)) return comment;
-    // clientId belongs to an earlier comment, which was stored although its response was lost.
-    return createComment({ postId: post.id, ...request, clientId: createUuid() }).unwrap();
-  }
-
   const form = useForm({
     initialValues: { body: '', anonymous: chosenAnonymity },
     schema: newCommentSchema,
     toRequest: (values) => (isQuestion ? values : { body: values.body }),
-    draftKey: `comment:${post.id}`,
-    async onSubmit(request, { values, clientId }): Promise<void> {
-      onSent(await sendComment(request, clientId));
-      setChosenAnonymity(values.anonymous);
-      // Text that was typed during the request stays in the bar.
-      form.setValue('body', currentText.current.replace(values.body, '').trimStart());
+    draftKey,
+    async onSubmit(request, submission): Promise<void> {
+      onSent(await sendComment(request, submission));
+      setChosenAnonymity(submission.values.anonymous);
+      removeSentText(submission.values.body);
     },
   });
-  useEffect(() => {
-    currentText.current = form.values.body;
-  });
+
+  /** Text that was typed during the request stays in the bar, or in the draft once the bar is gone. */
+  function removeSentText(sentText: string): void {
+    const draft = readDraft();
+    if (!draft) return;
+    const body = removeSentPrefix(draft.values.body, sentText);
+    if (isMounted()) form.setValue('body', body);
+    else storeDraft(body ? { ...draft, values: { ...draft.values, body } } : null);
+  }
 
   function chooseAnonymity(anonymous: boolean): void {
     setChosenAnonymity(anonymous);

@@ -68,11 +68,11 @@ export function PostComposer({
     fieldNames: { attachmentIds: 'attachments' },
     draftKey: editedPost ? undefined : `compose:${forumId}`,
     getBlockingMessage: (): string | null => (uploads.isComplete ? null : t('files:notReady')),
-    async onSubmit(request, { clientId }): Promise<void> {
+    async onSubmit(request, submission): Promise<void> {
       if (editedPost) {
         await editPost(editedPost, request);
       } else {
-        await publishPost(forumId, request, clientId);
+        await publishPost(forumId, request, submission);
         showSnackbar(t('composer.posted'));
       }
       uploads.deleteLocalCopies();

@@ -1,7 +1,7 @@
 import type { NewPost } from '@quadside/rules/posts/schemas';
 import type { Post } from '@quadside/rules/posts/types';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../contexts/ServicesContext';
+import type { Submission } from '../../hooks/useForm';
 import { toApiError, type ApiError } from '../../services/apiError';
 import { useCreatePostMutation, useUpdatePostMutation } from '../../store/api/postsApi';
 import { useConfirmation } from '../ui/Confirmation';
@@ -9,14 +9,13 @@ import { getPostChanges } from './composerValues';
 import { postKinds } from './postKinds';
 
 interface PostWriters {
-  publishPost: (forumId: string, request: NewPost, clientId: string) => Promise<void>;
+  publishPost: (forumId: string, request: NewPost, submission: Submission) => Promise<void>;
   editPost: (post: Post, request: NewPost) => Promise<void>;
 }
 
 /** Both functions reject with an ApiError. */
 export function useSavePost(): PostWriters {
   const { t, i18n } = useTranslation('posts');
-  const { createUuid } = useServices();
   const confirm = useConfirmation();
   const [createPost] = useCreatePostMutation();
   const [updatePost] = useUpdatePostMutation();
@@ -48,7 +47,11 @@ export function useSavePost(): PostWriters {
     });
   }
 
-  async function publishPost(forumId: string, request: NewPost, clientId: string): Promise<void> {
+  async function publishPost(
+    forumId: string,
+    request: NewPost,
+    { clientId, renewClientId }: Submission,
+  ): Promise<void> {
     const post = await createPost({ forumId, ...request, clientId }).unwrap();
     if (Object.keys(getPostChanges(post, request)).length === 0) return;
 
@@ -56,7 +59,7 @@ export function useSavePost(): PostWriters {
     const hasSameAnonymity = Boolean(post.author.anonymous) === Boolean(request.anonymous);
     const isReplaceable = !post.deleted && post.kind === request.kind && hasSameAnonymity;
     if (isReplaceable && (await confirmReplacement())) await editPost(post, request);
-    else await createPost({ forumId, ...request, clientId: createUuid() }).unwrap();
+    else await createPost({ forumId, ...request, clientId: renewClientId() }).unwrap();
   }
 
   return { publishPost, editPost };

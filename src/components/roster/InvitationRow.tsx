@@ -28,9 +28,9 @@ export function InvitationRow({ invitation }: InvitationRowProps): ReactElement 
   const { forumId, forumName, courseCode, teacherName } = invitation;
 
   async function joinClass(): Promise<void> {
-    await acceptInvitation(forumId)
-      .unwrap()
-      .then(() => navigation.navigate('Forum', { forumId }), showError);
+    const { error } = await acceptInvitation(forumId);
+    if (error) showError(error);
+    else if (navigation.isFocused()) navigation.navigate('Forum', { forumId });
   }
 
   async function confirmDecline(): Promise<void> {

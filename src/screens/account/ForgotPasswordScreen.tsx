@@ -22,6 +22,7 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
     schema: forgotPasswordSchema,
     async onSubmit({ email }) {
       const { ticket } = await startPasswordReset({ email }).unwrap();
+      if (!navigation.isFocused()) return;
       dispatch(verificationStarted({ purpose: 'passwordReset', email, ticket }));
       navigation.navigate('Code');
     },

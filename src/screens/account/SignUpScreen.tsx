@@ -28,6 +28,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     schema: signUpSchema,
     async onSubmit(input) {
       const { ticket } = await signUp(input).unwrap();
+      if (!navigation.isFocused()) return;
       dispatch(verificationStarted({ purpose: 'signUp', email: input.email, ticket }));
       navigation.navigate('Code');
     },

@@ -34,8 +34,7 @@ export function ExtensionScreen({ route }: ScreenProps<'Extension'>): ReactEleme
               <ExtensionRow studentExtension={studentExtension} />
             </View>
             {studentExtension.request && <RequestCard request={studentExtension.request} />}
-            {/* The key refills the form when a newer request replaces the cached one. */}
-            <QueryContent key={studentExtension.request?.requestedAt} query={postQuery}>
+            <QueryContent query={postQuery}>
               {(post) => (
                 <ExtensionForm post={post} studentExtension={studentExtension} onDone={goBack} />
               )}

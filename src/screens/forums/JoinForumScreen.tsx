@@ -23,7 +23,7 @@ export function JoinForumScreen({ navigation, route }: ScreenProps<'JoinForum'>)
     schema: joinForumSchema,
     onSubmit: async (input) => {
       const { forumId, status } = await joinForum(input).unwrap();
-      if (status === 'active') navigation.replace('Forum', { forumId });
+      if (status === 'active' && navigation.isFocused()) navigation.replace('Forum', { forumId });
     },
   });
 

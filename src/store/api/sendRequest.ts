@@ -9,7 +9,9 @@ export const HEALTH_PATH = '/health';
 /** Sends a request as the current user, and updates the connection and session from its result. */
 export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiResult<Data>>> {
   return async (dispatch, getState, { services, i18n, readGate }) => {
-    const serverUrl = selectServerUrl(getState(), services.defaultServerUrl);
+    const getServerUrl = (): string | null =>
+      selectServerUrl(getState(), services.defaultServerUrl);
+    const serverUrl = getServerUrl();
     if (serverUrl === null) return { error: { kind: 'offline' } };
     const token = selectToken(getState());
     const context = { serverUrl, token, language: i18n.language };
@@ -19,8 +21,10 @@ export function sendRequest<Data>(request: HttpRequest): AppThunk<Promise<ApiRes
     const wasOffline = selectIsOffline(getState());
     const { result, clockOffsetMs } = await services.httpClient.send<Data>(request, context);
 
-    // A response to an earlier session must neither reach nor sign out the current one.
-    if (selectToken(getState()) !== token) return { error: { kind: 'cancelled' } };
+    // A response to an earlier session or server must neither reach nor sign out the current one.
+    if (selectToken(getState()) !== token || getServerUrl() !== serverUrl) {
+      return { error: { kind: 'cancelled' } };
+    }
 
     const { error } = result;
     if (error === undefined || error.kind === 'server') {

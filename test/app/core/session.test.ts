@@ -1,6 +1,6 @@
 import { baseApi } from '../../../src/store/api/baseApi';
 import { sendRequest } from '../../../src/store/api/sendRequest';
-import { appearanceModeChanged } from '../../../src/store/preferencesSlice';
+import { appearanceModeChanged, serverUrlChanged } from '../../../src/store/preferencesSlice';
 import { signOut, startSession } from '../../../src/store/sessionThunks';
 import { createFakeServices } from '../../fakes/fakeServices';
 import { createErrorResponse } from '../../fakes/scriptedServer';
@@ -45,6 +45,18 @@ test('a launch with an unreadable vault starts signed out', async () => {
   const restartedStore = await createTestStore(services);
 
   expect(restartedStore.getState().session).toMatchObject({ user: null, token: null });
+});
+
+test('a response from the previous server is cancelled', async () => {
+  const services = createFakeServices();
+  const store = await createTestStore(services);
+  const respond = services.server.deferResponse('POST /auth/signin');
+  const request = store.dispatch(sendRequest({ url: '/auth/signin', method: 'POST' }));
+
+  store.dispatch(serverUrlChanged('https://other.example'));
+  respond({ body: { token: 'token', user: STUDENT } });
+
+  expect(await request).toEqual({ error: { kind: 'cancelled' } });
 });
 
 test('a 401 ends the session and deletes the token', async () => {

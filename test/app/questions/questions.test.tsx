@@ -50,6 +50,14 @@ test('the asker can reply under their name', async () => {
   expect(server.getRequests(REPLY_ROUTE)[0].body).toMatchObject({ anonymous: false });
 });
 
+test('an anonymous resend of a reply that was stored with a name says so', async () => {
+  const { server } = await openScreen();
+  server.setResponse(REPLY_ROUTE, { body: { ...REPLY, author: buildAuthor(STUDENT) } });
+  await typeText('Add a comment', REPLY.body);
+  await pressControl('Send');
+  expect(screen.getByText(/already posted with your name/)).toBeOnTheScreen();
+});
+
 test('a post whose forum failed to load says so', async () => {
   const services = createForumServices(QUESTION);
   services.server.setResponse(`GET /forums/${FORUM.id}`, { status: 500 });
