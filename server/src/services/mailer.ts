@@ -3,6 +3,14 @@ import { createTransport } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
 const SMTP_AUTHENTICATION_REQUIRED = 530;
+// RFC 3463's codes for a bad sender and for a policy, which a relay may report as late as DATA.
+const SENDER_OR_POLICY_STATUS_PATTERN = /^\d{3}[ -]5\.(1\.[78]|7\.\d+)\b/;
+
+interface SmtpError {
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
 
 export interface Mail {
   to: string;
@@ -15,12 +23,18 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-/** Whether `error`, thrown by `sendMail`, means that retrying this mail can never succeed. */
-export function isPermanentRefusal(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  // A refused login or sender is a settings fault, and mail waits until the operator fixes it.
-  const isAboutThisMail = command === 'RCPT TO' || command === 'DATA';
-  return isAboutThisMail && responseCode >= 500 && responseCode !== SMTP_AUTHENTICATION_REQUIRED;
+/**
+ * Classifies an error of `sendMail`. A `settings` failure, such as a refused login, sender or relay,
+ * lasts until an operator acts. After a `permanent` one, no retry of this mail can succeed.
+ */
+export function classifyMailFailure(error: unknown): 'temporary' | 'settings' | 'permanent' {
+  const { command, response = '', responseCode = 0 } = error as SmtpError;
+  if (responseCode < 500) return 'temporary';
+  const isAboutThisMail =
+    (command === 'RCPT TO' || command === 'DATA') &&
+    responseCode !== SMTP_AUTHENTICATION_REQUIRED &&
+    !SENDER_OR_POLICY_STATUS_PATTERN.test(response);
+  return isAboutThisMail ? 'permanent' : 'settings';
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {

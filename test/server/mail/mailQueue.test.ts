@@ -28,13 +28,13 @@ async function startMailbox() {
   return mailbox;
 }
 
-async function startRefusingServer(handlerName, responseCode) {
+async function startRefusingServer(handlerName, responseCode, message = 'Refused') {
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
     [handlerName]: (_address, _session, callback) =>
-      callback(Object.assign(new Error('Refused'), { responseCode })),
+      callback(Object.assign(new Error(message), { responseCode })),
   });
   smtpServer.on('error', () => {});
   await once(smtpServer.listen(smtpPort, '127.0.0.1'), 'listening');
@@ -129,6 +129,19 @@ test.each([
 
   expect(await QueuedMail.count()).toBe(expectedMailCount);
   expect(await selectMailJobs()).toHaveLength(expectedMailCount);
+});
+
+test.each([
+  ['5.7.1 Sender address rejected', [15]],
+  ['5.1.8 Sender domain not found', [15]],
+  ['5.1.1 User unknown', []],
+])('the reply %j to a recipient is retried after %j minutes', async (message, expectedMinutes) => {
+  await startRefusingServer('onRcptTo', 553, message);
+
+  await attemptDelivery();
+
+  const jobs = await selectMailJobs();
+  expect(jobs.map(({ delaySeconds }) => Math.ceil(delaySeconds / 60))).toEqual(expectedMinutes);
 });
 
 test('a mail that still fails after five days is discarded', async () => {

@@ -1,12 +1,13 @@
-import { addDuration, DAY_MS, SECOND_MS } from '@quadside/rules/common/durations';
+import { addDuration, DAY_MS, MINUTE_MS, SECOND_MS } from '@quadside/rules/common/durations';
 import type { Context } from '../../context';
 import { enqueueJobs, type JobPayloads } from '../../db/jobQueue';
 import { decryptText, deriveKey, encryptText } from '../../services/encryption';
-import { isPermanentRefusal, type Mail } from '../../services/mailer';
+import { classifyMailFailure, type Mail } from '../../services/mailer';
 import { hashToken } from '../../services/tokens';
 
 // The queue's own exponential backoff would hold mail for hours after a long outage has ended.
-const RETRY_DELAY_MS = 20 * SECOND_MS;
+// A relay may block a client that repeats a refused mail often.
+const RETRY_DELAYS_MS = { temporary: 20 * SECOND_MS, settings: 15 * MINUTE_MS };
 
 // The give-up time that mail servers commonly use.
 const MAX_MAIL_AGE_MS = 5 * DAY_MS;
@@ -86,9 +87,10 @@ export async function sendQueuedMail(context: Context, job: MailJob): Promise<vo
   } catch (error) {
     const logFields = { mailId, reason: describeFailure(error) };
     const isExpired = addDuration(queuedMail.createdAt, MAX_MAIL_AGE_MS) <= now;
-    if (!isExpired && !isPermanentRefusal(error)) {
+    const failureKind = classifyMailFailure(error);
+    if (!isExpired && failureKind !== 'permanent') {
       logger.warn(logFields, 'Mail delivery failed and will be retried');
-      return scheduleDeliveries(context, [mailId], job.isUrgent, RETRY_DELAY_MS);
+      return scheduleDeliveries(context, [mailId], job.isUrgent, RETRY_DELAYS_MS[failureKind]);
     }
     logger.warn(logFields, 'Mail is undeliverable and is discarded');
   }
