@@ -21,8 +21,9 @@ const UNSPACED_SCRIPTS = [
   'Myanmar',
 ];
 const UNSPACED_CLASS = `[${UNSPACED_SCRIPTS.map((script) => `\\p{scx=${script}}`).join('')}]`;
-// Unicode classes the half-width voicing marks U+FF9E and U+FF9F as letters.
-const CHARACTER = String.raw`[\p{L}\p{N}][\p{M}\uFF9E\uFF9F]*`;
+// Unicode classes the half-width voicing marks U+FF9E and U+FF9F as letters, and also the
+// apostrophe U+02BC, which must separate words like the other apostrophes.
+const CHARACTER = String.raw`(?!\u02BC)[\p{L}\p{N}][\p{M}\uFF9E\uFF9F]*`;
 // Keeps "C++" and "C#" apart from "C".
 const WORD_SUFFIX = String.raw`(?:\+\+|#(?!\w))?`;
 
