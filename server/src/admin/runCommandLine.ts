@@ -44,9 +44,13 @@ function parseCommandArguments(
   args: string[],
 ): { values: Record<string, string>; flags: string[] } {
   const { positionals, tokens } = parseArgs({ args, strict: false, tokens: true });
-  const flags = tokens.flatMap((token) => (token.kind === 'option' ? token.rawName : []));
-  const hasUnknownFlag = flags.some((flag) => !command.flags?.includes(flag));
-  if (hasUnknownFlag || positionals.length !== command.parameters.length) {
+  const options = tokens.filter((token) => token.kind === 'option');
+  const flags = options.map(({ rawName }) => rawName);
+  // A flag takes no value, so that `--confirm=false` cannot count as `--confirm`.
+  const hasInvalidFlag = options.some(
+    ({ rawName, value }) => value !== undefined || !command.flags?.includes(rawName),
+  );
+  if (hasInvalidFlag || positionals.length !== command.parameters.length) {
     throw new UsageError(`Usage: npm run admin -- ${formatUsage(command)}`);
   }
   const entries = positionals.map((value, index) => [command.parameters[index], value.trim()]);

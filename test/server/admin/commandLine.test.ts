@@ -19,6 +19,7 @@ test.each([
   [['ban'], 2, 'Unknown command "ban"'],
   [['suspend'], 2, 'suspend <email>'],
   [['suspend', 'mia@uni.example', '--dry-run'], 2, 'suspend <email>'],
+  [['delete-account', 'mia@uni.example', '--confirm=false'], 2, 'delete-account <email>'],
   [['suspend', 'mia@uni.example'], 1, 'No account has the email address "mia@uni.example"'],
   [['set-role', 'mia@uni.example', 'dean'], 1, '<role> must be student or lecturer'],
   [['find-account', '%'], 1, 'Nothing matches "%"'],
