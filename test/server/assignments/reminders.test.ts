@@ -7,6 +7,7 @@ import {
   handInAnswer,
 } from '../../support/assignments';
 import { grantExtension } from '../../support/extensions';
+import { runAdmin } from '../admin/runAdmin';
 import { setUpTestServer } from '../setUpTestServer';
 
 const server = await setUpTestServer();
@@ -39,6 +40,13 @@ test('each missing student gets a mail of their own that links to the assignment
 test('a student who has answered is not reminded', async () => {
   const course = await createClassWithAssignment(server);
   await handInAnswer(course.student, course.post);
+  await sendReminders(course);
+  expect(await listReminderMails(course.student)).toEqual([]);
+});
+
+test('a suspended student is not reminded', async () => {
+  const course = await createClassWithAssignment(server);
+  await runAdmin(server, ['suspend', course.student.email]);
   await sendReminders(course);
   expect(await listReminderMails(course.student)).toEqual([]);
 });

@@ -57,7 +57,7 @@ const selectRecipientsStatement = defineStatement<ReminderRecipient>(`
   JOIN forums ON forums.id = posts.forum_id
   CROSS JOIN LATERAL (${MISSING_MEMBERSHIPS}) AS missing
   JOIN users ON users.id = missing.user_id
-  WHERE posts.id = $1`);
+  WHERE posts.id = $1 AND users.suspended_at IS NULL`);
 
 export async function listMissingStudents(
   context: Context,
