@@ -17,14 +17,18 @@ export function EventFields({ form }: ComposerFieldsProps): ReactElement {
   const end = endsAt === null ? null : new Date(endsAt);
   // Outlives a null start, which a browser reports while the date is being retyped.
   const durationMs = useRef<number | null>(null);
+  // Outlives the first start, because a picker reports several values on the way to the chosen one.
+  const wasEndChosenFirst = useRef(false);
 
   /** Moves the end with the start, so that the event keeps its duration. */
   function moveEvent(newStart: Date | null): void {
-    if (start && end && start < end) durationMs.current = end.getTime() - start.getTime();
+    if (!start && end && durationMs.current === null) wasEndChosenFirst.current = true;
+    if (!wasEndChosenFirst.current && start && end && start < end) {
+      durationMs.current = end.getTime() - start.getTime();
+    }
     form.setValue('event.startsAt', newStart?.toISOString() ?? null);
-    if (!newStart) return;
-    const wasEndChosenFirst = durationMs.current === null && end !== null && newStart < end;
-    if (wasEndChosenFirst) return;
+    if (!newStart || (wasEndChosenFirst.current && end && newStart < end)) return;
+    wasEndChosenFirst.current = false;
     setEnd(addDuration(newStart, durationMs.current ?? DEFAULT_DURATION_MS));
   }
 

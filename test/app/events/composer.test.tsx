@@ -24,9 +24,10 @@ test('an event lasts an hour by default', async () => {
   expect((await submitEvent(services)).endsAt).toBe(toTimestamp('18:00'));
 });
 
-test('an end that is chosen first is kept', async () => {
+test('an end that is chosen first is kept while the start is picked in steps', async () => {
   const services = await composeEvent();
   await typeText('Ends', toTimestamp('21:00'));
+  await typeText('Starts', toTimestamp('10:00'));
   await typeText('Starts', toTimestamp('17:00'));
   expect((await submitEvent(services)).endsAt).toBe(toTimestamp('21:00'));
 });
