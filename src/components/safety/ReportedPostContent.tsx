@@ -12,12 +12,15 @@ interface ReportedPostContentProps {
 /** Names the attachments without showing them, because a reported picture may be explicit. */
 export function ReportedPostContent({ post }: ReportedPostContentProps): ReactElement {
   const title = getPostTitle(post);
+  const optionLabels = post.survey?.options.map(({ label }) => label) ?? [];
+  const details = formatFacts(post.event?.location ?? null, ...optionLabels);
   const fileNames = post.attachments.map(({ fileName }) => fileName);
 
   return (
     <>
       {title !== undefined && <Text variant="bodyBold">{title}</Text>}
       {post.body !== '' && <RichText text={post.body} />}
+      {details !== '' && <Text>{details}</Text>}
       {fileNames.length > 0 && (
         <Text variant="caption" tone="muted">
           {formatFacts(...fileNames)}

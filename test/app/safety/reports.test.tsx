@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorResponse, createPageResponse } from '../../fakes/scriptedServer';
+import { buildEventPost } from '../events/fixtures';
 import { createForumServices, FORUM, POST } from '../posts/support';
 import { pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { LECTURER, STUDENT } from '../support/users';
+import { buildSurveyPost } from '../surveys/fixtures';
 
 const REPORT_ROUTE = `PUT /posts/${POST.id}/report`;
 const LIST_PATH = `forums/${FORUM.id}/reports`;
@@ -74,4 +76,12 @@ test('a dismissed report leaves the list', async () => {
   });
   await pressControl('Dismiss');
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a survey’s options', buildSurveyPost(), 'Yes · No'],
+  ['an event’s location', buildEventPost(), 'Library 3.02'],
+])('the list of reports shows %s', async (_name, post, expectedText) => {
+  await openReportList(post);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
