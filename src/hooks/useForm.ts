@@ -82,7 +82,8 @@ export function useForm<Values extends FormikValues, Request>(
   const [refusal, setRefusal] = useState<{ values: Values; messages: FieldMessages } | null>(null);
   // Formik's isSubmitting is state, so two presses before a render would both pass it.
   const isRequestPending = useRef(false);
-  const hasLastRequestFailed = useRef(false);
+  // True from a request until its success, or until a reset, which replaces `clientId`.
+  const isRetryable = useRef(false);
 
   const formik = useFormik<Values>({
     initialValues: { ...initialValues, ...restoredDraft?.values },
@@ -103,6 +104,7 @@ export function useForm<Values extends FormikValues, Request>(
     reloadedValues.add(nextValues);
     formik.resetForm({ values: nextValues });
     setClientId(draft?.clientId ?? createUuid());
+    if (!draft) isRetryable.current = false;
   }
 
   function getFieldName(requestPath: string): string {
@@ -125,7 +127,7 @@ export function useForm<Values extends FormikValues, Request>(
   function reportFailure(error: ApiError): void {
     if (options.onError?.(error)) return;
     if (error.kind !== 'server' || !error.fields) {
-      return showError(error, isMounted() ? retrySubmission : undefined);
+      return showError(error, isMounted() && isRetryable.current ? retrySubmission : undefined);
     }
     const messages: FieldMessages = Object.entries(error.fields).map(([path, message]) => [
       getFieldName(path),
@@ -151,13 +153,13 @@ export function useForm<Values extends FormikValues, Request>(
     if (!validation.isValid) {
       return reportUnmatchedMessage(translateFieldErrors(validation.fieldErrors));
     }
+    isRetryable.current = true;
     try {
       await options.onSubmit(validation.value, { values, clientId, renewClientId });
     } catch (error) {
-      hasLastRequestFailed.current = true;
       return reportFailure(toApiError(error));
     }
-    hasLastRequestFailed.current = false;
+    isRetryable.current = false;
     // Edits made during the request were not sent, so their draft stays.
     if (isSameJson(readDraft()?.values, values)) storeDraft(null);
     setClientId(createUuid());
@@ -173,14 +175,14 @@ export function useForm<Values extends FormikValues, Request>(
 
   /** The snackbar can outlast a later success, or the form itself, whose values are then outdated. */
   function retrySubmission(): void {
-    if (!hasLastRequestFailed.current) return;
+    if (!isRetryable.current) return;
     if (isMounted()) submit();
     else showSnackbar(t('common:formClosed'));
   }
 
   function reset(): void {
     setRefusal(null);
-    hasLastRequestFailed.current = false;
+    isRetryable.current = false;
     formik.resetForm({ values: initialValues });
     storeDraft(null);
     setClientId(createUuid());

@@ -21,7 +21,8 @@ interface NewCommentBarProps {
 function removeSentPrefix(text: string, sentText: string): string {
   const prefix = sentText.trimEnd();
   const remainder = text.slice(prefix.length);
-  return text.startsWith(prefix) && !/^\S/.test(remainder) ? remainder.trimStart() : text;
+  const splitsWord = /[\p{L}\p{N}]$/u.test(prefix) && /^[\p{L}\p{N}]/u.test(remainder);
+  return text.startsWith(prefix) && !splitsWord ? remainder.trimStart() : text;
 }
 
 export function NewCommentBar({ post, onSent }: NewCommentBarProps): ReactElement | null {

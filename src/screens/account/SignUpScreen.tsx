@@ -69,6 +69,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         variant="mutedText"
         size="small"
         label={t('signUp.privacy')}
+        disabled={form.isReadOnly}
         onPress={() => navigation.navigate('Privacy')}
       />
     </Screen>

@@ -3,16 +3,20 @@ import { pressControl, typeText } from '../support/interactions';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { createFieldErrorResponse, CREDENTIALS_RESPONSE, findHomeTab } from './support';
 
-async function openCodeScreen() {
-  const services = await renderApp();
-  services.server.setResponse('POST /auth/signup', { body: { ticket: 'ticket-1' } });
-  services.server.setResponse('POST /auth/verify', CREDENTIALS_RESPONSE);
+async function submitSignUp() {
   await pressControl('Create an account');
   await pressControl(/Lecturer/, 'radio');
   await typeText('Name', 'Mia Roth');
   await typeText('Email', 'mia.roth@uni.example');
   await typeText('Password', 'open sesame');
   await pressControl('Sign up');
+}
+
+async function openCodeScreen() {
+  const services = await renderApp();
+  services.server.setResponse('POST /auth/signup', { body: { ticket: 'ticket-1' } });
+  services.server.setResponse('POST /auth/verify', CREDENTIALS_RESPONSE);
+  await submitSignUp();
   return services;
 }
 
@@ -36,6 +40,15 @@ test('the sign-up carries the chosen role', async () => {
   const { server } = await openCodeScreen();
 
   expect(server.getRequests('POST /auth/signup')).toMatchObject([{ body: { role: 'lecturer' } }]);
+});
+
+test('the privacy policy cannot cover a sign-up that is being sent', async () => {
+  const { server } = await renderApp();
+  server.deferResponse('POST /auth/signup');
+
+  await submitSignUp();
+
+  expect(screen.getByRole('button', { name: 'How your data is used' })).toBeDisabled();
 });
 
 test('a code pasted with spaces is submitted without a press', async () => {

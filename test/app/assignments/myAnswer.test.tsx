@@ -77,6 +77,24 @@ test.each([
   expect(screen.getByLabelText('Your answer')).toHaveDisplayValue(expectedText);
 });
 
+test('Retry hands in no second copy once the stored version has arrived', async () => {
+  const answer = buildAnswer({ text: 'First' });
+  const services = await openMyAnswer({}, answer);
+  const respond = services.server.deferResponse(HAND_IN_ROUTE);
+  await typeText('Your answer', 'Second');
+  await pressControl('Resubmit');
+  services.server.setResponse(`GET /${ANSWER_PATH}`, {
+    body: { ...answer, text: 'Second', versionNumber: 2 },
+  });
+  await emitEvent(services, 'ownAnswer:changed', { postId: answer.postId });
+
+  respond('timeout');
+  await advanceTime();
+  await pressControl('Retry');
+
+  expect(services.server.getRequests(HAND_IN_ROUTE)).toHaveLength(1);
+});
+
 test('"Submit" is disabled while a picked file is being copied', async () => {
   const { pickers } = await openMyAnswer();
   pickers.pickFiles = () => new Promise(() => {});

@@ -139,6 +139,18 @@ test('a leftover Retry does nothing once the form has been saved', async () => {
   expect(getSentBodies(services)).toHaveLength(2);
 });
 
+test('a form that was reset during its request offers no Retry', async () => {
+  const { server } = await renderForm();
+  const respond = server.deferResponse('POST /notes');
+  await submitTitle('Graphs');
+  await pressControl('Reset');
+
+  respond(createErrorResponse(503, 'unavailable', 'Try again later'));
+
+  expect(await screen.findByText('Try again later')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('a retry after a restart repeats the client id', async () => {
   const services = await renderForm('timeout');
   await submitTitle('Graphs');

@@ -63,6 +63,15 @@ test('a typed comment survives a restart', async () => {
   expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('Half a thought');
 });
 
+test('a sentence that follows a comment being sent without a space stays alone', async () => {
+  const { server } = await openPost();
+  const respond = server.deferResponse(CREATE_ROUTE);
+  await sendComment('Is it due Friday?');
+  await typeText('Add a comment', 'Is it due Friday?And where?');
+  respond({ body: { ...COMMENT, body: 'Is it due Friday?' } });
+  expect(await screen.findByDisplayValue('And where?')).toBeOnTheScreen();
+});
+
 test('text typed while a comment is being sent stays in the bar', async () => {
   const { server } = await openPost();
   let sendResponse;
