@@ -55,7 +55,13 @@ export function Button({
       loading={loading}
       disabled={disabled}
       hitSlop={size === 'small' ? spacing.xs : undefined}
-      style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[size],
+        styles[variant],
+        disabled && !loading && styles.disabled,
+        style,
+      ]}
     >
       <View style={[styles.content, loading && styles.hidden]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
