@@ -33,10 +33,12 @@ export function reloadDraft(storageKey: string): AppThunk {
     const draftKey = owner && parseDraftKey(owner, storageKey);
     if (owner === null || draftKey === null) return;
 
+    const knownDraft = selectDraft(getState(), draftKey);
     const draft = await draftStorage.readDraft(owner, draftKey);
     if (selectUser(getState())?.id !== owner.userId) return;
-    const knownDraft = selectDraft(getState(), draftKey) ?? null;
-    if (JSON.stringify(draft) !== JSON.stringify(knownDraft)) {
+    // The result may predate a change that was made during the read, such as a keystroke.
+    if (selectDraft(getState(), draftKey) !== knownDraft) return dispatch(reloadDraft(storageKey));
+    if (JSON.stringify(draft) !== JSON.stringify(knownDraft ?? null)) {
       dispatch(draft ? draftChanged({ draftKey, draft }) : draftDiscarded(draftKey));
     }
   };

@@ -1,4 +1,4 @@
-import { discardDraft, saveDraft } from '../../../src/store/draftThunks';
+import { discardDraft, reloadDraft, saveDraft } from '../../../src/store/draftThunks';
 import { serverUrlChanged } from '../../../src/store/preferencesSlice';
 import { sessionExpired } from '../../../src/store/sessionSlice';
 import { signOut, startSession } from '../../../src/store/sessionThunks';
@@ -131,4 +131,39 @@ test('a draft that storage fails to read does not end the session', async () => 
     key.endsWith('answer:1') ? Promise.reject(new Error('NotReadableError')) : getItem(key);
 
   expect((await createTestStore(services)).getState().drafts).toEqual({ 'answer:2': DRAFT });
+});
+
+describe('a reload that another tab causes', () => {
+  function findDraftStorageKey({ storage }) {
+    return [...storage.entries.keys()].find((key) => key.endsWith('answer:1'));
+  }
+
+  test('keeps text that is typed during its read', async () => {
+    const { services, store } = await createStoreWithDraft();
+    const editedDraft = { ...DRAFT, values: { text: 'Unsent answer, continued' } };
+
+    await Promise.all([
+      store.dispatch(reloadDraft(findDraftStorageKey(services))),
+      store.dispatch(saveDraft('answer:1', editedDraft)),
+    ]);
+
+    expect(store.getState().drafts).toEqual({ 'answer:1': editedDraft });
+  });
+
+  test('applies the latest draft when it overlaps an earlier reload', async () => {
+    const { services, store } = await createStoreWithDraft();
+    const storageKey = findDraftStorageKey(services);
+    const latestDraft = { ...DRAFT, values: { text: 'Second edit' } };
+    services.storage.entries.set(storageKey, JSON.stringify(latestDraft));
+    jest
+      .spyOn(services.storage, 'getItem')
+      .mockResolvedValueOnce(JSON.stringify({ ...DRAFT, values: { text: 'First edit' } }));
+
+    await Promise.all([
+      store.dispatch(reloadDraft(storageKey)),
+      store.dispatch(reloadDraft(storageKey)),
+    ]);
+
+    expect(store.getState().drafts).toEqual({ 'answer:1': latestDraft });
+  });
 });
